@@ -1,0 +1,7 @@
+verifyDepsBeforeRun: install
+ignoredBuiltDependencies:
+  - esbuild
+  - unrs-resolver
+# pdf.js draws pages with this; only text is read here.
+ignoredOptionalDependencies:
+  - '@napi-rs/canvas'
