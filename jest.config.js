@@ -11,7 +11,11 @@ module.exports = {
       transform: {
         '\\.(m?js|ts)$': [
           'babel-jest',
-          { configFile: false, presets: ['babel-preset-expo'] },
+          {
+            configFile: false,
+            presets: ['babel-preset-expo'],
+            plugins: ['./plugins/inline-dynamic-imports'],
+          },
         ],
       },
       transformIgnorePatterns: [
@@ -21,7 +25,9 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/__tests__/{app,controllers,device}/**/*.test.ts?(x)'],
+      testMatch: [
+        '<rootDir>/__tests__/{app,controllers,device}/**/*.test.ts?(x)',
+      ],
       moduleNameMapper: alias,
     },
   ],

@@ -1,0 +1,81 @@
+/** What an element means for the text inside it. */
+export type Role =
+  /** Not part of the book's text: styles, ruby, page numbers, captions. */
+  | 'skipped'
+  /** A note, which is skipped and reported. */
+  | 'note'
+  /** A heading's companion, such as a subtitle. */
+  | 'heading'
+  | 'matter'
+  /** Story, even inside what the markup calls front or back matter. */
+  | 'story'
+
+const words = (list: string) => new Set(list.split(' '))
+const anyWord = (list: string) =>
+  new RegExp(`(?:^|[\\s:]|doc-)(?:${list.split(' ').join('|')})(?:\\s|$)`, 'i')
+
+export const BLOCK_TAGS = words(
+  'address article aside blockquote body caption center dd div dl dt figure footer h1 h2 h3 h4 h5 h6 header hgroup hr li main nav ol p pre section table td th tr ul',
+)
+
+const SKIPPED_TAGS = words(
+  'title script style rt rp figcaption math audio video noscript template desc',
+)
+
+/** The EPUB 3 Structural Semantics Vocabulary and its DPUB-ARIA twin. */
+const TYPES: [Role, RegExp][] = [
+  [
+    'skipped',
+    anyWord('noteref pagebreak backlink annoref page-list landmarks'),
+  ],
+  ['note', anyWord('footnote endnote rearnote note annotation')],
+  ['story', anyWord('prologue epilogue chapter conclusion')],
+  ['heading', anyWord('title subtitle fulltitle bridgehead ordinal')],
+  [
+    'matter',
+    anyWord(
+      'frontmatter backmatter cover titlepage halftitlepage copyright-page imprint colophon toc loi lot dedication foreword preface introduction afterword acknowledgments appendix bibliography glossary index footnotes endnotes rearnotes other-credits contributors errata',
+    ),
+  ],
+]
+
+/** Class names that publishers and converters use where EPUB 2 has no types. */
+const CLASSES: [Role, RegExp][] = [
+  [
+    'skipped',
+    anyWord(
+      '(?:x-ebookmaker-)?page-?(?:num|no|number) lnum line-?(?:num|number) fnanchor noteref footnote-?(?:ref|link) caption sidenote',
+    ),
+  ],
+  ['note', anyWord('footnotes? tnote transnote')],
+]
+
+export function roleOf(
+  tag: string,
+  attributes: Record<string, string | undefined>,
+): Role | undefined {
+  if (SKIPPED_TAGS.has(tag) || attributes.hidden !== undefined) return 'skipped'
+  if (tag === 'hgroup') return 'heading'
+  const { style, class: className } = attributes
+  if (style && /display:\s*none/.test(style)) return 'skipped'
+  const type = attributes['epub:type'] ?? attributes.role
+  return (
+    (type ? match(TYPES, type) : undefined) ??
+    (className ? classRole(className) : undefined)
+  )
+}
+
+const match = (table: [Role, RegExp][], value: string) =>
+  table.find(([, pattern]) => pattern.test(value))?.[0]
+
+/** A book repeats a few class names on thousands of elements. */
+const classRoles = new Map<string, Role | undefined>()
+const MAX_REMEMBERED = 500
+
+function classRole(className: string) {
+  if (!classRoles.has(className)) {
+    if (classRoles.size > MAX_REMEMBERED) classRoles.clear()
+    classRoles.set(className, match(CLASSES, className))
+  }
+  return classRoles.get(className)
+}

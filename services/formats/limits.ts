@@ -1,0 +1,24 @@
+const MB = 1024 * 1024
+
+export const MAX_WORDS = 1_500_000
+
+/** Pictures make most of a large file; the whole file is held in memory. */
+export const MAX_FILE_BYTES = 200 * MB
+
+/** A text file, or an EPUB's unzipped markup. MAX_WORDS in UTF-16 is 18 MB. */
+export const MAX_TEXT_BYTES = 48 * MB
+
+/** An EPUB's package and contents files, which are parsed in one step. */
+export const MAX_XML_BYTES = 4 * MB
+
+export const MAX_ZIP_ENTRIES = 50_000
+
+/** Open elements in an EPUB's markup. Tags left unclosed count too. */
+export const MAX_MARKUP_DEPTH = 5_000
+
+/** Levels of an EPUB's contents or a PDF's bookmarks. */
+export const MAX_OUTLINE_DEPTH = 32
+
+export const MAX_PARAGRAPHS = 500_000
+
+export const MAX_PDF_PAGES = 10_000

@@ -1,0 +1,108 @@
+import type { NumberedCandidate } from '@/services/formats/structure/candidates'
+import { type Measure, median } from '@/services/formats/structure/measure'
+import {
+  isChapterHeading,
+  isGroupHeading,
+} from '@/services/formats/structure/numbered-heading'
+
+/** A numbered list inside a chapter has items far smaller than this share. */
+const MIN_SHARE_OF_EVEN_SPLIT = 0.2
+const MIN_SHARE_OF_BOOK = 0.5
+
+const styleOf = ({ numbered }: NumberedCandidate) =>
+  numbered.word || `${numbered.notation}${numbered.rest ? ' titled' : ''}`
+
+/** Picks the numbered headings that are the book's chapters and their groups. */
+export function chooseSeries(
+  candidates: NumberedCandidate[],
+  measure: Measure,
+  end: number,
+): NumberedCandidate[] {
+  const styles = new Map<string, NumberedCandidate[]>()
+  for (const candidate of candidates) {
+    const style = styleOf(candidate)
+    if (!styles.has(style)) styles.set(style, [])
+    styles.get(style)?.push(candidate)
+  }
+  const series = [...styles.values()].map(inOrder).filter((s) => s.length > 0)
+  const groups = series.filter(([first]) => isGroupHeading(first.numbered))
+  const others = series.filter((members) => !groups.includes(members))
+
+  const spansTheBook = (members: NumberedCandidate[]) => {
+    const sizes = members.map(({ at }, i) =>
+      measure(at, members[i + 1]?.at ?? end),
+    )
+    const covered = measure(members[0].at, end)
+    return (
+      covered >= measure(0, end) * MIN_SHARE_OF_BOOK &&
+      median(sizes.slice(0, -1)) >=
+        (covered / members.length) * MIN_SHARE_OF_EVEN_SPLIT
+    )
+  }
+  const main =
+    others.find(([first]) => isChapterHeading(first.numbered)) ??
+    // The outermost series opens first: "I. A Title" comes before its "I".
+    others.filter(spansTheBook).sort((a, b) => a[0].at - b[0].at)[0] ??
+    []
+
+  // Letters may open a book, and the word for chapter may change midway.
+  const worded = others
+    .filter((members) => members !== main && members[0].numbered.word)
+    .flatMap((members) =>
+      isChapterHeading(members[0].numbered)
+        ? members
+        : members.filter(({ at }) => at < main[0]?.at),
+    )
+  const chosen = new Set([...groups.flat(), ...worded, ...main])
+  for (const stray of gapFillers(main, candidates)) chosen.add(stray)
+  return candidates.filter((candidate) => chosen.has(candidate))
+}
+
+/** Keeps the members that count on from a neighbour, allowing one missing. */
+function inOrder(members: NumberedCandidate[]): NumberedCandidate[] {
+  const { numbered } = members[0]
+  if (isChapterHeading(numbered)) return members
+  const numbers = members.map((member) => member.numbered.number)
+  const counts = (a: number, b: number) => b - a === 1 || b - a === 2
+  const kept = members.filter((_, i) =>
+    [1, 2].some(
+      (distance) =>
+        counts(numbers[i - distance], numbers[i]) ||
+        counts(numbers[i], numbers[i + distance]),
+    ),
+  )
+  const startsLow = kept.some((member) => member.numbered.number <= 2)
+  return startsLow || numbered.word ? kept : []
+}
+
+/** Headings in another style that carry the main series' count on. */
+function gapFillers(main: NumberedCandidate[], all: NumberedCandidate[]) {
+  const fillers: NumberedCandidate[] = []
+  let nextIndex = 0
+  let latest: NumberedCandidate | undefined
+  /** The count of a run inside the current chapter, such as its sections. */
+  let inner = -1
+  for (const candidate of all) {
+    const next: NumberedCandidate | undefined = main[nextIndex]
+    const { number, notation, word, rest } = candidate.numbered
+    if (candidate === next) {
+      latest = candidate
+      nextIndex++
+      inner = -1
+    } else if (
+      latest &&
+      !word &&
+      number === latest.numbered.number + 1 &&
+      number !== next?.numbered.number &&
+      number !== inner + 1 &&
+      notation === latest.numbered.notation &&
+      (rest !== '' ||
+        latest.numbered.word === '' ||
+        latest.numbered.rest === '')
+    ) {
+      fillers.push(candidate)
+      latest = candidate
+    } else if (!word) inner = number
+  }
+  return fillers
+}

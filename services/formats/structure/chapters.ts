@@ -1,0 +1,111 @@
+import { formatsCopy } from '@/constants/copy/formats'
+import type { Block } from '@/services/formats/draft'
+import { LONG_PROSE, sum } from '@/services/formats/structure/measure'
+import {
+  isChapterHeading,
+  isGroupHeading,
+} from '@/services/formats/structure/numbered-heading'
+import type { Section } from '@/services/formats/structure/sections'
+import { storyBlocks } from '@/services/formats/structure/story-blocks'
+import { comparable } from '@/services/formats/text/shape'
+import type { Checkpoint } from '@/services/pacing'
+
+export type Chapter = { title: string; blocks: Block[] }
+
+type Unlabelled = { section: Section; blocks: Block[] }
+
+const sizeOf = (blocks: Block[]) => sum(blocks.map(({ text }) => text.length))
+
+/** Folds sub-sections into their chapter and groups into their chapters' labels. */
+export async function gatherChapters(
+  story: Section[],
+  bookTitle: string,
+  checkpoint: Checkpoint,
+): Promise<Chapter[]> {
+  const chapters: Unlabelled[] = []
+  const folded = new Set<Section>()
+  const inStory = new Set(story)
+  let carried: Block[] = []
+  for (const [i, section] of story.entries()) {
+    await checkpoint(i / story.length)
+    const blocks = storyBlocks(section)
+    const { parent } = section
+    const current = chapters[chapters.length - 1]
+    if (parent && folded.has(parent) && section.kind !== 'story') {
+      folded.add(section)
+      for (const block of blocks) current.blocks.push(block)
+      continue
+    }
+    const hasChildren = section.children.some((child) => inStory.has(child))
+    if (hasChildren && isOneChapter(section, story, bookTitle))
+      folded.add(section)
+    else if (hasChildren && sizeOf(blocks) < LONG_PROSE) {
+      // A part's epigraph is read just before its first chapter.
+      carried = carried.concat(blocks)
+      continue
+    }
+    chapters.push({ section, blocks: carried.concat(blocks) })
+    carried = []
+  }
+  chapters[chapters.length - 1]?.blocks.push(...carried)
+  return label(
+    chapters.filter(({ blocks }) => blocks.length > 0),
+    bookTitle,
+  )
+}
+
+/** Whether a section's children are its sub-sections rather than chapters. */
+function isOneChapter(section: Section, story: Section[], bookTitle: string) {
+  const { numbered, children, parent, title, size } = section
+  if (
+    isGroupHeading(numbered) ||
+    children.some((child) => isChapterHeading(child.numbered))
+  )
+    return false
+  if (numbered?.word) return true
+  if (comparable(title) === comparable(bookTitle)) return false
+  const peers = (
+    parent?.children ?? story.filter((other) => !other.parent)
+  ).filter(({ kind }) => !kind)
+  if (peers.length < 2) return false
+  if (children.some((child) => child.numbered))
+    return (
+      children.every((child) => !child.numbered?.rest) &&
+      peers.filter(
+        (peer) => peer.children.length === 0 && peer.size > LONG_PROSE,
+      ).length >
+        peers.length / 2
+    )
+  return size > LONG_PROSE / 2
+}
+
+function label(chapters: Unlabelled[], bookTitle: string): Chapter[] {
+  const seen = new Set<string>()
+  const numberingRestarts = chapters.some(
+    ({ section: { numbered, title } }) => {
+      const key = numbered ? `${numbered.word} ${numbered.number}` : title
+      return title !== '' && (seen.has(key) || !seen.add(key))
+    },
+  )
+  const groupsOf = ({ parent }: Section): string[] =>
+    !parent
+      ? []
+      : comparable(parent.title) === comparable(bookTitle) ||
+          (parent.kind && parent.kind !== 'story')
+        ? groupsOf(parent)
+        : [...groupsOf(parent), parent.title]
+
+  const total = sum(chapters.map(({ blocks }) => sizeOf(blocks)))
+  let offset = 0
+  return chapters.map(({ section, blocks }) => {
+    const own =
+      section.title ||
+      (offset === 0
+        ? formatsCopy.opening
+        : formatsCopy.untitledAt(Math.floor((offset * 100) / total)))
+    offset += sizeOf(blocks)
+    const groups =
+      numberingRestarts && section.kind !== 'story' ? groupsOf(section) : []
+    return { title: [...groups, own].join(' / '), blocks }
+  })
+}

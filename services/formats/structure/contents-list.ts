@@ -1,0 +1,73 @@
+import type { Block } from '@/services/formats/draft'
+import {
+  type Candidate,
+  isNumbered,
+  type NumberedCandidate,
+} from '@/services/formats/structure/candidates'
+import { type Measure, typicalSize } from '@/services/formats/structure/measure'
+
+/** An entry may be followed by a summary of its chapter. */
+const MAX_SUMMARY = 1_200
+const CHAPTER_TO_SUMMARY = 8
+
+export type Span = { from: number; to: number }
+
+/**
+ * A contents list is headings that count up with next to nothing between them,
+ * either before the first chapter or under a "Contents" heading.
+ */
+export function findContentsLists(
+  candidates: Candidate[],
+  blocks: Block[],
+  measure: Measure,
+): Span[] {
+  const bodies = candidates.map(({ at }, i) =>
+    measure(at + 1, candidates[i + 1]?.at ?? blocks.length),
+  )
+  const thin = Math.min(MAX_SUMMARY, typicalSize(bodies) / CHAPTER_TO_SUMMARY)
+  const lists: Span[] = []
+  let storyHasBegun = false
+  let runStart = 0
+  candidates.forEach((candidate, i) => {
+    if (bodies[i] <= thin && i < candidates.length - 1) return
+    const run = candidates.slice(runStart, i + 1)
+    runStart = i + 1
+    const isAnnounced = run.some(({ kind }) => kind === 'list')
+    const list = (!storyHasBegun || isAnnounced) && listIn(run, isAnnounced)
+    if (list) lists.push(list)
+    if (candidate.numbered && !(list && candidate.at < list.to))
+      storyHasBegun = true
+  })
+  return lists
+
+  function listIn(run: Candidate[], isAnnounced: boolean): Span | undefined {
+    const steps = countingSteps(run.filter(isNumbered))
+    const closing = run[run.length - 1]
+    // Short opening chapters count up too, but only a list has them again later.
+    if (steps[steps.length - 1] === closing && !recurs(closing)) {
+      if (!isAnnounced) return undefined
+      steps.pop()
+    }
+    if (steps.length === 0) return undefined
+    const last = steps[steps.length - 1]
+    if (!isAnnounced && steps.length < 2 && !recurs(last)) return undefined
+    const first = run.find(({ kind, numbered }) => numbered || kind === 'list')
+    return { from: (first ?? last).at, to: last.at + 1 }
+  }
+
+  function recurs({ at, numbered }: Candidate) {
+    return candidates.some(
+      (other) => other.at > at && other.numbered?.number === numbered?.number,
+    )
+  }
+}
+
+/** The headings that are one more than the last heading of their kind. */
+function countingSteps(run: NumberedCandidate[]): Candidate[] {
+  const latest = new Map<string, number>()
+  return run.filter(({ numbered: { word, number } }) => {
+    const follows = latest.get(word) === number - 1
+    latest.set(word, number)
+    return follows
+  })
+}

@@ -1,0 +1,50 @@
+import { formatsCopy } from '@/constants/copy/formats'
+import type { Block, Draft } from '@/services/formats/draft'
+
+const START =
+  /^START OF (?:THE|THIS) PROJECT GUTENBERG|END ?THE SMALL PRINT|^START OF THE PG/i
+const END =
+  /^(?:END OF (?:THE |THIS )?PROJECT GUTENBERG|(?:THE )?FULL PROJECT GUTENBERG.{0,3} LICEN[CS]E|START: FULL LICEN[CS]E)/i
+const CREDIT =
+  /^\[?(?:(?:This )?e-?(?:text|book) (?:was )?(?:prepared|produced)|Produced by|Transcribed (?:from|by)|Scanned (?:and|by)|Note: Project Gutenberg)|Project Gutenberg|gutenberg\.(?:org|net)|Distributed Proofread|pgdp\.net/i
+
+const HEADER_BLOCKS = 150
+const FOOTER_BLOCKS = 400
+const CREDIT_BLOCKS = 15
+const MAX_CREDIT_LENGTH = 600
+
+const field = (header: Block[], name: string) => {
+  const pattern = new RegExp(
+    `(?:^| )${name} ?: (.+?)(?: (?:Author|Illustrator|Translators?|Editor|(?:Release|Posting) [Dd]ate|Language) ?:|$)`,
+  )
+  return header.map(({ text }) => pattern.exec(text)?.[1]).find(Boolean)
+}
+
+/** Removes Project Gutenberg's header, credits and licence, in any format. */
+export function withoutGutenbergWrapper(draft: Draft): Draft {
+  const { blocks } = draft
+  const tail = Math.max(0, blocks.length - FOOTER_BLOCKS)
+  let end = blocks.findIndex(({ text }, i) => i >= tail && END.test(text))
+  if (end < 0) end = blocks.length
+
+  let start = 0
+  blocks.slice(0, Math.min(end - 1, HEADER_BLOCKS)).forEach(({ text }, i) => {
+    if (text.length < MAX_CREDIT_LENGTH && START.test(text)) start = i + 1
+  })
+  if (start === 0 && end === blocks.length) return draft
+
+  const header = blocks.slice(0, start)
+  blocks.slice(start, start + CREDIT_BLOCKS).forEach((block) => {
+    if (block.text.length < MAX_CREDIT_LENGTH && CREDIT.test(block.text))
+      block.text = ''
+  })
+  return {
+    title: draft.title || field(header, 'Title'),
+    author: draft.author || field(header, 'Author'),
+    blocks: blocks.slice(start, end),
+    outline: draft.outline
+      .filter(({ at }) => at >= start && at < end)
+      .map((entry) => ({ ...entry, at: entry.at - start })),
+    leftOut: [formatsCopy.gutenberg, ...draft.leftOut],
+  }
+}

@@ -1,0 +1,122 @@
+import { formatsCopy } from '@/constants/copy/formats'
+import type { Block, OutlineEntry } from '@/services/formats/draft'
+import {
+  type Candidate,
+  findCandidates,
+  isNumbered,
+} from '@/services/formats/structure/candidates'
+import { chooseSeries } from '@/services/formats/structure/chapter-series'
+import { findContentsLists } from '@/services/formats/structure/contents-list'
+import { findListedTitles } from '@/services/formats/structure/listed-titles'
+import type { Measure } from '@/services/formats/structure/measure'
+import {
+  GROUP_WORDS,
+  isGroupHeading,
+} from '@/services/formats/structure/numbered-heading'
+import { isProse, looksLikeTitle } from '@/services/formats/text/shape'
+import type { Checkpoint } from '@/services/pacing'
+
+export type InferredOutline = {
+  /** Chapters and their groups. */
+  chapters: OutlineEntry[]
+  /** Prologues, prefaces, notes and the like. */
+  named: OutlineEntry[]
+}
+
+const CHAPTER_DEPTH = GROUP_WORDS.length + 1
+
+/** Finds headings by their wording, for books whose file does not list them. */
+export async function inferOutline(
+  blocks: Block[],
+  measure: Measure,
+  checkpoint: Checkpoint,
+): Promise<InferredOutline> {
+  const all = await findCandidates(blocks, checkpoint)
+  const lists = findContentsLists(all, blocks, measure)
+  const candidates = all.filter(
+    ({ at }) => !lists.some(({ from, to }) => at >= from && at < to),
+  )
+  const series = chooseSeries(
+    candidates.filter(isNumbered),
+    measure,
+    blocks.length,
+  )
+  const taken = new Set(all.map(({ at }) => at))
+
+  const titleOf = ({ at, text, numbered }: Candidate) => {
+    const next = blocks[at + 1]
+    const hasSubtitle =
+      next && !numbered?.rest && !taken.has(at + 1) && isSubtitle(next)
+    const heading = text.replace(/^#+ ?/, '')
+    return hasSubtitle ? `${heading} ${next.text}` : heading
+  }
+  const chapters = series.map((candidate) => ({
+    title: titleOf(candidate),
+    at: candidate.at,
+    depth: isGroupHeading(candidate.numbered)
+      ? groupDepth(candidate.numbered.word)
+      : CHAPTER_DEPTH,
+  }))
+
+  // Where numbering restarts under a title, as in a collection, that is the group.
+  const restarts = series.filter(
+    ({ at, numbered }, i) =>
+      numbered.number === 1 &&
+      !isGroupHeading(numbered) &&
+      !(series[i - 1]?.at >= at - 2),
+  )
+  const titledGroups = (restarts.length > 1 ? restarts : [])
+    .filter(
+      ({ at }) => at > 0 && !taken.has(at - 1) && isSubtitle(blocks[at - 1]),
+    )
+    .map(({ at }) => ({
+      title: blocks[at - 1].text,
+      at: at - 1,
+      depth: CHAPTER_DEPTH - 1,
+    }))
+
+  const named = [
+    ...candidates
+      .filter(({ kind }) => kind)
+      .map((candidate) => ({
+        title: candidate.kind === 'story' ? titleOf(candidate) : candidate.text,
+        at: candidate.at,
+        depth: CHAPTER_DEPTH,
+      })),
+    ...lists.map(({ from }) => ({
+      title: all.some(({ at, kind }) => at === from && kind)
+        ? blocks[from].text
+        : formatsCopy.contents,
+      at: from,
+      depth: CHAPTER_DEPTH,
+    })),
+  ]
+
+  const listed = findListedTitles(blocks, all, series, measure)
+  return {
+    chapters: (listed.length > 0
+      ? listed.map((at) => ({
+          title: blocks[at].text,
+          at,
+          depth: CHAPTER_DEPTH,
+        }))
+      : [...chapters, ...titledGroups]
+    ).sort((a, b) => a.at - b.at),
+    named,
+  }
+}
+
+/** A numbered epilogue stands beside the books before it, not inside the last. */
+const groupDepth = (word: string) =>
+  GROUP_WORDS.indexOf(word === 'epilogue' ? 'book' : word)
+
+const MAX_PLAIN_SUBTITLE = 60
+
+const isSubtitle = ({ text, headingLevel, gapAbove }: Block) =>
+  text !== '' &&
+  (headingLevel !== undefined ||
+    looksLikeTitle(text) ||
+    (gapAbove === 0 &&
+      text.length < MAX_PLAIN_SUBTITLE &&
+      !isProse(text) &&
+      !/[,;]$/.test(text)))

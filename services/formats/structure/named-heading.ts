@@ -1,0 +1,89 @@
+/**
+ * - story: a prologue or an epilogue
+ * - essay: prose about the book, which may be long and have sections
+ * - notes: the same, but it may also stand between chapters
+ * - list: contents or illustrations
+ * - page: a page or so, such as a dedication
+ * - end: the words that close the story
+ */
+export type HeadingKind = 'story' | 'essay' | 'notes' | 'list' | 'page' | 'end'
+
+const OWNER =
+  "(?:(?:a|an|the) )?(?:(?:author|translator|editor|publisher|transcriber|illustrator|reader|series editor)(?:'?s|s')? |(?:general|original|critical|historical|biographical|bibliographical|editorial|explanatory|textual|introductory|prefatory|preliminary|select|selected|special|brief|new) )?"
+/** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
+const TAIL =
+  '(?:(?: (?:to|by|on|of|for|from|about|and)\\b| ?[:.,(–—-]| [a-z\\d]\\b| [ivx]+\\b).*)?'
+
+const whole = (...patterns: string[]) =>
+  new RegExp(`^(?:${patterns.join('|')})$`)
+
+const KINDS: [HeadingKind, RegExp][] = [
+  [
+    'story',
+    whole(
+      `(?:the )?(?:prolog(?:ue)?|epilog(?:ue)?|prelude|interlude|finale|coda)${TAIL}`,
+      'conclusion',
+      'プロローグ|エピローグ',
+    ),
+  ],
+  ['end', whole('the end|finis')],
+  [
+    'list',
+    whole(
+      '(?:table of |detailed )?contents?(?: of .*)?',
+      '(?:(?:a )?list of (?:the )?)?(?:illustrations|plates|figures|tables|maps)',
+      'toc|目次',
+    ),
+  ],
+  [
+    'notes',
+    whole(
+      `${OWNER}(?:foot ?|end ?)notes?${TAIL}`,
+      `${OWNER}notes`,
+      "(?:original )?transcriber'?s?'? notes?.*",
+      '注|注釈',
+    ),
+  ],
+  [
+    'essay',
+    whole(
+      `${OWNER}(?:introduction|preface|foreword|afterword|appendix|appendices|bibliography|glossary|chronology|acknowledge?ments?)${TAIL}`,
+      `${OWNER}notes?(?: (?:to|on|from|about|by) .*)?`,
+      `${OWNER}(?:sketch|notice) of the author.*`,
+      'biographical (?:sketch|notice).*|(?:the )?life of the author',
+      'index|references|vocabulary|word list|commentary|synopsis|summary|plot summary|errata|advertisements?|to the readers?',
+      '(?:suggestions for |suggested )?further reading',
+      "(?:a )?(?:reading group|readers?'?s?|book club|study|discussion|teacher's) (?:guide|questions|notes).*",
+      '(?:topics and )?questions (?:and topics )?for (?:discussion|study).*',
+      '(?:an? )?(?:conversation|interview|q ?& ?a) with .*',
+      '(?:an? |read an |exclusive |bonus |special )*(?:excerpt|preview|sneak peek|sneak preview|teaser)(?: (?:from|of|at)\\b.*|:.*)?',
+      '(?:read on|keep reading|turn the page|continue reading) for .*|coming soon.*',
+      'まえがき|あとがき|はじめに|解説|訳者あとがき',
+    ),
+  ],
+  [
+    'page',
+    whole(
+      '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|title|frontispiece|front ?matter|back ?matter',
+      '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|credits|permissions|disclaimer|licen[cs]e|legal notices?',
+      'dedication|epigraph|maps?|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters',
+      'about (?:the |this )?(?:authors?|translators?|editors?|illustrator|publisher|book|e-?book|edition|series|type).*',
+      '(?:also|other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|by the same author.*|also (?:by|available.*)',
+      '(?:advance |more )?praise(?: for .*)?|newsletter.*|sign up .*|more info(?:rmation)?|thank you for (?:reading|buying).*',
+      '.*project gutenberg.*',
+      '表紙|奥付|扉',
+    ),
+  ],
+]
+
+const MAX_LENGTH = 120
+
+/** What a heading such as "Epilogue" or "About the Author" announces. */
+export function kindOfHeading(title: string): HeadingKind | undefined {
+  if (title.length > MAX_LENGTH) return undefined
+  const name = title
+    .toLowerCase()
+    .replace(/’/g, "'")
+    .replace(/^[#=[(\s]+|[.:=\])\s]+$/g, '')
+  return KINDS.find(([, pattern]) => pattern.test(name))?.[0]
+}

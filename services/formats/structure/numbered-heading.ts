@@ -1,0 +1,119 @@
+import {
+  type Notation,
+  notationOf,
+  NUMERAL,
+  ORDINAL,
+  valueOf,
+} from '@/services/formats/structure/numerals'
+import { looksLikeTitle, startsLowerCase } from '@/services/formats/text/shape'
+
+export type NumberedHeading = {
+  /** 'chapter', 'book' and so on; '' for a number alone or before a title. */
+  word: string
+  number: number
+  notation: Notation
+  /** The title after the number, or ''. */
+  rest: string
+}
+
+/** Words that group chapters, outermost first. */
+export const GROUP_WORDS = [
+  'volume',
+  'vol',
+  'book',
+  'part',
+  'phase',
+  'epoch',
+  'period',
+  'act',
+  'epilogue',
+]
+/** Words that always head a chapter. */
+export const CHAPTER_WORDS = ['chapter', 'chap', 'ch', 'stave', 'canto']
+/** Words that head a chapter where they are numbered in order. */
+const OTHER_WORDS = [
+  'letter',
+  'scene',
+  'adventure',
+  'story',
+  'tale',
+  'section',
+  'episode',
+  'lecture',
+  'lesson',
+  'unit',
+  'day',
+  'night',
+  'fit',
+  'case',
+  'essay',
+]
+
+const MAX_HEADING_LENGTH = 320
+const WORD = `(${[...GROUP_WORDS, ...CHAPTER_WORDS, ...OTHER_WORDS].join('|')})`
+const REST = '(\\s*[.:)\\]–—-]*\\s*)(.*)$'
+const WORD_FIRST = new RegExp(
+  `^${WORD}[.:]? ?(?:the )?(${NUMERAL})${REST}`,
+  'i',
+)
+const ORDINAL_FIRST = new RegExp(
+  `^(?:the )?(${ORDINAL}) ${WORD}\\b${REST}`,
+  'i',
+)
+const NUMBER_FIRST = new RegExp(`^(${NUMERAL})${REST}`, 'i')
+const JAPANESE = /^第(\d{1,4})章\s*(.*)$/
+const ORNAMENT = /^[#=~[(–—•·\s-]+|[#=~•·\s]+$/g
+
+/** Reads "CHAPTER XII. Title", "The Second Book", "3. Title" or "IV". */
+export function parseNumberedHeading(
+  line: string,
+): NumberedHeading | undefined {
+  if (line.length > MAX_HEADING_LENGTH) return undefined
+  const text = line.replace(ORNAMENT, '')
+
+  let match = WORD_FIRST.exec(text)
+  // "Parti" and "Chill" are words, not a word and a numeral.
+  if (match && /[^a-z]/i.test(text[match[1].length]))
+    return withWord(match[1], match[2], match[3], match[4])
+  if ((match = ORDINAL_FIRST.exec(text)))
+    return withWord(match[2], match[1], match[3], match[4])
+  if ((match = JAPANESE.exec(text)))
+    return heading('chapter', match[1], match[2])
+  if ((match = NUMBER_FIRST.exec(text)))
+    return withoutWord(match[1], match[2], match[3])
+  return undefined
+}
+
+function withWord(word: string, numeral: string, gap: string, rest: string) {
+  // "Chapter 3 of the manual…" and "Part two, she said" are prose.
+  const isSentence =
+    rest !== '' &&
+    gap.trim() === '' &&
+    (startsLowerCase(rest) || (/^[,;!?]/.test(rest) && !looksLikeTitle(rest)))
+  if (isSentence || (startsLowerCase(word) && rest !== '')) return undefined
+  return heading(word.toLowerCase(), numeral, rest)
+}
+
+function withoutWord(numeral: string, gap: string, rest: string) {
+  if (startsLowerCase(numeral)) return undefined
+  if (rest === '') return heading('', numeral, '')
+  if (!/^['"‘“]?[A-Z]/.test(rest) || gap === '') return undefined
+  // "I AM BORN" and "One Day" need punctuation to be a number and a title.
+  const isPunctuated = gap.trim() !== '' && gap !== '-'
+  const isPlainNumber =
+    notationOf(numeral) !== 'words' && numeral !== 'I' && looksLikeTitle(rest)
+  return isPunctuated || isPlainNumber ? heading('', numeral, rest) : undefined
+}
+
+const heading = (word: string, numeral: string, rest: string) => ({
+  word,
+  number: valueOf(numeral),
+  notation: notationOf(numeral),
+  rest,
+})
+
+export const isGroupHeading = (heading?: NumberedHeading) =>
+  heading !== undefined && GROUP_WORDS.includes(heading.word)
+
+export const isChapterHeading = (heading?: NumberedHeading) =>
+  heading !== undefined && CHAPTER_WORDS.includes(heading.word)

@@ -1,0 +1,36 @@
+const SENTENCE_END = /[.!?…:—-]['"’”)\]]*$/
+const SMALL_WORD =
+  /^(?:a|an|and|as|at|but|by|de|for|from|in|into|is|of|off|on|or|over|the|to|under|up|upon|with)$/
+const MAX_TITLE_LENGTH = 160
+
+export const countWords = (line: string) => line.split(' ').length
+
+export const endsSentence = (text: string) => SENTENCE_END.test(text.slice(-5))
+
+export const startsLowerCase = (text: string) => /^[a-zà-ÿ]/.test(text)
+
+/** False for scene breaks, rules and ornaments. */
+export const hasWords = (text: string) =>
+  /[A-Za-z\dÀ-ÖØ-öø-\u1fff\u3040-\ud7ff]/.test(text)
+
+export const isUpperCase = (text: string) =>
+  !/[a-z]/.test(text) && /[A-Z]/.test(text)
+
+/** Short and in capitals or Title Case, and not a line of dialogue. */
+export function looksLikeTitle(text: string): boolean {
+  if (text.length > MAX_TITLE_LENGTH || /[,;]['"’”]?$/.test(text)) return false
+  if (isUpperCase(text)) return true
+  if (/^['"‘“].*[.!?—-]['"’”]$/.test(text) || startsLowerCase(text))
+    return false
+  return text
+    .split(' ')
+    .every((word) => !startsLowerCase(word) || SMALL_WORD.test(word))
+}
+
+export const isProse = (text: string) =>
+  text.length > MAX_TITLE_LENGTH ||
+  (endsSentence(text) && !looksLikeTitle(text))
+
+/** For comparing a heading with its copy in a contents list or a bookmark. */
+export const comparable = (text: string) =>
+  text.toLowerCase().replace(/[^a-z\d\u3040-\ud7ff]+/g, '')

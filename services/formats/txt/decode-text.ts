@@ -1,0 +1,37 @@
+import '@/services/formats/engine/install-text-decoder'
+
+import { getBOMEncoding } from '@exodus/bytes/encoding.js'
+import { chardet } from 'jschardet'
+
+import { Refusal } from '@/services/formats/refusal'
+import { decodeInSteps } from '@/services/formats/text/decode-in-steps'
+import type { Checkpoint } from '@/services/pacing'
+
+/** What English books come in, by jschardet's name and the WHATWG label. */
+const LABELS: Record<string, string | undefined> = {
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16le',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  cp1252: 'windows-1252',
+  cp932: 'shift_jis',
+}
+
+const detect = (bytes: Uint8Array) =>
+  chardet.detect(bytes, {
+    includeEncodings: Object.keys(LABELS),
+    compatNames: false,
+  }).encoding
+
+export function decodeText(bytes: Uint8Array, checkpoint: Checkpoint) {
+  const label = LABELS[detect(bytes) ?? '']
+  if (!label) throw new Refusal('unsupported')
+  return decodeInSteps(bytes, getBOMEncoding(bytes) ?? label, checkpoint)
+}
+
+/** Any sample that needs the detector's statistical models loads them. */
+export const warmUpDecoder = () =>
+  detect(
+    Uint8Array.from('Un caf\xe9 au lait', (letter) => letter.charCodeAt(0)),
+  )
