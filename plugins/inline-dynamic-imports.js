@@ -5,7 +5,8 @@ const READERS = /[\\/](?:services[\\/]formats|pdfjs-dist)[\\/]/
  *
  * A literal one becomes a deferred `require`: still run only when needed, but
  * kept in the main bundle, so that the web build imports books offline.
- * pdf.js also has computed ones, never reached here, that Hermes cannot compile.
+ * pdf.js also has computed ones and `import.meta`, which it does not need here
+ * and Hermes cannot compile.
  */
 module.exports = ({ template, types }) => ({
   name: 'inline-dynamic-imports',
@@ -13,6 +14,10 @@ module.exports = ({ template, types }) => ({
     Program(program, { filename }) {
       if (!READERS.test(filename ?? '')) return
       program.traverse({
+        MetaProperty(meta) {
+          if (meta.node.meta.name === 'import')
+            meta.replaceWith(types.objectExpression([]))
+        },
         CallExpression(call) {
           if (!types.isImport(call.node.callee)) return
           const [source] = call.node.arguments

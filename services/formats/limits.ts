@@ -22,3 +22,6 @@ export const MAX_OUTLINE_DEPTH = 32
 export const MAX_PARAGRAPHS = 500_000
 
 export const MAX_PDF_PAGES = 10_000
+
+/** Stops a long PDF early. English takes under six characters a word. */
+export const MAX_PDF_CHARACTERS = 8 * MAX_WORDS

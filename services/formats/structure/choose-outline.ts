@@ -8,6 +8,7 @@ import {
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
+import { joinSplitHeadings } from '@/services/formats/structure/split-headings'
 import type { Checkpoint } from '@/services/pacing'
 
 /** An entry that the file itself does not list is `inferred`. */
@@ -25,11 +26,12 @@ const MAX_TITLE_BLOCKS = 3
 
 /** The file's own contents, completed from the text, or else the text's headings. */
 export async function chooseOutline(
-  { blocks, outline }: Draft,
+  { blocks, outline: entries }: Draft,
   measure: Measure,
   checkpoint: Checkpoint,
 ): Promise<ChosenOutline> {
   const { chapters, named } = await inferOutline(blocks, measure, checkpoint)
+  const outline = joinSplitHeadings(entries, measure)
   const endOf = (i: number) => outline[i + 1]?.at ?? blocks.length
   const total = measure(0, blocks.length)
 

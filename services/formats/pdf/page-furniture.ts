@@ -1,0 +1,113 @@
+import type { Line } from '@/services/formats/pdf/lines'
+import type { Typography } from '@/services/formats/pdf/typography'
+import { inSteps } from '@/services/formats/steps'
+import { isProse } from '@/services/formats/text/shape'
+import type { Checkpoint } from '@/services/pacing'
+
+const PAGE_NUMBER =
+  /^[-–—[(|•·\s]*(?:(?:[Pp]age|PAGE|p\.) ?)?(?:\d{1,4}|[ivx]{1,6})(?: ?(?:of|\/) ?\d{1,4})?[-–—\])|•·\s]*$/
+const MAX_MARGIN_LINES = 3
+/** In units of the leading: how far a header stands from the text. */
+const MARGIN_GAP = 1.35
+const MIN_REPEATS = 3
+const HEADING_SIZE = 1.2
+
+/** Finds running headers, footers and page numbers. */
+export async function findFurniture(
+  pages: Line[][],
+  typography: Typography,
+  checkpoint: Checkpoint,
+): Promise<Set<Line>> {
+  const furniture = new Set<Line>()
+  const rows = new Map<number, Line[]>()
+  const repeats = new Map<string, number>()
+  await inSteps(pages, checkpoint, (page) => {
+    const downwards = [...page].sort((a, b) => b.y - a.y)
+    const edges = [downwards, [...downwards].reverse()]
+    for (const [outermost] of edges)
+      if (outermost && isPageNumber(outermost, typography))
+        furniture.add(outermost)
+    for (const line of new Set(
+      edges.flatMap((lines) => marginLines(lines, typography.leading)),
+    )) {
+      const row = Math.round(line.y / 3)
+      if (!rows.has(row)) rows.set(row, [])
+      rows.get(row)?.push(line)
+      for (const key of keysOf(line))
+        repeats.set(key, (repeats.get(key) ?? 0) + 1)
+    }
+  })
+
+  await inSteps([...rows.values()], checkpoint, (row) => {
+    const running = row.filter((line) => {
+      const times = Math.max(
+        ...keysOf(line).map((key) => repeats.get(key) ?? 0),
+      )
+      const isOnMostPages = times > pages.length / 2
+      return line.size > typography.size * HEADING_SIZE || isProse(line.text)
+        ? isOnMostPages && times >= MIN_REPEATS
+        : furniture.has(line) ||
+            times >= MIN_REPEATS ||
+            (isOnMostPages && times > 1)
+    })
+    if (running.length < row.length / 3) return
+    // A short chapter's header hardly repeats, but it stands where the others do.
+    const isHeaderRow =
+      running.length >= row.length * 0.6 && row.length > pages.length / 4
+    for (const line of isHeaderRow ? row : running) furniture.add(line)
+  })
+  return furniture
+}
+
+const isPageNumber = ({ text, size }: Line, body: Typography) =>
+  size <= body.size * HEADING_SIZE && PAGE_NUMBER.test(text)
+
+/** The few lines at one edge of a page that a gap parts from the rest. */
+function marginLines(inwards: Line[], leading: number): Line[] {
+  const count =
+    inwards
+      .slice(0, MAX_MARGIN_LINES)
+      .findIndex(
+        (line, i) =>
+          !(Math.abs(line.y - inwards[i + 1]?.y) <= leading * MARGIN_GAP),
+      ) + 1
+  const isWholePage = count === inwards.length && count > 1
+  if (isWholePage) return []
+  // A page number may stand outside a footer, with a gap of its own.
+  return count === 1 && PAGE_NUMBER.test(inwards[0].text) && inwards.length > 2
+    ? [
+        inwards[0],
+        ...marginLines(inwards.slice(1, 2 + MAX_MARGIN_LINES), leading).slice(
+          0,
+          1,
+        ),
+      ]
+    : inwards.slice(0, count)
+}
+
+/** A line's text, and the same with each number counted from its page. */
+function keysOf({ text, page }: Line): string[] {
+  const numbers = /^chapter \d+$/i.test(text) ? [] : [...text.matchAll(/\d+/g)]
+  return [
+    text,
+    ...numbers
+      .slice(0, 6)
+      .map(
+        ({ 0: digits, index }) =>
+          `${text.slice(0, index)}#${Number(digits) - page}#${text.slice(index + digits.length)}`,
+      ),
+  ]
+}
+
+const FOOTNOTE_SIZE = 0.9
+
+/** Cuts off small type that ends a page and opens with a note's mark. */
+export function withoutFootnotes(page: Line[], { size }: Typography): Line[] {
+  let start = page.length
+  while (start > 0 && page[start - 1].size < size * FOOTNOTE_SIZE) start--
+  const mark = page.findIndex(
+    ({ text }, i) =>
+      i >= start && /^(?:\d{1,3}\.?|[*†‡]+) ?['"‘“(]?[A-Za-z]/.test(text),
+  )
+  return start > 0 && mark > 0 ? page.slice(0, mark) : page
+}
