@@ -1,0 +1,36 @@
+import type { DictionaryAsset } from '@/services/dictionary/entry'
+
+import type { WrittenEntry } from './entries'
+import { orderByRank } from './ranks'
+import { collectReadings } from './readings'
+import type { Sources } from './sources'
+
+export function buildAsset(
+  entries: WrittenEntry[],
+  sources: Sources,
+): DictionaryAsset {
+  const readings = collectReadings(entries, sources)
+  const ranked = orderByRank(entries, readings, sources)
+
+  const forms = new Map(ranked.map(({ lemma }) => [lemma, new Set<string>()]))
+  const homographs: string[] = []
+  for (const [spelling, all] of readings) {
+    for (const { lemma } of all)
+      if (lemma !== spelling) forms.get(lemma)?.add(spelling)
+    if (all.every(({ lemma }) => lemma === all[0].lemma)) continue
+    const listed = all.map(
+      ({ lemma, role, uses }) =>
+        `${lemma} ${role} ${Math.log(uses).toFixed(1)}`,
+    )
+    homographs.push([spelling, ...new Set(listed)].join('|'))
+  }
+
+  return {
+    lemmas: ranked.map(({ lemma }) => lemma).join('\n'),
+    forms: [...forms.values()].map((own) => [...own].join(' ')).join('\n'),
+    details: ranked
+      .map(({ pos, gloss, example }) => `${pos}|${gloss}|${example}`)
+      .join('\n'),
+    homographs: homographs.join('\n'),
+  }
+}

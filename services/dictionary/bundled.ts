@@ -1,0 +1,5 @@
+import asset from '@/assets/dictionary.json'
+
+import { openDictionary } from './dictionary'
+
+export const dictionary = openDictionary(asset)
