@@ -12,8 +12,8 @@ const SLICE_MS = 30
 export const uninterrupted: Checkpoint = async () => {}
 
 export function createCheckpoint(
-  onProgress: (share: number) => void,
-  isCancelled: () => boolean,
+  onProgress: (share: number) => void = () => {},
+  isCancelled = () => false,
 ): Checkpoint {
   let sliceStart = Date.now()
   return async (share) => {

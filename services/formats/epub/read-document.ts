@@ -21,11 +21,17 @@ export type EpubDocument = {
 }
 
 /** What holds for the text inside an element. */
-type Scope = { isSkipped?: boolean; isMatter?: boolean; headingLevel?: number }
+type Scope = {
+  isSkipped?: boolean
+  isMatter?: boolean
+  isPreformatted?: boolean
+  headingLevel?: number
+}
 
 const CHARACTERS_PER_STEP = 64 * 1024
 const SUBTITLE_LEVEL = 6
 const NOTE_MARK = /^\s*[[(]?(?:\d{1,4}|[*†‡§]+|[a-z])[\])]?\s*$/
+const BLANK_LINE = /\n[ \t\r]*\n/
 const DROP_CAP = /^['"‘“]?[A-Z]$/
 
 /** Turns one XHTML file into paragraphs, however sloppy its markup. */
@@ -80,6 +86,7 @@ export async function readDocument(
       return BLOCK_TAGS.has(tag)
         ? { ...scope, isMatter: role === 'matter' }
         : scope
+    if (tag === 'pre') return { ...scope, isPreformatted: true }
     if (tag.length === 2 && tag[0] === 'h' && tag !== 'hr')
       return { ...scope, headingLevel: Number(tag[1]) || undefined }
     return role === 'heading' && BLOCK_TAGS.has(tag)
@@ -113,7 +120,13 @@ export async function readDocument(
         if (!scope.isSkipped) scope = enter(tag, roleOf(tag, attributes))
       },
       ontext(piece) {
-        if (!scope.isSkipped) text += piece
+        if (scope.isSkipped) return
+        if (!scope.isPreformatted) text += piece
+        else
+          piece.split(BLANK_LINE).forEach((paragraph, i) => {
+            if (i > 0) endBlock()
+            text += paragraph
+          })
       },
       onclosetag(tag) {
         if (BLOCK_TAGS.has(tag)) endBlock()

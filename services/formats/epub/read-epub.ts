@@ -80,6 +80,7 @@ async function readOutline(
   ] as const) {
     if (!file || outline.length > 1) continue
     const links = parse(await readXmlEntry(file, checkpoint))
+    const linked = new Set<Place>()
     let missingChapters = 0
     const entries = links.flatMap(({ title, depth, href }, i) => {
       const target =
@@ -90,8 +91,12 @@ async function readOutline(
       if (!entry && parseNumberedHeading(label)) missingChapters++
       const place = entry && places.get(entry)
       if (!place) return []
-      const offset =
-        place.anchors.get(id) ?? place.anchors.get(percentDecoded(id)) ?? 0
+      const anchor =
+        place.anchors.get(id) ?? place.anchors.get(percentDecoded(id))
+      // A lost anchor would put a later chapter's name on the file's first one.
+      if (id !== '' && anchor === undefined && linked.has(place)) return []
+      linked.add(place)
+      const offset = anchor ?? 0
       return [{ title: label, depth, at: place.start + offset }]
     })
     // Contents whose links nearly all fail are stale; a few gaps are lost chapters.

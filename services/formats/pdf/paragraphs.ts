@@ -4,7 +4,6 @@ import {
   commonestSize,
   type Typography,
 } from '@/services/formats/pdf/typography'
-import type { WordMender } from '@/services/formats/pdf/word-breaks'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
@@ -15,6 +14,7 @@ import {
   startsLowerCase,
 } from '@/services/formats/text/shape'
 import { tidy } from '@/services/formats/text/tidy'
+import type { LineJoiner } from '@/services/formats/text/word-breaks'
 import type { Checkpoint } from '@/services/pacing'
 
 /** A line, with what its place on the page says about it. */
@@ -43,14 +43,14 @@ export async function toParagraphs(
   pages: Line[][],
   breaks: Set<Line | undefined>,
   typography: Typography,
-  mender: WordMender,
+  joinLines: LineJoiner,
   checkpoint: Checkpoint,
 ) {
   const blocks: Block[] = []
   const blockAt = new Map<Line | undefined, number>()
   let open: Placed[] = []
   const close = () => {
-    const text = tidy(joinLines(open, mender))
+    const text = tidy(joinLines(open))
     if (hasWords(text))
       blocks.push({
         text,
@@ -166,14 +166,3 @@ function startsParagraph(
 const isHeadingText = (text: string) =>
   !isProse(text) &&
   (parseNumberedHeading(text) ?? kindOfHeading(text)) !== undefined
-
-function joinLines(lines: Line[], mender: WordMender): string {
-  return lines
-    .map(({ text, dropCap }, i) => {
-      const own = dropCap ? mender.withDropCap(dropCap, text) : text
-      if (i === lines.length - 1) return own
-      const joint = mender.joint(text, lines[i + 1].text)
-      return joint === undefined ? own.slice(0, -1) : own + joint
-    })
-    .join('')
-}

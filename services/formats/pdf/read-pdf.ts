@@ -12,7 +12,6 @@ import {
 } from '@/services/formats/pdf/page-furniture'
 import { toParagraphs } from '@/services/formats/pdf/paragraphs'
 import { measureTypography } from '@/services/formats/pdf/typography'
-import { learnSpelling } from '@/services/formats/pdf/word-breaks'
 import { Refusal } from '@/services/formats/refusal'
 import {
   isChapterHeading,
@@ -20,13 +19,14 @@ import {
 } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import { tidy } from '@/services/formats/text/tidy'
+import { learnSpelling } from '@/services/formats/text/word-breaks'
 import { type Checkpoint, stage } from '@/services/pacing'
 
 /** A scan may still have text on its title page or in a stamp. */
 const MIN_SHARE_OF_PAGES_WITH_TEXT = 0.15
 /** What programs put in the title and author fields on their own. */
 const PLACEHOLDER =
-  /^(?:untitled.*|unknown|anonymous|unspecified|admin(?:istrator)?|user|owner|無題.*|microsoft word - .*|.*\.(?:docx?|pdf|dvi|tex|indd|qxd|rtf|txt|odt|html?))?$/i
+  /^(?:untitled.*|title page|[a-z]:\\.*|unknown|anonymous|unspecified|admin(?:istrator)?|user|owner|無題.*|microsoft word - .*|.*\.(?:docx?|pdf|dvi|tex|indd|qxd|rtf|txt|odt|html?))?$/i
 
 export const readPdf: DraftReader = async (bytes, checkpoint) => {
   const { printed, bookmarks, metadata } = await withPdf(
@@ -54,7 +54,7 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
   )
     throw new Refusal('no-text')
 
-  const mender = await learnSpelling(
+  const joinLines = await learnSpelling(
     pages.flat(),
     stage(checkpoint, 0.94, 0.97),
   )
@@ -63,7 +63,7 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
     pages,
     new Set(targets),
     typography,
-    mender,
+    joinLines,
     stage(checkpoint, 0.97, 1),
   )
   const outline = bookmarks.flatMap(({ title, depth }, i) => {

@@ -8,7 +8,7 @@ import { withoutGutenbergWrapper } from '@/services/formats/structure/gutenberg'
 import { measureBlocks } from '@/services/formats/structure/measure'
 import { cutIntoParts } from '@/services/formats/structure/parts'
 import {
-  refuseNonEnglish,
+  refuseOtherScripts,
   refuseTooLong,
 } from '@/services/formats/structure/refuse-unfit'
 import { cutSections } from '@/services/formats/structure/sections'
@@ -41,7 +41,7 @@ export async function assembleBook(
   const paragraphs = ownChapters.flatMap((chapter) => chapter.blocks)
   if (paragraphs.length === 0) throw new Refusal('no-text')
   await refuseTooLong(paragraphs, stage(checkpoint, 0.7, 0.8))
-  refuseNonEnglish(paragraphs)
+  refuseOtherScripts(paragraphs)
 
   // A PDF's headings are a guess from its layout, so only bookmarks give chapters.
   const hasChapters =

@@ -1,9 +1,11 @@
+import type { Block } from '@/services/formats/draft'
 import type { NumberedCandidate } from '@/services/formats/structure/candidates'
 import { type Measure, median } from '@/services/formats/structure/measure'
 import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
+import { startsLowerCase } from '@/services/formats/text/shape'
 
 /** A numbered list inside a chapter has items far smaller than this share. */
 const MIN_SHARE_OF_EVEN_SPLIT = 0.2
@@ -15,9 +17,10 @@ const styleOf = ({ numbered }: NumberedCandidate) =>
 /** Picks the numbered headings that are the book's chapters and their groups. */
 export function chooseSeries(
   candidates: NumberedCandidate[],
+  blocks: Block[],
   measure: Measure,
-  end: number,
 ): NumberedCandidate[] {
+  const end = blocks.length
   const styles = new Map<string, NumberedCandidate[]>()
   for (const candidate of candidates) {
     const style = styleOf(candidate)
@@ -39,10 +42,20 @@ export function chooseSeries(
         (covered / members.length) * MIN_SHARE_OF_EVEN_SPLIT
     )
   }
+  // Page numbers count up too, but they mostly interrupt a sentence.
+  const followsFullStops = (members: NumberedCandidate[]) =>
+    members.filter(
+      ({ at }) =>
+        at > 0 && at + 1 < end && startsLowerCase(blocks[at + 1].text),
+    ).length <=
+    members.length / 4
   const main =
     others.find(([first]) => isChapterHeading(first.numbered)) ??
     // The outermost series opens first: "I. A Title" comes before its "I".
-    others.filter(spansTheBook).sort((a, b) => a[0].at - b[0].at)[0] ??
+    others
+      .filter(followsFullStops)
+      .filter(spansTheBook)
+      .sort((a, b) => a[0].at - b[0].at)[0] ??
     []
 
   // Letters may open a book, and the word for chapter may change midway.

@@ -1,20 +1,19 @@
 import { formatsCopy } from '@/constants/copy/formats'
 import type { Block } from '@/services/formats/draft'
-import { LONG_PROSE, sum } from '@/services/formats/structure/measure'
+import { LONG_PROSE, sizeOf, sum } from '@/services/formats/structure/measure'
+import { isMatterTitle } from '@/services/formats/structure/named-heading'
 import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
 import type { Section } from '@/services/formats/structure/sections'
 import { storyBlocks } from '@/services/formats/structure/story-blocks'
-import { comparable } from '@/services/formats/text/shape'
+import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
 export type Chapter = { title: string; blocks: Block[] }
 
 type Unlabelled = { section: Section; blocks: Block[] }
-
-const sizeOf = (blocks: Block[]) => sum(blocks.map(({ text }) => text.length))
 
 /** Folds sub-sections into their chapter and groups into their chapters' labels. */
 export async function gatherChapters(
@@ -25,6 +24,7 @@ export async function gatherChapters(
   const chapters: Unlabelled[] = []
   const folded = new Set<Section>()
   const inStory = new Set(story)
+  const roots = story.filter(({ parent }) => !parent)
   let carried: Block[] = []
   for (const [i, section] of story.entries()) {
     await checkpoint(i / story.length)
@@ -37,8 +37,9 @@ export async function gatherChapters(
       continue
     }
     const hasChildren = section.children.some((child) => inStory.has(child))
-    if (hasChildren && isOneChapter(section, story, bookTitle))
+    if (hasChildren && isOneChapter(section, roots, bookTitle))
       folded.add(section)
+    else if (isOnlyTitlePage(section, blocks)) continue
     else if (hasChildren && sizeOf(blocks) < LONG_PROSE) {
       // A part's epigraph is read just before its first chapter.
       carried = carried.concat(blocks)
@@ -54,20 +55,30 @@ export async function gatherChapters(
   )
 }
 
+/** A volume's title page, between the chapters of an omnibus. */
+const isOnlyTitlePage = ({ numbered, kind }: Section, blocks: Block[]) =>
+  !numbered &&
+  !kind &&
+  blocks.every(({ text }) => looksLikeTitle(text)) &&
+  sizeOf(blocks) < LONG_PROSE / 4
+
 /** Whether a section's children are its sub-sections rather than chapters. */
-function isOneChapter(section: Section, story: Section[], bookTitle: string) {
+function isOneChapter(section: Section, roots: Section[], bookTitle: string) {
   const { numbered, children, parent, title, size } = section
   if (
     isGroupHeading(numbered) ||
     children.some((child) => isChapterHeading(child.numbered))
   )
     return false
-  if (numbered?.word) return true
+  if (
+    isChapterHeading(numbered) ||
+    (children.length === 1 && !children[0].numbered && section.kind === 'story')
+  )
+    return true
   if (comparable(title) === comparable(bookTitle)) return false
-  const peers = (
-    parent?.children ?? story.filter((other) => !other.parent)
-  ).filter(({ kind }) => !kind)
+  const peers = (parent?.children ?? roots).filter(({ kind }) => !kind)
   if (peers.length < 2) return false
+  if (numbered?.word) return true
   if (children.some((child) => child.numbered))
     return (
       children.every((child) => !child.numbered?.rest) &&
@@ -76,7 +87,8 @@ function isOneChapter(section: Section, story: Section[], bookTitle: string) {
       ).length >
         peers.length / 2
     )
-  return size > LONG_PROSE / 2
+  // A part has next to no text before its first chapter.
+  return size > (numbered ? LONG_PROSE / 4 : LONG_PROSE / 2)
 }
 
 function label(chapters: Unlabelled[], bookTitle: string): Chapter[] {
@@ -87,13 +99,24 @@ function label(chapters: Unlabelled[], bookTitle: string): Chapter[] {
       return title !== '' && (seen.has(key) || !seen.add(key))
     },
   )
-  const groupsOf = ({ parent }: Section): string[] =>
-    !parent
-      ? []
-      : comparable(parent.title) === comparable(bookTitle) ||
-          (parent.kind && parent.kind !== 'story')
-        ? groupsOf(parent)
-        : [...groupsOf(parent), parent.title]
+  const ancestorsOf = ({ parent }: Section): Section[] =>
+    parent ? [...ancestorsOf(parent), parent] : []
+  const lastOnes =
+    chapters.length > 0
+      ? ancestorsOf(chapters[chapters.length - 1].section)
+      : []
+  const sharedByAll = lastOnes.filter((group) =>
+    ancestorsOf(chapters[0].section).includes(group),
+  )
+  const groupsOf = (section: Section) =>
+    ancestorsOf(section)
+      .filter(
+        (group) =>
+          !sharedByAll.includes(group) &&
+          !isMatterTitle(group.title) &&
+          comparable(group.title) !== comparable(bookTitle),
+      )
+      .map(({ title }) => title)
 
   const total = sum(chapters.map(({ blocks }) => sizeOf(blocks)))
   let offset = 0

@@ -1,12 +1,10 @@
-import type { Block, Draft, OutlineEntry } from '@/services/formats/draft'
+import type { Draft, OutlineEntry } from '@/services/formats/draft'
+import { unlistedHeadings } from '@/services/formats/structure/complete-outline'
 import { inferOutline } from '@/services/formats/structure/infer-outline'
-import { type Measure, median } from '@/services/formats/structure/measure'
-import { kindOfHeading } from '@/services/formats/structure/named-heading'
-import {
-  isChapterHeading,
-  isGroupHeading,
-  parseNumberedHeading,
-} from '@/services/formats/structure/numbered-heading'
+import { outlineByLayout } from '@/services/formats/structure/layout-outline'
+import type { Measure } from '@/services/formats/structure/measure'
+import { isMatterTitle } from '@/services/formats/structure/named-heading'
+import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import { joinSplitHeadings } from '@/services/formats/structure/split-headings'
 import type { Checkpoint } from '@/services/pacing'
@@ -22,112 +20,57 @@ export type ChosenOutline = {
 
 /** One entry with this much of the book is a link to its start, not a chapter. */
 const THIN_SHARE = 0.7
-const MAX_TITLE_BLOCKS = 3
 
 /** The file's own contents, completed from the text, or else the text's headings. */
 export async function chooseOutline(
-  { blocks, outline: entries }: Draft,
+  { blocks, outline }: Draft,
   measure: Measure,
   checkpoint: Checkpoint,
 ): Promise<ChosenOutline> {
-  const { chapters, named } = await inferOutline(blocks, measure, checkpoint)
-  const outline = joinSplitHeadings(entries, measure)
-  const endOf = (i: number) => outline[i + 1]?.at ?? blocks.length
-  const total = measure(0, blocks.length)
+  const listed = joinSplitHeadings(outline, measure)
+  const inferred = await inferOutline(blocks, measure, checkpoint)
 
-  const storySizes = outline.flatMap(({ title, at }, i) =>
-    isMatterTitle(title) ? [] : [measure(at, endOf(i))],
+  const storyEntries = listed.filter(({ title }) => !isMatterTitle(title))
+  const starts = [0, ...listed.map(({ at }) => at)]
+  const isThin =
+    storyEntries.length < 2 ||
+    starts.some(
+      (at, i) =>
+        measure(at, starts[i + 1] ?? blocks.length) >
+        measure(0, blocks.length) * THIN_SHARE,
+    )
+  const found =
+    isThin && inferred.chapters.length === 0
+      ? outlineByLayout(blocks, measure)
+      : inferred.chapters
+  // A title page, a byline and "Start" are not three chapters.
+  const listedChapters = storyEntries.filter(({ title }) =>
+    parseNumberedHeading(title),
   )
-  const largest = outline.reduce(
-    (most, { at }, i) => Math.max(most, measure(at, endOf(i))),
-    measure(0, outline[0]?.at ?? blocks.length),
-  )
-  const isUsable = storySizes.length > 1 && largest < total * THIN_SHARE
 
-  if (!isUsable) {
-    const found =
-      chapters.length > 0
-        ? chapters
-        : (byMarkup(blocks) ?? byFiles(blocks, measure))
-    if (
-      found.length > Math.max(1, storySizes.length) ||
-      storySizes.length < 2
-    ) {
-      const isChapter = ({ title }: OutlineEntry) =>
-        parseNumberedHeading(title) !== undefined
-      const depth = found.reduce(
-        (most, entry) => Math.max(most, entry.depth),
-        0,
-      )
-      const own = outline.filter(
-        (entry) =>
-          isMatterTitle(entry.title) ||
-          (found.length === 0 && isChapter(entry)),
-      )
-      const extra = [...own, ...named].map((entry) => ({ ...entry, depth }))
-      return {
-        headings: merge([], [...found, ...extra]),
-        source:
-          found.length > 0
-            ? 'inferred'
-            : own.some(isChapter)
-              ? 'listed'
-              : 'none',
-      }
-    }
+  if (
+    !isThin ||
+    (listedChapters.length > 0 && listedChapters.length >= found.length)
+  ) {
+    const additions = unlistedHeadings(listed, inferred, blocks, measure)
+    return { headings: merge(listed, additions), source: 'listed' }
   }
-
-  const additions: Heading[] = []
-  const hasChapters = outline.some(({ title }) =>
-    isChapterHeading(parseNumberedHeading(title)),
-  )
-  const unlisted = [...chapters, ...named].sort((a, b) => a.at - b.at)
-  const isNamed = new Set(named)
-  let next = 0
-  for (let i = -1; i < outline.length; i++) {
-    const { title, at, depth } = outline[i] ?? { title: '', at: 0, depth: 0 }
-    const inside: OutlineEntry[] = []
-    while (unlisted[next]?.at < endOf(i)) inside.push(unlisted[next++])
-    const parent = parseNumberedHeading(title)
-    const isOwnHeading = (entry: OutlineEntry) =>
-      i >= 0 && entry.at - at < MAX_TITLE_BLOCKS && measure(at, entry.at) < 100
-    const inner = inside.filter((entry) => !isNamed.has(entry))
-    const holdsChapters =
-      inner.length > 1 &&
-      (isGroupHeading(parent) || !(parent || isMatterTitle(title)))
-
-    for (const entry of inside) {
-      const { headingLevel, opensFile } = blocks[entry.at]
-      const numbered = parseNumberedHeading(entry.title)
-      if (isNamed.has(entry)) {
-        if (
-          !isOwnHeading(entry) &&
-          (headingLevel || opensFile || kindOfHeading(entry.title) === 'end')
-        )
-          additions.push({ ...entry, depth })
-      } else if (
-        holdsChapters &&
-        (isChapterHeading(numbered) ||
-          (isGroupHeading(parent) && !isGroupHeading(numbered)))
-      ) {
-        additions.push({ ...entry, depth: depth + 1 })
-      } else if (
-        hasChapters &&
-        isChapterHeading(numbered) &&
-        !isOwnHeading(entry) &&
-        (headingLevel || opensFile) &&
-        kindOfHeading(title) !== 'notes'
-      ) {
-        additions.push({ ...entry, depth })
-      }
-    }
+  const depth = found.reduce((most, entry) => Math.max(most, entry.depth), 0)
+  const kept =
+    found.length > 0
+      ? listed.filter(({ title }) => isMatterTitle(title))
+      : listed
+  const taken = new Set(kept.map(({ at }) => at))
+  const besideChapters = (entry: OutlineEntry) => ({ ...entry, depth })
+  return {
+    headings: merge(
+      kept.map(besideChapters),
+      [...found, ...inferred.named.map(besideChapters)].filter(
+        ({ at }) => !taken.has(at),
+      ),
+    ),
+    source: found.length > 0 ? 'inferred' : 'none',
   }
-  return { headings: merge(outline, additions), source: 'listed' }
-}
-
-function isMatterTitle(title: string) {
-  const kind = kindOfHeading(title)
-  return kind !== undefined && kind !== 'story'
 }
 
 function merge(listed: Heading[], additions: Heading[]): Heading[] {
@@ -136,31 +79,4 @@ function merge(listed: Heading[], additions: Heading[]): Heading[] {
     .filter(({ at }) => !seen.has(at) && seen.add(at))
     .map((entry) => ({ ...entry, inferred: true }))
   return inReadingOrder([...listed, ...inferred])
-}
-
-/** The highest level of heading that the book uses more than once. */
-function byMarkup(blocks: Block[]): OutlineEntry[] | undefined {
-  const headings = blocks.flatMap(({ text, headingLevel }, at) =>
-    headingLevel && !isMatterTitle(text)
-      ? [{ title: text, at, depth: 0, headingLevel }]
-      : [],
-  )
-  return [1, 2, 3]
-    .map((level) =>
-      headings.filter(({ headingLevel }) => headingLevel <= level),
-    )
-    .find((entries) => entries.length > 1)
-}
-
-/** Converters split a long file by size; such pieces are not chapters. */
-const SPLIT_BY_SIZE = 100_000
-
-function byFiles(blocks: Block[], measure: Measure): OutlineEntry[] {
-  const files = blocks.flatMap(({ text, opensFile, headingLevel }, at) =>
-    opensFile ? [{ title: headingLevel ? text : '', at, depth: 0 }] : [],
-  )
-  const sizes = files.map(({ at }, i) =>
-    measure(at, files[i + 1]?.at ?? blocks.length),
-  )
-  return files.length > 1 && median(sizes) < SPLIT_BY_SIZE ? files : []
 }

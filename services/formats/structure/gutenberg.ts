@@ -15,7 +15,7 @@ const MAX_CREDIT_LENGTH = 600
 
 const field = (header: Block[], name: string) => {
   const pattern = new RegExp(
-    `(?:^| )${name} ?: (.+?)(?: (?:Author|Illustrator|Translators?|Editor|(?:Release|Posting) [Dd]ate|Language) ?:|$)`,
+    `${name} ?: (.+?)(?: (?:Author|Illustrator|Translators?|Editor|(?:Release|Posting) [Dd]ate|Language) ?:|$)`,
   )
   return header.map(({ text }) => pattern.exec(text)?.[1]).find(Boolean)
 }

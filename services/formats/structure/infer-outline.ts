@@ -13,6 +13,7 @@ import {
   GROUP_WORDS,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
+import { withoutSectionsOfMatter } from '@/services/formats/structure/sections-of-matter'
 import { isProse, looksLikeTitle } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
@@ -36,12 +37,21 @@ export async function inferOutline(
   const candidates = all.filter(
     ({ at }) => !lists.some(({ from, to }) => at >= from && at < to),
   )
-  const series = chooseSeries(
-    candidates.filter(isNumbered),
+  const series = withoutSectionsOfMatter(
+    chooseSeries(candidates.filter(isNumbered), blocks, measure),
+    candidates,
     measure,
     blocks.length,
   )
-  const taken = new Set(all.map(({ at }) => at))
+  // In "CHAPTER I / INTRODUCTION" the second line is the chapter's title.
+  const titleLines = new Set(
+    series
+      .filter(({ numbered }) => !numbered.rest && !isGroupHeading(numbered))
+      .map(({ at }) => at + 1),
+  )
+  const isOwnHeading = ({ at, numbered }: Candidate) =>
+    numbered !== undefined || !titleLines.has(at)
+  const taken = new Set(all.filter(isOwnHeading).map(({ at }) => at))
 
   const titleOf = ({ at, text, numbered }: Candidate) => {
     const next = blocks[at + 1]
@@ -77,7 +87,7 @@ export async function inferOutline(
 
   const named = [
     ...candidates
-      .filter(({ kind }) => kind)
+      .filter((candidate) => candidate.kind && isOwnHeading(candidate))
       .map((candidate) => ({
         title: candidate.kind === 'story' ? titleOf(candidate) : candidate.text,
         at: candidate.at,

@@ -1,7 +1,12 @@
 import type { Block } from '@/services/formats/draft'
 import type { Candidate } from '@/services/formats/structure/candidates'
 import { LONG_PROSE, type Measure } from '@/services/formats/structure/measure'
-import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
+import {
+  comparable,
+  isRunningProse,
+  isUpperCase,
+  looksLikeTitle,
+} from '@/services/formats/text/shape'
 
 const MAX_LIST_BLOCKS = 400
 const MAX_TITLE = 100
@@ -53,11 +58,23 @@ export function findListedTitles(
   let matched = 0
   for (let at = end; at < blocks.length; at++) {
     const { text } = blocks[at]
-    if (text.length > MAX_TITLE || named.has(at) || !looksLikeTitle(text))
+    if (
+      text.length > MAX_TITLE ||
+      named.has(at) ||
+      !looksLikeTitle(unquoted(text))
+    )
       continue
     const key = comparable(text)
     const found = key.length >= MIN_TITLE ? list.indexOf(key, searchFrom) : -1
-    if (found < 0 || found > searchFrom + 2 * MAX_TITLE) continue
+    if (found < 0 || found > searchFrom + 2 * MAX_TITLE) {
+      // The list may misspell a title that is set just like the others.
+      if (
+        titles.length > 1 &&
+        isSetAlike(blocks[at], blocks[titles[titles.length - 1]])
+      )
+        titles.push(at)
+      continue
+    }
     titles.push(at)
     searchFrom = found + key.length
     matched += key.length
@@ -69,6 +86,9 @@ export function findListedTitles(
   return isConvincing ? titles : []
 }
 
-const isRunningProse = (text: string) =>
-  text.length > MAX_TITLE &&
-  /[a-z]{2}[.!?,] [^]* (?:was|were|had|is|it) /.test(text)
+const unquoted = (text: string) => text.replace(/^["“‘']|["”’']$/g, '')
+
+const isSetAlike = (block: Block, title: Block) =>
+  (block.gapAbove ?? 0) > 2 &&
+  block.gapAbove === title.gapAbove &&
+  isUpperCase(block.text) === isUpperCase(title.text)

@@ -14,6 +14,9 @@ export function measureBlocks(blocks: Block[]): Measure {
 
 export const sum = (sizes: number[]) => sizes.reduce((a, b) => a + b, 0)
 
+export const sizeOf = (blocks: Block[]) =>
+  blocks.reduce((size, { text }) => size + text.length, 0)
+
 export const median = (values: number[]) =>
   [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0
 

@@ -47,11 +47,12 @@ const KINDS: [HeadingKind, RegExp][] = [
   [
     'essay',
     whole(
-      `${OWNER}(?:introduction|preface|foreword|afterword|appendix|appendices|bibliography|glossary|chronology|acknowledge?ments?)${TAIL}`,
-      `${OWNER}notes?(?: (?:to|on|from|about|by) .*)?`,
+      `${OWNER}(?:introduction|introductory|preface|foreword|afterword|appendix|appendices|bibliography|glossary|chronology|acknowledge?ments?)${TAIL}`,
+      // A bare "Note" often closes a story in a character's voice.
+      `(?!note$)${OWNER}notes?(?: (?:to|on|from|about|by) .*)?`,
       `${OWNER}(?:sketch|notice) of the author.*`,
       'biographical (?:sketch|notice).*|(?:the )?life of the author',
-      'index|references|vocabulary|word list|commentary|synopsis|summary|plot summary|errata|advertisements?|to the readers?',
+      'index|references|extracts|etymology|vocabulary|word list|commentary|synopsis|summary|plot summary|errata|advertisements?|to the readers?',
       '(?:suggestions for |suggested )?further reading',
       "(?:a )?(?:reading group|readers?'?s?|book club|study|discussion|teacher's) (?:guide|questions|notes).*",
       '(?:topics and )?questions (?:and topics )?for (?:discussion|study).*',
@@ -86,4 +87,9 @@ export function kindOfHeading(title: string): HeadingKind | undefined {
     .replace(/’/g, "'")
     .replace(/^[#=[(\s]+|[.:=\])\s]+$/g, '')
   return KINDS.find(([, pattern]) => pattern.test(name))?.[0]
+}
+
+export function isMatterTitle(title: string): boolean {
+  const kind = kindOfHeading(title)
+  return kind !== undefined && kind !== 'story'
 }

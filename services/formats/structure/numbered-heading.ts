@@ -61,6 +61,7 @@ const ORDINAL_FIRST = new RegExp(
   'i',
 )
 const NUMBER_FIRST = new RegExp(`^(${NUMERAL})${REST}`, 'i')
+const LAST_CHAPTER = /^chapter the last\b\W*(.*)$/i
 const JAPANESE = /^第(\d{1,4})章\s*(.*)$/
 const ORNAMENT = /^[#=~[(–—•·\s-]+|[#=~•·\s]+$/g
 
@@ -77,6 +78,8 @@ export function parseNumberedHeading(
     return withWord(match[1], match[2], match[3], match[4])
   if ((match = ORDINAL_FIRST.exec(text)))
     return withWord(match[2], match[1], match[3], match[4])
+  if ((match = LAST_CHAPTER.exec(text)) && looksLikeTitle(text))
+    return heading('chapter', '999', match[1])
   if ((match = JAPANESE.exec(text)))
     return heading('chapter', match[1], match[2])
   if ((match = NUMBER_FIRST.exec(text)))

@@ -1,11 +1,15 @@
 import type { Block } from '@/services/formats/draft'
+import { MAX_OUTLINE_DEPTH } from '@/services/formats/limits'
 import type { Heading } from '@/services/formats/structure/choose-outline'
-import type { Measure } from '@/services/formats/structure/measure'
+import { LONG_PROSE, type Measure } from '@/services/formats/structure/measure'
 import {
   type HeadingKind,
   kindOfHeading,
 } from '@/services/formats/structure/named-heading'
 import {
+  GROUP_WORDS,
+  isChapterHeading,
+  isGroupHeading,
   type NumberedHeading,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
@@ -34,7 +38,6 @@ export function cutSections(
   const open: Section[] = []
   return starts.map(({ title, at, depth, inferred = false }, i) => {
     const end = starts[i + 1]?.at ?? blocks.length
-    while (open.length > 0 && open[open.length - 1].depth >= depth) open.pop()
     const numbered = parseNumberedHeading(title)
     const section: Section = {
       title,
@@ -42,15 +45,45 @@ export function cutSections(
       size: measure(at, end),
       depth,
       inferred,
-      parent: open[open.length - 1],
       children: [],
       numbered,
       kind: numbered ? undefined : kindOfHeading(title),
     }
+    // Notes that we found in the text neither hold nor end a listed section.
+    const isInterruption = inferred && section.kind && section.kind !== 'story'
+    if (isInterruption) return section
+    while (
+      open.length > 0 &&
+      (open.length >= MAX_OUTLINE_DEPTH ||
+        !contains(open[open.length - 1], section))
+    )
+      open.pop()
+    section.parent = open[open.length - 1]
     section.parent?.children.push(section)
     open.push(section)
     return section
   })
+}
+
+/** Listed depths are often wrong, so what the headings say comes first. */
+function contains(outer: Section, inner: Section): boolean {
+  const [outside, inside] = [outer.numbered, inner.numbered]
+  if (outside?.word && outside.word === inside?.word) return false
+  if (isChapterHeading(outside) && isGroupHeading(inside)) return false
+  if (outer.depth < inner.depth) return true
+  // A flat list may have "Part One" beside its own chapters.
+  if (
+    !outside ||
+    !inside ||
+    !isGroupHeading(outside) ||
+    outer.size > LONG_PROSE
+  )
+    return false
+  return (
+    !isGroupHeading(inside) ||
+    (inside.word !== 'epilogue' &&
+      GROUP_WORDS.indexOf(inside.word) > GROUP_WORDS.indexOf(outside.word))
+  )
 }
 
 export const sizeWithChildren = (section: Section): number =>

@@ -13,21 +13,29 @@ import {
 const MAX_HEADING = 320
 const MAX_SUB_HEADING = 60
 const MIN_WRAPPED_LINE = 45
+const MAX_VERSE_LINE = 70
+const MAX_JOINED = 20_000
 
 /** A section's paragraphs, without its heading and sub-headings. */
 export function storyBlocks(section: Section): Block[] {
   const kept: Block[] = []
   const { blocks } = section
+  let lastLine = ''
   for (let i = headingLength(section); i < blocks.length; i++) {
     const block = blocks[i]
     if (block.text === '' || isSubHeading(block)) continue
     const previous = kept[kept.length - 1]
-    if (previous && isCutMidSentence(previous.text, block.text))
+    if (
+      previous &&
+      previous.text.length < MAX_JOINED &&
+      isCutMidSentence(lastLine, block.text)
+    )
       kept[kept.length - 1] = {
         ...previous,
         text: `${previous.text} ${block.text}`,
       }
     else kept.push(block)
+    lastLine = block.text
   }
   return kept
 }
@@ -79,8 +87,16 @@ function isSubHeading({ text, headingLevel }: Block): boolean {
   )
 }
 
-/** A picture, a page break or double spacing can cut a paragraph in two. */
-const isCutMidSentence = (before: string, after: string) =>
-  before.length >= MIN_WRAPPED_LINE &&
-  startsLowerCase(after) &&
-  !endsSentence(before)
+/** A picture, a page break, double spacing or a line of verse can end mid-sentence. */
+function isCutMidSentence(before: string, after: string): boolean {
+  if (before.length >= MIN_WRAPPED_LINE && startsLowerCase(after))
+    return !endsSentence(before)
+  return (
+    before.length < MAX_VERSE_LINE &&
+    after.length < MAX_VERSE_LINE &&
+    /[a-z,;]$/.test(before) &&
+    !looksLikeTitle(before) &&
+    !/^['"‘“]/.test(after) &&
+    !looksLikeTitle(after)
+  )
+}

@@ -31,6 +31,15 @@ export const isProse = (text: string) =>
   text.length > MAX_TITLE_LENGTH ||
   (endsSentence(text) && !looksLikeTitle(text))
 
+/** A paragraph of narrative, unlike a list of titles run together. */
+export const isRunningProse = (text: string) =>
+  text.length > MAX_TITLE_LENGTH &&
+  (
+    text
+      .slice(0, 600)
+      .match(/ (?:was|were|had|is|are|it|he|she|they|that|not|I) /g) ?? []
+  ).length > 1
+
 /** For comparing a heading with its copy in a contents list or a bookmark. */
 export const comparable = (text: string) =>
   text.toLowerCase().replace(/[^a-z\d\u3040-\ud7ff]+/g, '')

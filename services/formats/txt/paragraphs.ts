@@ -77,9 +77,9 @@ function cutLongLine(line: string): string[] {
   return [...cuts, rest]
 }
 
-/** Joins wrapped lines, but not headings, list entries or whole paragraphs. */
-export function splitParagraphs(lines: string[]): string[] {
-  if (lines.length === 1) return lines
+/** Groups wrapped lines, but not headings, list entries or whole paragraphs. */
+export function splitParagraphs(lines: string[]): string[][] {
+  if (lines.length === 1) return [lines]
   const isUnwrapped = lines.some((line) => line.length > MAX_WRAP)
   const lacksBlankLines = lines.length > MAX_PARAGRAPH_LINES
   const opensWithHeading =
@@ -88,7 +88,7 @@ export function splitParagraphs(lines: string[]): string[] {
     (line, i) => line.length < SHORT_LINE && i < lines.length - 1,
   )
   if (!isUnwrapped && !lacksBlankLines && !opensWithHeading && !hasShortLine)
-    return [lines.join(' ')]
+    return [lines]
 
   const headings = lines.map(isHeadingLine)
   const headingCount = headings.filter(Boolean).length
@@ -130,7 +130,7 @@ export function splitParagraphs(lines: string[]): string[] {
     paragraphs[paragraphs.length - 1].push(line)
     afterHeading = isHeading
   })
-  return paragraphs.map((paragraph) => paragraph.join(' '))
+  return paragraphs
 }
 
 const indentOf = (line: string) => line.length - line.trimStart().length

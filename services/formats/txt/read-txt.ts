@@ -7,6 +7,7 @@ import { hasWords } from '@/services/formats/text/shape'
 import { tidy } from '@/services/formats/text/tidy'
 import { isStarredNote, removeAsides } from '@/services/formats/txt/asides'
 import { decodeText } from '@/services/formats/txt/decode-text'
+import { chooseJoiner } from '@/services/formats/txt/join-lines'
 import {
   splitParagraphs,
   splitStanzas,
@@ -18,6 +19,8 @@ export const readTxt: DraftReader = async (bytes, checkpoint) => {
   const pieces = await decodeText(bytes, stage(checkpoint, 0, 0.3))
   const stanzas = await splitStanzas(pieces, stage(checkpoint, 0.3, 0.5))
 
+  const joinLines = await chooseJoiner(stanzas, stage(checkpoint, 0.5, 0.5))
+
   const blocks: Block[] = []
   let hadNotes = false
   await inSteps(stanzas, stage(checkpoint, 0.5, 1), (stanza, i) => {
@@ -28,7 +31,7 @@ export const readTxt: DraftReader = async (bytes, checkpoint) => {
     if (removeAsides(stanzas, i)) hadNotes = true
     if (stanza.lines.length === 0) return
     splitParagraphs(stanza.lines).forEach((paragraph, order) => {
-      const text = tidy(paragraph)
+      const text = tidy(joinLines(paragraph))
       if (hasWords(text))
         blocks.push({ text, gapAbove: order === 0 ? stanza.gapAbove : 0 })
     })

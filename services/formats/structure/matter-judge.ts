@@ -1,0 +1,104 @@
+import {
+  LONG_PROSE,
+  sizeOf,
+  sum,
+  typicalSize,
+} from '@/services/formats/structure/measure'
+import {
+  type Section,
+  sizeWithChildren,
+} from '@/services/formats/structure/sections'
+import { MAX_PAGE } from '@/services/formats/structure/split-matter'
+import { comparable, isProse } from '@/services/formats/text/shape'
+
+const IMPRINT =
+  /all rights reserved|\bISBN\b|©|\bcopyright,? (?:\(c\)|\d{4}|by)|first published (?:in|by)|library of congress|is a work of fiction|public domain|https?:\/\/|\bwww\./i
+const NEVER_A_CHAPTER =
+  /preface|foreword|acknowledg|afterword|['’]s (?:note|intro)|^introduction\W*$/i
+const PLAIN_NOTES = /foot|end|transcriber/i
+/** More than this after "The End" is another story, not advertisements. */
+const MAX_SHARE_AFTER_END = 0.1
+
+const isMarkedAsMatter = ({ blocks }: Section) =>
+  blocks.length > 0 && blocks.every(({ isMatter }) => isMatter)
+
+const isImprint = ({ title, blocks, size }: Section) =>
+  size < (title === '' ? MAX_PAGE : LONG_PROSE) &&
+  blocks.some(({ text }) => IMPRINT.test(text))
+
+/** Tells story from matter, one section at a time. When in doubt it keeps the text. */
+export function createMatterJudge(sections: Section[], titleKey: string) {
+  const sizes = sections.map(({ size }) => size)
+  const total = sum(sizes)
+  const chapterSize = typicalSize(sizes)
+  const hasNumbers = sections.filter(({ numbered }) => numbered).length > 1
+  const exceeds = (size: number, share: number) =>
+    size > total * share && size > MAX_PAGE
+
+  const holdsMatter = new Set(
+    sections.filter(
+      (section) =>
+        (section.kind === 'essay' || section.kind === 'notes') &&
+        // Contents that are nested wrongly may put the whole story under a preface.
+        sizeWithChildren(section) - section.size < total / 2,
+    ),
+  )
+  const isInsideMatter = ({ parent }: Section): boolean =>
+    parent !== undefined && (holdsMatter.has(parent) || isInsideMatter(parent))
+
+  /** By its heading, its parent's heading or its markup. */
+  function isCalledMatter(section: Section): boolean {
+    const { kind, size, numbered } = section
+    if (
+      kind === 'story' ||
+      exceeds(size, kind === 'end' ? MAX_SHARE_AFTER_END : 0.5)
+    )
+      return false
+    return (
+      kind !== undefined ||
+      isInsideMatter(section) ||
+      (!numbered?.word && isMarkedAsMatter(section))
+    )
+  }
+
+  /** Between chapters, "The Map" or "A Note from Home" may well be a chapter. */
+  function isMatterAnywhere(section: Section): boolean {
+    if (!isCalledMatter(section)) return false
+    if (isMarkedAsMatter(section) || isInsideMatter(section)) return true
+    const { kind, title, size, inferred, blocks } = section
+    const isBetweenChapters = !inferred || blocks[0]?.opensFile === true
+    switch (kind) {
+      case 'list':
+        return size < MAX_PAGE
+      case 'notes':
+        return isBetweenChapters || PLAIN_NOTES.test(title)
+      case 'page':
+        return isBetweenChapters && size < LONG_PROSE
+      default:
+        return (
+          NEVER_A_CHAPTER.test(title) && (isBetweenChapters || size < MAX_PAGE)
+        )
+    }
+  }
+
+  /** Whether the story could begin or end with this section. */
+  function carriesStory(section: Section): boolean {
+    const { title, blocks, size, numbered, kind } = section
+    if (isCalledMatter(section)) return false
+    if (numbered || kind === 'story') return size > 0
+    if (size > total / 2) return true
+    if (isImprint(section)) return false
+    const mayBeTitlePage =
+      hasNumbers || title === '' || comparable(title) === titleKey
+    const enough = mayBeTitlePage
+      ? Math.min(LONG_PROSE, chapterSize / 2)
+      : Math.min(LONG_PROSE / 2, chapterSize / 8)
+    // Verse has few full stops, so under a title of its own any text counts.
+    const text = blocks.filter((block) =>
+      mayBeTitlePage ? isProse(block.text) : !block.headingLevel,
+    )
+    return sizeOf(text) >= enough
+  }
+
+  return { isInsideMatter, isCalledMatter, isMatterAnywhere, carriesStory }
+}
