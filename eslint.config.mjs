@@ -12,7 +12,14 @@ const forbid = (message, ...group) => ({
 const upperLayers = ['@/app/**', '@/components/**', '@/hooks/**']
 
 export default defineConfig([
-  globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
+  globalIgnores([
+    'dist',
+    '.expo',
+    'android',
+    'ios',
+    'test-results',
+    'expo-env.d.ts',
+  ]),
   expo,
   prettier,
   {
@@ -52,7 +59,11 @@ export default defineConfig([
   },
   {
     files: ['app/**'],
-    rules: forbid('Routes only compose hooks and components.', '@/controllers/**', '@/services/**'),
+    rules: forbid(
+      'Routes only compose hooks and components.',
+      '@/controllers/**',
+      '@/services/**',
+    ),
   },
   {
     files: ['components/**'],

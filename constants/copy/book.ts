@@ -1,0 +1,76 @@
+import type { Book } from '@/services/storage/records'
+import type { Coverage } from '@/services/study/coverage'
+import { formatCount, formatPercent } from '@/utils/format.helpers'
+
+/** A book that we cut ourselves has parts, which must not pass for its chapters. */
+export const unitOf = ({ division }: Pick<Book, 'division'>) =>
+  division === 'parts' ? 'パート' : '章'
+
+export const bookCopy = {
+  coverage: 'カバー率',
+  coverageMeaning: 'カバー率は、本文のうち知っている単語の割合です。',
+  targetMet: '目標達成',
+  wordsLeft: ({ wordsToTarget }: Coverage) =>
+    `あと${formatCount(wordsToTarget)}語`,
+  ofWhichLearning: ({ learningToTarget }: Coverage) =>
+    learningToTarget > 0
+      ? `（うち学習中${formatCount(learningToTarget)}語）`
+      : '',
+  reaches: ({ ceilingPercent }: Coverage, target: number) =>
+    ceilingPercent === undefined
+      ? `→ 目標 ${target}%`
+      : `→ ${formatPercent(ceilingPercent)}`,
+  outOfReach: (target: number) =>
+    `辞書にない語が多いため、目標の${target}%には届きません。`,
+  days: (days: number, limit: number) =>
+    `1日${limit}語で約${formatCount(days)}日`,
+  projected: (percent: number) =>
+    `学習中の語を覚えると ${formatPercent(percent)}`,
+  target: (target: number) => `目標 ${target}%`,
+  studyWhole: '本全体を学習',
+  current: (unit: string) => `今の${unit}`,
+  previewCurrent: (unit: string) => `今の${unit}を予習`,
+  previewNext: (unit: string) => `次の${unit}を予習`,
+  setCurrent: (unit: string) => `今の${unit}を設定`,
+  setCurrentHint: (unit: string) =>
+    `いま読んでいる${unit}を選んでください。例文は、その次の${unit}までから選びます。`,
+  search: 'この本の単語を検索',
+  unrecognised: '辞書にない語・名前',
+  chapters: (unit: string, count: number) =>
+    `${unit}ごとのカバー率（全${formatCount(count)}${unit}）`,
+  partsNote:
+    'この本には章の区切りが見つからないため、約5,000語ずつに分けています。パートは本の章とは一致しません。',
+  unknownWords: (count: number) => `知らない単語 ${formatCount(count)}語`,
+  spoilerWarning: {
+    title: 'ネタバレにご注意ください',
+    body: (title: string) =>
+      `「${title}」はまだ先です。単語や例文から、この先の展開がわかってしまうことがあります。`,
+    confirm: 'それでも開く',
+  },
+  deleteBook: '本を削除',
+  deleteWarning: {
+    title: 'この本を削除しますか？',
+    body: (title: string) =>
+      `「${title}」の本文をこの端末から削除します。登録した単語と復習の記録は残ります。`,
+    confirm: '削除する',
+  },
+  damaged: {
+    title: 'この本のデータを読み込めません',
+    body: '本棚でこの本を削除してから、もう一度取り込んでください。登録した単語は残ります。',
+  },
+}
+
+export const unrecognisedCopy = {
+  lists: { unrecognised: '辞書にない語', names: '名前にした語' },
+  notes: {
+    unrecognised:
+      '辞書にないため学習できず、知らない単語として数えています。人名や地名は「名前」にすると、計算から外れます。',
+    names:
+      'この本では名前として扱い、カバー率の計算と単語の候補から外しています。',
+  },
+  empty: {
+    unrecognised: '辞書にない語はありません',
+    names: '名前にした語はありません',
+  },
+  actions: { unrecognised: '名前にする', names: '単語に戻す' },
+}

@@ -1,0 +1,72 @@
+import type { ImportFailure } from '@/controllers/stores/import.store'
+import { MAX_FILE_BYTES, MAX_WORDS } from '@/services/formats/limits'
+import { formatCount } from '@/utils/format.helpers'
+
+const UNREADABLE = 'テキストを読み取れませんでした'
+
+export const importCopy = {
+  title: '本の取り込み',
+  working: '本を読み込んでいます',
+  stayOpen: '終わるまで、この画面を開いたままお待ちください。',
+  pickAnother: '別のファイルを選ぶ',
+  refusals: {
+    unsupported: {
+      title: UNREADABLE,
+      body: '対応していない形式です。TXT・EPUB・PDFのファイルを選んでください。',
+    },
+    corrupt: {
+      title: UNREADABLE,
+      body: 'ファイルが壊れているか、一部が欠けています。ダウンロードし直してからお試しください。',
+    },
+    drm: {
+      title: UNREADABLE,
+      body: 'DRM（コピー防止）で保護されています。DRMのないファイルを選んでください。',
+    },
+    password: {
+      title: UNREADABLE,
+      body: 'パスワードで保護されています。パスワードなしで開けるファイルを選んでください。',
+    },
+    'no-text': {
+      title: UNREADABLE,
+      body: '文字のデータがありません。スキャンした画像ではなく、文字を選択できるファイルを選んでください。',
+    },
+    'no-english': {
+      title: UNREADABLE,
+      body: '英語の本文が見つかりません。英語で書かれた本を選んでください。',
+    },
+    'cannot-open': {
+      title: UNREADABLE,
+      body: 'ファイルを開けませんでした。端末に保存してから、選び直してください。',
+    },
+    'too-many-words': {
+      title: 'この本は長すぎます',
+      body: `取り込めるのは${MAX_WORDS / 10_000}万語までです。巻ごとのファイルに分けてお試しください。`,
+    },
+    'file-too-large': {
+      title: 'ファイルが大きすぎます',
+      body: `取り込めるのは約${Math.round(MAX_FILE_BYTES / 2 ** 20)}MBまでです。画像の少ない版や、巻ごとのファイルでお試しください。`,
+    },
+    'write-failed': {
+      title: '本を保存できませんでした',
+      body: '端末の空き容量が足りないようです。空きを作ってから、もう一度取り込んでください。',
+    },
+  } satisfies Record<ImportFailure, { title: string; body: string }>,
+  duplicate: 'この本は取り込み済みです',
+  duplicateBody: (title: string) => `「${title}」として本棚にあります。`,
+  openBook: '本を開く',
+  done: '取り込みました',
+  size: (chapters: number, unit: string, tokens: number) =>
+    `全${formatCount(chapters)}${unit}・${formatCount(tokens)}語`,
+  titleField: 'タイトル',
+  titleMissing: 'タイトルを入力してください',
+  authorField: '著者（任意）',
+  lookUp: '書籍情報を調べる',
+  lookUpFailures: {
+    offline: 'オフラインです',
+    'not-available': '書籍情報は取得できませんでした',
+  },
+  leftOut: '本文から除いた部分',
+  leftOutReason:
+    '目次や解説などは、ネタバレを避けるため単語にも例文にも使いません。',
+  save: '保存して開く',
+}

@@ -1,0 +1,41 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
+import { getDocumentAsync } from 'expo-document-picker'
+
+import { MAX_FILE_BYTES } from '@/services/formats/limits'
+import type { BookFile } from '@/services/import/book-file'
+import { fail, type Outcome, succeed } from '@/services/outcome'
+
+import { clearPickedFiles, readPickedFile } from './files'
+
+const BOOK_TYPES = ['text/plain', 'application/epub+zip', 'application/pdf']
+
+const toHex = (hash: ArrayBuffer) =>
+  Array.from(new Uint8Array(hash), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('')
+
+export async function pickBookFile(): Promise<
+  Outcome<BookFile, 'cancelled' | 'file-too-large' | 'cannot-open'>
+> {
+  try {
+    const picked = await getDocumentAsync({
+      type: BOOK_TYPES,
+      copyToCacheDirectory: true,
+      base64: false,
+    })
+    if (picked.canceled) return fail('cancelled')
+    const [asset] = picked.assets
+    try {
+      if ((asset.size ?? 0) > MAX_FILE_BYTES) return fail('file-too-large')
+      const bytes = await readPickedFile(asset)
+      const fingerprint = toHex(
+        await digest(CryptoDigestAlgorithm.SHA256, bytes),
+      )
+      return succeed({ name: asset.name, bytes, fingerprint })
+    } finally {
+      clearPickedFiles()
+    }
+  } catch {
+    return fail('cannot-open')
+  }
+}

@@ -1,0 +1,5 @@
+import { fail } from '@/services/outcome'
+
+export const scheduleReminder = async () => fail('needs-phone')
+
+export async function cancelReminder() {}

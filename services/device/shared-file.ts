@@ -1,0 +1,6 @@
+export type SharedFile = {
+  name: string
+  text: string
+  mimeType: string
+  uti: string
+}

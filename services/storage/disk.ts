@@ -1,0 +1,41 @@
+export type BookStoreName = `content/${string}/${'chapters' | 'lemmas'}`
+
+/** These hold no book text, and only these go into the phone's backup. */
+export const BACKED_UP_STORES = [
+  'profile',
+  'words',
+  'review-logs',
+  'review-counts',
+  'damaged-progress',
+] as const
+
+export const PRIVATE_STORES = [
+  'books',
+  'kept-sentences',
+  'journal',
+  'clean-ups',
+  'damaged-books',
+] as const
+
+export type StoreName =
+  | (typeof BACKED_UP_STORES)[number]
+  | (typeof PRIVATE_STORES)[number]
+  | BookStoreName
+
+export const isBackedUp = (store: StoreName) =>
+  BACKED_UP_STORES.some((name) => name === store)
+
+/** Keyed stores of strings: MMKV on a phone, IndexedDB in a browser. A failure rejects. */
+export type Disk = {
+  read(store: StoreName, key: string): Promise<string | undefined>
+  readAll(store: StoreName): Promise<[key: string, value: string][]>
+  /** Undefined removes the key. */
+  write(store: StoreName, key: string, value: string | undefined): Promise<void>
+  clear(store: StoreName): Promise<void>
+  /** The copy of an imported file that Retry reads. */
+  readSource(bookId: string): Promise<Uint8Array | undefined>
+  writeSource(bookId: string, bytes: Uint8Array | undefined): Promise<void>
+  /** Removes a book's stores and source. */
+  removeBook(bookId: string): Promise<void>
+  removeAllBooks(): Promise<void>
+}

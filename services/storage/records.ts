@@ -1,0 +1,123 @@
+import * as v from 'valibot'
+
+/** Raise it, with a migration, whenever a stored shape changes. */
+export const STORAGE_FORMAT = 1
+
+const between = (least: number, most = Number.MAX_SAFE_INTEGER) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most))
+const count = between(0)
+const instant = v.pipe(v.string(), v.isoTimestamp())
+const localDate = v.pipe(v.string(), v.isoDate())
+const stage = between(0, 6)
+
+export const TARGET_RANGE = { least: 90, most: 99 }
+export const DAILY_LIMIT_RANGE = { least: 5, most: 100 }
+
+export const ProfileSchema = v.object({
+  /** Absent until the level check is done. */
+  levelRank: v.optional(count),
+  /** The band to which the reader declined to be raised. */
+  declinedRank: v.optional(count),
+  targetCoverage: between(TARGET_RANGE.least, TARGET_RANGE.most),
+  dailyNewLimit: between(DAILY_LIMIT_RANGE.least, DAILY_LIMIT_RANGE.most),
+  reminderTime: v.optional(v.pipe(v.string(), v.isoTime())),
+  activityDays: v.array(localDate),
+  newAddedToday: count,
+  newAddedDate: v.string(),
+})
+export type Profile = v.InferOutput<typeof ProfileSchema>
+
+export const BookSchema = v.object({
+  id: v.string(),
+  title: v.string(),
+  author: v.optional(v.string()),
+  format: v.picklist(['txt', 'epub', 'pdf']),
+  importedAt: instant,
+  status: v.picklist(['parsing', 'ready', 'failed']),
+  totalTokens: count,
+  currentChapterIndex: count,
+  coverImageUrl: v.optional(v.string()),
+  isbn: v.optional(v.string()),
+  fileName: v.string(),
+  /** SHA-256 of the file, to notice a second import. */
+  fingerprint: v.string(),
+  chapterCount: count,
+  division: v.picklist(['chapters', 'parts']),
+  leftOut: v.array(v.string()),
+  /** Lemmas that the reader marked as names in this book. */
+  names: v.array(v.string()),
+})
+export type Book = v.InferOutput<typeof BookSchema>
+
+/** A chapter's text is a record of its own, so that it loads only when quoted. */
+export const ChaptersSchema = v.array(
+  v.object({
+    id: v.string(),
+    index: count,
+    title: v.string(),
+    tokenCount: count,
+  }),
+)
+export type Chapter = v.InferOutput<typeof ChaptersSchema>[number]
+
+export const ChapterTextSchema = v.string()
+
+/** Checks a long list natively; a schema per item would take seconds on Hermes. */
+const listOf = <Item>(isItem: (item: unknown) => boolean) =>
+  v.custom<Item[]>((list) => Array.isArray(list) && list.every(isItem))
+
+/** BookLemma records are stored as columns, so the Library reads only the totals. */
+export const LemmaTotalsSchema = v.pipe(
+  v.object({
+    lemma: listOf<string>((item) => typeof item === 'string'),
+    countTotal: listOf<number>(Number.isInteger),
+  }),
+  v.check(({ lemma, countTotal }) => lemma.length === countTotal.length),
+)
+export const LemmaColumnSchema = listOf<number[]>(Array.isArray)
+
+export const WordSchema = v.object({
+  lemma: v.string(),
+  state: v.picklist(['new', 'learning', 'review', 'known']),
+  gloss: v.string(),
+  pos: v.string(),
+  frequencyRank: count,
+  stage,
+  dueAt: v.optional(instant),
+  addedAt: instant,
+  lapses: count,
+  sourceBookId: v.optional(v.string()),
+  /** The chapter whose preview it was taken from. */
+  sourceChapterIndex: v.optional(count),
+})
+export type Word = v.InferOutput<typeof WordSchema>
+export type WordState = Word['state']
+
+export const ReviewLogSchema = v.object({
+  id: v.string(),
+  lemma: v.string(),
+  at: instant,
+  grade: v.picklist(['again', 'hard', 'good']),
+  stageBefore: stage,
+  stageAfter: stage,
+})
+export type ReviewLog = v.InferOutput<typeof ReviewLogSchema>
+export type Grade = ReviewLog['grade']
+
+export const ReviewCountSchema = count
+
+const SentenceSchema = v.object({
+  chapterIndex: count,
+  chapterTitle: v.string(),
+  text: v.string(),
+  /** The word's place in `text`. */
+  start: count,
+  end: count,
+})
+export type Sentence = v.InferOutput<typeof SentenceSchema>
+
+/** What a word keeps of a deleted book. */
+export const KeptSentenceSchema = v.object({
+  bookId: v.string(),
+  sentence: SentenceSchema,
+})

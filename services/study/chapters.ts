@@ -1,0 +1,68 @@
+import {
+  type BookLemma,
+  countInChapter,
+  type LemmaTotal,
+} from '@/services/analysis/book-lemma'
+import type { BookContent } from '@/services/storage/book-content'
+import type { Book } from '@/services/storage/records'
+
+import { isKeyWord, percentOf, type Reader, standingOf } from './coverage'
+
+/** One chapter's counts, or the whole book's when no chapter is given. */
+export function countsIn(
+  lemmas: BookLemma[],
+  chapterIndex: number | undefined,
+): LemmaTotal[] {
+  if (chapterIndex === undefined) return lemmas
+  const counts: LemmaTotal[] = []
+  lemmas.forEach((record) => {
+    const countTotal = countInChapter(record, chapterIndex)
+    if (countTotal > 0) counts.push({ lemma: record.lemma, countTotal })
+  })
+  return counts
+}
+
+export type ChapterCoverage = {
+  index: number
+  title: string
+  percent: number
+  unknownWords: number
+}
+
+/** Every chapter in one pass, which reads only the lemmas that are not known. */
+export function measureChapters(
+  { chapters, lemmas }: BookContent,
+  reader: Reader,
+): ChapterCoverage[] {
+  const sums = chapters.map(({ tokenCount }) => ({
+    total: tokenCount,
+    known: tokenCount,
+    unknownWords: 0,
+  }))
+  lemmas.forEach(({ lemma, countByChapter }) => {
+    const standing = standingOf(lemma, reader)
+    if (standing === 'known') return
+    const studiable = isKeyWord(standing)
+    for (let i = 0; i < countByChapter.length; i += 2) {
+      const sum = sums[countByChapter[i]]
+      sum.known -= countByChapter[i + 1]
+      if (standing === 'name') sum.total -= countByChapter[i + 1]
+      if (studiable) sum.unknownWords++
+    }
+  })
+  return chapters.map(({ index, title }) => {
+    const { known, total, unknownWords } = sums[index]
+    return { index, title, percent: percentOf(known, total), unknownWords }
+  })
+}
+
+/** Undefined in the last chapter. */
+export const nextChapterIndex = ({
+  currentChapterIndex,
+  chapterCount,
+}: Book) =>
+  currentChapterIndex + 1 < chapterCount ? currentChapterIndex + 1 : undefined
+
+/** Past the next chapter, a preview can give the story away. */
+export const risksSpoilers = (book: Book, chapterIndex: number) =>
+  chapterIndex > book.currentChapterIndex + 1

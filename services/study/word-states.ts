@@ -1,0 +1,56 @@
+import type { Dictionary } from '@/services/dictionary/dictionary'
+import type { DictionaryEntry } from '@/services/dictionary/entry'
+import type { Word } from '@/services/storage/records'
+
+/** The list in which the reader met a word; no chapter means the whole book's. */
+export type WordSource = { bookId: string; chapterIndex?: number }
+
+export function startWord(
+  { lemma, gloss, pos, frequencyRank }: DictionaryEntry,
+  state: 'new' | 'learning' | 'known',
+  source: WordSource,
+  now: Date,
+): Word {
+  return {
+    lemma,
+    state,
+    gloss,
+    pos,
+    frequencyRank,
+    stage: 0,
+    dueAt: state === 'learning' ? now.toISOString() : undefined,
+    addedAt: now.toISOString(),
+    lapses: 0,
+    sourceBookId: source.bookId,
+    sourceChapterIndex: source.chapterIndex,
+  }
+}
+
+export const asReset = (word: Word): Word => ({
+  ...word,
+  state: 'new',
+  stage: 0,
+  dueAt: undefined,
+  lapses: 0,
+})
+
+export const asKnown = (word: Word): Word => ({
+  ...word,
+  state: 'known',
+  dueAt: undefined,
+})
+
+/** The dictionary's entry, so that a corrected gloss reaches words already added. */
+export function entryOf(word: Word, dictionary: Dictionary): DictionaryEntry {
+  const { lemma, gloss, pos, frequencyRank } = word
+  return (
+    dictionary.find(lemma) ?? {
+      lemma,
+      gloss,
+      pos,
+      frequencyRank,
+      forms: [],
+      example: '',
+    }
+  )
+}
