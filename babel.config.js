@@ -5,6 +5,9 @@ module.exports = function (api) {
       ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
       'nativewind/babel',
     ],
-    plugins: ['./plugins/inline-dynamic-imports'],
+    plugins: [
+      './plugins/inline-dynamic-imports',
+      './plugins/jschardet-browser-build',
+    ],
   }
 }
