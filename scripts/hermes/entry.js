@@ -1,8 +1,14 @@
 import 'expo/src/winter'
 
-// eslint-disable-next-line import/no-unresolved -- metro.config.js resolves it.
-import job from 'hermes-job'
-
+import { runUntil } from './event-loop'
 import { answer } from './protocol'
 
-answer(job, globalThis.jobInput, print)
+// metro.config.js resolves this name.
+const job = require('hermes-job').default
+
+let isAnswered = false
+answer(job, globalThis.jobInput, (line) => {
+  print(line)
+  isAnswered = true
+})
+runUntil(() => isAnswered)

@@ -2,7 +2,6 @@
 // Only what Hermes 0.12 lacks and the app's Hermes has. Babel never sees this file.
 
 globalThis.nativeLoggingHook = (message) => print(message)
-globalThis.queueMicrotask = (task) => void Promise.resolve().then(task)
 Symbol.asyncIterator = Symbol.for('Symbol.asyncIterator')
 
 Promise.allSettled = (promises) =>

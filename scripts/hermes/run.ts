@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { promisify } from 'node:util'
 
+import { summariseProfile } from './profile'
 import { packInput, readAnswer } from './protocol'
 
 export type Finished<Output> = { output: Output; peakBytes: number }
@@ -62,7 +63,11 @@ export const bundleForHermes = (jobPath: string) =>
   })
 
 /** Runs a bundle as optimised bytecode, in a process of its own. */
-export const runOnHermes = <Output>(bundle: string, input: unknown) =>
+export const runOnHermes = <Output>(
+  bundle: string,
+  input: unknown,
+  onProfile?: (summary: string) => void,
+) =>
   inScratchFolder(async (folder): Promise<Finished<Output>> => {
     const [source, bytecode] = [join(folder, 'job.js'), join(folder, 'job.hbc')]
     await writeFile(
@@ -79,8 +84,10 @@ export const runOnHermes = <Output>(bundle: string, input: unknown) =>
     ])
     const { stdout, stderr } = await execute(HERMES, [
       '-gc-print-stats',
+      ...(onProfile ? ['-sample-profiling'] : []),
       bytecode,
     ])
+    onProfile?.(summariseProfile(stderr))
     return {
       output: readAnswer(stdout),
       peakBytes: Number(/"Peak RSS": (\d+)/.exec(stderr)?.[1]),
