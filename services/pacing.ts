@@ -32,3 +32,16 @@ export const stage =
   (checkpoint: Checkpoint, from: number, to: number): Checkpoint =>
   (share) =>
     checkpoint(from + (to - from) * share)
+
+/** Hands `work` the range from 0 to `length` in slices, with a checkpoint before each. */
+export async function inSlices(
+  length: number,
+  sliceLength: number,
+  checkpoint: Checkpoint,
+  work: (from: number, to: number) => void,
+) {
+  for (let from = 0; from < length; from += sliceLength) {
+    await checkpoint(from / length)
+    work(from, Math.min(from + sliceLength, length))
+  }
+}

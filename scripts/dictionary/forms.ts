@@ -26,7 +26,8 @@ const SHARES = {
   plural: 0.25,
   verb: 0.35,
   third: 0.05,
-  past: 0.45,
+  past: 0.3,
+  participle: 0.15,
   gerund: 0.15,
   adjective: 1,
   other: 1,
@@ -61,13 +62,17 @@ function formsAs(
       ...own,
       ...listedOr('plural', entry.plurals, plurals(base, attested)),
     ]
-  if (pos === 'v')
+  if (pos === 'v') {
+    const { pasts, participles } = sortPasts(entry.pasts)
+    const regular = withSuffix(base, 'ed', attested)
     return [
       ...own,
       ...make('third', withS(base, attested), true),
       ...make('gerund', withSuffix(base, 'ing', attested), true),
-      ...listedOr('past', entry.pasts, withSuffix(base, 'ed', attested)),
+      ...listedOr('past', pasts, regular),
+      ...listedOr('participle', participles, regular),
     ]
+  }
   if (pos === 'adj' || pos === 'adv')
     return [
       ...own,
@@ -79,6 +84,17 @@ function formsAs(
       ),
     ]
   return own
+}
+
+/** A participle of its own is listed after the past, and shows in its ending: saw, seen. */
+function sortPasts(listed: string[]) {
+  const own = listed.slice(1).filter((form) => /(ne?|un[gk]|um)$/.test(form))
+  return {
+    pasts: listed.filter((form) => !own.includes(form)),
+    participles: listed.filter(
+      (form) => own.length === 0 || own.includes(form) || form.endsWith('ed'),
+    ),
+  }
 }
 
 function plurals(noun: string, attested: Attested) {

@@ -17,6 +17,21 @@ export type SentenceRef = {
 
 export const MAX_SENTENCE_REFS = 10
 
+/** Uses must come in book order. */
+export function countUse(
+  record: BookLemma,
+  chapterIndex: number,
+  offset: number,
+  length: number,
+) {
+  const counts = record.countByChapter
+  const last = counts.length - 1
+  if (last > 0 && counts[last - 1] === chapterIndex) counts[last]++
+  else counts.push(chapterIndex, 1)
+  if (record.countTotal++ < MAX_SENTENCE_REFS)
+    record.sentenceRefs.push(chapterIndex, offset, length)
+}
+
 export function countInChapter(
   { countByChapter }: BookLemma,
   chapterIndex: number,
@@ -35,13 +50,4 @@ export function unpackRefs(flat: number[]): SentenceRef[] {
       length: flat[i + 2],
     })
   return refs
-}
-
-/** The lemmas' tokens in each chapter. */
-export function sumByChapter(lemmas: BookLemma[], chapterCount: number) {
-  const sums = new Array<number>(chapterCount).fill(0)
-  for (const { countByChapter } of lemmas)
-    for (let i = 0; i < countByChapter.length; i += 2)
-      sums[countByChapter[i]] += countByChapter[i + 1]
-  return sums
 }

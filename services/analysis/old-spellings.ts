@@ -1,10 +1,10 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-const OLD_ENDING = /^(..+?)(in|i?eth|i?est)$/
+const OLD_ENDING = /^(..+?)(in|i?eth|i?est|'d|'st)$/
 
 /**
- * The lemma of an unlisted spelling such as goin’, speaketh or criest. Each has
- * the stem of the verb's -ing form, doubled consonant and all.
+ * The lemma of an unlisted spelling such as goin’, speaketh, criest or lov’d.
+ * Each has the stem of the verb's -ing form, doubled consonant and all.
  */
 export function lemmaOfOldSpelling(spelling: string, dictionary: Dictionary) {
   const match = OLD_ENDING.exec(spelling)

@@ -1,82 +1,77 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
+import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
-import { chooseReading, type Cues, cuesOf } from './homographs'
-import { lemmaOfOldSpelling } from './old-spellings'
-import type { Tallies, Tally } from './tally'
+import type { BookLemma } from './book-lemma'
 import { findWords, type WordSpan } from './words'
 
-/** A word of a run, linked to the run's next word. */
+/** A word that counts, linked to the next one in its run. */
 export type Token = {
-  offset: number
-  length: number
+  word: WordSpan
   /** The likeliest lemma's; for a homograph the neighbours may choose another. */
-  tally: Tally
-  homograph: Homograph | null
+  record: BookLemma
+  homograph: { readings: Reading[]; records: BookLemma[] } | null
   next: Token | null
 }
 
-type Homograph = {
-  readings: Reading[]
-  tallies: Tally[]
-  /** Whether no punctuation parts it from the run before, and the run after. */
-  opensRun: boolean
-  closesRun: boolean
+/** `words` and `tokens` are by the run's id. */
+export type Vocabulary = {
+  words: WordSpan[][]
+  tokens: (Token | null)[]
+  /** One for each lemma that a token may have, with nothing counted yet. */
+  records: BookLemma[]
 }
 
-/**
- * Turns runs (the text between two spaces) into tokens. A book repeats its
- * runs, so each answer is kept in `known` and most cost one look-up.
- */
-export function createTokeniser(dictionary: Dictionary, tallies: Tallies) {
-  const known = new Map<string, Token | null>()
-  const cues = new Map<string, Cues>()
+const RUNS_PER_STEP = 2000
 
-  function toToken(span: WordSpan, run: string, next: Token | null): Token {
-    const { offset, length, spelling, capitalised } = span
-    const readings = dictionary.readingsOf(spelling)
-    if (readings === undefined) {
-      const lemma =
-        dictionary.lemmaOf(spelling) ??
-        lemmaOfOldSpelling(spelling, dictionary) ??
-        spelling
-      const tally = tallies.tallyFor(lemma, spelling, capitalised)
-      return { offset, length, tally, homograph: null, next }
+/** Works out the words of each distinct run, and which of them count. */
+export async function readVocabulary(
+  runs: string[],
+  dictionary: Dictionary,
+  checkpoint: Checkpoint,
+): Promise<Vocabulary> {
+  const words = new Array<WordSpan[]>(runs.length).fill([])
+  const tokens = new Array<Token | null>(runs.length).fill(null)
+  const records: BookLemma[] = []
+  const recordsByLemma = new Map<string, BookLemma>()
+  const seenInLowerCase = new Set(['i'])
+
+  function recordOf(lemma: string) {
+    let record = recordsByLemma.get(lemma)
+    if (record === undefined) {
+      record = { lemma, countTotal: 0, countByChapter: [], sentenceRefs: [] }
+      recordsByLemma.set(lemma, record)
+      records.push(record)
     }
-    const homograph = {
-      readings,
-      tallies: readings.map(({ lemma }) =>
-        tallies.tallyFor(lemma, spelling, capitalised),
-      ),
-      opensRun: offset === 0,
-      closesRun: offset + length === run.length,
+    return record
+  }
+
+  function toToken(word: WordSpan, next: Token | null): Token {
+    const readings = dictionary.readingsOf(word.spelling)
+    if (readings === undefined)
+      return { word, record: recordOf(word.lemma), homograph: null, next }
+    const records = readings.map(({ lemma }) => recordOf(lemma))
+    return { word, record: records[0], homograph: { readings, records }, next }
+  }
+
+  function readWords(from: number, to: number) {
+    for (let id = from; id < to; id++) {
+      const own = (words[id] = findWords(runs[id], dictionary))
+      for (let i = 0; i < own.length; i++)
+        if (!own[i].capitalised) seenInLowerCase.add(own[i].spelling)
     }
-    return { offset, length, tally: homograph.tallies[0], homograph, next }
   }
 
-  function learn(run: string) {
-    const spans = findWords(run, dictionary)
-    let token: Token | null = null
-    for (let i = spans.length - 1; i >= 0; i--)
-      token = toToken(spans[i], run, token)
-    known.set(run, token)
-    return token
+  /** A capitalised word is a name unless the book also has it in lower case. */
+  function dropNames(from: number, to: number) {
+    for (let id = from; id < to; id++)
+      for (let own = words[id], i = own.length - 1; i >= 0; i--)
+        if (!own[i].capitalised || seenInLowerCase.has(own[i].spelling))
+          tokens[id] = toToken(own[i], tokens[id])
   }
 
-  function cuesFor(run: string | undefined) {
-    if (run === undefined) return undefined
-    let found = cues.get(run)
-    if (found === undefined) cues.set(run, (found = cuesOf(run, dictionary)))
-    return found
-  }
-
-  function decide(homograph: Homograph, runs: string[], index: number) {
-    const before = homograph.opensRun ? cuesFor(runs[index - 1]) : undefined
-    const after = homograph.closesRun ? cuesFor(runs[index + 1]) : undefined
-    return homograph.tallies[chooseReading(homograph.readings, before, after)]
-  }
-
-  return { known, learn, decide }
+  const { length } = runs
+  await inSlices(length, RUNS_PER_STEP, stage(checkpoint, 0, 0.6), readWords)
+  await inSlices(length, RUNS_PER_STEP, stage(checkpoint, 0.6, 1), dropNames)
+  return { words, tokens, records }
 }
-
-export type Tokeniser = ReturnType<typeof createTokeniser>

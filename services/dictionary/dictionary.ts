@@ -19,19 +19,25 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   const forms = asset.forms.split('\n')
   const details = asset.details.split('\n')
 
-  const ranks = new Map<string, number>()
-  const inflections = new Map<string, string>()
-  for (let index = 0; index < lemmas.length; index++) {
-    const lemma = lemmas[index]
-    ranks.set(lemma, index + 1)
+  // One table for forms and headwords, where a headword wins over another's form.
+  const indexBySpelling = new Map<string, number>()
+  for (let index = 0; index < forms.length; index++) {
     if (forms[index] === '') continue
     const own = forms[index].split(' ')
-    for (let i = 0; i < own.length; i++) inflections.set(own[i], lemma)
+    for (let i = 0; i < own.length; i++) indexBySpelling.set(own[i], index)
   }
+  lemmas.forEach((lemma, index) => indexBySpelling.set(lemma, index))
 
   const homographs = new Map<string, string>()
   for (const line of asset.homographs.split('\n'))
     homographs.set(line.slice(0, line.indexOf('|')), line)
+
+  function rankOf(lemma: string) {
+    const index = indexBySpelling.get(lemma)
+    return index !== undefined && lemmas[index] === lemma
+      ? index + 1
+      : undefined
+  }
 
   const entryAt = (rank: number): DictionaryEntry => {
     const [pos, gloss, example] = details[rank - 1].split('|')
@@ -48,18 +54,20 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
 
   return {
     size: lemmas.length,
-    rankOf: (lemma) => ranks.get(lemma),
+    rankOf,
     entryAt,
     find(lemma) {
-      const rank = ranks.get(lemma)
+      const rank = rankOf(lemma)
       return rank === undefined ? undefined : entryAt(rank)
     },
     mainPosOf(lemma) {
-      const rank = ranks.get(lemma)
+      const rank = rankOf(lemma)
       return rank === undefined ? undefined : /\w+/.exec(details[rank - 1])?.[0]
     },
-    lemmaOf: (spelling) =>
-      ranks.has(spelling) ? spelling : inflections.get(spelling),
+    lemmaOf(spelling) {
+      const index = indexBySpelling.get(spelling)
+      return index === undefined ? undefined : lemmas[index]
+    },
     readingsOf: (spelling) =>
       homographs.get(spelling)?.split('|').slice(1).map(parseReading),
   }

@@ -31,6 +31,7 @@ export type Role =
   | 'verb'
   | 'third'
   | 'past'
+  | 'participle'
   | 'gerund'
   | 'adjective'
   | 'other'
