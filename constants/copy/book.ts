@@ -8,6 +8,7 @@ export const unitOf = ({ division }: Pick<Book, 'division'>) =>
 
 export const bookCopy = {
   coverage: 'カバー率',
+  coverageOf: (percent: number) => `カバー率 ${formatPercent(percent)}`,
   coverageMeaning: 'カバー率は、本文のうち知っている単語の割合です。',
   targetMet: '目標達成',
   wordsLeft: ({ wordsToTarget }: Coverage) =>
@@ -26,7 +27,8 @@ export const bookCopy = {
     `1日${limit}語で約${formatCount(days)}日`,
   projected: (percent: number) =>
     `学習中の語を覚えると ${formatPercent(percent)}`,
-  target: (target: number) => `目標 ${target}%`,
+  readyToRead: (target: number) => `目標の${target}%に届いています。`,
+  nowReading: (unit: string) => `いま読んでいる${unit}`,
   studyWhole: '本全体を学習',
   current: (unit: string) => `今の${unit}`,
   previewCurrent: (unit: string) => `今の${unit}を予習`,
@@ -41,36 +43,43 @@ export const bookCopy = {
   partsNote:
     'この本には章の区切りが見つからないため、約5,000語ずつに分けています。パートは本の章とは一致しません。',
   unknownWords: (count: number) => `知らない単語 ${formatCount(count)}語`,
-  spoilerWarning: {
+  spoilerWarning: (title: string) => ({
     title: 'ネタバレにご注意ください',
-    body: (title: string) =>
-      `「${title}」はまだ先です。単語や例文から、この先の展開がわかってしまうことがあります。`,
+    body: `「${title}」はまだ先です。単語や例文から、この先の展開がわかってしまうことがあります。`,
     confirm: 'それでも開く',
-  },
+  }),
   deleteBook: '本を削除',
-  deleteWarning: {
+  deleteWarning: (title: string) => ({
     title: 'この本を削除しますか？',
-    body: (title: string) =>
-      `「${title}」の本文をこの端末から削除します。登録した単語と復習の記録は残ります。`,
+    body: `「${title}」の本文をこの端末から削除します。登録した単語と復習の記録は残ります。`,
     confirm: '削除する',
-  },
+  }),
   damaged: {
     title: 'この本のデータを読み込めません',
     body: '本棚でこの本を削除してから、もう一度取り込んでください。登録した単語は残ります。',
   },
 }
 
+/** 「目標達成」 or 「あとN語（うち学習中M語）」. */
+export const describeDistance = (coverage: Coverage) =>
+  coverage.targetMet
+    ? bookCopy.targetMet
+    : bookCopy.wordsLeft(coverage) + bookCopy.ofWhichLearning(coverage)
+
 export const unrecognisedCopy = {
-  lists: { unrecognised: '辞書にない語', names: '名前にした語' },
-  notes: {
-    unrecognised:
-      '辞書にないため学習できず、知らない単語として数えています。人名や地名は「名前」にすると、計算から外れます。',
-    names:
-      'この本では名前として扱い、カバー率の計算と単語の候補から外しています。',
+  unrecognised: {
+    title: '辞書にない語',
+    note: '辞書にないため学習できず、知らない単語として数えています。人名や地名は「名前」にすると、計算から外れます。',
+    empty: { title: '辞書にない語はありません' },
+    action: '名前にする',
   },
-  empty: {
-    unrecognised: '辞書にない語はありません',
-    names: '名前にした語はありません',
+  name: {
+    title: '名前にした語',
+    note: 'この本では名前として扱い、カバー率の計算と単語の候補から外しています。',
+    empty: {
+      title: '名前にした語はありません',
+      body: '予習の一覧で単語をタップすると、名前として扱えます。',
+    },
+    action: '単語に戻す',
   },
-  actions: { unrecognised: '名前にする', names: '単語に戻す' },
 }

@@ -17,6 +17,7 @@ const PART_OF_SPEECH_NAMES: Record<string, string> = {
 } satisfies Record<PartOfSpeech, string>
 
 export const commonCopy = {
+  appName: 'よむまえ英単語',
   tabs: {
     library: '本棚',
     review: '復習',
@@ -47,8 +48,10 @@ export const commonCopy = {
     review: '復習中',
     known: '習得済み',
   } satisfies Record<WordState, string>,
-  saveFailed: '保存できませんでした',
-  saveFailedHint: '端末の空き容量を確認して、もう一度お試しください。',
+  saveFailed: {
+    title: '保存できませんでした',
+    body: '端末の空き容量を確認して、もう一度お試しください。',
+  },
 }
 
 export const troubleCopy = {

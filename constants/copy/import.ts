@@ -61,6 +61,7 @@ export const importCopy = {
   titleMissing: 'タイトルを入力してください',
   authorField: '著者（任意）',
   lookUp: '書籍情報を調べる',
+  lookingUp: '調べています…',
   lookUpFailures: {
     offline: 'オフラインです',
     'not-available': '書籍情報は取得できませんでした',

@@ -2,7 +2,6 @@ import type { Band } from '@/services/study/level'
 import { formatCount } from '@/utils/format.helpers'
 
 export const onboardingCopy = {
-  appName: 'よむまえ英単語',
   panels: [
     {
       title: '読む前に、その本の単語を',
@@ -37,7 +36,6 @@ export const levelCopy = {
   no: '知らない',
   undo: 'ひとつ前に戻る',
   result: 'あなたの語彙レベル',
-  band: (rank: number) => `${formatCount(rank)}語`,
   meaning: (rank: number) =>
     `基本の${formatCount(rank)}語は知っているものとして、それより難しい単語を本から選びます。`,
   lowered: '実在しない単語にも「知っている」と答えたため、1段階下げています。',

@@ -11,6 +11,7 @@ export const libraryCopy = {
     parsing: '取り込み中…',
     ready: '取り込み済み',
     failed: '取り込みが中断されました',
+    damaged: 'データを読み込めません',
   },
   retry: '再試行',
 }

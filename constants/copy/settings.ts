@@ -1,7 +1,8 @@
+import { commonCopy } from './common'
+
 export const settingsCopy = {
   sections: {
     study: '学習',
-    level: '語彙レベル',
     reminder: '通知',
     data: 'データ',
     about: 'このアプリについて',
@@ -10,6 +11,8 @@ export const settingsCopy = {
   targetHint: '95%で話の筋を追え、98%で楽に読めるのが目安です',
   dailyLimit: '1日の新出語',
   dailyLimitHint: '毎日0時にリセットされます',
+  level: '語彙レベル',
+  levelHint: '選んだ語数までの基本語は、知っているものとして扱います。',
   redoLevelCheck: 'レベルチェックをやり直す',
   reminder: '復習のリマインダー',
   reminderTime: '通知する時刻',
@@ -45,13 +48,16 @@ export const exportCopy = {
   allWords: 'すべての単語',
   format: '形式',
   formats: {
-    csv: { name: 'CSV', hint: 'Excelやスプレッドシート向け' },
-    tsv: { name: 'TSV', hint: 'Ankiなどの単語帳アプリ向け' },
+    csv: { title: 'CSV', detail: 'Excelやスプレッドシート向け' },
+    tsv: { title: 'TSV', detail: 'Ankiなどの単語帳アプリ向け' },
   },
-  run: (words: string) => `${words}を書き出す`,
-  runEmpty: '書き出す',
-  empty: '書き出せる単語がありません',
-  failed: '書き出せませんでした',
+  count: (count: number) =>
+    count === 0
+      ? '書き出せる単語がありません'
+      : `${commonCopy.words(count)}を書き出します`,
+  run: '書き出す',
+  running: '書き出しています…',
+  failed: { ...commonCopy.saveFailed, title: '書き出せませんでした' },
 }
 
 export const creditsCopy = {

@@ -12,35 +12,43 @@ export const cardCopy = {
   fold: '短く表示',
 }
 
+const NOTHING_TO_STUDY = '新しく学ぶ単語はありません'
+
 export const previewCopy = {
   wholeBook: '本全体の単語',
-  summary: (percent: number, count: number) =>
-    `カバー率 ${formatPercent(percent)}・知らない単語 ${formatCount(count)}語`,
-  hint: '出てくる回数の多い順です。知っている単語を外しても、今日の新出語には数えません。',
-  targetMet: (target: number) => `目標の${target}%に届いています。`,
+  hint: (count: number) =>
+    `全${formatCount(count)}語を、よく出る順に並べています。「知ってる」で外した単語は、今日の新出語に数えません。`,
   targetLine: (target: number) => `ここまで覚えると目標の${target}%`,
-  know: '知ってる',
-  study: '学ぶ',
-  startMarked: (count: number) => `選んだ${formatCount(count)}語を学習`,
-  startTop: (count: number) => `上から${formatCount(count)}語を学習`,
-  nothingToStudy: '新しく学ぶ単語はありません',
+  piles: { know: '知ってる', study: '学ぶ' },
+  start: (count: number, marked: boolean) =>
+    count === 0
+      ? NOTHING_TO_STUDY
+      : `${marked ? '選んだ' : '上から'}${formatCount(count)}語を学習`,
+  nothingToStudy: NOTHING_TO_STUDY,
   empty: '知らない単語はありません',
   emptyHint: 'このまま読み始められます。',
   markAsName: 'この本では名前として扱う',
-  markedAsName: (lemma: string) => `${lemma} を名前にしました`,
-  markedAsNameHint: '「辞書にない語・名前」から元に戻せます。',
+  markedAsName: (lemma: string) => ({
+    title: `${lemma} を名前にしました`,
+    body: '「辞書にない語・名前」から元に戻せます。',
+  }),
 }
 
 export const searchCopy = {
   field: '英語または日本語で検索',
-  hint: 'レベルより易しい単語も、「学ぶ」を選ぶと学習に加えられます。',
-  noMatch: '見つかりませんでした',
-  noMatchHint: 'つづりを確かめるか、別の言葉でお試しください。',
+  invitation: {
+    title: '本に出てくる単語を探せます',
+    body: 'レベルより易しい単語も、「学ぶ」を選ぶと学習に加えられます。',
+  },
+  noMatch: {
+    title: '見つかりませんでした',
+    body: 'つづりを確かめるか、別の言葉でお試しください。',
+  },
 }
 
 export const studyCopy = {
   progress: (position: number, total: number) => `${position} / ${total}`,
-  progressLabel: '学習の進み具合',
+  progressLabel: '進み具合',
   leftToday: (count: number) => `今日はあと${count}語`,
   know: '知っている',
   learn: '覚える',
@@ -60,8 +68,14 @@ export const summaryCopy = {
   projectedHint:
     '追加した単語は、復習で2回続けて思い出せるとカバー率に入ります。',
   studyOn: '続けて学習',
-  markReached: (unit: string) => `この${unit}を読み始める`,
-  reached: (unit: string) => `今の${unit}に設定しました`,
-  review: '復習する',
+  markReached: (unit: string) => ({
+    title: `この${unit}を読み始める`,
+    detail: `「今の${unit}」をここまで進めます`,
+  }),
+  reached: (unit: string) => ({
+    title: `今の${unit}に設定しました`,
+    body: 'いつもの読書アプリで読んでみましょう。',
+  }),
+  review: '追加した単語を復習する',
   done: '完了',
 }

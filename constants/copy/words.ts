@@ -11,10 +11,9 @@ export const wordsCopy = {
   reset: '未学習に戻す',
   markKnown: '習得済みにする',
   remove: '単語を削除',
-  removeWarning: {
+  removeWarning: (lemma: string) => ({
     title: 'この単語を削除しますか？',
-    body: (lemma: string) =>
-      `${lemma} の学習状況を削除します。知っているかどうかは、語彙レベルで判定されるようになります。`,
+    body: `${lemma} の学習状況を削除します。知っているかどうかは、語彙レベルで判定されるようになります。`,
     confirm: '削除する',
-  },
+  }),
 }

@@ -18,7 +18,10 @@ function clearCacheFolder(name: string) {
 
 export const clearPickedFiles = () => clearCacheFolder(PICKER_FOLDER)
 
-export const clearExportedFiles = () => clearCacheFolder(EXPORT_FOLDER)
+export function clearCachedFiles() {
+  clearPickedFiles()
+  clearCacheFolder(EXPORT_FOLDER)
+}
 
 /** The file stays until the next launch, as the receiving app may read it late. */
 export async function shareFile({ name, text, mimeType, uti }: SharedFile) {

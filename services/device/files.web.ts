@@ -10,7 +10,7 @@ export async function readPickedFile({ file, uri }: DocumentPickerAsset) {
 
 // A browser leaves no copies behind.
 export function clearPickedFiles() {}
-export function clearExportedFiles() {}
+export function clearCachedFiles() {}
 
 export async function shareFile({ name, text, mimeType }: SharedFile) {
   const link = document.createElement('a')

@@ -1,5 +1,7 @@
 import * as v from 'valibot'
 
+import { DAILY_LIMIT_RANGE, TARGET_RANGE } from '@/constants/ranges'
+
 /** Raise it, with a migration, whenever a stored shape changes. */
 export const STORAGE_FORMAT = 1
 
@@ -9,9 +11,6 @@ const count = between(0)
 const instant = v.pipe(v.string(), v.isoTimestamp())
 const localDate = v.pipe(v.string(), v.isoDate())
 const stage = between(0, 6)
-
-export const TARGET_RANGE = { least: 90, most: 99 }
-export const DAILY_LIMIT_RANGE = { least: 5, most: 100 }
 
 export const ProfileSchema = v.object({
   /** Absent until the level check is done. */
@@ -76,9 +75,11 @@ export const LemmaTotalsSchema = v.pipe(
 )
 export const LemmaColumnSchema = listOf<number[]>(Array.isArray)
 
+export const WORD_STATES = ['new', 'learning', 'review', 'known'] as const
+
 export const WordSchema = v.object({
   lemma: v.string(),
-  state: v.picklist(['new', 'learning', 'review', 'known']),
+  state: v.picklist(WORD_STATES),
   gloss: v.string(),
   pos: v.string(),
   frequencyRank: count,

@@ -1,7 +1,5 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-type Searchable = { lemma: string; gloss: string }
-
 const toHiragana = (text: string) =>
   text.replace(/[ァ-ヶ]/g, (kana) =>
     String.fromCharCode(kana.charCodeAt(0) - 0x60),
@@ -12,7 +10,7 @@ const toKatakana = (text: string) =>
   )
 
 /** Matches English against the lemma or its forms, and Japanese against the gloss. */
-export function searchWords<Item extends Searchable>(
+export function searchWords<Item extends { lemma: string }>(
   items: Item[],
   typed: string,
   dictionary: Dictionary,
@@ -23,12 +21,14 @@ export function searchWords<Item extends Searchable>(
 
   if (/[^ -~]/.test(query)) {
     const [hiragana, katakana] = [toHiragana(query), toKatakana(query)]
-    return items.filter(
-      ({ gloss }) =>
+    return items.filter(({ lemma }) => {
+      const gloss = dictionary.find(lemma)?.gloss ?? ''
+      return (
         gloss.includes(query) ||
         gloss.includes(hiragana) ||
-        gloss.includes(katakana),
-    )
+        gloss.includes(katakana)
+      )
+    })
   }
 
   const exact = dictionary.readingsOf(query)?.map(({ lemma }) => lemma) ?? [

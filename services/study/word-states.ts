@@ -54,3 +54,10 @@ export function entryOf(word: Word, dictionary: Dictionary): DictionaryEntry {
     }
   )
 }
+
+/** Sorts strings, which needs no comparing function and so is quick on Hermes. */
+export function inOrderAdded(words: ReadonlyMap<string, Word>) {
+  const byKey = new Map<string, Word>()
+  words.forEach((word) => byKey.set(word.addedAt + word.lemma, word))
+  return [...byKey.keys()].sort().flatMap((key) => byKey.get(key) ?? [])
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native'
+
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Caption, Label } from '@/components/ui/text'
+import { bookCopy } from '@/constants/copy/book'
+
+type Props = {
+  unit: string
+  title: string
+  onPreview: () => void
+  onChange: () => void
+}
+
+export function CurrentChapterCard({
+  unit,
+  title,
+  onPreview,
+  onChange,
+}: Props) {
+  return (
+    <Card>
+      <View className='flex-row items-center gap-3'>
+        <Icon name='bookmark' color='blue600' />
+        <View className='flex-1'>
+          <Caption>{bookCopy.nowReading(unit)}</Caption>
+          <Label testID='current-chapter'>{title}</Label>
+        </View>
+      </View>
+      <View className='flex-row flex-wrap gap-2'>
+        <Button
+          small
+          tone='tinted'
+          className='grow'
+          label={bookCopy.setCurrent(unit)}
+          onPress={onChange}
+        />
+        <Button
+          small
+          tone='tinted'
+          className='grow'
+          label={bookCopy.previewCurrent(unit)}
+          onPress={onPreview}
+        />
+      </View>
+    </Card>
+  )
+}

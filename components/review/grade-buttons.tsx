@@ -1,0 +1,28 @@
+import { View } from 'react-native'
+
+import { Button } from '@/components/ui/button'
+import { reviewCopy } from '@/constants/copy/review'
+import type { Grade } from '@/services/storage/records'
+import { nextStep } from '@/services/study/schedule'
+
+const GRADES = ['again', 'hard', 'good'] as const
+
+type Props = { stage: number; onGrade: (grade: Grade) => void }
+
+export function GradeButtons({ stage, onGrade }: Props) {
+  return (
+    <View className='flex-row gap-2'>
+      {GRADES.map((grade) => (
+        <Button
+          key={grade}
+          once
+          label={reviewCopy.grades[grade]}
+          detail={reviewCopy.after(nextStep(stage, grade).minutes)}
+          tone={grade === 'good' ? 'primary' : 'secondary'}
+          className='min-h-14 flex-1'
+          onPress={() => onGrade(grade)}
+        />
+      ))}
+    </View>
+  )
+}

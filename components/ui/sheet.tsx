@@ -1,0 +1,78 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet'
+import { type PropsWithChildren, useRef } from 'react'
+import { Modal, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { commonCopy } from '@/constants/copy/common'
+
+import { Button } from './button'
+import { Toaster } from './toaster'
+
+// The library's own parts announce themselves in English, as sliders.
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <View aria-hidden className='absolute inset-0'>
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  </View>
+)
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={style} className='rounded-t-3xl bg-white' />
+)
+const Handle = () => (
+  <View className='my-3 h-1 w-10 self-center rounded-full bg-gray-200' />
+)
+
+type Props = PropsWithChildren<{ label: string; onClose: () => void }>
+
+/** Open while mounted. The Modal covers the tab bar, holds the focus and takes Android's back. */
+export function Sheet({ label, onClose, children }: Props) {
+  const sheet = useRef<BottomSheet>(null)
+  const { top, bottom } = useSafeAreaInsets()
+  const close = () => sheet.current?.close()
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={close}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          ref={sheet}
+          enablePanDownToClose
+          topInset={top + 48}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}>
+          <BottomSheetScrollView>
+            <View className='gap-3 px-4' style={{ paddingBottom: bottom + 16 }}>
+              {children}
+              <Button
+                label={commonCopy.close}
+                tone='secondary'
+                onPress={close}
+              />
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <Toaster />
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}

@@ -1,0 +1,139 @@
+import { readFileSync } from 'node:fs'
+
+import { expect, test as base } from '@playwright/test'
+
+import pool from '../../assets/level-check.json'
+
+export const SAMPLE = {
+  name: 'The Lantern Keeper.txt',
+  bytes: readFileSync('samples/the-lantern-keeper.txt'),
+}
+
+const BANDS = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000]
+/** Longer than a double tap. */
+const BETWEEN_TAPS_MS = 320
+
+/** Drives the app as a reader does, by the labels on screen. */
+export function driverOf(page) {
+  const button = (name) => page.getByRole('button', { name, exact: true })
+  // Screens behind the current one stay in the page, hidden.
+  const inFront = (locator) =>
+    locator
+      .filter({ visible: true })
+      .and(page.locator(':not([aria-hidden="true"] *)'))
+  const text = (shown) => inFront(page.getByText(shown))
+  const byId = (id) => inFront(page.getByTestId(id))
+
+  async function press(control) {
+    await page.waitForTimeout(BETWEEN_TAPS_MS)
+    await control.click()
+  }
+  const tap = (name) => press(button(name))
+
+  async function answerLevelCheck(knows) {
+    for (let i = 0; i < 35; i++) {
+      await expect(text(`${i + 1} / 35`)).toBeVisible()
+      const word = await byId('level-word').innerText()
+      await button(knows(word) ? '知っている' : '知らない').click()
+    }
+  }
+
+  async function startLevelCheck() {
+    await page.goto('/')
+    await button('次へ').click()
+    await expect(page.getByLabel('3ページ中2ページ目')).toBeVisible()
+    await tap('次へ')
+    await button('レベルチェックを始める').click()
+  }
+
+  async function pick({ name, bytes }, from = '本を取り込む') {
+    const choosing = page.waitForEvent('filechooser')
+    await tap(from)
+    const mimeType = 'application/octet-stream'
+    await (
+      await choosing
+    ).setFiles({ name, mimeType, buffer: Buffer.from(bytes) })
+  }
+
+  return {
+    button,
+    text,
+    byId,
+    tap,
+    pick,
+    startLevelCheck,
+    answerLevelCheck,
+    openTab: (name) => page.getByRole('tab', { name }).click(),
+    choose: (name) => press(page.getByRole('radio', { name })),
+    pile: (lemma, name) =>
+      page.getByRole('checkbox', { name: `${lemma}：${name}`, exact: true }),
+
+    async onboard(band = 3000) {
+      await startLevelCheck()
+      const known = pool.bands.slice(0, BANDS.indexOf(band) + 1).flat()
+      await answerLevelCheck((word) => known.includes(word))
+      await tap('このレベルにする')
+      await expect(text('本を取り込んでください')).toBeVisible()
+    },
+
+    /** Ends on Book detail. */
+    async importBook(file = SAMPLE) {
+      await pick(file)
+      await tap('保存して開く')
+      await expect(button('本全体を学習')).toBeVisible()
+    },
+
+    /** Gives the words answered. */
+    async answer(label, times = 1) {
+      const words = []
+      for (let i = 0; i < times; i++) {
+        const word = await byId('headword').innerText()
+        words.push(word)
+        await tap(label)
+        await expect(
+          page.getByRole('heading', { name: word, exact: true }),
+        ).toBeHidden()
+      }
+      return words
+    },
+
+    async setCurrentChapter(title) {
+      await tap('今の章を設定')
+      await press(page.getByRole('radio', { name: title, exact: true }))
+      await expect(byId('current-chapter')).toHaveText(title)
+    },
+
+    /** A store's records, as the browser holds them. */
+    stored: (store) =>
+      page.evaluate(async (prefix) => {
+        const settled = (request) =>
+          new Promise(
+            (resolve) => (request.onsuccess = () => resolve(request.result)),
+          )
+        const database = await settled(
+          indexedDB.open('book-vocabulary-builder'),
+        )
+        const values = await settled(
+          database
+            .transaction('records')
+            .objectStore('records')
+            .getAll(IDBKeyRange.bound(`${prefix}/`, `${prefix}/\uffff`)),
+        )
+        database.close()
+        return values.map((value) =>
+          typeof value === 'string' ? JSON.parse(value) : 'bytes',
+        )
+      }, store),
+  }
+}
+
+export const test = base.extend({
+  async app({ page }, run) {
+    const errors = []
+    page.on('pageerror', (error) => errors.push(error))
+    await run(driverOf(page))
+    expect(errors).toEqual([])
+  },
+})
+
+export { expect }

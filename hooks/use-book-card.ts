@@ -1,0 +1,58 @@
+import { useCallback, useMemo } from 'react'
+
+import { bookCopy, unitOf } from '@/constants/copy/book'
+import { libraryCopy } from '@/constants/copy/library'
+import { ROUTES } from '@/constants/routes'
+import { loadTotals } from '@/controllers/content'
+import { importActions } from '@/controllers/stores/import.store'
+import type { Book } from '@/services/storage/records'
+import { nextChapterIndex } from '@/services/study/chapters'
+import { measureCoverage } from '@/services/study/coverage'
+import { goTo } from '@/utils/navigation.helpers'
+
+import { useLoaded } from './use-loaded'
+import { useReader } from './use-reader'
+
+/** Buttons for the current chapter and, if there is one, the next. */
+export function previewShortcuts(book: Book) {
+  const unit = unitOf(book)
+  const next = nextChapterIndex(book)
+  const shortcut = (label: string, chapterIndex: number) => ({
+    label,
+    onPress: () => goTo(ROUTES.preview(book.id, chapterIndex)),
+  })
+  return [
+    shortcut(bookCopy.previewCurrent(unit), book.currentChapterIndex),
+    ...(next === undefined ? [] : [shortcut(bookCopy.previewNext(unit), next)]),
+  ]
+}
+
+export function useBookCard(book: Book, onDelete: () => void) {
+  const { id } = book
+  const ready = book.status === 'ready'
+  const { reader, target } = useReader(book)
+  const totals = useLoaded(
+    useCallback(async () => (ready ? loadTotals(id) : undefined), [id, ready]),
+  )
+  const coverage = useMemo(
+    () => (totals ? measureCoverage(totals, reader, target) : undefined),
+    [totals, reader, target],
+  )
+
+  const status = totals === null ? ('damaged' as const) : book.status
+  const remove = { label: bookCopy.deleteBook, onPress: onDelete }
+  const retry = {
+    label: libraryCopy.retry,
+    onPress() {
+      void importActions.retry(id)
+      goTo(ROUTES.import)
+    },
+  }
+  const shortcuts = {
+    ready: previewShortcuts(book),
+    parsing: [],
+    failed: [remove, retry],
+    damaged: [remove],
+  }[status]
+  return { status, coverage, shortcuts, onOpen: () => goTo(ROUTES.book(id)) }
+}

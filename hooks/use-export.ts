@@ -1,0 +1,34 @@
+import { useState } from 'react'
+
+import { exportCopy } from '@/constants/copy/settings'
+import { exportWords } from '@/controllers/export'
+import { shareFile } from '@/services/device/files'
+import { EXPORT_FORMATS, type ExportFormat } from '@/services/export/word-table'
+import { announce } from '@/utils/toast.helpers'
+
+import { useToday } from './use-clock'
+import { useWordsByBook } from './use-words-by-book'
+
+export function useExport() {
+  const { books, bookId, setBookId, words } = useWordsByBook()
+  const [format, setFormat] = useState<ExportFormat>('csv')
+  const [busy, setBusy] = useState(false)
+  const today = useToday()
+
+  async function share() {
+    setBusy(true)
+    try {
+      await shareFile({
+        ...EXPORT_FORMATS[format],
+        name: `words-${today}.${format}`,
+        text: await exportWords(words, format),
+      })
+    } catch {
+      announce(exportCopy.failed)
+    }
+    setBusy(false)
+  }
+
+  const count = words.length
+  return { books, bookId, setBookId, format, setFormat, count, busy, share }
+}

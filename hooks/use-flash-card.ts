@@ -1,0 +1,44 @@
+import { useCallback } from 'react'
+
+import { cardCopy } from '@/constants/copy/study'
+import {
+  type FlashCard,
+  recallCard,
+  studyCard,
+} from '@/controllers/flash-cards'
+import { sayHeadword } from '@/services/device/speech'
+import type { Word } from '@/services/storage/records'
+
+import { useLoaded } from './use-loaded'
+import { useShelvedBook } from './use-open-book'
+import type { Scope } from './use-scope'
+
+export type CountedWord = { lemma: string; count: number }
+
+const onSpeak = ({ entry }: FlashCard) => void sayHeadword(entry)
+
+/** A WordCard's props for a word in a preview or a study session. */
+export function useStudyCard({ source, unit }: Scope, word?: CountedWord) {
+  const loaded = useLoaded(
+    useCallback(async () => {
+      const card = word && (await studyCard(source, word.lemma))
+      return (
+        card && { card, tags: [cardCopy.countIn(unit, word.count)], onSpeak }
+      )
+    }, [source, unit, word]),
+  )
+  return word && loaded
+}
+
+/** The same for review and word detail, with the record that the card shows. */
+export function useRecallCard(word?: Word) {
+  const book = useShelvedBook(word?.sourceBookId)
+  // The book is loaded along, as its current chapter decides the sentence.
+  const loaded = useLoaded(
+    useCallback(
+      async () => word && { word, book, card: await recallCard(word), onSpeak },
+      [word, book],
+    ),
+  )
+  return word && loaded
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+
+import { importActions, importStore } from '@/controllers/stores/import.store'
+
+import { useShelvedBook } from './use-open-book'
+
+export function useImport() {
+  const state = useStore(importStore)
+  const book = useShelvedBook('bookId' in state ? state.bookId : undefined)
+  // Leaving the screen by any way cancels the import.
+  useEffect(() => importActions.close, [])
+  return { state, book }
+}

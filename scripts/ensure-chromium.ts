@@ -1,0 +1,3 @@
+import { findChromium, installChromium } from './support/chromium'
+
+if (!findChromium()) installChromium()
