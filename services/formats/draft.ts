@@ -25,8 +25,8 @@ export type Draft = {
   blocks: Block[]
   /** The file's own contents or bookmarks, in reading order. */
   outline: OutlineEntry[]
-  /** What the reader has already removed. */
-  leftOut: string[]
+  /** Whether the reader has taken footnotes out. */
+  hadNotes: boolean
 }
 
 export type DraftReader = (

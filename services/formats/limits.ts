@@ -21,7 +21,13 @@ export const MAX_OUTLINE_DEPTH = 32
 
 export const MAX_PARAGRAPHS = 500_000
 
+/** In a text file, blank ones included. */
+export const MAX_LINES = 2_000_000
+
+/** Entries in the contents or bookmarks, or lines that read like headings. */
+export const MAX_HEADINGS = 20_000
+
 export const MAX_PDF_PAGES = 10_000
 
-/** Stops a long PDF early. English takes under six characters a word. */
-export const MAX_PDF_CHARACTERS = 8 * MAX_WORDS
+/** Stops a long book before its words are counted. English takes under six characters a word. */
+export const MAX_CHARACTERS = 8 * MAX_WORDS

@@ -1,18 +1,37 @@
 import type { Checkpoint } from '@/services/pacing'
 
 /** An await per item would cost more than the work on most items. */
-const ITEMS_PER_STEP = 200
+const WORK_PER_STEP = 200
 
-/** A `forEach` that lets the screen breathe. */
+/** A `forEach` that lets the screen breathe. A paragraph is one unit of work. */
 export async function inSteps<Item>(
   items: readonly Item[],
   checkpoint: Checkpoint,
   visit: (item: Item, index: number) => void,
+  workOf: (item: Item) => number = () => 1,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    await checkpoint(start / items.length)
-    items
-      .slice(start, start + ITEMS_PER_STEP)
-      .forEach((item, offset) => visit(item, start + offset))
+  let next = 0
+  function step() {
+    for (let work = 0; work < WORK_PER_STEP && next < items.length; next++) {
+      work += workOf(items[next])
+      visit(items[next], next)
+    }
+  }
+  while (next < items.length) {
+    await checkpoint(next / items.length)
+    step()
+  }
+}
+
+/** The same for bytes or characters. The last slice ends at `length`. */
+export async function inSlices(
+  length: number,
+  sliceLength: number,
+  checkpoint: Checkpoint,
+  visit: (from: number, to: number) => void,
+): Promise<void> {
+  for (let from = 0; from < length; from += sliceLength) {
+    await checkpoint(from / length)
+    visit(from, Math.min(length, from + sliceLength))
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '@/services/formats/epub/zip-directory'
 import { MAX_XML_BYTES } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
+import { inSlices } from '@/services/formats/steps'
 import { type Checkpoint, stage } from '@/services/pacing'
 
 /** Finds an entry by its path, or by a link to it from the file at `base`. */
@@ -77,10 +78,8 @@ async function inflate({ packed, size }: ZipEntry, checkpoint: Checkpoint) {
     bytes.set(chunk, length)
     length += chunk.length
   })
-  for (let at = 0; at < packed.length; at += PACKED_BYTES_PER_STEP) {
-    await checkpoint(at / packed.length)
-    const end = at + PACKED_BYTES_PER_STEP
-    inflater.push(packed.subarray(at, end), end >= packed.length)
-  }
+  await inSlices(packed.length, PACKED_BYTES_PER_STEP, checkpoint, (from, to) =>
+    inflater.push(packed.subarray(from, to), to === packed.length),
+  )
   return bytes.subarray(0, length)
 }

@@ -1,3 +1,5 @@
+import { remembered } from '@/services/formats/remembered'
+
 /** What an element means for the text inside it. */
 export type Role =
   /** Not part of the book's text: styles, ruby, page numbers, captions. */
@@ -50,6 +52,11 @@ const CLASSES: [Role, RegExp][] = [
   ['note', anyWord('footnotes? tnote transnote')],
 ]
 
+const lookUpIn = (table: [Role, RegExp][]) =>
+  remembered((value) => table.find(([, pattern]) => pattern.test(value))?.[0])
+const typeRole = lookUpIn(TYPES)
+const classRole = lookUpIn(CLASSES)
+
 export function roleOf(
   tag: string,
   attributes: Record<string, string | undefined>,
@@ -60,22 +67,7 @@ export function roleOf(
   if (style && /display:\s*none/.test(style)) return 'skipped'
   const type = attributes['epub:type'] ?? attributes.role
   return (
-    (type ? match(TYPES, type) : undefined) ??
+    (type ? typeRole(type) : undefined) ??
     (className ? classRole(className) : undefined)
   )
-}
-
-const match = (table: [Role, RegExp][], value: string) =>
-  table.find(([, pattern]) => pattern.test(value))?.[0]
-
-/** A book repeats a few class names on thousands of elements. */
-const classRoles = new Map<string, Role | undefined>()
-const MAX_REMEMBERED = 500
-
-function classRole(className: string) {
-  if (!classRoles.has(className)) {
-    if (classRoles.size > MAX_REMEMBERED) classRoles.clear()
-    classRoles.set(className, match(CLASSES, className))
-  }
-  return classRoles.get(className)
 }

@@ -7,8 +7,8 @@ import {
   type XmlNode,
 } from '@/services/formats/epub/xml'
 import type { ZipEntry } from '@/services/formats/epub/zip-directory'
+import { statedValue } from '@/services/formats/metadata'
 import { Refusal } from '@/services/formats/refusal'
-import { tidy } from '@/services/formats/text/tidy'
 import type { Checkpoint } from '@/services/pacing'
 
 export type SpineItem = {
@@ -69,14 +69,10 @@ export async function readPackage(
     ['', 'aut'].includes(attribute(creator, 'role')),
   )
   return {
-    title: known(textOf(findAll(metadata, 'title')[0])),
-    author: known(textOf(authors[0])),
+    title: statedValue(textOf(findAll(metadata, 'title')[0])),
+    author: statedValue(textOf(authors[0])),
     spine,
     nav,
     ncx,
   }
 }
-
-/** Converters fill an empty field with "Unknown". */
-const known = (value: string) =>
-  /^(?:unknown|untitled|不明)?$/i.test(value) ? undefined : tidy(value)

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2'
 
-import type { Block } from '@/services/formats/draft'
+import type { BlockList } from '@/services/formats/block-list'
 import {
   BLOCK_TAGS,
   type Role,
@@ -8,17 +8,19 @@ import {
 } from '@/services/formats/epub/element-roles'
 import { MAX_MARKUP_DEPTH } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
+import { inSlices } from '@/services/formats/steps'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
-import { endsSentence, hasWords } from '@/services/formats/text/shape'
+import {
+  cutLongParagraph,
+  MAX_PARAGRAPH_LENGTH,
+} from '@/services/formats/text/long-paragraph'
+import {
+  endsSentence,
+  isInitial,
+  startsLowerCase,
+} from '@/services/formats/text/shape'
 import { tidy } from '@/services/formats/text/tidy'
 import type { Checkpoint } from '@/services/pacing'
-
-export type EpubDocument = {
-  blocks: Block[]
-  /** For each id, the index of the block that it is in or before. */
-  anchors: Map<string, number>
-  hadNotes: boolean
-}
 
 /** What holds for the text inside an element. */
 type Scope = {
@@ -32,19 +34,15 @@ const CHARACTERS_PER_STEP = 64 * 1024
 const SUBTITLE_LEVEL = 6
 const NOTE_MARK = /^\s*[[(]?(?:\d{1,4}|[*†‡§]+|[a-z])[\])]?\s*$/
 const BLANK_LINE = /\n[ \t\r]*\n/
-const DROP_CAP = /^['"‘“]?[A-Z]$/
 
-/** Turns one XHTML file into paragraphs, however sloppy its markup. */
+/** Adds one XHTML file's paragraphs to the list, however sloppy its markup. */
 export async function readDocument(
   markup: string,
+  { blocks, add }: BlockList,
   checkpoint: Checkpoint,
-): Promise<EpubDocument> {
-  const document: EpubDocument = {
-    blocks: [],
-    anchors: new Map(),
-    hadNotes: false,
-  }
-  const { blocks, anchors } = document
+) {
+  const anchors = new Map<string, number>()
+  let hadNotes = false
   const outer: Scope[] = []
   let scope: Scope = {}
   let text = ''
@@ -53,10 +51,14 @@ export async function readDocument(
   let dropCap = ''
 
   function endBlock() {
-    const line = text.length > 1 || text > ' ' ? tidy(text) : ''
+    const raw = text.trim()
     text = ''
     markStart = -1
-    if (line === '' || !hasWords(line)) return
+    if (raw !== '') addBlock(raw)
+  }
+
+  function addBlock(raw: string) {
+    const line = tidy(raw)
     const { headingLevel, isMatter } = scope
     const previous = blocks[blocks.length - 1]
     // A drop cap in a box of its own leaves the paragraph starting mid-word.
@@ -64,12 +66,12 @@ export async function readDocument(
       previous &&
       !previous.headingLevel &&
       previous.text.length < 3 &&
-      DROP_CAP.test(previous.text) &&
-      /^[a-z]/.test(line)
+      isInitial(previous.text) &&
+      startsLowerCase(line)
     )
       previous.text += line
     else
-      blocks.push({
+      add({
         text:
           dropCap && /^(?:[a-z]|[A-Z]+\b)/.test(line) ? dropCap + line : line,
         headingLevel,
@@ -79,7 +81,7 @@ export async function readDocument(
   }
 
   function enter(tag: string, role: Role | undefined): Scope {
-    if (role === 'note') document.hadNotes = true
+    if (role === 'note') hadNotes = true
     if (role === 'skipped' || role === 'note')
       return { ...scope, isSkipped: true }
     if (role === 'matter' || role === 'story')
@@ -111,7 +113,7 @@ export async function readDocument(
         else if (
           tag === 'img' &&
           text.trim() === '' &&
-          DROP_CAP.test(attributes.alt ?? '')
+          isInitial(attributes.alt ?? '')
         )
           dropCap = attributes.alt
 
@@ -127,6 +129,12 @@ export async function readDocument(
             if (i > 0) endBlock()
             text += paragraph
           })
+        if (text.length > MAX_PARAGRAPH_LENGTH) {
+          const cuts = cutLongParagraph(text)
+          text = cuts.pop() ?? ''
+          markStart = -1
+          cuts.forEach(addBlock)
+        }
       },
       onclosetag(tag) {
         if (BLOCK_TAGS.has(tag)) endBlock()
@@ -143,15 +151,19 @@ export async function readDocument(
         scope = outer.pop() ?? {}
       },
     },
-    { recognizeSelfClosing: true, recognizeCDATA: true },
+    {
+      recognizeSelfClosing: true,
+      recognizeCDATA: true,
+      // The parser skips through text far faster when it need not look for entities.
+      decodeEntities: markup.includes('&'),
+    },
   )
-  for (let at = 0; at < markup.length; at += CHARACTERS_PER_STEP) {
-    await checkpoint(at / markup.length)
-    parser.write(markup.slice(at, at + CHARACTERS_PER_STEP))
-  }
+  await inSlices(markup.length, CHARACTERS_PER_STEP, checkpoint, (from, to) =>
+    parser.write(markup.slice(from, to)),
+  )
   parser.end()
   endBlock()
-  return document
+  return { anchors, hadNotes }
 }
 
 /** Some books have no paragraphs but line breaks; verse has them mid-sentence. */

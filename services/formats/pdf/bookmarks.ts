@@ -1,13 +1,18 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist'
 
-import { MAX_OUTLINE_DEPTH, MAX_PDF_PAGES } from '@/services/formats/limits'
+import type { Block } from '@/services/formats/draft'
+import { MAX_HEADINGS, MAX_OUTLINE_DEPTH } from '@/services/formats/limits'
 import type { Line } from '@/services/formats/pdf/lines'
 import { Refusal } from '@/services/formats/refusal'
+import {
+  isChapterHeading,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 import { comparable, isProse } from '@/services/formats/text/shape'
 import { tidy } from '@/services/formats/text/tidy'
 import type { Checkpoint } from '@/services/pacing'
 
-export type Bookmark = {
+type Bookmark = {
   title: string
   depth: number
   page: number
@@ -29,7 +34,7 @@ export async function readBookmarks(
   const bookmarks: Bookmark[] = []
   const visit = async (nodes: OutlineNode[], depth: number) => {
     for (const { title, dest, items } of nodes) {
-      if (depth >= MAX_OUTLINE_DEPTH || bookmarks.length > MAX_PDF_PAGES)
+      if (depth >= MAX_OUTLINE_DEPTH || bookmarks.length > MAX_HEADINGS)
         throw new Refusal('file-too-large')
       await checkpoint(0)
       // A dangling bookmark costs a chapter break, not the book.
@@ -82,4 +87,14 @@ export function lineAt(
     below[0] ??
     pages.slice(page).find((later) => later.length > 0)?.[0]
   )
+}
+
+/** A bookmark often has only the title of a chapter that the page numbers. */
+export function withNumber(title: string, first: Block | undefined): string {
+  const printed = first && parseNumberedHeading(first.text)
+  return isChapterHeading(printed) &&
+    printed?.rest === '' &&
+    !parseNumberedHeading(title)
+    ? `${first?.text} ${title}`
+    : title
 }

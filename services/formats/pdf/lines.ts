@@ -1,5 +1,7 @@
 import type { TextContent } from 'pdfjs-dist/types/src/display/api'
 
+import { isInitial } from '@/services/formats/text/shape'
+
 /** One printed line. `y` is its baseline and grows upwards, in points. */
 export type Line = {
   text: string
@@ -12,7 +14,6 @@ export type Line = {
   dropCap?: string
 }
 
-const INITIAL = /^['"‘“]?[A-Z]$/
 const NOTE_MARK = /^[\d*†‡,]{1,5}$/
 /** Lengths below are in units of the type size. */
 const SAME_BASELINE = 0.6
@@ -72,7 +73,7 @@ export function toLines({ items }: TextContent, page: number): Line[] {
 
 const isDropCap = (initial: Line, next: Line) =>
   initial.size > next.size * DROP_CAP_SIZE &&
-  INITIAL.test(initial.text) &&
+  isInitial(initial.text) &&
   next.left > initial.left &&
   next.left - initial.right < next.size * 2 &&
   next.y > initial.y - next.size * 3

@@ -1,4 +1,4 @@
-import type { Block } from '@/services/formats/draft'
+import { createBlockList } from '@/services/formats/block-list'
 import type { Line } from '@/services/formats/pdf/lines'
 import {
   commonestSize,
@@ -46,17 +46,13 @@ export async function toParagraphs(
   joinLines: LineJoiner,
   checkpoint: Checkpoint,
 ) {
-  const blocks: Block[] = []
+  const { blocks, add } = createBlockList()
   const blockAt = new Map<Line | undefined, number>()
   let open: Placed[] = []
   const close = () => {
-    const text = tidy(joinLines(open))
-    if (hasWords(text))
-      blocks.push({
-        text,
-        page: open[0].page,
-        headingLevel: open[0].headingLevel,
-      })
+    if (open.length === 0) return
+    const { page, headingLevel } = open[0]
+    add({ text: tidy(joinLines(open)), page, headingLevel })
     open = []
   }
 

@@ -1,32 +1,26 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist'
 
-import { formatsCopy } from '@/constants/copy/formats'
-import type { Block, DraftReader } from '@/services/formats/draft'
-import { MAX_PDF_CHARACTERS, MAX_PDF_PAGES } from '@/services/formats/limits'
-import { lineAt, readBookmarks } from '@/services/formats/pdf/bookmarks'
+import type { DraftReader } from '@/services/formats/draft'
+import { MAX_CHARACTERS, MAX_PDF_PAGES } from '@/services/formats/limits'
+import { statedValue } from '@/services/formats/metadata'
+import {
+  lineAt,
+  readBookmarks,
+  withNumber,
+} from '@/services/formats/pdf/bookmarks'
+import { withoutFootnotes } from '@/services/formats/pdf/footnotes'
 import { type Line, toLines } from '@/services/formats/pdf/lines'
 import { withPdf } from '@/services/formats/pdf/open-pdf'
-import {
-  findFurniture,
-  withoutFootnotes,
-} from '@/services/formats/pdf/page-furniture'
+import { findFurniture } from '@/services/formats/pdf/page-furniture'
 import { toParagraphs } from '@/services/formats/pdf/paragraphs'
 import { measureTypography } from '@/services/formats/pdf/typography'
 import { Refusal } from '@/services/formats/refusal'
-import {
-  isChapterHeading,
-  parseNumberedHeading,
-} from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
-import { tidy } from '@/services/formats/text/tidy'
 import { learnSpelling } from '@/services/formats/text/word-breaks'
 import { type Checkpoint, stage } from '@/services/pacing'
 
 /** A scan may still have text on its title page or in a stamp. */
 const MIN_SHARE_OF_PAGES_WITH_TEXT = 0.15
-/** What programs put in the title and author fields on their own. */
-const PLACEHOLDER =
-  /^(?:untitled.*|title page|[a-z]:\\.*|unknown|anonymous|unspecified|admin(?:istrator)?|user|owner|無題.*|microsoft word - .*|.*\.(?:docx?|pdf|dvi|tex|indd|qxd|rtf|txt|odt|html?))?$/i
 
 export const readPdf: DraftReader = async (bytes, checkpoint) => {
   const { printed, bookmarks, metadata } = await withPdf(
@@ -72,12 +66,11 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
       ? []
       : [{ title: withNumber(title, blocks[at]), depth, at }]
   })
-  const hadNotes = pages.some((page, i) => page !== withNotes[i])
   return {
     ...metadata,
     blocks,
     outline: inReadingOrder(outline),
-    leftOut: hadNotes ? [formatsCopy.notes] : [],
+    hadNotes: pages.some((page, i) => page !== withNotes[i]),
   }
 }
 
@@ -92,7 +85,7 @@ async function readPages(document: PDFDocumentProxy, checkpoint: Checkpoint) {
     page.cleanup()
     pages.push(lines)
     for (const { text } of lines) characters += text.length
-    if (characters > MAX_PDF_CHARACTERS) throw new Refusal('too-many-words')
+    if (characters > MAX_CHARACTERS) throw new Refusal('too-many-words')
   }
   return pages
 }
@@ -101,20 +94,5 @@ async function readMetadata(document: PDFDocumentProxy) {
   const info: { Title?: unknown; Author?: unknown } = (
     await document.getMetadata()
   ).info
-  const [title, author] = [info.Title, info.Author].map((value) =>
-    typeof value === 'string' && !PLACEHOLDER.test(value.trim())
-      ? tidy(value)
-      : undefined,
-  )
-  return { title, author }
-}
-
-/** A bookmark often has only the title of a chapter that the page numbers. */
-function withNumber(title: string, first: Block | undefined): string {
-  const printed = first && parseNumberedHeading(first.text)
-  return isChapterHeading(printed) &&
-    printed?.rest === '' &&
-    !parseNumberedHeading(title)
-    ? `${first?.text} ${title}`
-    : title
+  return { title: statedValue(info.Title), author: statedValue(info.Author) }
 }

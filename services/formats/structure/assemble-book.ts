@@ -1,3 +1,4 @@
+import { formatsCopy } from '@/constants/copy/formats'
 import type { BookFormat, BookText } from '@/services/formats/book-text'
 import type { Draft } from '@/services/formats/draft'
 import { Refusal } from '@/services/formats/refusal'
@@ -32,6 +33,8 @@ export async function assembleBook(
     cutSections(blocks, headings, measure),
     title,
   )
+  if (draft !== extracted) leftOut.push(formatsCopy.gutenberg)
+  if (draft.hadNotes) leftOut.push(formatsCopy.notes)
   const ownChapters = await gatherChapters(
     story,
     title,
@@ -58,6 +61,6 @@ export async function assembleBook(
       text: chapter.blocks.map(({ text }) => text).join('\n'),
     })),
     division: hasChapters ? 'chapters' : 'parts',
-    leftOut: [...new Set([...leftOut, ...draft.leftOut])],
+    leftOut: [...new Set(leftOut)],
   }
 }

@@ -1,4 +1,6 @@
 import type { Block } from '@/services/formats/draft'
+import { MAX_HEADINGS } from '@/services/formats/limits'
+import { Refusal } from '@/services/formats/refusal'
 import { inSteps } from '@/services/formats/steps'
 import {
   type HeadingKind,
@@ -6,6 +8,7 @@ import {
 } from '@/services/formats/structure/named-heading'
 import {
   isChapterHeading,
+  MAX_HEADING_LENGTH,
   type NumberedHeading,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
@@ -13,6 +16,7 @@ import {
   endsSentence,
   isProse,
   looksLikeTitle,
+  opensWithQuote,
 } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
@@ -30,10 +34,6 @@ export const isNumbered = (
   candidate: Candidate,
 ): candidate is NumberedCandidate => candidate.numbered !== undefined
 
-/** Dialogue makes up most short paragraphs. */
-const QUOTES = '“‘"\''
-const MAX_LENGTH = 320
-
 export async function findCandidates(
   blocks: Block[],
   checkpoint: Checkpoint,
@@ -41,7 +41,9 @@ export async function findCandidates(
   const candidates: Candidate[] = []
   await inSteps(blocks, checkpoint, (block, at) => {
     const { text } = block
-    if (text.length > MAX_LENGTH || QUOTES.includes(text[0])) return
+    // Dialogue makes up most short paragraphs.
+    if (text.length > MAX_HEADING_LENGTH || opensWithQuote(text)) return
+    if (candidates.length > MAX_HEADINGS) throw new Refusal('file-too-large')
     const isMarked = block.headingLevel !== undefined
     const numbered = parseNumberedHeading(text)
     if (numbered) {

@@ -1,6 +1,10 @@
 import type { Block } from '@/services/formats/draft'
 import type { NumberedCandidate } from '@/services/formats/structure/candidates'
-import { type Measure, median } from '@/services/formats/structure/measure'
+import {
+  type Measure,
+  median,
+  sizesUnder,
+} from '@/services/formats/structure/measure'
 import {
   isChapterHeading,
   isGroupHeading,
@@ -20,7 +24,6 @@ export function chooseSeries(
   blocks: Block[],
   measure: Measure,
 ): NumberedCandidate[] {
-  const end = blocks.length
   const styles = new Map<string, NumberedCandidate[]>()
   for (const candidate of candidates) {
     const style = styleOf(candidate)
@@ -32,12 +35,10 @@ export function chooseSeries(
   const others = series.filter((members) => !groups.includes(members))
 
   const spansTheBook = (members: NumberedCandidate[]) => {
-    const sizes = members.map(({ at }, i) =>
-      measure(at, members[i + 1]?.at ?? end),
-    )
-    const covered = measure(members[0].at, end)
+    const sizes = sizesUnder(members, measure)
+    const covered = measure(members[0].at)
     return (
-      covered >= measure(0, end) * MIN_SHARE_OF_BOOK &&
+      covered >= measure() * MIN_SHARE_OF_BOOK &&
       median(sizes.slice(0, -1)) >=
         (covered / members.length) * MIN_SHARE_OF_EVEN_SPLIT
     )
@@ -46,7 +47,9 @@ export function chooseSeries(
   const followsFullStops = (members: NumberedCandidate[]) =>
     members.filter(
       ({ at }) =>
-        at > 0 && at + 1 < end && startsLowerCase(blocks[at + 1].text),
+        at > 0 &&
+        at + 1 < blocks.length &&
+        startsLowerCase(blocks[at + 1].text),
     ).length <=
     members.length / 4
   const main =

@@ -1,7 +1,9 @@
-import { formatsCopy } from '@/constants/copy/formats'
 import type { Block } from '@/services/formats/draft'
-import { LONG_PROSE, sizeOf, sum } from '@/services/formats/structure/measure'
-import { isMatterTitle } from '@/services/formats/structure/named-heading'
+import {
+  labelChapters,
+  type Unlabelled,
+} from '@/services/formats/structure/labels'
+import { LONG_PROSE, sizeOf } from '@/services/formats/structure/measure'
 import {
   isChapterHeading,
   isGroupHeading,
@@ -12,8 +14,6 @@ import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
 export type Chapter = { title: string; blocks: Block[] }
-
-type Unlabelled = { section: Section; blocks: Block[] }
 
 /** Folds sub-sections into their chapter and groups into their chapters' labels. */
 export async function gatherChapters(
@@ -49,7 +49,7 @@ export async function gatherChapters(
     carried = []
   }
   chapters[chapters.length - 1]?.blocks.push(...carried)
-  return label(
+  return labelChapters(
     chapters.filter(({ blocks }) => blocks.length > 0),
     bookTitle,
   )
@@ -89,46 +89,4 @@ function isOneChapter(section: Section, roots: Section[], bookTitle: string) {
     )
   // A part has next to no text before its first chapter.
   return size > (numbered ? LONG_PROSE / 4 : LONG_PROSE / 2)
-}
-
-function label(chapters: Unlabelled[], bookTitle: string): Chapter[] {
-  const seen = new Set<string>()
-  const numberingRestarts = chapters.some(
-    ({ section: { numbered, title } }) => {
-      const key = numbered ? `${numbered.word} ${numbered.number}` : title
-      return title !== '' && (seen.has(key) || !seen.add(key))
-    },
-  )
-  const ancestorsOf = ({ parent }: Section): Section[] =>
-    parent ? [...ancestorsOf(parent), parent] : []
-  const lastOnes =
-    chapters.length > 0
-      ? ancestorsOf(chapters[chapters.length - 1].section)
-      : []
-  const sharedByAll = lastOnes.filter((group) =>
-    ancestorsOf(chapters[0].section).includes(group),
-  )
-  const groupsOf = (section: Section) =>
-    ancestorsOf(section)
-      .filter(
-        (group) =>
-          !sharedByAll.includes(group) &&
-          !isMatterTitle(group.title) &&
-          comparable(group.title) !== comparable(bookTitle),
-      )
-      .map(({ title }) => title)
-
-  const total = sum(chapters.map(({ blocks }) => sizeOf(blocks)))
-  let offset = 0
-  return chapters.map(({ section, blocks }) => {
-    const own =
-      section.title ||
-      (offset === 0
-        ? formatsCopy.opening
-        : formatsCopy.untitledAt(Math.floor((offset * 100) / total)))
-    offset += sizeOf(blocks)
-    const groups =
-      numberingRestarts && section.kind !== 'story' ? groupsOf(section) : []
-    return { title: [...groups, own].join(' / '), blocks }
-  })
 }

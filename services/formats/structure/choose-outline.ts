@@ -2,7 +2,7 @@ import type { Draft, OutlineEntry } from '@/services/formats/draft'
 import { unlistedHeadings } from '@/services/formats/structure/complete-outline'
 import { inferOutline } from '@/services/formats/structure/infer-outline'
 import { outlineByLayout } from '@/services/formats/structure/layout-outline'
-import type { Measure } from '@/services/formats/structure/measure'
+import { type Measure, sizesUnder } from '@/services/formats/structure/measure'
 import { isMatterTitle } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
@@ -12,7 +12,7 @@ import type { Checkpoint } from '@/services/pacing'
 /** An entry that the file itself does not list is `inferred`. */
 export type Heading = OutlineEntry & { inferred?: boolean }
 
-export type ChosenOutline = {
+type ChosenOutline = {
   headings: Heading[]
   /** Where the chapters came from. */
   source: 'listed' | 'inferred' | 'none'
@@ -31,13 +31,10 @@ export async function chooseOutline(
   const inferred = await inferOutline(blocks, measure, checkpoint)
 
   const storyEntries = listed.filter(({ title }) => !isMatterTitle(title))
-  const starts = [0, ...listed.map(({ at }) => at)]
   const isThin =
     storyEntries.length < 2 ||
-    starts.some(
-      (at, i) =>
-        measure(at, starts[i + 1] ?? blocks.length) >
-        measure(0, blocks.length) * THIN_SHARE,
+    sizesUnder([{ at: 0 }, ...listed], measure).some(
+      (size) => size > measure() * THIN_SHARE,
     )
   const found =
     isThin && inferred.chapters.length === 0

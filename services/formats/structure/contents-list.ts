@@ -1,4 +1,3 @@
-import type { Block } from '@/services/formats/draft'
 import {
   type Candidate,
   isNumbered,
@@ -10,7 +9,7 @@ import { type Measure, typicalSize } from '@/services/formats/structure/measure'
 const MAX_SUMMARY = 1_200
 const CHAPTER_TO_SUMMARY = 8
 
-export type Span = { from: number; to: number }
+type Span = { from: number; to: number }
 
 /**
  * A contents list is headings that count up with next to nothing between them,
@@ -18,11 +17,11 @@ export type Span = { from: number; to: number }
  */
 export function findContentsLists(
   candidates: Candidate[],
-  blocks: Block[],
+
   measure: Measure,
 ): Span[] {
   const bodies = candidates.map(({ at }, i) =>
-    measure(at + 1, candidates[i + 1]?.at ?? blocks.length),
+    measure(at + 1, candidates[i + 1]?.at),
   )
   const thin = Math.min(MAX_SUMMARY, typicalSize(bodies) / CHAPTER_TO_SUMMARY)
   const lists: Span[] = []

@@ -1,4 +1,3 @@
-import { formatsCopy } from '@/constants/copy/formats'
 import type { Block, Draft } from '@/services/formats/draft'
 
 const START =
@@ -20,7 +19,10 @@ const field = (header: Block[], name: string) => {
   return header.map(({ text }) => pattern.exec(text)?.[1]).find(Boolean)
 }
 
-/** Removes Project Gutenberg's header, credits and licence, in any format. */
+/**
+ * Removes Project Gutenberg's header, credits and licence, in any format.
+ * A draft that has none is returned as it is.
+ */
 export function withoutGutenbergWrapper(draft: Draft): Draft {
   const { blocks } = draft
   const tail = Math.max(0, blocks.length - FOOTER_BLOCKS)
@@ -45,6 +47,6 @@ export function withoutGutenbergWrapper(draft: Draft): Draft {
     outline: draft.outline
       .filter(({ at }) => at >= start && at < end)
       .map((entry) => ({ ...entry, at: entry.at - start })),
-    leftOut: [formatsCopy.gutenberg, ...draft.leftOut],
+    hadNotes: draft.hadNotes,
   }
 }

@@ -13,6 +13,7 @@ import {
   GROUP_WORDS,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
+import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import { withoutSectionsOfMatter } from '@/services/formats/structure/sections-of-matter'
 import { isProse, looksLikeTitle } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
@@ -33,7 +34,7 @@ export async function inferOutline(
   checkpoint: Checkpoint,
 ): Promise<InferredOutline> {
   const all = await findCandidates(blocks, checkpoint)
-  const lists = findContentsLists(all, blocks, measure)
+  const lists = findContentsLists(all, measure)
   const candidates = all.filter(
     ({ at }) => !lists.some(({ from, to }) => at >= from && at < to),
   )
@@ -41,7 +42,6 @@ export async function inferOutline(
     chooseSeries(candidates.filter(isNumbered), blocks, measure),
     candidates,
     measure,
-    blocks.length,
   )
   // In "CHAPTER I / INTRODUCTION" the second line is the chapter's title.
   const titleLines = new Set(
@@ -57,8 +57,7 @@ export async function inferOutline(
     const next = blocks[at + 1]
     const hasSubtitle =
       next && !numbered?.rest && !taken.has(at + 1) && isSubtitle(next)
-    const heading = text.replace(/^#+ ?/, '')
-    return hasSubtitle ? `${heading} ${next.text}` : heading
+    return hasSubtitle ? `${text} ${next.text}` : text
   }
   const chapters = series.map((candidate) => ({
     title: titleOf(candidate),
@@ -104,14 +103,15 @@ export async function inferOutline(
 
   const listed = findListedTitles(blocks, all, series, measure)
   return {
-    chapters: (listed.length > 0
-      ? listed.map((at) => ({
-          title: blocks[at].text,
-          at,
-          depth: CHAPTER_DEPTH,
-        }))
-      : [...chapters, ...titledGroups]
-    ).sort((a, b) => a.at - b.at),
+    chapters: inReadingOrder(
+      listed.length > 0
+        ? listed.map((at) => ({
+            title: blocks[at].text,
+            at,
+            depth: CHAPTER_DEPTH,
+          }))
+        : [...chapters, ...titledGroups],
+    ),
     named,
   }
 }

@@ -2,6 +2,7 @@ import type { Block, OutlineEntry } from '@/services/formats/draft'
 import {
   type Measure,
   median,
+  sizesUnder,
   typicalSize,
 } from '@/services/formats/structure/measure'
 import { isMatterTitle } from '@/services/formats/structure/named-heading'
@@ -23,16 +24,13 @@ export function outlineByLayout(
         : [],
     )
   const sizesOf = (entries: OutlineEntry[]) =>
-    entries.flatMap(({ title, at }, i) =>
-      isMatterTitle(title)
-        ? []
-        : [measure(at, entries[i + 1]?.at ?? blocks.length)],
+    sizesUnder(entries, measure).filter(
+      (_, i) => !isMatterTitle(entries[i].title),
     )
   const dividesTheBook = (entries: OutlineEntry[]) => {
     const sizes = sizesOf(entries)
     return (
-      sizes.length > 1 &&
-      typicalSize(sizes) < measure(0, blocks.length) * MAX_CHAPTER_SHARE
+      sizes.length > 1 && typicalSize(sizes) < measure() * MAX_CHAPTER_SHARE
     )
   }
 
@@ -40,10 +38,7 @@ export function outlineByLayout(
     const headings = entriesWhere(
       ({ headingLevel }) => headingLevel && headingLevel <= level,
     )
-    if (
-      dividesTheBook(headings) &&
-      measure(0, headings[0].at) < measure(0, blocks.length) / 2
-    )
+    if (dividesTheBook(headings) && measure(0, headings[0].at) < measure() / 2)
       return headings
   }
   const files = entriesWhere(({ opensFile }) => opensFile)

@@ -27,11 +27,7 @@ export function findListedTitles(
     ({ kind, text }) => kind === 'list' && /contents/i.test(text),
   )
   if (!heading) return []
-  if (
-    series.length > 0 &&
-    measure(0, series[0].at) < measure(0, blocks.length) / 4
-  )
-    return []
+  if (series.length > 0 && measure(0, series[0].at) < measure() / 4) return []
 
   let list = ''
   let end = heading.at + 1
@@ -82,7 +78,7 @@ export function findListedTitles(
   const isConvincing =
     titles.length > 1 &&
     matched >= list.replace(/\d/g, '').length * MIN_SHARE_OF_LIST &&
-    measure(titles[0], blocks.length) > LONG_PROSE
+    measure(titles[0]) > LONG_PROSE
   return isConvincing ? titles : []
 }
 

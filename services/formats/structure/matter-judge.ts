@@ -1,5 +1,6 @@
 import {
   LONG_PROSE,
+  MAX_PAGE,
   sizeOf,
   sum,
   typicalSize,
@@ -8,7 +9,6 @@ import {
   type Section,
   sizeWithChildren,
 } from '@/services/formats/structure/sections'
-import { MAX_PAGE } from '@/services/formats/structure/split-matter'
 import { comparable, isProse } from '@/services/formats/text/shape'
 
 const IMPRINT =

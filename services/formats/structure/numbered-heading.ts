@@ -29,7 +29,7 @@ export const GROUP_WORDS = [
   'epilogue',
 ]
 /** Words that always head a chapter. */
-export const CHAPTER_WORDS = ['chapter', 'chap', 'ch', 'stave', 'canto']
+const CHAPTER_WORDS = ['chapter', 'chap', 'ch', 'stave', 'canto']
 /** Words that head a chapter where they are numbered in order. */
 const OTHER_WORDS = [
   'letter',
@@ -49,7 +49,7 @@ const OTHER_WORDS = [
   'essay',
 ]
 
-const MAX_HEADING_LENGTH = 320
+export const MAX_HEADING_LENGTH = 320
 const WORD = `(${[...GROUP_WORDS, ...CHAPTER_WORDS, ...OTHER_WORDS].join('|')})`
 const REST = '(\\s*[.:)\\]–—-]*\\s*)(.*)$'
 const WORD_FIRST = new RegExp(

@@ -6,7 +6,7 @@ import { sum } from '@/services/formats/structure/measure'
 import { countWords } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
-export const PART_WORDS = 5_000
+const PART_WORDS = 5_000
 
 /** Cuts even parts of about 5,000 words, each ending with a paragraph. */
 export async function cutIntoParts(

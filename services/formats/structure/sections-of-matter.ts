@@ -14,7 +14,6 @@ export function withoutSectionsOfMatter(
   series: NumberedCandidate[],
   candidates: Candidate[],
   measure: Measure,
-  end: number,
 ): NumberedCandidate[] {
   const matter = new Set(
     candidates
@@ -32,8 +31,7 @@ export function withoutSectionsOfMatter(
       ([first], i) =>
         runs.length === 1 ||
         !matter.has(first.at - 1) ||
-        measure(first.at, runs[i + 1]?.[0].at ?? end) >
-          measure(0, end) * MAX_SHARE_OF_BOOK,
+        measure(first.at, runs[i + 1]?.[0].at) > measure() * MAX_SHARE_OF_BOOK,
     )
     .flat()
 }

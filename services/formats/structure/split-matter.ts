@@ -1,5 +1,9 @@
 import type { Block } from '@/services/formats/draft'
-import { LONG_PROSE, sizeOf } from '@/services/formats/structure/measure'
+import {
+  LONG_PROSE,
+  MAX_PAGE,
+  sizeOf,
+} from '@/services/formats/structure/measure'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import type { Section } from '@/services/formats/structure/sections'
@@ -9,8 +13,6 @@ import {
   looksLikeTitle,
 } from '@/services/formats/text/shape'
 
-/** No dedication or copyright page is longer than this. */
-export const MAX_PAGE = 4 * LONG_PROSE
 const MAX_TITLE_LINES = 3
 
 /**

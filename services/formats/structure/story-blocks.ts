@@ -1,20 +1,23 @@
 import type { Block } from '@/services/formats/draft'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import {
+  MAX_HEADING_LENGTH,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 import type { Section } from '@/services/formats/structure/sections'
+import { MAX_PARAGRAPH_LENGTH } from '@/services/formats/text/long-paragraph'
 import {
   comparable,
   endsSentence,
   isProse,
   isUpperCase,
   looksLikeTitle,
+  opensWithQuote,
   startsLowerCase,
 } from '@/services/formats/text/shape'
 
-const MAX_HEADING = 320
 const MAX_SUB_HEADING = 60
 const MIN_WRAPPED_LINE = 45
 const MAX_VERSE_LINE = 70
-const MAX_JOINED = 20_000
 
 /** A section's paragraphs, without its heading and sub-headings. */
 export function storyBlocks(section: Section): Block[] {
@@ -27,7 +30,7 @@ export function storyBlocks(section: Section): Block[] {
     const previous = kept[kept.length - 1]
     if (
       previous &&
-      previous.text.length < MAX_JOINED &&
+      previous.text.length < MAX_PARAGRAPH_LENGTH &&
       isCutMidSentence(lastLine, block.text)
     )
       kept[kept.length - 1] = {
@@ -55,7 +58,7 @@ function headingLength({ title, blocks }: Section): number {
   }
   let unmatched = comparable(title)
   const length = blocks.findIndex(({ text, headingLevel }) => {
-    if (text.length > MAX_HEADING) return true
+    if (text.length > MAX_HEADING_LENGTH) return true
     const key = comparable(text)
     // A contents entry may quote the first words of a chapter that has no title.
     if (
@@ -71,13 +74,9 @@ function headingLength({ title, blocks }: Section): number {
 }
 
 function isSubHeading({ text, headingLevel }: Block): boolean {
-  if (headingLevel) return text.length <= MAX_HEADING
-  if (text.length > MAX_SUB_HEADING || '“‘"\''.includes(text[0])) return false
-  if (
-    text.startsWith('#') ||
-    (isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text))
-  )
-    return true
+  if (headingLevel) return text.length <= MAX_HEADING_LENGTH
+  if (text.length > MAX_SUB_HEADING || opensWithQuote(text)) return false
+  if (isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text)) return true
   const numbered = parseNumberedHeading(text)
   return (
     numbered !== undefined &&
@@ -96,7 +95,7 @@ function isCutMidSentence(before: string, after: string): boolean {
     after.length < MAX_VERSE_LINE &&
     /[a-z,;]$/.test(before) &&
     !looksLikeTitle(before) &&
-    !/^['"‘“]/.test(after) &&
+    !opensWithQuote(after) &&
     !looksLikeTitle(after)
   )
 }

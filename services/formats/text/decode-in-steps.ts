@@ -1,5 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js'
 
+import { inSlices } from '@/services/formats/steps'
 import type { Checkpoint } from '@/services/pacing'
 
 const BYTES_PER_STEP = 256 * 1024
@@ -12,12 +13,10 @@ export async function decodeInSteps(
 ): Promise<string[]> {
   const decoder = new TextDecoder(label)
   const pieces: string[] = []
-  for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
-    await checkpoint(at / bytes.length)
-    const end = at + BYTES_PER_STEP
+  await inSlices(bytes.length, BYTES_PER_STEP, checkpoint, (from, to) =>
     pieces.push(
-      decoder.decode(bytes.subarray(at, end), { stream: end < bytes.length }),
-    )
-  }
+      decoder.decode(bytes.subarray(from, to), { stream: to < bytes.length }),
+    ),
+  )
   return pieces
 }

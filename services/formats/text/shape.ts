@@ -9,6 +9,11 @@ export const endsSentence = (text: string) => SENTENCE_END.test(text.slice(-5))
 
 export const startsLowerCase = (text: string) => /^[a-zà-ÿ]/.test(text)
 
+export const opensWithQuote = (text: string) => '“‘"\''.includes(text[0])
+
+/** A capital alone, as a drop cap is. */
+export const isInitial = (text: string) => /^['"‘“]?[A-Z]$/.test(text)
+
 /** False for scene breaks, rules and ornaments. */
 export const hasWords = (text: string) =>
   /[A-Za-z\dÀ-ÖØ-öø-\u1fff\u3040-\ud7ff]/.test(text)

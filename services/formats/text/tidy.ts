@@ -1,33 +1,61 @@
-/** Anything but printable ASCII, curly quotes and dashes, or a mark below. */
-const NEEDS_WORK = /[^ -)+-Z\\a-z—‘’“”]/
+import { remembered } from '@/services/formats/remembered'
+
+/** Anything but ordinary ASCII, curly quotes and dashes, with the spaces after it. */
+const UNUSUAL_RUN = /[^ -)+-Z\]a-z—’“”][^!-)+-Z\]a-z—’“”]{0,30}/g
 
 const INVISIBLE =
   /\u00ad\s*|[\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\u034f\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff\ufffc\ue000-\uf8ff↩]/g
-
 const ODD_SPACE = /[\t-\r\x85\xa0\u2000-\u200a\u2028\u2029\u202f\u205f\u3000]/g
 /** Ligatures, full-width ASCII, Roman numeral signs, long s. */
 const COMPATIBLE = /[\ufb00-\ufb06\uff01-\uff5e\u2160-\u217fſ]+/g
-const ODD_APOSTROPHE = /[ʼʹ]|([A-Za-z])[`´′‘‛](?=(?:s|t|d|m|re|ve|ll)\b)/g
+const ODD_APOSTROPHE = /[ʼʹ]/g
 const ODD_HYPHEN = /[\u2010\u2011]/g
-const NOTE_MARK =
-  / ?[[{](?:\d{1,4}|[*†‡]+|(?:Pg|Page|p\.) ?[\divxlc]+)[\]}]|\[[A-Z]\](?![a-z])|[¹²³⁰⁴-⁹†‡]+/g
-const EMPHASIS = /[_*]+/g
+/** Shift_JIS has this bar in place of the em dash. */
+const ODD_DASH = /\u2015/g
+const EMPHASIS_OR_NOTE_SIGN = /[_*¹²³⁰⁴-⁹†‡]/g
 
-/** Turns a paragraph's raw text into the one line that `ChapterText` asks for. */
+const MISTYPED_CONTRACTION = /^[A-Za-z][`´′‘‛](?:s|t|d|m|re|ve|ll)\b/
+const BRACKETED_MARK =
+  / ?[[{](?:\d{0,4}|(?:Pg|Page|p\.) ?[\divxlc]+)[\]}]|\[[A-Z]\](?![a-z])| ?\(\)/g
+
+const plainForm = remembered((run) => ({
+  text: run
+    .replace(INVISIBLE, '')
+    .replace(ODD_SPACE, ' ')
+    .replace(COMPATIBLE, (signs) => signs.normalize('NFKC'))
+    .replace(ODD_APOSTROPHE, '’')
+    .replace(ODD_HYPHEN, '-')
+    .replace(ODD_DASH, '—')
+    .replace(EMPHASIS_OR_NOTE_SIGN, ''),
+  mayBeApostrophe: /^[`´′‘‛]$/.test(run),
+  mayBeMark: /[[{*]/.test(run),
+  hasLooseAccent: /[\u0300-\u036f\u3099\u309a]/.test(run),
+}))
+
+/**
+ * Turns a paragraph's raw text into the one line that `ChapterText` asks for.
+ * Hermes pays dearly for each pass of a regex, so most paragraphs get only one.
+ */
 export function tidy(raw: string): string {
-  // Most paragraphs need nothing more, and Hermes pays dearly for each pass.
-  let text = raw.includes('\n') ? raw.split('\n').join(' ') : raw
-  if (NEEDS_WORK.test(text)) {
-    text = text
-      .replace(INVISIBLE, '')
-      .replace(ODD_SPACE, ' ')
-      .replace(COMPATIBLE, (run) => run.normalize('NFKC'))
-      .replace(ODD_APOSTROPHE, '$1’')
-      .replace(ODD_HYPHEN, '-')
-      .replace(NOTE_MARK, '')
-      .replace(EMPHASIS, '')
-      .normalize('NFC')
-  }
-  if (text.includes('  ')) text = text.split(' ').filter(Boolean).join(' ')
+  const line = raw.includes('\n')
+    ? raw
+        .split('\n')
+        .map((part) => part.trim())
+        .join(' ')
+    : raw
+  let mayHaveMark = false
+  let hasLooseAccent = false
+  let text = line.replace(UNUSUAL_RUN, (run, at: number) => {
+    const plain = plainForm(run)
+    mayHaveMark ||= plain.mayBeMark
+    hasLooseAccent ||= plain.hasLooseAccent
+    return plain.mayBeApostrophe &&
+      MISTYPED_CONTRACTION.test(line.substring(at - 1, at + 4))
+      ? '’'
+      : plain.text
+  })
+  if (mayHaveMark) text = text.replace(BRACKETED_MARK, '')
+  if (hasLooseAccent) text = text.normalize('NFC')
+  while (text.includes('  ')) text = text.split('  ').join(' ')
   return text.trim()
 }

@@ -13,7 +13,7 @@ const TAIL = /^[A-Za-zÀ-ÿ]+/
 const LONGEST_WORD = 30
 const MIN_BREAKS_TO_JUDGE = 10
 
-export const endsWithHyphen = (text: string) =>
+const endsWithHyphen = (text: string) =>
   text.endsWith('-') || text.endsWith('\u2010')
 
 /** Goes by how the book spells a word elsewhere, and then by the dictionary. */

@@ -1,4 +1,4 @@
-import type { Stanza } from '@/services/formats/txt/paragraphs'
+import type { Stanza } from '@/services/formats/txt/stanzas'
 
 const OPENING =
   /\[_?(Illustration|Picture|Image|Sidenote|Footnote|Transcriber|Editor|Decoration|Frontispiece)/i

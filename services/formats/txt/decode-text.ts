@@ -9,6 +9,7 @@ import type { Checkpoint } from '@/services/pacing'
 
 /** What English books come in, by jschardet's name and the WHATWG label. */
 const LABELS: Record<string, string | undefined> = {
+  ascii: 'utf-8',
   'utf-8': 'utf-8',
   'utf-8-sig': 'utf-8',
   'utf-16': 'utf-16le',
@@ -18,10 +19,16 @@ const LABELS: Record<string, string | undefined> = {
   cp932: 'shift_jis',
 }
 
+/** A novel's first accent may come long after the 200 kB read by default. */
+const SAMPLE_BYTES = 4 * 1024 * 1024
+
 const detect = (bytes: Uint8Array) =>
   chardet.detect(bytes, {
     includeEncodings: Object.keys(LABELS),
     compatNames: false,
+    maxBytes: SAMPLE_BYTES,
+    // English in Shift_JIS has too few double-byte signs to be named as such.
+    noMatchEncoding: 'cp932',
   }).encoding
 
 export function decodeText(bytes: Uint8Array, checkpoint: Checkpoint) {

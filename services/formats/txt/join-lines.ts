@@ -3,8 +3,8 @@ import {
   learnSpelling,
   type PrintedLine,
 } from '@/services/formats/text/word-breaks'
-import type { Stanza } from '@/services/formats/txt/paragraphs'
-import type { Checkpoint } from '@/services/pacing'
+import type { Stanza } from '@/services/formats/txt/stanzas'
+import { type Checkpoint, stage } from '@/services/pacing'
 
 /** Text copied from print breaks far more words than this; typed text, fewer. */
 const PRINTED_SHARE_OF_LINES = 0.01
@@ -24,14 +24,15 @@ const keepingHyphens = (lines: string[]) =>
 export async function chooseJoiner(stanzas: Stanza[], checkpoint: Checkpoint) {
   let lineCount = 0
   let breaks = 0
-  await inSteps(stanzas, checkpoint, ({ lines }) => {
+  await inSteps(stanzas, stage(checkpoint, 0, 0.2), ({ lines }) => {
     lineCount += lines.length
     breaks += lines.filter(breaksWord).length
   })
   if (breaks <= lineCount * PRINTED_SHARE_OF_LINES) return keepingHyphens
-  const join = await learnSpelling(
-    stanzas.flatMap(({ lines }) => lines.map(printed)),
-    checkpoint,
+  const all: PrintedLine[] = []
+  await inSteps(stanzas, stage(checkpoint, 0.2, 0.3), ({ lines }) =>
+    lines.forEach((line) => all.push(printed(line))),
   )
+  const join = await learnSpelling(all, stage(checkpoint, 0.3, 1))
   return (lines: string[]) => join(lines.map(printed))
 }

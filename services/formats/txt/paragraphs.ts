@@ -1,5 +1,6 @@
 import { MAX_PARAGRAPHS } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
+import { inSteps } from '@/services/formats/steps'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
@@ -7,78 +8,37 @@ import {
   isProse,
   looksLikeTitle,
 } from '@/services/formats/text/shape'
+import { lineCount, type Stanza } from '@/services/formats/txt/stanzas'
 import type { Checkpoint } from '@/services/pacing'
-
-/** Lines with no blank line between them. */
-export type Stanza = { lines: string[]; gapAbove: number }
 
 /** No editor wraps wider than this, so a longer line is a whole paragraph. */
 const MAX_WRAP = 130
 const SHORT_LINE = 50
 /** Past this many lines, blank lines are not what separates paragraphs. */
 const MAX_PARAGRAPH_LINES = 60
-/** Bounds the work of one step in a file that never ends a paragraph. */
-const MAX_STANZA_LINES = 2_000
-const MAX_LINE = 20_000
 
-export async function splitStanzas(pieces: string[], checkpoint: Checkpoint) {
-  const stanzas: Stanza[] = []
-  let open: Stanza | undefined
-  let gapAbove = 0
-  const add = (line: string) => {
-    if (line.trim() === '') {
-      gapAbove++
-      open = undefined
-      return
-    }
-    if (
-      !open ||
-      open.lines.length >= MAX_STANZA_LINES ||
-      line.length > MAX_LINE / 2
-    )
-      stanzas.push((open = { lines: [], gapAbove }))
-    open.lines.push(line)
-    gapAbove = 0
-  }
-
-  let unfinished = ''
-  for (const [i, piece] of pieces.entries()) {
-    await checkpoint(i / pieces.length)
-    let text = unfinished + piece
-    // A piece may end between the two halves of a CRLF.
-    const heldBack = text.endsWith('\r') && i < pieces.length - 1 ? '\r' : ''
-    if (heldBack) text = text.slice(0, -1)
-    if (text.includes('\r'))
-      text = text.split('\r\n').join('\n').split('\r').join('\n')
-    const lines = text.split('\f').join('\n').split('\n')
-    const last = cutLongLine(lines.pop() ?? '')
-    unfinished = last.pop() + heldBack
-    for (const line of lines) {
-      if (line.length > MAX_LINE) cutLongLine(line).forEach(add)
-      else add(line)
-    }
-    last.forEach(add)
-    if (stanzas.length > MAX_PARAGRAPHS) throw new Refusal('file-too-large')
-  }
-  add(unfinished)
-  return stanzas
-}
-
-/** A book on one line is cut between sentences, or failing that between words. */
-function cutLongLine(line: string): string[] {
-  const cuts: string[] = []
-  let rest = line
-  while (rest.length > MAX_LINE) {
-    const stop = rest.lastIndexOf('. ', MAX_LINE / 4) + 1
-    const end = stop || rest.lastIndexOf(' ', MAX_LINE) + 1 || MAX_LINE
-    cuts.push(rest.slice(0, end))
-    rest = rest.slice(end)
-  }
-  return [...cuts, rest]
+export async function splitParagraphs(
+  stanzas: Stanza[],
+  checkpoint: Checkpoint,
+): Promise<Stanza[]> {
+  const paragraphs: Stanza[] = []
+  await inSteps(
+    stanzas,
+    checkpoint,
+    (stanza) => {
+      groupLines(stanza.lines).forEach((lines, i) =>
+        paragraphs.push({ lines, gapAbove: i === 0 ? stanza.gapAbove : 0 }),
+      )
+      if (paragraphs.length > MAX_PARAGRAPHS)
+        throw new Refusal('file-too-large')
+    },
+    lineCount,
+  )
+  return paragraphs
 }
 
 /** Groups wrapped lines, but not headings, list entries or whole paragraphs. */
-export function splitParagraphs(lines: string[]): string[][] {
+function groupLines(lines: string[]): string[][] {
   if (lines.length === 1) return [lines]
   const isUnwrapped = lines.some((line) => line.length > MAX_WRAP)
   const lacksBlankLines = lines.length > MAX_PARAGRAPH_LINES
