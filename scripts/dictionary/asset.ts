@@ -19,8 +19,8 @@ export function buildAsset(
       if (lemma !== spelling) forms.get(lemma)?.add(spelling)
     if (all.every(({ lemma }) => lemma === all[0].lemma)) continue
     const listed = all.map(
-      ({ lemma, role, uses }) =>
-        `${lemma} ${role} ${Math.log(uses).toFixed(1)}`,
+      ({ lemma, role, uses, preference }) =>
+        `${lemma} ${role} ${Math.log(uses * preference).toFixed(1)}`,
     )
     homographs.push([spelling, ...new Set(listed)].join('|'))
   }

@@ -2,6 +2,7 @@ import type { PartOfSpeech, Role } from '@/services/dictionary/entry'
 
 import type { WrittenEntry } from './entries'
 import { withS, withSuffix } from './inflect'
+import type { WordLists } from './sources'
 
 export type Form = {
   spelling: string
@@ -12,8 +13,6 @@ export type Form = {
   /** Made by rule, so it may turn out to be another word. */
   generated: boolean
 }
-
-type Attested = ReadonlySet<string>
 
 const BASE_ROLES: Partial<Record<PartOfSpeech, Role>> = {
   n: 'noun',
@@ -33,12 +32,13 @@ const SHARES = {
   other: 1,
 }
 const COMPARISON_SHARE = 0.04
+const BEGINNER_LEVEL = 2
 
 function formsAs(
   pos: PartOfSpeech,
   base: string,
   entry: WrittenEntry,
-  attested: Attested,
+  lists: WordLists,
 ): Form[] {
   const make = (
     role: Role,
@@ -58,17 +58,16 @@ function formsAs(
 
   const own = make(BASE_ROLES[pos] ?? 'other', [base], false)
   if (pos === 'n' || pos === 'num')
-    return [
-      ...own,
-      ...listedOr('plural', entry.plurals, plurals(base, attested)),
-    ]
+    return [...own, ...listedOr('plural', entry.plurals, plurals(base, lists))]
   if (pos === 'v') {
     const { pasts, participles } = sortPasts(entry.pasts)
-    const regular = withSuffix(base, 'ed', attested)
+    const regular = withSuffix(base, 'ed', lists)
+    if (!isConjugated(entry, lists))
+      return [...own, ...make('past', pasts, false)]
     return [
       ...own,
-      ...make('third', withS(base, attested), true),
-      ...make('gerund', withSuffix(base, 'ing', attested), true),
+      ...make('third', withS(base, lists), true),
+      ...make('gerund', withSuffix(base, 'ing', lists), true),
       ...listedOr('past', pasts, regular),
       ...listedOr('participle', participles, regular),
     ]
@@ -79,12 +78,24 @@ function formsAs(
       ...listedOr(
         own[0].role,
         entry.comparisons,
-        comparisons(base, attested),
+        comparisons(base, pos === entry.pos[0], lists),
         COMPARISON_SHARE,
       ),
     ]
   return own
 }
+
+/** Quoth, doth and gimme are verbs, but take no endings. */
+const isConjugated = ({ lemma, example }: WrittenEntry, lists: WordLists) =>
+  lemma.includes('-') ||
+  ['ed', 'ing']
+    .flatMap((suffix) => withSuffix(lemma, suffix, lists))
+    .some(
+      (form) =>
+        lists.attested.has(form) ||
+        lists.inUse.has(form) ||
+        example.includes(form),
+    )
 
 /** A participle of its own is listed after the past, and shows in its ending: saw, seen. */
 function sortPasts(listed: string[]) {
@@ -97,28 +108,32 @@ function sortPasts(listed: string[]) {
   }
 }
 
-function plurals(noun: string, attested: Attested) {
+function plurals(noun: string, lists: WordLists) {
   const men = noun.replace(/man$/, 'men')
-  if (men !== noun && attested.has(men)) return [men]
+  if (men !== noun && lists.attested.has(men)) return [men]
   // A noun in -s is often a plural already: trousers, tidings.
-  return withS(noun, attested).filter(
-    (form) => !noun.endsWith('s') || attested.has(form),
+  return withS(noun, lists).filter(
+    (form) => !noun.endsWith('s') || lists.attested.has(form),
   )
 }
 
-/** Only a word with a superlative has a comparative: owner is not more own. */
-function comparisons(word: string, attested: Attested) {
+/**
+ * Only a word with a superlative has a comparative: owner is not more own.
+ * SCOWL also lists livest and saltest, so a minor sense needs one in use.
+ */
+function comparisons(word: string, isMainSense: boolean, lists: WordLists) {
   const [more, most] = ['er', 'est'].map((suffix) =>
-    withSuffix(word, suffix, attested).filter((form) => attested.has(form)),
+    withSuffix(word, suffix, lists).filter((form) => lists.attested.has(form)),
   )
-  return more.length > 0 && most.length > 0 ? [...more, ...most] : []
+  const compares = most.some((form) => isMainSense || lists.inUse.has(form))
+  return compares ? [...more, ...most] : []
 }
 
 /** Every spelling of an entry, its headword included. */
 export function formsOf(
   entry: WrittenEntry,
   headwords: ReadonlySet<string>,
-  attested: Attested,
+  lists: WordLists,
 ): Form[] {
   // The tokeniser takes an outer apostrophe for a quotation mark: 'tis is tis.
   const bare = entry.lemma.toLowerCase().replace(/^'|'$/g, '')
@@ -132,9 +147,17 @@ export function formsOf(
     share: SHARES.third,
     generated: false,
   }))
+  // SCOWL has every true form of a beginner's word, and no furnitures.
+  const isReal = ({ spelling, generated }: Form) =>
+    !generated ||
+    entry.level > BEGINNER_LEVEL ||
+    /[-']/.test(spelling) ||
+    entry.spellings.length > 0 ||
+    lists.attested.has(spelling)
   return [...new Set(bases)]
     .flatMap((base) =>
-      entry.pos.flatMap((pos) => formsAs(pos, base, entry, attested)),
+      entry.pos.flatMap((pos) => formsAs(pos, base, entry, lists)),
     )
+    .filter(isReal)
     .concat(others)
 }

@@ -50,14 +50,14 @@ const AFTER_BE: Cue = {
 }
 
 const AFTER_WORD = cueTable([
-  ['the my your his its our their thy whose no some any', IN_NOUN_PHRASE],
-  ['a an every each another', { ...IN_NOUN_PHRASE, plural: -2 }],
+  ['the my your his its our their thy whose no', IN_NOUN_PHRASE],
+  ['a an every another', { ...IN_NOUN_PHRASE, plural: -2 }],
   [
     'these those many several few two three four both',
     { plural: 3, adjective: 1, third: -2 },
   ],
   [
-    'her this',
+    'her this some any each',
     {
       noun: 1.5,
       plural: 1.5,
@@ -144,14 +144,19 @@ const AFTER_PART_OF_SPEECH = cueTable([
       past: -2,
       participle: -2,
       third: -2,
-      gerund: -1,
+      gerund: -2,
     },
   ],
   ['n', { past: 1.5, third: 0.5, gerund: 0.7, verb: -1, adjective: -0.5 }],
   ['adv', { noun: -1.5, plural: -1.5 }],
 ])
 
-const BEFORE_PART_OF_SPEECH = cueTable([['n', { adjective: 1 }]])
+const BEFORE_PART_OF_SPEECH = cueTable([
+  ['n', { adjective: 1, gerund: 0.7, noun: -0.5 }],
+])
+
+/** In a consoling thought, no verb follows. */
+const AFTER_PARTICIPLE: Cue = { verb: -2, past: -3, third: -2 }
 
 const mark = (forNext: Cue, forPrevious: Cue) => ({
   forNext,
@@ -170,6 +175,8 @@ export function cuesOf(word: WordSpan, dictionary: Dictionary): Cues {
   const { spelling, clitic, lemma, capitalised } = word
   const listed = AFTER_WORD.get(spelling)
   const pos = dictionary.mainPosOf(lemma) ?? (capitalised ? 'n' : '')
+  const isParticiple = spelling !== lemma && /(ed|ing)$/.test(spelling)
+  const ofPos = isParticiple ? AFTER_PARTICIPLE : AFTER_PART_OF_SPEECH.get(pos)
   // After a pronoun ’s is a verb; after anything else, most likely a possessive.
   const ofClitic =
     clitic === "'s"
@@ -178,7 +185,7 @@ export function cuesOf(word: WordSpan, dictionary: Dictionary): Cues {
         : IN_NOUN_PHRASE
       : AFTER_WORD.get(clitic)
   return {
-    forNext: ofClitic ?? listed ?? AFTER_PART_OF_SPEECH.get(pos) ?? NO_CUE,
+    forNext: ofClitic ?? listed ?? ofPos ?? NO_CUE,
     forPrevious:
       BEFORE_WORD.get(spelling) ??
       (capitalised ? undefined : BEFORE_PART_OF_SPEECH.get(pos)) ??

@@ -1,6 +1,6 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-import { lemmaOfOldSpelling } from './old-spellings'
+import { lemmaOfUnlistedForm } from './unlisted-forms'
 
 /** A word as it stands in a text. */
 export type WordSpan = {
@@ -105,7 +105,7 @@ function addWord(
   if (spelling.length < 2 && spelling !== 'a' && spelling !== 'i') return
   if (lemma === undefined && /\d/.test(spelling)) return
 
-  lemma ??= lemmaOfOldSpelling(spelling + clitic, dictionary) ?? spelling
+  lemma ??= lemmaOfUnlistedForm(spelling + clitic, dictionary) ?? spelling
   spans.push(spanOf(word, offset, spelling, clitic, lemma))
 }
 
