@@ -17,21 +17,6 @@ export type SentenceRef = {
 
 export const MAX_SENTENCE_REFS = 10
 
-/** Uses must come in book order. */
-export function countUse(
-  record: BookLemma,
-  chapterIndex: number,
-  offset: number,
-  length: number,
-) {
-  const counts = record.countByChapter
-  const last = counts.length - 1
-  if (last > 0 && counts[last - 1] === chapterIndex) counts[last]++
-  else counts.push(chapterIndex, 1)
-  if (record.countTotal++ < MAX_SENTENCE_REFS)
-    record.sentenceRefs.push(chapterIndex, offset, length)
-}
-
 export function countInChapter(
   { countByChapter }: BookLemma,
   chapterIndex: number,

@@ -3,7 +3,8 @@ import type { Reading } from '@/services/dictionary/entry'
 
 import { type Cues, cuesOf, HYPHEN, NUMBER, PAUSE } from './cues'
 import type { ChapterRuns, Runs } from './runs'
-import type { WordSpan } from './words'
+import type { Token } from './tokens'
+import { findWords } from './words'
 
 /** "He had not yet quite left" */
 const MOST_ASIDES = 3
@@ -11,13 +12,13 @@ const MOST_ASIDES = 3
 /** Picks among the lemmas that share a spelling, by its neighbours and then by frequency. */
 export function createReadingChooser(
   { distinct, ids, offsets, chapters }: Runs,
-  words: WordSpan[][],
   dictionary: Dictionary,
 ) {
   const cuesById = new Array<Cues | null>(distinct.length).fill(null)
 
   function learnCues(id: number): Cues {
-    const [run, own] = [distinct[id], words[id]]
+    const run = distinct[id]
+    const own = findWords(run, dictionary)
     if (own.length === 0) return /\d/.test(run) ? NUMBER : PAUSE
     const first = cuesOf(own[0], dictionary)
     const last =
@@ -42,11 +43,10 @@ export function createReadingChooser(
   /** The index of the likeliest reading of a word in the run at `position`. */
   return function chooseReading(
     readings: Reading[],
-    { offset, length }: WordSpan,
+    { offset, length }: Token,
     position: number,
-    chapterIndex: number,
+    chapter: ChapterRuns,
   ) {
-    const chapter = chapters[chapterIndex]
     const run = distinct[ids[position]]
     const end = offset + length
     let before =

@@ -1,6 +1,6 @@
 import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
-import { WORD_CHARACTER } from './words'
+import { RUN_CHARACTERS } from './words'
 
 /**
  * A book as its runs of letters, digits, apostrophes and hyphens. Runs repeat,
@@ -16,26 +16,27 @@ export type Runs = {
 }
 
 /** The chapter's runs have the positions from `first` to just before `end`. */
-export type ChapterRuns = { text: string; first: number; end: number }
+export type ChapterRuns = {
+  index: number
+  text: string
+  first: number
+  end: number
+}
 
 /**
  * A short run of these characters is read as the digits of one exact number,
  * which finds it in a Map without making and hashing a string.
  */
 const ALPHABET = "abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ'’-"
-const BASE = ALPHABET.length + 1
-const SEPARATOR = -1
-const UNSEEN = 0
-const digits = new Float32Array(0x10000)
+const EXACT_BELOW = Number.MAX_SAFE_INTEGER
+
+/** By character code: 0 for a separator, Infinity for a run's rarer characters. */
+const DIGITS = new Float32Array(0x10000)
+for (const [, first, last = first] of RUN_CHARACTERS.matchAll(/(.)(?:-(.))?/g))
+  DIGITS.fill(Infinity, first.charCodeAt(0), last.charCodeAt(0) + 1)
+for (let i = 0; i < ALPHABET.length; i++) DIGITS[ALPHABET.charCodeAt(i)] = i + 1
 
 const CHARACTERS_PER_STEP = 50_000
-
-function learnDigit(code: number) {
-  const character = String.fromCharCode(code)
-  return (digits[code] = WORD_CHARACTER.test(character)
-    ? ALPHABET.indexOf(character) + 1 || Infinity
-    : SEPARATOR)
-}
 
 export async function findRuns(
   texts: string[],
@@ -48,30 +49,30 @@ export async function findRuns(
   const idsByKey = new Map<number | string, number>()
   let count = 0
 
-  function add(text: string, start: number, end: number, number: number) {
-    const key = number < 2 ** 53 ? number : text.slice(start, end)
-    let id = idsByKey.get(key)
-    if (id === undefined)
-      idsByKey.set(key, (id = distinct.push(text.slice(start, end)) - 1))
-    ids[count] = id
-    offsets[count++] = start
-  }
-
   /** Reads on to the first separator from `until`, and returns where to resume. */
   function scan(text: string, start: number, until: number) {
+    // Hermes keeps only a function's own variables in registers.
+    const digits = DIGITS
+    const base = ALPHABET.length + 1
     let number = 0
-    for (let at = start, length = text.length; start < until; at++) {
-      const code = at < length ? text.charCodeAt(at) : 0
-      let digit = digits[code]
-      if (digit === UNSEEN) digit = learnDigit(code)
-      if (digit !== SEPARATOR) number = number * BASE + digit
-      else {
-        if (number > 0) add(text, start, at, number)
-        number = 0
-        start = at + 1
+    for (let at = start, length = text.length; ; at++) {
+      const digit = at < length ? digits[text.charCodeAt(at)] : 0
+      if (digit !== 0) {
+        number = number * base + digit
+        continue
       }
+      if (number !== 0) {
+        const key = number < EXACT_BELOW ? number : text.slice(start, at)
+        let id = idsByKey.get(key)
+        if (id === undefined)
+          idsByKey.set(key, (id = distinct.push(text.slice(start, at)) - 1))
+        ids[count] = id
+        offsets[count++] = start
+        number = 0
+      }
+      start = at + 1
+      if (start >= until) return start
     }
-    return start
   }
 
   const chapters: ChapterRuns[] = []
@@ -85,7 +86,7 @@ export async function findRuns(
       stage(checkpoint, read / bookLength, (read += text.length) / bookLength),
       (_from, to) => (next = scan(text, next, to)),
     )
-    chapters.push({ text, first, end: count })
+    chapters.push({ index: chapters.length, text, first, end: count })
   }
   return { distinct, ids: ids.subarray(0, count), offsets, chapters }
 }

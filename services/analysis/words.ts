@@ -19,7 +19,8 @@ export type WordSpan = {
 export const LETTERS = 'A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ'
 const JOINERS = "'’-"
 
-export const WORD_CHARACTER = new RegExp(`[0-9${LETTERS}${JOINERS}]`)
+export const RUN_CHARACTERS = `0-9${LETTERS}${JOINERS}`
+
 const WORD = new RegExp(
   `[0-9${LETTERS}]+(?:[${JOINERS}][0-9${LETTERS}]+)*`,
   'g',
