@@ -9,7 +9,9 @@ const LEVEL_RANKS = [0, 500, 1400, 2500, 4000, 6500, 10_000, 16_000, 24_000]
 const WEIGHTS = { level: 0.65, spoken: 0.2, written: 0.15 }
 /** Ranks below this differ by grammar, not by difficulty. */
 const RANK_FLOOR = 200
-/** A transparent derivation ranks at most this many times its base. */
+/** A count far above a word's level is another word's: don't is split into don. */
+const MOST_LIFT = 3
+/** However rare, a derivation scores at most this many times its base. */
 const DERIVATION_DISTANCE = 1.35
 
 const DERIVATIONS: [RegExp, string][] = [
@@ -21,6 +23,9 @@ const DERIVATIONS: [RegExp, string][] = [
   [/uly$/, 'ue'],
   [/^un/, ''],
 ]
+
+/** Math.log may differ in its last bit between machines; the order must not. */
+const rounded = (score: number) => Math.round(score * 1e6)
 
 /** Each lemma's rank by its forms' counts; a shared form is divided by likelihood. */
 function rankBy(
@@ -71,7 +76,10 @@ export function orderByRank(
     // Both frequency lists split words at hyphens and apostrophes.
     if (/[-']/.test(lemma)) return byLevel + Math.log(DERIVATION_DISTANCE)
     const by = (ranks: Map<string, number>) =>
-      Math.log(RANK_FLOOR + (ranks.get(lemma) ?? 0))
+      Math.max(
+        Math.log(RANK_FLOOR + (ranks.get(lemma) ?? 0)),
+        byLevel - Math.log(MOST_LIFT),
+      )
     return (
       WEIGHTS.level * byLevel +
       WEIGHTS.spoken * by(spoken) +
@@ -84,8 +92,8 @@ export function orderByRank(
     const base = DERIVATIONS.filter(([affix]) => affix.test(entry.lemma))
       .map(([affix, ending]) => byLemma.get(entry.lemma.replace(affix, ending)))
       .find(Boolean)
-    // A level well above the base's marks a meaning that has drifted: presently.
-    if (!base || entry.level > base.level + 1) return blend(entry)
+    if (!base) return blend(entry)
+    // Its own level holds back one whose meaning has drifted: presently.
     const nearBase = Math.max(
       score(base) + Math.log(DERIVATION_DISTANCE),
       Math.log(LEVEL_RANKS[entry.level]),
@@ -94,7 +102,11 @@ export function orderByRank(
   }
 
   return entries
-    .map((entry) => ({ entry, score: Math.round(score(entry) * 1e6) }))
-    .sort((a, b) => a.score - b.score)
+    .map((entry) => ({
+      entry,
+      score: rounded(score(entry)),
+      tieBreak: rounded(blend(entry)),
+    }))
+    .sort((a, b) => a.score - b.score || a.tieBreak - b.tieBreak)
     .map(({ entry }) => entry)
 }
