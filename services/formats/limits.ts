@@ -29,5 +29,8 @@ export const MAX_HEADINGS = 20_000
 
 export const MAX_PDF_PAGES = 10_000
 
+/** Runs of text on one page. A page that sets each letter alone has 5,000. */
+export const MAX_PAGE_PIECES = 50_000
+
 /** Stops a long book before its words are counted. English takes under six characters a word. */
 export const MAX_CHARACTERS = 8 * MAX_WORDS

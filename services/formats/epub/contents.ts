@@ -15,7 +15,7 @@ import { Refusal } from '@/services/formats/refusal'
 export type ContentsLink = { title: string; depth: number; href: string }
 
 function checked(depth: number) {
-  if (depth > MAX_OUTLINE_DEPTH) throw new Refusal('file-too-large')
+  if (depth >= MAX_OUTLINE_DEPTH) throw new Refusal('file-too-large')
   return depth
 }
 

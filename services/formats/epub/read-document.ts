@@ -104,7 +104,7 @@ export async function readDocument(
         if (BLOCK_TAGS.has(tag)) endBlock()
         else if (tag === 'br') {
           if (!scope.headingLevel && breaksParagraph(text)) endBlock()
-          else text += ' '
+          else text = `${text.trimEnd()} `
         } else if (
           markStart < 0 &&
           (tag === 'sup' || (tag === 'a' && attributes.href?.includes('#')))

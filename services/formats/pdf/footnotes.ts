@@ -1,15 +1,14 @@
 import type { Line } from '@/services/formats/pdf/lines'
-import type { Typography } from '@/services/formats/pdf/typography'
+import { isSmallType, type Typography } from '@/services/formats/pdf/typography'
 
-const FOOTNOTE_SIZE = 0.9
+const NOTE_OPENING = /^(?:\d{1,3}(?!st|nd|rd|th)\.?|[*†‡]+) ?['"‘“(]?[A-Za-z]/
 
 /** Cuts off small type that ends a page and opens with a note's mark. */
-export function withoutFootnotes(page: Line[], { size }: Typography): Line[] {
+export function withoutFootnotes(page: Line[], body: Typography): Line[] {
   let start = page.length
-  while (start > 0 && page[start - 1].size < size * FOOTNOTE_SIZE) start--
+  while (start > 0 && isSmallType(page[start - 1], body)) start--
   const mark = page.findIndex(
-    ({ text }, i) =>
-      i >= start && /^(?:\d{1,3}\.?|[*†‡]+) ?['"‘“(]?[A-Za-z]/.test(text),
+    ({ text }, i) => i >= start && NOTE_OPENING.test(text),
   )
   return start > 0 && mark > 0 ? page.slice(0, mark) : page
 }

@@ -1,4 +1,4 @@
-import type { TextContent } from 'pdfjs-dist/types/src/display/api'
+import type { TextItem } from 'pdfjs-dist/types/src/display/api'
 
 import { isInitial } from '@/services/formats/text/shape'
 
@@ -22,13 +22,11 @@ const SUPERSCRIPT_RISE = 0.2
 const DROP_CAP_SIZE = 1.7
 
 /** Gathers a page's pieces of text into lines, in the order they were set. */
-export function toLines({ items }: TextContent, page: number): Line[] {
+export function toLines(items: TextItem[], page: number): Line[] {
   const lines: Line[] = []
   let line: Line | undefined
   let pendingSpace = false
-  for (const item of items) {
-    if (!('str' in item) || item.str === '') continue
-    const { str, width, transform } = item
+  for (const { str, width, transform } of items) {
     if (str === ' ') {
       pendingSpace = true
       continue

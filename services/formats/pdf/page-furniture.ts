@@ -1,5 +1,6 @@
+import { addToGroup } from '@/services/formats/groups'
 import type { Line } from '@/services/formats/pdf/lines'
-import type { Typography } from '@/services/formats/pdf/typography'
+import { isSmallType, type Typography } from '@/services/formats/pdf/typography'
 import { inSteps } from '@/services/formats/steps'
 import { isProse } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
@@ -11,6 +12,7 @@ const MAX_MARGIN_LINES = 3
 const MARGIN_GAP = 1.35
 const MIN_REPEATS = 3
 const HEADING_SIZE = 1.2
+const ROW_POINTS = 3
 
 /** Finds running headers, footers and page numbers. */
 export async function findFurniture(
@@ -21,43 +23,69 @@ export async function findFurniture(
   const furniture = new Set<Line>()
   const rows = new Map<number, Line[]>()
   const repeats = new Map<string, number>()
-  await inSteps(pages, checkpoint, (page) => {
-    const downwards = [...page].sort((a, b) => b.y - a.y)
-    const edges = [downwards, [...downwards].reverse()]
-    for (const [outermost] of edges)
-      if (outermost && isPageNumber(outermost, typography))
-        furniture.add(outermost)
-    for (const line of new Set(
-      edges.flatMap((lines) => marginLines(lines, typography.leading)),
-    )) {
-      const row = Math.round(line.y / 3)
-      if (!rows.has(row)) rows.set(row, [])
-      rows.get(row)?.push(line)
-      for (const key of keysOf(line))
-        repeats.set(key, (repeats.get(key) ?? 0) + 1)
-    }
-  })
+  const outermostLines = new Map<string, Line[]>()
+  await inSteps(
+    pages,
+    checkpoint,
+    (page) => {
+      const downwards = [...page].sort((a, b) => b.y - a.y)
+      const edges = [downwards, [...downwards].reverse()]
+      for (const line of new Set(edges.flatMap((lines) => lines.slice(0, 1)))) {
+        if (isPageNumber(line, typography)) furniture.add(line)
+        for (const key of keysOf(line))
+          addToGroup(outermostLines, `${rowOf(line)} ${key}`, line)
+      }
+      for (const line of new Set(
+        edges.flatMap((lines) => marginLines(lines, typography.leading)),
+      )) {
+        addToGroup(rows, rowOf(line), line)
+        for (const key of keysOf(line))
+          repeats.set(key, (repeats.get(key) ?? 0) + 1)
+      }
+    },
+    (page) => page.length,
+  )
 
-  await inSteps([...rows.values()], checkpoint, (row) => {
-    const running = row.filter((line) => {
-      const times = Math.max(
-        ...keysOf(line).map((key) => repeats.get(key) ?? 0),
-      )
-      const isOnMostPages = times > pages.length / 2
-      return line.size > typography.size * HEADING_SIZE || isProse(line.text)
-        ? isOnMostPages && times >= MIN_REPEATS
-        : furniture.has(line) ||
-            times >= MIN_REPEATS ||
-            (isOnMostPages && times > 1)
-    })
-    if (running.length < row.length / 3) return
-    // A short chapter's header hardly repeats, but it stands where the others do.
-    const isHeaderRow =
-      running.length >= row.length * 0.6 && row.length > pages.length / 4
-    for (const line of isHeaderRow ? row : running) furniture.add(line)
-  })
+  // Browsers print their header with no gap under it.
+  for (const copies of outermostLines.values())
+    if (
+      copies.length >= Math.max(MIN_REPEATS, pages.length / 3) &&
+      !mayBeText(copies[0], typography)
+    )
+      for (const line of copies) furniture.add(line)
+
+  await inSteps(
+    [...rows.values()],
+    checkpoint,
+    (row) => {
+      const running = row.filter((line) => {
+        const times = Math.max(
+          ...keysOf(line).map((key) => repeats.get(key) ?? 0),
+        )
+        const isOnMostPages = times > pages.length / 2
+        return mayBeText(line, typography)
+          ? isOnMostPages && times >= MIN_REPEATS
+          : furniture.has(line) ||
+              times >= MIN_REPEATS ||
+              (isOnMostPages && times > 1)
+      })
+      if (running.length < row.length / 3) return
+      // A short chapter's header hardly repeats, but it stands where the others do.
+      const isHeaderRow =
+        running.length >= row.length * 0.6 && row.length > pages.length / 4
+      for (const line of isHeaderRow ? row : running) furniture.add(line)
+    },
+    (row) => row.length,
+  )
   return furniture
 }
+
+const rowOf = ({ y }: Line) => Math.round(y / ROW_POINTS)
+
+/** A heading, or a sentence that is not in small type. */
+const mayBeText = (line: Line, body: Typography) =>
+  line.size > body.size * HEADING_SIZE ||
+  (isProse(line.text) && !isSmallType(line, body))
 
 const isPageNumber = ({ text, size }: Line, body: Typography) =>
   size <= body.size * HEADING_SIZE && PAGE_NUMBER.test(text)

@@ -1,7 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist'
 
 import type { DraftReader } from '@/services/formats/draft'
-import { MAX_CHARACTERS, MAX_PDF_PAGES } from '@/services/formats/limits'
 import { statedValue } from '@/services/formats/metadata'
 import {
   lineAt,
@@ -9,15 +8,15 @@ import {
   withNumber,
 } from '@/services/formats/pdf/bookmarks'
 import { withoutFootnotes } from '@/services/formats/pdf/footnotes'
-import { type Line, toLines } from '@/services/formats/pdf/lines'
 import { withPdf } from '@/services/formats/pdf/open-pdf'
 import { findFurniture } from '@/services/formats/pdf/page-furniture'
+import { readPages } from '@/services/formats/pdf/pages'
 import { toParagraphs } from '@/services/formats/pdf/paragraphs'
 import { measureTypography } from '@/services/formats/pdf/typography'
 import { Refusal } from '@/services/formats/refusal'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import { learnSpelling } from '@/services/formats/text/word-breaks'
-import { type Checkpoint, stage } from '@/services/pacing'
+import { stage } from '@/services/pacing'
 
 /** A scan may still have text on its title page or in a stamp. */
 const MIN_SHARE_OF_PAGES_WITH_TEXT = 0.15
@@ -72,22 +71,6 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
     outline: inReadingOrder(outline),
     hadNotes: pages.some((page, i) => page !== withNotes[i]),
   }
-}
-
-async function readPages(document: PDFDocumentProxy, checkpoint: Checkpoint) {
-  if (document.numPages > MAX_PDF_PAGES) throw new Refusal('file-too-large')
-  const pages: Line[][] = []
-  let characters = 0
-  for (let number = 1; number <= document.numPages; number++) {
-    await checkpoint((number - 1) / document.numPages)
-    const page = await document.getPage(number)
-    const lines = toLines(await page.getTextContent(), number)
-    page.cleanup()
-    pages.push(lines)
-    for (const { text } of lines) characters += text.length
-    if (characters > MAX_CHARACTERS) throw new Refusal('too-many-words')
-  }
-  return pages
 }
 
 async function readMetadata(document: PDFDocumentProxy) {

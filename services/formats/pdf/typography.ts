@@ -5,6 +5,10 @@ export type Typography = { size: number; leading: number; width: number }
 
 const SAMPLE_PAGES = 60
 const USUAL_LEADING = 1.2
+const SMALL_TYPE = 0.9
+
+export const isSmallType = ({ size }: Line, body: Typography) =>
+  size < body.size * SMALL_TYPE
 
 function commonest(weighted: [value: number, weight: number][]) {
   const weights = new Map<number, number>()

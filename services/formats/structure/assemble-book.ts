@@ -23,6 +23,7 @@ export async function assembleBook(
 ): Promise<BookText> {
   const draft = withoutGutenbergWrapper(extracted)
   const { title = '', author, blocks } = draft
+  refuseOtherScripts(blocks)
   const measure = measureBlocks(blocks)
   const { headings, source } = await chooseOutline(
     draft,
@@ -44,7 +45,6 @@ export async function assembleBook(
   const paragraphs = ownChapters.flatMap((chapter) => chapter.blocks)
   if (paragraphs.length === 0) throw new Refusal('no-text')
   await refuseTooLong(paragraphs, stage(checkpoint, 0.7, 0.8))
-  refuseOtherScripts(paragraphs)
 
   // A PDF's headings are a guess from its layout, so only bookmarks give chapters.
   const hasChapters =

@@ -12,6 +12,7 @@ import {
   type NumberedHeading,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import {
   endsSentence,
   isProse,
@@ -39,6 +40,7 @@ export async function findCandidates(
   checkpoint: Checkpoint,
 ): Promise<Candidate[]> {
   const candidates: Candidate[] = []
+  let opensWithI: Candidate | undefined
   await inSteps(blocks, checkpoint, (block, at) => {
     const { text } = block
     // Dialogue makes up most short paragraphs.
@@ -47,6 +49,14 @@ export async function findCandidates(
     const isMarked = block.headingLevel !== undefined
     const numbered = parseNumberedHeading(text)
     if (numbered) {
+      // "I THE MILL" is numbered only if "II THE FORD" comes next.
+      if (
+        opensWithI &&
+        text.startsWith('II ') &&
+        numbered.rest === text.slice(3)
+      )
+        candidates.push(opensWithI)
+      opensWithI = undefined
       if (
         isMarked ||
         isChapterHeading(numbered) ||
@@ -54,12 +64,18 @@ export async function findCandidates(
       )
         candidates.push({ at, text, numbered })
     } else if (isMarked || !endsSentence(text) || looksLikeTitle(text)) {
+      if (text.startsWith('I ') && looksLikeTitle(text))
+        opensWithI = {
+          at,
+          text,
+          numbered: parseNumberedHeading(`I. ${text.slice(2)}`),
+        }
       const kind = kindOfHeading(text)
       if (kind && (isMarked || !text.endsWith(',')))
         candidates.push({ at, text, kind })
     }
   })
-  return candidates
+  return inReadingOrder(candidates)
 }
 
 const isLongSentence = (text: string) => text.length > 80 && isProse(text)

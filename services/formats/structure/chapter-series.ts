@@ -1,4 +1,5 @@
 import type { Block } from '@/services/formats/draft'
+import { addToGroup } from '@/services/formats/groups'
 import type { NumberedCandidate } from '@/services/formats/structure/candidates'
 import {
   type Measure,
@@ -25,11 +26,8 @@ export function chooseSeries(
   measure: Measure,
 ): NumberedCandidate[] {
   const styles = new Map<string, NumberedCandidate[]>()
-  for (const candidate of candidates) {
-    const style = styleOf(candidate)
-    if (!styles.has(style)) styles.set(style, [])
-    styles.get(style)?.push(candidate)
-  }
+  for (const candidate of candidates)
+    addToGroup(styles, styleOf(candidate), candidate)
   const series = [...styles.values()].map(inOrder).filter((s) => s.length > 0)
   const groups = series.filter(([first]) => isGroupHeading(first.numbered))
   const others = series.filter((members) => !groups.includes(members))
@@ -74,18 +72,20 @@ export function chooseSeries(
   return candidates.filter((candidate) => chosen.has(candidate))
 }
 
-/** Keeps the members that count on from a neighbour, allowing one missing. */
+/** Keeps the members that count on from a neighbour, allowing one missing or misprinted. */
 function inOrder(members: NumberedCandidate[]): NumberedCandidate[] {
   const { numbered } = members[0]
   if (isChapterHeading(numbered)) return members
   const numbers = members.map((member) => member.numbered.number)
   const counts = (a: number, b: number) => b - a === 1 || b - a === 2
-  const kept = members.filter((_, i) =>
-    [1, 2].some(
-      (distance) =>
-        counts(numbers[i - distance], numbers[i]) ||
-        counts(numbers[i], numbers[i + distance]),
-    ),
+  const kept = members.filter(
+    (_, i) =>
+      numbers[i + 1] - numbers[i - 1] === 2 ||
+      [1, 2].some(
+        (distance) =>
+          counts(numbers[i - distance], numbers[i]) ||
+          counts(numbers[i], numbers[i + distance]),
+      ),
   )
   const startsLow = kept.some((member) => member.numbered.number <= 2)
   return startsLow || numbered.word ? kept : []

@@ -8,7 +8,10 @@ import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
-import type { Section } from '@/services/formats/structure/sections'
+import {
+  isBareTitle,
+  type Section,
+} from '@/services/formats/structure/sections'
 import { storyBlocks } from '@/services/formats/structure/story-blocks'
 import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
@@ -40,7 +43,11 @@ export async function gatherChapters(
     if (hasChildren && isOneChapter(section, roots, bookTitle))
       folded.add(section)
     else if (isOnlyTitlePage(section, blocks)) continue
-    else if (hasChildren && sizeOf(blocks) < LONG_PROSE) {
+    else if (
+      hasChildren
+        ? sizeOf(blocks) < LONG_PROSE
+        : isBareTitle(section) && story[i + 1]?.numbered?.number === 1
+    ) {
       // A part's epigraph is read just before its first chapter.
       carried = carried.concat(blocks)
       continue
@@ -48,7 +55,7 @@ export async function gatherChapters(
     chapters.push({ section, blocks: carried.concat(blocks) })
     carried = []
   }
-  chapters[chapters.length - 1]?.blocks.push(...carried)
+  for (const block of carried) chapters[chapters.length - 1]?.blocks.push(block)
   return labelChapters(
     chapters.filter(({ blocks }) => blocks.length > 0),
     bookTitle,

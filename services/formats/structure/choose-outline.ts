@@ -2,7 +2,11 @@ import type { Draft, OutlineEntry } from '@/services/formats/draft'
 import { unlistedHeadings } from '@/services/formats/structure/complete-outline'
 import { inferOutline } from '@/services/formats/structure/infer-outline'
 import { outlineByLayout } from '@/services/formats/structure/layout-outline'
-import { type Measure, sizesUnder } from '@/services/formats/structure/measure'
+import {
+  LONG_PROSE,
+  type Measure,
+  sizesUnder,
+} from '@/services/formats/structure/measure'
 import { isMatterTitle } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
@@ -20,6 +24,7 @@ type ChosenOutline = {
 
 /** One entry with this much of the book is a link to its start, not a chapter. */
 const THIN_SHARE = 0.7
+const MAX_NOVELLA = 200_000
 
 /** The file's own contents, completed from the text, or else the text's headings. */
 export async function chooseOutline(
@@ -45,8 +50,17 @@ export async function chooseOutline(
     parseNumberedHeading(title),
   )
 
+  // A novella may fill most of a collection of stories.
+  const works = sizesUnder(listed, measure).filter(
+    (size, i) => size > LONG_PROSE && !isMatterTitle(listed[i].title),
+  )
+  const isCollection =
+    works.length > (found.length > 0 ? 2 : 1) &&
+    works.every((size) => size < MAX_NOVELLA)
+
   if (
     !isThin ||
+    isCollection ||
     (listedChapters.length > 0 && listedChapters.length >= found.length)
   ) {
     const additions = unlistedHeadings(listed, inferred, blocks, measure)

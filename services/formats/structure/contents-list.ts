@@ -1,13 +1,16 @@
+import type { Block } from '@/services/formats/draft'
 import {
   type Candidate,
   isNumbered,
   type NumberedCandidate,
 } from '@/services/formats/structure/candidates'
 import { type Measure, typicalSize } from '@/services/formats/structure/measure'
+import { isRunningProse } from '@/services/formats/text/shape'
 
 /** An entry may be followed by a summary of its chapter. */
 const MAX_SUMMARY = 1_200
 const CHAPTER_TO_SUMMARY = 8
+const MAX_ENTRY_TITLE = 160
 
 type Span = { from: number; to: number }
 
@@ -17,7 +20,7 @@ type Span = { from: number; to: number }
  */
 export function findContentsLists(
   candidates: Candidate[],
-
+  blocks: Block[],
   measure: Measure,
 ): Span[] {
   const bodies = candidates.map(({ at }, i) =>
@@ -28,7 +31,14 @@ export function findContentsLists(
   let storyHasBegun = false
   let runStart = 0
   candidates.forEach((candidate, i) => {
-    if (bodies[i] <= thin && i < candidates.length - 1) return
+    // After bare entries, a new count with text under it is the story, however short.
+    const opensStory =
+      candidate.numbered?.number === 1 &&
+      blocks
+        .slice(candidate.at + 1, candidates[i + 1]?.at)
+        .some(({ text }) => isRunningProse(text)) &&
+      hasBareEntries(runStart, i)
+    if (bodies[i] <= thin && !opensStory && i < candidates.length - 1) return
     const run = candidates.slice(runStart, i + 1)
     runStart = i + 1
     const isAnnounced = run.some(({ kind }) => kind === 'list')
@@ -38,6 +48,13 @@ export function findContentsLists(
       storyHasBegun = true
   })
   return lists
+
+  function hasBareEntries(from: number, to: number) {
+    return (
+      bodies.slice(from, to).every((size) => size <= MAX_ENTRY_TITLE) &&
+      countingSteps(candidates.slice(from, to).filter(isNumbered)).length > 0
+    )
+  }
 
   function listIn(run: Candidate[], isAnnounced: boolean): Span | undefined {
     const steps = countingSteps(run.filter(isNumbered))

@@ -1,4 +1,5 @@
 import { formatsCopy } from '@/constants/copy/formats'
+import { startOfClosingImprint } from '@/services/formats/structure/imprint'
 import { createMatterJudge } from '@/services/formats/structure/matter-judge'
 import { LONG_PROSE, sum } from '@/services/formats/structure/measure'
 import type { Section } from '@/services/formats/structure/sections'
@@ -7,6 +8,7 @@ import { comparable } from '@/services/formats/text/shape'
 
 /** The story has not begun before these, and is over after these. */
 const BEFORE_STORY = /^(?:(?:general )?introduction|(?:table of )?contents)\b/i
+const BEFORE_FIRST_CHAPTER = /dedication|preface|foreword/i
 const AFTER_STORY =
   /^(?:about the author|acknowledge?ments|afterword|appendix)\b|excerpt|preview|sneak peek|read on for/i
 const MAX_SHARE_BEYOND = 0.2
@@ -59,16 +61,25 @@ export function findStory(
       previous.size += section.size
     } else story.push(section)
   })
+
+  const closing = story[story.length - 1]
+  const imprint = closing.blocks.splice(startOfClosingImprint(closing.blocks))
+  if (imprint.length > 0) leftOut.push(formatsCopy.backMatter)
   return { story, leftOut }
 }
 
 /** An essay under a title of its own is still front matter if an introduction follows. */
 function frontBoundary(sections: Section[], total: number): number {
   let boundary = 0
+  let lastPreliminary = 0
   let passed = 0
   for (const [i, { title, kind, numbered, size }] of sections.entries()) {
-    if (numbered || kind === 'story' || passed > total * MAX_SHARE_BEYOND) break
-    if (kind && BEFORE_STORY.test(title) && !sections[i].parent) boundary = i
+    if (kind === 'story' || passed > total * MAX_SHARE_BEYOND) break
+    if (numbered) return Math.max(boundary, lastPreliminary)
+    if (kind && !sections[i].parent) {
+      if (BEFORE_STORY.test(title)) boundary = i
+      if (BEFORE_FIRST_CHAPTER.test(title)) lastPreliminary = i
+    }
     passed += size
   }
   return boundary

@@ -3,9 +3,12 @@ import type { Block, Draft } from '@/services/formats/draft'
 const START =
   /^START OF (?:THE|THIS) PROJECT GUTENBERG|END ?THE SMALL PRINT|^START OF THE PG/i
 const END =
-  /^(?:END OF (?:THE |THIS )?PROJECT GUTENBERG|(?:THE )?FULL PROJECT GUTENBERG.{0,3} LICEN[CS]E|START: FULL LICEN[CS]E)/i
+  /^(?:(?:THE )?END OF (?:THE |THIS )?PROJECT GUTENBERG|(?:THE )?FULL PROJECT GUTENBERG.{0,3} LICEN[CS]E|START: FULL LICEN[CS]E)/i
 const CREDIT =
   /^\[?(?:(?:This )?e-?(?:text|book) (?:was )?(?:prepared|produced)|Produced by|Transcribed (?:from|by)|Scanned (?:and|by)|Note: Project Gutenberg)|Project Gutenberg|gutenberg\.(?:org|net)|Distributed Proofread|pgdp\.net/i
+
+const BANNER =
+  /^(?:The )?Project Gutenberg(?:['’]s)? E-?(?:Book|Text)(?: of|,) (.+?)(?:,? by (?:(.{1,40}?)|.+))?\.?$/i
 
 const HEADER_BLOCKS = 150
 const FOOTER_BLOCKS = 400
@@ -40,9 +43,15 @@ export function withoutGutenbergWrapper(draft: Draft): Draft {
     if (block.text.length < MAX_CREDIT_LENGTH && CREDIT.test(block.text))
       block.text = ''
   })
+  // The "Title" field runs on into the subtitle; the first line does not.
+  const [, title, author] = BANNER.exec(header[0]?.text ?? '') ?? []
   return {
-    title: draft.title || field(header, 'Title'),
-    author: draft.author || field(header, 'Author'),
+    title:
+      BANNER.exec(draft.title ?? '')?.[1] ??
+      draft.title ??
+      title ??
+      field(header, 'Title'),
+    author: draft.author ?? field(header, 'Author') ?? author,
     blocks: blocks.slice(start, end),
     outline: draft.outline
       .filter(({ at }) => at >= start && at < end)

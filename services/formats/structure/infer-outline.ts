@@ -12,10 +12,15 @@ import type { Measure } from '@/services/formats/structure/measure'
 import {
   GROUP_WORDS,
   isGroupHeading,
+  opensCount,
 } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import { withoutSectionsOfMatter } from '@/services/formats/structure/sections-of-matter'
-import { isProse, looksLikeTitle } from '@/services/formats/text/shape'
+import {
+  couldBeTitle,
+  isProse,
+  looksLikeTitle,
+} from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
 export type InferredOutline = {
@@ -34,7 +39,7 @@ export async function inferOutline(
   checkpoint: Checkpoint,
 ): Promise<InferredOutline> {
   const all = await findCandidates(blocks, checkpoint)
-  const lists = findContentsLists(all, measure)
+  const lists = findContentsLists(all, blocks, measure)
   const candidates = all.filter(
     ({ at }) => !lists.some(({ from, to }) => at >= from && at < to),
   )
@@ -70,9 +75,7 @@ export async function inferOutline(
   // Where numbering restarts under a title, as in a collection, that is the group.
   const restarts = series.filter(
     ({ at, numbered }, i) =>
-      numbered.number === 1 &&
-      !isGroupHeading(numbered) &&
-      !(series[i - 1]?.at >= at - 2),
+      opensCount(numbered) && !(series[i - 1]?.at >= at - 2),
   )
   const titledGroups = (restarts.length > 1 ? restarts : [])
     .filter(
@@ -120,13 +123,8 @@ export async function inferOutline(
 const groupDepth = (word: string) =>
   GROUP_WORDS.indexOf(word === 'epilogue' ? 'book' : word)
 
-const MAX_PLAIN_SUBTITLE = 60
-
 const isSubtitle = ({ text, headingLevel, gapAbove }: Block) =>
   text !== '' &&
   (headingLevel !== undefined ||
     looksLikeTitle(text) ||
-    (gapAbove === 0 &&
-      text.length < MAX_PLAIN_SUBTITLE &&
-      !isProse(text) &&
-      !/[,;]$/.test(text)))
+    (gapAbove === 0 && couldBeTitle(text) && !isProse(text)))

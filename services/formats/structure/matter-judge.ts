@@ -1,6 +1,8 @@
+import { hasImprint } from '@/services/formats/structure/imprint'
 import {
   LONG_PROSE,
   MAX_PAGE,
+  median,
   sizeOf,
   sum,
   typicalSize,
@@ -11,8 +13,6 @@ import {
 } from '@/services/formats/structure/sections'
 import { comparable, isProse } from '@/services/formats/text/shape'
 
-const IMPRINT =
-  /all rights reserved|\bISBN\b|©|\bcopyright,? (?:\(c\)|\d{4}|by)|first published (?:in|by)|library of congress|is a work of fiction|public domain|https?:\/\/|\bwww\./i
 const NEVER_A_CHAPTER =
   /preface|foreword|acknowledg|afterword|['’]s (?:note|intro)|^introduction\W*$/i
 const PLAIN_NOTES = /foot|end|transcriber/i
@@ -23,14 +23,23 @@ const isMarkedAsMatter = ({ blocks }: Section) =>
   blocks.length > 0 && blocks.every(({ isMatter }) => isMatter)
 
 const isImprint = ({ title, blocks, size }: Section) =>
-  size < (title === '' ? MAX_PAGE : LONG_PROSE) &&
-  blocks.some(({ text }) => IMPRINT.test(text))
+  size < (title === '' ? MAX_PAGE : LONG_PROSE) && hasImprint(blocks)
 
 /** Tells story from matter, one section at a time. When in doubt it keeps the text. */
 export function createMatterJudge(sections: Section[], titleKey: string) {
   const sizes = sections.map(({ size }) => size)
   const total = sum(sizes)
   const chapterSize = typicalSize(sizes)
+  // Most poems and fables are far shorter than a collection's few long ones.
+  const pieceSize =
+    median(
+      sections
+        .filter(
+          ({ kind, blocks }) =>
+            !kind && blocks.some(({ text }) => isProse(text)),
+        )
+        .map(({ size }) => size),
+    ) || Infinity
   const hasNumbers = sections.filter(({ numbered }) => numbered).length > 1
   const exceeds = (size: number, share: number) =>
     size > total * share && size > MAX_PAGE
@@ -92,7 +101,7 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
       hasNumbers || title === '' || comparable(title) === titleKey
     const enough = mayBeTitlePage
       ? Math.min(LONG_PROSE, chapterSize / 2)
-      : Math.min(LONG_PROSE / 2, chapterSize / 8)
+      : Math.min(LONG_PROSE / 2, chapterSize / 8, pieceSize / 4)
     // Verse has few full stops, so under a title of its own any text counts.
     const text = blocks.filter((block) =>
       mayBeTitlePage ? isProse(block.text) : !block.headingLevel,

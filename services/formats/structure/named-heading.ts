@@ -1,3 +1,5 @@
+import { remembered } from '@/services/formats/remembered'
+
 /**
  * - story: a prologue or an epilogue
  * - essay: prose about the book, which may be long and have sections
@@ -21,7 +23,8 @@ const KINDS: [HeadingKind, RegExp][] = [
   [
     'story',
     whole(
-      `(?:the )?(?:prolog(?:ue)?|epilog(?:ue)?|prelude|interlude|finale|coda)${TAIL}`,
+      '(?:the )?(?:pro|epi)log(?:ue)?\\b.*',
+      `(?:the )?(?:prelude|interlude|finale|coda)${TAIL}`,
       'conclusion',
       'プロローグ|エピローグ',
     ),
@@ -68,7 +71,7 @@ const KINDS: [HeadingKind, RegExp][] = [
       '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|title|frontispiece|front ?matter|back ?matter',
       '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|credits|permissions|disclaimer|licen[cs]e|legal notices?',
       'dedication|epigraph|maps?|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters',
-      'about (?:the |this )?(?:authors?|translators?|editors?|illustrator|publisher|book|e-?book|edition|series|type).*',
+      'about|about (?:the |this )?(?:authors?|translators?|editors?|illustrator|publisher|book|e-?book|edition|series|type).*',
       '(?:also|other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|by the same author.*|also (?:by|available.*)',
       '(?:advance |more )?praise(?: for .*)?|newsletter.*|sign up .*|more info(?:rmation)?|thank you for (?:reading|buying).*',
       '.*project gutenberg.*',
@@ -80,14 +83,16 @@ const KINDS: [HeadingKind, RegExp][] = [
 const MAX_LENGTH = 120
 
 /** What a heading such as "Epilogue" or "About the Author" announces. */
-export function kindOfHeading(title: string): HeadingKind | undefined {
-  if (title.length > MAX_LENGTH) return undefined
+export const kindOfHeading = (title: string) =>
+  title.length > MAX_LENGTH ? undefined : kindOfTitle(title)
+
+const kindOfTitle = remembered((title) => {
   const name = title
     .toLowerCase()
     .replace(/’/g, "'")
     .replace(/^[#=[(\s]+|[.:=\])\s]+$/g, '')
   return KINDS.find(([, pattern]) => pattern.test(name))?.[0]
-}
+})
 
 export function isMatterTitle(title: string): boolean {
   const kind = kindOfHeading(title)

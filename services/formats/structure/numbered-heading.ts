@@ -5,7 +5,11 @@ import {
   ORDINAL,
   valueOf,
 } from '@/services/formats/structure/numerals'
-import { looksLikeTitle, startsLowerCase } from '@/services/formats/text/shape'
+import {
+  couldBeTitle,
+  looksLikeTitle,
+  startsLowerCase,
+} from '@/services/formats/text/shape'
 
 export type NumberedHeading = {
   /** 'chapter', 'book' and so on; '' for a number alone or before a title. */
@@ -25,6 +29,7 @@ export const GROUP_WORDS = [
   'phase',
   'epoch',
   'period',
+  'narrative',
   'act',
   'epilogue',
 ]
@@ -103,8 +108,10 @@ function withoutWord(numeral: string, gap: string, rest: string) {
   if (!/^['"‘“]?[A-Z]/.test(rest) || gap === '') return undefined
   // "I AM BORN" and "One Day" need punctuation to be a number and a title.
   const isPunctuated = gap.trim() !== '' && gap !== '-'
+  const notation = notationOf(numeral)
   const isPlainNumber =
-    notationOf(numeral) !== 'words' && numeral !== 'I' && looksLikeTitle(rest)
+    (notation === 'digits' && couldBeTitle(rest)) ||
+    (notation !== 'words' && numeral !== 'I' && looksLikeTitle(rest))
   return isPunctuated || isPlainNumber ? heading('', numeral, rest) : undefined
 }
 
@@ -120,3 +127,6 @@ export const isGroupHeading = (heading?: NumberedHeading) =>
 
 export const isChapterHeading = (heading?: NumberedHeading) =>
   heading !== undefined && CHAPTER_WORDS.includes(heading.word)
+
+export const opensCount = (heading?: NumberedHeading) =>
+  heading?.number === 1 && !isGroupHeading(heading)

@@ -11,6 +11,7 @@ import {
   isChapterHeading,
   isGroupHeading,
   type NumberedHeading,
+  opensCount,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
 
@@ -35,10 +36,14 @@ export function cutSections(
 ): Section[] {
   const opening: Heading = { title: '', at: 0, depth: Infinity }
   const starts = headings[0]?.at === 0 ? headings : [opening, ...headings]
+  const numbers = starts.map(({ title }) => parseNumberedHeading(title))
+  const restarts = numbers.filter(opensCount).length > 1
+  const holds = (outer: Section, inner: Section) =>
+    contains(outer, inner) || (restarts && isTitleOver(outer, inner))
   const open: Section[] = []
   return starts.map(({ title, at, depth, inferred = false }, i) => {
     const end = starts[i + 1]?.at ?? blocks.length
-    const numbered = parseNumberedHeading(title)
+    const numbered = numbers[i]
     const section: Section = {
       title,
       blocks: blocks.slice(at, end),
@@ -55,7 +60,7 @@ export function cutSections(
     while (
       open.length > 0 &&
       (open.length >= MAX_OUTLINE_DEPTH ||
-        !contains(open[open.length - 1], section))
+        !holds(open[open.length - 1], section))
     )
       open.pop()
     section.parent = open[open.length - 1]
@@ -85,6 +90,19 @@ function contains(outer: Section, inner: Section): boolean {
       GROUP_WORDS.indexOf(inside.word) > GROUP_WORDS.indexOf(outside.word))
   )
 }
+
+/** In a flat list, a title just before a first chapter groups that count. */
+function isTitleOver(outer: Section, { numbered }: Section): boolean {
+  if (!numbered || isGroupHeading(numbered) || !isBareTitle(outer)) return false
+  const [firstChild] = outer.children
+  return firstChild
+    ? opensCount(firstChild.numbered) && !opensCount(numbered)
+    : opensCount(numbered)
+}
+
+/** An unnumbered title with at most an epigraph under it. */
+export const isBareTitle = ({ title, numbered, kind, size }: Section) =>
+  title !== '' && !numbered && !kind && size < LONG_PROSE / 4
 
 export const sizeWithChildren = (section: Section): number =>
   section.children.reduce(

@@ -1,4 +1,5 @@
 import type { Block } from '@/services/formats/draft'
+import { hasImprint } from '@/services/formats/structure/imprint'
 import {
   LONG_PROSE,
   MAX_PAGE,
@@ -85,11 +86,16 @@ function nextTitle(blocks: Block[]): number {
   )
 }
 
-/** Where long prose begins after a list's last entry, with its title if it has one. */
+/** Where long prose begins after the last entry or notice, with its title if it has one. */
 function startOfProse(blocks: Block[]): number {
+  let passed = 0
   const afterEntries =
     blocks
-      .map(({ text }) => parseNumberedHeading(text) !== undefined)
+      .map(
+        (block) =>
+          ((passed += block.text.length) < MAX_PAGE && hasImprint([block])) ||
+          parseNumberedHeading(block.text) !== undefined,
+      )
       .lastIndexOf(true) + 1
   const prose = blocks.findIndex(
     ({ text }, i) => i >= afterEntries && isRunningProse(text),

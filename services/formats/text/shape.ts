@@ -2,6 +2,7 @@ const SENTENCE_END = /[.!?…:—-]['"’”)\]]*$/
 const SMALL_WORD =
   /^(?:a|an|and|as|at|but|by|de|for|from|in|into|is|of|off|on|or|over|the|to|under|up|upon|with)$/
 const MAX_TITLE_LENGTH = 160
+const MAX_PLAIN_TITLE_LENGTH = 60
 
 export const countWords = (line: string) => line.split(' ').length
 
@@ -31,6 +32,10 @@ export function looksLikeTitle(text: string): boolean {
     .split(' ')
     .every((word) => !startsLowerCase(word) || SMALL_WORD.test(word))
 }
+
+/** Short and with no full stop, as a title in sentence case is. */
+export const couldBeTitle = (text: string) =>
+  text.length < MAX_PLAIN_TITLE_LENGTH && !/[.,;:—-]$|[.,!?]['"’”]$/.test(text)
 
 export const isProse = (text: string) =>
   text.length > MAX_TITLE_LENGTH ||

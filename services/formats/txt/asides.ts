@@ -3,56 +3,54 @@ import type { Stanza } from '@/services/formats/txt/stanzas'
 const OPENING =
   /\[_?(Illustration|Picture|Image|Sidenote|Footnote|Transcriber|Editor|Decoration|Frontispiece)/i
 /** A bracket that is never closed must not swallow the story. */
-const MAX_ASIDE_STANZAS = 12
-const CHAPTER_LINE = /^\s*chapter [\divxlc]+\.?$/i
+const MAX_ASIDE_PARAGRAPHS = 13
+const MAX_NESTING = 4
+const NUMBERED_NOTE = /^\s*\[(?:\d+|[A-Z*])\] /
+const CHAPTER_LINE = /^ *chapter [\divxlc]+\.?$/im
 
-/** Where the bracket at `from` closes, or -1. */
-function closingBracket(text: string, from: number): number {
+/** Takes the aside that `text` opens with, emptying the next paragraphs if it runs on. */
+function takeAside(text: string, following: Stanza[]) {
   let depth = 0
-  const brackets = /[[\]]/g
-  brackets.lastIndex = from
-  for (let match; (match = brackets.exec(text));) {
-    depth += match[0] === '[' ? 1 : -1
-    if (depth === 0) return match.index
+  let inside = ''
+  for (let used = 0; used <= following.length; used++) {
+    const part = used === 0 ? text : following[used - 1].lines.join('\n')
+    const brackets = /[[\]]/g
+    for (let match; depth <= MAX_NESTING && (match = brackets.exec(part));) {
+      depth += match[0] === '[' ? 1 : -1
+      if (depth > 0) continue
+      for (const paragraph of following.slice(0, used)) paragraph.lines = []
+      return {
+        inside: inside + part.slice(0, match.index),
+        after: part.slice(match.index + 1),
+      }
+    }
+    inside += `${part}\n`
   }
-  return -1
+  return { inside: text, after: '' }
 }
 
-/**
- * Takes "[Illustration: …]", "[Footnote 1: …]" and their kin out of a stanza,
- * and out of the next ones where a caption runs on. Says if there was a note.
- */
-export function removeAsides(stanzas: Stanza[], index: number): boolean {
-  const stanza = stanzas[index]
-  if (!stanza.lines.some((line) => line.includes('['))) return false
-  let text = stanza.lines.join('\n')
-  if (/^\s*\[(?:\d+|[A-Z*])\] /.test(text)) {
-    stanza.lines = []
+/** Removes "[Illustration: …]", "[Footnote 1: …]" and their kin. Says if there was a note. */
+export function removeAsides(paragraphs: Stanza[], index: number): boolean {
+  const paragraph = paragraphs[index]
+  if (!paragraph.lines.some((line) => line.includes('['))) return false
+  let rest = paragraph.lines.join('\n')
+  if (NUMBERED_NOTE.test(rest)) {
+    paragraph.lines = []
     return true
   }
+  const following = paragraphs.slice(index + 1, index + MAX_ASIDE_PARAGRAPHS)
+  let kept = ''
   let hadNote = false
-  for (let match; (match = OPENING.exec(text));) {
-    let whole = text
-    let last = index
-    let end = closingBracket(whole, match.index)
-    while (end < 0 && last - index < MAX_ASIDE_STANZAS && stanzas[last + 1]) {
-      whole += `\n${stanzas[++last].lines.join('\n')}`
-      end = closingBracket(whole, match.index)
-    }
-    if (end < 0) {
-      text = text.slice(0, match.index)
-      break
-    }
-    for (let i = index + 1; i <= last; i++) stanzas[i].lines = []
+  for (let match; (match = OPENING.exec(rest));) {
+    const { inside, after } = takeAside(rest.slice(match.index), following)
     // A chapter's heading can be part of the picture above it.
-    const heading = whole
-      .slice(match.index, end)
-      .split('\n')
-      .find((line) => CHAPTER_LINE.test(line))
-    text = whole.slice(0, match.index) + (heading ?? '') + whole.slice(end + 1)
+    kept += rest.slice(0, match.index) + (CHAPTER_LINE.exec(inside)?.[0] ?? '')
+    rest = after
     hadNote ||= /note/i.test(match[1])
   }
-  stanza.lines = text.split('\n').filter((line) => line.trim() !== '')
+  paragraph.lines = (kept + rest)
+    .split('\n')
+    .filter((line) => line.trim() !== '')
   return hadNote
 }
 

@@ -3,9 +3,10 @@ import { Refusal } from '@/services/formats/refusal'
 import { inSteps } from '@/services/formats/steps'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import { MAX_PARAGRAPH_LENGTH } from '@/services/formats/text/long-paragraph'
 import {
+  couldBeTitle,
   endsSentence,
-  isProse,
   looksLikeTitle,
 } from '@/services/formats/text/shape'
 import { lineCount, type Stanza } from '@/services/formats/txt/stanzas'
@@ -56,6 +57,7 @@ function groupLines(lines: string[]): string[][] {
   const width = Math.max(...lines.map((line) => line.length))
   const paragraphs: string[][] = []
   let afterHeading = false
+  let length = 0
   lines.forEach((line, i) => {
     const previous = i === 0 ? '' : lines[i - 1].trim()
     const afterSentence = endsSentence(previous)
@@ -80,6 +82,8 @@ function groupLines(lines: string[]): string[][] {
     const startsParagraph =
       i === 0 ||
       isHeading ||
+      length >
+        (afterSentence ? MAX_PARAGRAPH_LENGTH / 2 : MAX_PARAGRAPH_LENGTH) ||
       (afterHeading && !isWrappedTitle) ||
       (isUnwrapped && (afterSentence || looksLikeTitle(previous))) ||
       (lacksBlankLines &&
@@ -89,6 +93,7 @@ function groupLines(lines: string[]): string[][] {
     if (startsParagraph) paragraphs.push([])
     paragraphs[paragraphs.length - 1].push(line)
     afterHeading = isHeading
+    length = line.length + (startsParagraph ? 0 : length)
   })
   return paragraphs
 }
@@ -100,11 +105,11 @@ function isHeadingLine(raw: string): boolean {
   const line = raw.trim()
   const numbered = parseNumberedHeading(line)
   if (numbered) {
-    const { rest, word } = numbered
+    const { rest } = numbered
     return (
       rest === '' ||
       looksLikeTitle(rest) ||
-      (word !== '' && line.length < SHORT_LINE && !isProse(rest))
+      (line.length < SHORT_LINE && couldBeTitle(rest))
     )
   }
   return (

@@ -1,7 +1,7 @@
 import { inSteps } from '@/services/formats/steps'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { looksLikeTitle, startsLowerCase } from '@/services/formats/text/shape'
-import type { Stanza } from '@/services/formats/txt/stanzas'
+import { MAX_STANZA_LINES, type Stanza } from '@/services/formats/txt/stanzas'
 import type { Checkpoint } from '@/services/pacing'
 
 const PAGE_NUMBER = /^\d{1,4}(?:\s+|$)|\s\d{1,4}$/
@@ -74,7 +74,8 @@ export async function withoutRunningHeads(
           interrupted = above
         return
       }
-      if (interrupted && !head) interrupted.lines.push(...stanza.lines)
+      if (interrupted && !head && interrupted.lines.length < MAX_STANZA_LINES)
+        interrupted.lines.push(...stanza.lines)
       else kept.push(stanza)
       interrupted = undefined
     },

@@ -10,7 +10,7 @@ import type { Checkpoint } from '@/services/pacing'
 export type Stanza = { lines: string[]; gapAbove: number }
 
 /** Bounds the work of one step in a file that has no blank lines. */
-const MAX_STANZA_LINES = 2_000
+export const MAX_STANZA_LINES = 2_000
 
 export const lineCount = ({ lines }: Stanza) => lines.length
 

@@ -1,0 +1,418 @@
+import { strFromU8, unzipSync, zipSync } from 'fflate'
+
+import { type EpubFile, makeEpub } from '@/__tests__/support/make-epub'
+
+import {
+  bytesOf,
+  failureOf,
+  prose,
+  read,
+  textOf,
+  textsOf,
+  times,
+  titlesOf,
+} from './helpers'
+
+const link = (title: string, href: string) => ({ title, href })
+const section = (title: string, text: string, id = '') =>
+  `<h2 id="${id}">${title}</h2><p>${text}</p>`
+const page = (title: string, text: string): EpubFile => ({
+  title,
+  body: section(title, text),
+})
+
+describe.each([
+  ['one-sentence', 1],
+  ['long', 40],
+])('with %s chapters', (_, length) => {
+  const story = ['miller', 'heron', 'otter'].map((subject) =>
+    prose(subject, length),
+  )
+  const [miller, heron, otter] = story
+  const essay = prose('murderer', length)
+  const chapters = story.map((text, i) => ({ title: `Chapter ${i + 1}`, text }))
+  const files = chapters.map(({ title, text }) => page(title, text))
+  const inOneFile = [
+    {
+      body: chapters
+        .map(({ title, text }, i) => section(title, text, `n${i + 1}`))
+        .join(''),
+    },
+  ]
+
+  it.each([2, 3] as const)('reads an EPUB %d', async (version) => {
+    expect(await read(makeEpub({ title: '1984', files, version }))).toEqual({
+      format: 'epub',
+      title: '1984',
+      author: 'Ann Pell',
+      chapters,
+      division: 'chapters',
+      leftOut: [],
+    })
+  })
+
+  it.each(
+    Object.entries({
+      'chapters that share a file': {
+        files: inOneFile,
+        contents: times(3, (n) => link(`Chapter ${n}`, `c1.xhtml#n${n}`)),
+      },
+      'no contents': { files, contents: [] },
+      'contents too thin to use': {
+        files: inOneFile,
+        contents: [link('Start', 'c1.xhtml')],
+      },
+      'contents that skip a chapter': {
+        files,
+        contents: [1, 3].map((n) => link(`Chapter ${n}`, `c${n}.xhtml`)),
+      },
+      'contents whose anchors are gone': {
+        files: inOneFile,
+        contents: times(3, (n) => link(`Chapter ${n}`, `c1.xhtml#gone${n}`)),
+      },
+      'contents whose files were renamed': {
+        files,
+        contents: times(3, (n) => link(`Chapter ${n}`, `old${n}.xhtml`)),
+      },
+      'encoded paths': {
+        files: files.map((file, i) => ({
+          ...file,
+          path: ['text/the mill.xhtml', '100%.xhtml', '第三.xhtml'][i],
+        })),
+      },
+      'links in the wrong case': {
+        files,
+        contents: times(3, (n) =>
+          link(`Chapter ${n}`, `..\\OEBPS\\C${n}.XHTML`),
+        ),
+      },
+    }),
+  )('finds the chapters of a book with %s', async (_, options) => {
+    expect((await read(makeEpub(options))).chapters).toEqual(chapters)
+  })
+
+  it('goes by the spine where there are no headings either', async () => {
+    const book = await read(
+      makeEpub({ files: story.map((text) => ({ body: `<p>${text}</p>` })) }),
+    )
+    expect(textsOf(book)).toEqual(story)
+  })
+
+  it('joins a chapter that spans files', async () => {
+    const book = await read(
+      makeEpub({
+        files: [
+          files[0],
+          { body: `<p>${heron}</p>` },
+          page('Chapter 2', otter),
+        ],
+      }),
+    )
+    expect(textsOf(book)).toEqual([`${miller}\n${heron}`, otter])
+  })
+
+  it.each([2, 3] as const)(
+    'labels nested chapters with their part in EPUB %d',
+    async (version) => {
+      const part = (title: string, href: string) => ({
+        title,
+        href,
+        children: [link('Chapter 1', href)],
+      })
+      const book = await read(
+        makeEpub({
+          version,
+          files: [
+            page('Prologue', miller),
+            page('Chapter 1', heron),
+            page('Chapter 1', otter),
+          ],
+          contents: [
+            link('Prologue', 'c1.xhtml'),
+            part('Part One', 'c2.xhtml'),
+            part('Part Two', 'c3.xhtml'),
+          ],
+        }),
+      )
+      expect(titlesOf(book)).toEqual([
+        'Prologue',
+        'Part One / Chapter 1',
+        'Part Two / Chapter 1',
+      ])
+      expect(textsOf(book)).toEqual(story)
+    },
+  )
+
+  it.each([
+    ['Part One', 'Part Two'],
+    ['The River', 'The Sea'],
+  ])('sees that "%s" in flat contents is a group', async (first, second) => {
+    const book = await read(
+      makeEpub({
+        files: [
+          page(first, ''),
+          files[0],
+          files[1],
+          page(second, 'As told by the otter.'),
+          page('Chapter 1', otter),
+        ],
+      }),
+    )
+    expect(titlesOf(book)).toEqual([
+      `${first} / Chapter 1`,
+      `${first} / Chapter 2`,
+      `${second} / Chapter 1`,
+    ])
+  })
+
+  it('folds listed sub-sections into their chapter', async () => {
+    const book = await read(
+      makeEpub({
+        files: [
+          { body: files[0].body + section('Evening', heron, 'evening') },
+          page('Chapter 2', otter),
+        ],
+        contents: [
+          {
+            ...link('Chapter 1', 'c1.xhtml'),
+            children: [link('Evening', 'c1.xhtml#evening')],
+          },
+          link('Chapter 2', 'c2.xhtml'),
+        ],
+      }),
+    )
+    expect(textsOf(book)).toEqual([`${miller}\n${heron}`, otter])
+  })
+
+  it('leaves out matter by its title, and lists it', async () => {
+    const front = ['Praise for The Mill', 'About', 'Copyright', 'Introduction']
+    const back = ['Acknowledgments', 'Also by Ann Pell']
+    const pages = (titles: string[]) =>
+      titles.map((title) => page(title, essay))
+    expect(
+      await read(
+        makeEpub({ files: [...pages(front), ...files, ...pages(back)] }),
+      ),
+    ).toMatchObject({ chapters, leftOut: [...front, ...back] })
+  })
+
+  it.each(
+    Object.entries<EpubFile[]>({
+      'what the markup calls front matter': [
+        {
+          title: 'A Life by Water',
+          body: `<section epub:type="frontmatter">${essay}</section>`,
+        },
+        ...files,
+      ],
+      'a page outside the reading order': [
+        ...files,
+        { body: essay, linear: false },
+      ],
+      'an unlisted page of the publisher’s at the end': [
+        ...files,
+        {
+          body: '<p>Did you like this book?</p><p>Find more at www.example.com.</p>',
+        },
+      ],
+    }),
+  )('leaves out %s', async (_, all) => {
+    const book = await read(makeEpub({ files: all }))
+    expect(book.chapters).toEqual(chapters)
+    expect(book.leftOut).not.toEqual([])
+  })
+
+  it('keeps a chapter whose title sounds like matter', async () => {
+    const book = await read(
+      makeEpub({
+        files: [
+          page('The River', miller),
+          page('A Note from Home', heron),
+          page('The Sea', otter),
+        ],
+      }),
+    )
+    expect(textsOf(book)).toEqual(story)
+  })
+})
+
+it.each([
+  [
+    'the sections of an introduction in flat contents',
+    ['Introduction', 'Early Years', 'Dedication'],
+    [],
+  ],
+  [
+    'the opening of the next book',
+    [],
+    ['Read on for an excerpt from The Ford', 'Chapter 1'],
+  ],
+])('leaves out %s', async (_, front, back) => {
+  const matter = (title: string) => page(title, prose('murderer', 15))
+  const story = times(3, (n) => page(`Chapter ${n}`, prose('miller', 100)))
+  const book = await read(
+    makeEpub({ files: [...front.map(matter), ...story, ...back.map(matter)] }),
+  )
+  expect(titlesOf(book)).toEqual(['Chapter 1', 'Chapter 2', 'Chapter 3'])
+})
+
+it.each([
+  ['short pieces at both ends', [1, 2, 200, 200, 1]],
+  ['one piece that fills most of it', [200, 20, 20]],
+])('keeps a collection with %s', async (_, lengths) => {
+  const pieces = lengths.map((length) => prose('heron', length))
+  const book = await read(
+    makeEpub({
+      files: pieces.map((text, i) => page(`Song of ${'ABCDE'[i]}`, text)),
+    }),
+  )
+  expect(textsOf(book)).toEqual(pieces)
+})
+
+it.each([
+  ['inline tags', '<p>He <i>never</i> ca<b>me</b>.</p>', 'He never came.'],
+  [
+    'entities',
+    '<p>It&rsquo;s salt&nbsp;&amp; fog&#8212;again.</p>',
+    'It’s salt & fog—again.',
+  ],
+  [
+    'unclosed tags',
+    '<p>He had salt & <b>fog.<p>She had none.</i>',
+    'He had salt & fog.\nShe had none.',
+  ],
+  [
+    'self-closed tags',
+    '<script/><title/><a id="x"/><p>He came.</p>',
+    'He came.',
+  ],
+  [
+    'line breaks',
+    'He came<br/>home.<br/><br/>She left.',
+    'He came home.\nShe left.',
+  ],
+  [
+    'preformatted text',
+    '<pre>He came\r\nhome.\r\n\r\nShe left.</pre>',
+    'He came home.\nShe left.',
+  ],
+  [
+    'a drop cap',
+    '<p><span class="cap">T</span>he rain fell.</p>',
+    'The rain fell.',
+  ],
+  ['a drop cap in a box', '<div>T</div><p>he rain fell.</p>', 'The rain fell.'],
+  [
+    'a drop cap as a picture',
+    '<div><img alt="T"/></div><p>he rain fell.</p>',
+    'The rain fell.',
+  ],
+  [
+    'ruby',
+    '<p>A <ruby>ford<rp>(</rp><rt>浅瀬</rt><rp>)</rp></ruby> lay ahead.</p>',
+    'A ford lay ahead.',
+  ],
+  [
+    'notes',
+    '<p>He came.<a epub:type="noteref" href="#n">1</a></p><aside epub:type="footnote" id="n">He dies.</aside>',
+    'He came.',
+  ],
+  [
+    'notes without types',
+    '<p>He came<sup><a href="#n">2</a></sup> home.</p><div class="footnote">He dies.</div>',
+    'He came home.',
+  ],
+  [
+    'page numbers',
+    '<p>He came <span class="pagenum">12</span>home.</p>',
+    'He came home.',
+  ],
+  [
+    'captions, styles and hidden text',
+    '<style>p { margin: 0 }</style><figure><figcaption>A mill.</figcaption></figure><p hidden="">No.</p><p>He came.</p>',
+    'He came.',
+  ],
+])('reads %s', async (_, body, text) => {
+  expect(await textOf(makeEpub({ files: [{ body }] }))).toBe(text)
+})
+
+describe('the container', () => {
+  const files = [page('Chapter 1', 'He came.'), page('Chapter 2', 'She left.')]
+  const whole = 'He came.\nShe left.'
+  const unzipped = unzipSync(makeEpub({ files }))
+  const encrypting = (path: string) => ({
+    'META-INF/encryption.xml': `<encryption xmlns:enc="http://www.w3.org/2001/04/xmlenc#"><enc:EncryptedData><enc:CipherData><enc:CipherReference URI="${path}"/></enc:CipherData></enc:EncryptedData></encryption>`,
+  })
+  const scrambled = Uint8Array.from({ length: 400 }, (_, i) => i * 151 + 7)
+
+  it('decodes a file as it declares', async () => {
+    const latin1 = bytesOf(
+      '<?xml version="1.0" encoding="ISO-8859-1"?><p>He saw a café.</p>',
+      'latin1',
+    )
+    expect(
+      await textOf(makeEpub({ files, entries: { 'OEBPS/c1.xhtml': latin1 } })),
+    ).toContain('café')
+  })
+
+  it('reads a book that was zipped with its folder, uncompressed', async () => {
+    const inFolder = Object.entries(unzipped).map(([path, bytes]) => [
+      `The Mill.epub/${path}`,
+      bytes,
+    ])
+    expect(
+      await textOf(zipSync(Object.fromEntries(inFolder), { level: 0 })),
+    ).toBe(whole)
+  })
+
+  it('names a book after its file when a converter left the fields empty', async () => {
+    const book = await read(
+      makeEpub({ files, title: 'Unknown', author: 'Unknown' }),
+      'The Ford.epub',
+    )
+    expect([book.title, book.author]).toEqual(['The Ford', undefined])
+  })
+
+  it('does not take an obfuscated font for DRM', async () => {
+    const entries = {
+      ...encrypting('OEBPS/font.otf'),
+      'OEBPS/font.otf': scrambled,
+    }
+    expect(await textOf(makeEpub({ files, entries }))).toBe(whole)
+  })
+
+  it('reads an NCX with a doctype, a bare ampersand and many entities', async () => {
+    const point = (label: string, n: number) =>
+      `<navPoint><navLabel><text>${label}</text></navLabel><content src="c${n}.xhtml"/></navPoint>`
+    const ncx = `<!DOCTYPE ncx PUBLIC "-//NISO//DTD ncx 2005-1//EN" "ncx-2005-1.dtd"><ncx><docTitle>${'<text>&#8217;&amp;</text>'.repeat(2_000)}</docTitle><navMap>${point('1. Salt & Fog', 1)}${point('2. Tom&#8217;s Boat', 2)}</navMap></ncx>`
+    const book = await read(
+      makeEpub({ files, version: 2, entries: { 'OEBPS/toc.ncx': ncx } }),
+    )
+    expect(titlesOf(book)).toEqual(['1. Salt & Fog', '2. Tom’s Boat'])
+  })
+
+  it.each([
+    ['a chapter listed as encrypted', 'drm', encrypting('OEBPS/c2.xhtml')],
+    [
+      'a scrambled chapter and a licence',
+      'drm',
+      { 'OEBPS/c2.xhtml': scrambled, 'META-INF/rights.xml': '<rights/>' },
+    ],
+    ['a scrambled chapter', 'corrupt', { 'OEBPS/c2.xhtml': scrambled }],
+    ['a missing chapter', 'corrupt', { 'OEBPS/c2.xhtml': null }],
+    [
+      'a chapter that only the contents still list',
+      'corrupt',
+      {
+        'OEBPS/c2.xhtml': null,
+        'OEBPS/book.opf': strFromU8(unzipped['OEBPS/book.opf']).replace(
+          /<itemref idref="c2".*?>/,
+          '',
+        ),
+      },
+    ],
+    ['no package file', 'corrupt', { 'OEBPS/book.opf': null }],
+  ])('refuses a book with %s as %s', async (_, failure, entries) => {
+    expect(await failureOf(makeEpub({ files, entries }))).toBe(failure)
+  })
+})

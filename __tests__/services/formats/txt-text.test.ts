@@ -1,0 +1,159 @@
+import {
+  bytesOf,
+  paragraphs,
+  prose,
+  read,
+  sentence,
+  textOf,
+  times,
+  wrapped,
+} from './helpers'
+
+describe('encodings', () => {
+  const SIGNS = '“”’—'
+  const legacy = (signs: string[]) => (text: string) =>
+    bytesOf(
+      text.replace(/[“”’—]/g, (sign) => signs[SIGNS.indexOf(sign)]),
+      'latin1',
+    )
+  const ENCODERS = {
+    'UTF-8': (text: string) => bytesOf(text),
+    'UTF-8 with a BOM': (text: string) => bytesOf(`\ufeff${text}`),
+    'UTF-16LE': (text: string) => bytesOf(`\ufeff${text}`, 'utf16le'),
+    'UTF-16LE with no BOM': (text: string) => bytesOf(text, 'utf16le'),
+    'UTF-16BE': (text: string) =>
+      new Uint8Array(Buffer.from(`\ufeff${text}`, 'utf16le').swap16()),
+    'Windows-1252': legacy(['\x93', '\x94', '\x92', '\x97']),
+    Shift_JIS: legacy(['\x81\x67', '\x81\x68', '\x81\x66', '\x81\x5c']),
+  }
+  const speech = '“It’s a long way—too long,” said the miller.'
+
+  describe.each(Object.entries(ENCODERS))('%s', (_, encode) => {
+    it.each(['\n', '\r\n', '\r'])('reads lines that end in %j', async (end) => {
+      const text = paragraphs(
+        'Chapter 1',
+        speech,
+        'Chapter 2',
+        'The heron\nflew away.',
+      )
+      expect((await read(encode(text.replace(/\n/g, end)))).chapters).toEqual([
+        { title: 'Chapter 1', text: speech },
+        { title: 'Chapter 2', text: 'The heron flew away.' },
+      ])
+    })
+
+    it('reads a long book that is ASCII until its last line', async () => {
+      const text = await textOf(
+        encode(paragraphs(...times(80, () => prose('heron')), speech)),
+      )
+      expect(text.split('\n').pop()).toBe(speech)
+    })
+  })
+
+  it('does not split a paragraph where one step of decoding ends', async () => {
+    // One of the three offsets puts a step's end inside a CRLF.
+    for (const indent of ['', ' ', '  '])
+      expect(
+        await textOf(indent + `${'a\r\n'.repeat(50)}b\r\n \r\n`.repeat(1_800)),
+      ).not.toMatch(/a\n/)
+  })
+})
+
+it.each([
+  ['emphasis marks', 'He _never_ came, *ever*.', 'He never came, ever.'],
+  [
+    'soft hyphens and joiners',
+    'A lan\u00adtern\u2060—a lan\u00ad\ntern.',
+    'A lantern—a lantern.',
+  ],
+  ['ligatures', 'The ﬂame was ﬁne.', 'The flame was fine.'],
+  ['loose accents', 'A cafe\u0301 stood there.', 'A café stood there.'],
+  ['odd spaces', 'He\u00a0came \u200a home\u3000\tlate.', 'He came home late.'],
+  [
+    'mistyped apostrophes',
+    'It‘s ‘small’, isn`t it?',
+    'It’s ‘small’, isn’t it?',
+  ],
+  [
+    'note and page marks',
+    'He came[1] home² [Pg 12] late.[*]',
+    'He came home late.',
+  ],
+  [
+    'a compound at the end of a line',
+    'It was a moss-\ngrown wall.',
+    'It was a moss-grown wall.',
+  ],
+  ['scene breaks', 'He left.\n\n* * *\n\nShe came.', 'He left.\nShe came.'],
+  [
+    'captions',
+    'He left.\n\n[Illustration: The miller\n\nleaves [p. 3].]\n\nShe came.',
+    'He left.\nShe came.',
+  ],
+  [
+    'a caption that never closes',
+    'He left.\n\n[Illustration: The miller\n\nShe came.',
+    'He left.\nShe came.',
+  ],
+])('cleans up %s', async (_, raw, clean) => {
+  expect(await textOf(raw)).toBe(clean)
+})
+
+it.each([
+  'He said adieu.\n\n[Footnote 1: Goodbye.]',
+  'He said adieu.[1]\n\n[1] Goodbye.',
+  'He said adieu. *\n\n  * Goodbye.',
+])('leaves out the note in %j', async (text) => {
+  expect(await read(text)).toMatchObject({
+    chapters: [{ text: 'He said adieu.' }],
+    leftOut: ['注'],
+  })
+})
+
+it('loses only the note or caption in a file with one paragraph a line', async () => {
+  const story = [prose('miller', 3), prose('heron', 3)]
+  expect(
+    await textOf(
+      ['[1] A note.', story[0], '[Illustration: The mill.', story[1]].join(
+        '\n',
+      ),
+    ),
+  ).toBe(story.join('\n'))
+})
+
+it('joins the lines of a double-spaced file', async () => {
+  expect(await textOf(paragraphs(...wrapped(sentence('miller'))))).toBe(
+    sentence('miller'),
+  )
+})
+
+it.each([
+  [
+    'beside',
+    (chapter: number, page: number) =>
+      `\n\fCHAPTER ${chapter}. THE MILL     ${page}\n\n`,
+  ],
+  [
+    'apart from',
+    (_: number, page: number) => `\n\n${page}\n\n\fA Tale of the River\n\n`,
+  ],
+])('removes running heads with a page number %s them', async (_, pageBreak) => {
+  const [before, after] = [
+    'The miller went down to the old har',
+    'bour at dawn.',
+  ]
+  const chapter = (number: number) =>
+    paragraphs(
+      `Chapter ${number}`,
+      ...times(
+        3,
+        (page) => `${before}-${pageBreak(number, number * 3 + page)}${after}`,
+      ),
+    )
+  expect((await read(paragraphs(...times(2, chapter)))).chapters).toEqual(
+    times(2, (number) => ({
+      title: `Chapter ${number}`,
+      text: times(3, () => before + after).join('\n'),
+    })),
+  )
+})

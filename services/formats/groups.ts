@@ -1,0 +1,10 @@
+/** Hermes has no `Map.groupBy`. */
+export function addToGroup<Key, Item>(
+  groups: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+) {
+  const group = groups.get(key)
+  if (group) group.push(item)
+  else groups.set(key, [item])
+}
