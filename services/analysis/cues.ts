@@ -172,10 +172,11 @@ export const HYPHEN = mark(
 export const NUMBER = mark({ plural: 3 }, NO_CUE)
 
 export function cuesOf(word: WordSpan, dictionary: Dictionary): Cues {
-  const { spelling, clitic, lemma, capitalised } = word
+  const { spelling, clitic, rank, capitalised } = word
   const listed = AFTER_WORD.get(spelling)
-  const pos = dictionary.mainPosOf(lemma) ?? (capitalised ? 'n' : '')
-  const isParticiple = spelling !== lemma && /(ed|ing)$/.test(spelling)
+  const pos = rank === undefined ? 'n' : dictionary.mainPosAt(rank)
+  const isParticiple =
+    /(ed|ing)$/.test(spelling) && !dictionary.rankOf(spelling)
   const ofPos = isParticiple ? AFTER_PARTICIPLE : AFTER_PART_OF_SPEECH.get(pos)
   // After a pronoun ’s is a verb; after anything else, most likely a possessive.
   const ofClitic =

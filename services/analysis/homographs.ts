@@ -1,9 +1,9 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
-import type { Reading } from '@/services/dictionary/entry'
 
+import type { ChapterRange } from './chapter-slices'
 import { type Cues, cuesOf, HYPHEN, NUMBER, PAUSE } from './cues'
-import type { ChapterRuns, Runs } from './runs'
-import type { Token } from './tokens'
+import type { Runs } from './runs'
+import type { Tokens } from './tokens'
 import { findWords } from './words'
 
 /** "He had not yet quite left" */
@@ -11,7 +11,8 @@ const MOST_ASIDES = 3
 
 /** Picks among the lemmas that share a spelling, by its neighbours and then by frequency. */
 export function createReadingChooser(
-  { distinct, ids, offsets, chapters }: Runs,
+  { texts, distinct, ids, offsets }: Runs,
+  tokens: Tokens,
   dictionary: Dictionary,
 ) {
   const cuesById = new Array<Cues | null>(distinct.length).fill(null)
@@ -31,24 +32,25 @@ export function createReadingChooser(
   }
 
   /** The cues of the run before (-1) or after (1), if only a space lies between. */
-  function neighbour(position: number, side: -1 | 1, chapter: ChapterRuns) {
+  function neighbour(position: number, side: -1 | 1, chapter: ChapterRange) {
     const left = side < 0 ? position - 1 : position
     if (left < chapter.first || left + 1 >= chapter.end) return PAUSE
     const gap = offsets[left] + distinct[ids[left]].length
-    if (gap + 1 !== offsets[left + 1] || chapter.text[gap] !== ' ') return PAUSE
+    if (gap + 1 !== offsets[left + 1] || texts[chapter.index][gap] !== ' ')
+      return PAUSE
     const id = ids[position + side]
     return (cuesById[id] ??= learnCues(id))
   }
 
-  /** The index of the likeliest reading of a word in the run at `position`. */
+  /** The rank of the likeliest lemma of a token in the run at `position`. */
   return function chooseReading(
-    readings: Reading[],
-    { offset, length }: Token,
+    token: number,
     position: number,
-    chapter: ChapterRuns,
+    chapter: ChapterRange,
   ) {
     const run = distinct[ids[position]]
-    const end = offset + length
+    const offset = tokens.offsets[token]
+    const end = offset + tokens.lengths[token]
     let before =
       offset > 0
         ? markCues(run[offset - 1], run[offset - 2])
@@ -61,17 +63,18 @@ export function createReadingChooser(
     for (let back = 1; before.isAside && back <= MOST_ASIDES; back++)
       before = neighbour(position - back, -1, chapter)
 
+    const readings = tokens.readings.get(token) ?? []
     let best = 0
     let bestScore = -Infinity
     for (let i = 0; i < readings.length; i++) {
-      const { role, weight } = readings[i]
+      const { rank, role, weight } = readings[i]
       const score =
         weight +
         (before.forNext[role] ?? 0) +
         (aside?.[role] ?? 0) +
         (after.forPrevious[role] ?? 0)
       if (score > bestScore) {
-        best = i
+        best = rank
         bestScore = score
       }
     }

@@ -1,78 +1,87 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
-import { type Checkpoint, inSlices, stage } from '@/services/pacing'
+import { type Checkpoint, inSlices } from '@/services/pacing'
 
-import { newTally, type Tally } from './tally'
-import { findWords, type WordSpan } from './words'
+import { findWords } from './words'
 
-/** A word that counts, linked to the next one in its run. */
-export type Token = {
-  offset: number
-  length: number
-  /** The likeliest lemma's; for a homograph the neighbours may choose another. */
-  tally: Tally
-  homograph: { readings: Reading[]; tallies: Tally[] } | null
-  next: Token | null
+/** In place of a lemma's id. */
+export const NAME = 0
+export const HOMOGRAPH = -1
+
+/** The words of a book's distinct runs, as columns by token number. */
+export type Tokens = {
+  /** By run id. A run's tokens end where the next run's start. */
+  starts: Int32Array
+  /** Where the word stands in its run. */
+  offsets: Int32Array
+  lengths: Int32Array
+  /** A lemma's id is its rank; unrecognised lemmas follow the last rank. */
+  lemmaIds: Int32Array
+  readings: Map<number, Reading[]>
+  lemmaIdCount: number
+  lemmaOf(lemmaId: number): string
 }
 
 const RUNS_PER_STEP = 2000
 
-/** The first token of each distinct run, and an empty tally for each lemma. */
 export async function tokenise(
   runs: string[],
   dictionary: Dictionary,
   checkpoint: Checkpoint,
-) {
-  const tokens = new Array<Token | null>(runs.length).fill(null)
-  const tallies = new Map<string, Tally>()
+): Promise<Tokens> {
+  const most = runs.reduce((sum, run) => sum + ((run.length + 1) >> 1), 0)
+  const starts = new Int32Array(runs.length + 1)
+  const offsets = new Int32Array(most)
+  const lengths = new Int32Array(most)
+  const lemmaIds = new Int32Array(most)
+  const readings = new Map<number, Reading[]>()
+  const unrecognised = new Map<string, number>()
+  const firstUnrecognised = dictionary.size + 1
   const seenInLowerCase = new Set(['i'])
-  const withCapitals: { id: number; words: WordSpan[] }[] = []
+  const capitalised = new Map<number, string>()
 
-  function tallyOf(lemma: string) {
-    let tally = tallies.get(lemma)
-    if (tally === undefined) tallies.set(lemma, (tally = newTally(lemma)))
-    return tally
+  function unrecognisedId(spelling: string) {
+    const id =
+      unrecognised.get(spelling) ?? firstUnrecognised + unrecognised.size
+    unrecognised.set(spelling, id)
+    return id
   }
 
-  /** A capitalised word is a name unless the book also has it in lower case. */
-  function toTokens(words: WordSpan[]) {
-    let next: Token | null = null
-    for (let i = words.length - 1; i >= 0; i--) {
-      const { offset, length, spelling, lemma, capitalised } = words[i]
-      if (capitalised && !seenInLowerCase.has(spelling)) continue
-      const readings = dictionary.readingsOf(spelling)
-      const homograph = readings
-        ? { readings, tallies: readings.map((one) => tallyOf(one.lemma)) }
-        : null
-      const tally = homograph ? homograph.tallies[0] : tallyOf(lemma)
-      next = { offset, length, tally, homograph, next }
-    }
-    return next
-  }
-
-  function readRuns(from: number, to: number) {
-    for (let id = from; id < to; id++) {
+  await inSlices(runs.length, RUNS_PER_STEP, checkpoint, (from, to) => {
+    for (let id = from, token = starts[from]; id < to; id++) {
       const words = findWords(runs[id], dictionary)
-      let hasCapital = false
-      for (let i = 0; i < words.length; i++)
-        if (words[i].capitalised) hasCapital = true
-        else seenInLowerCase.add(words[i].spelling)
-      if (hasCapital) withCapitals.push({ id, words })
-      else tokens[id] = toTokens(words)
+      for (let i = 0; i < words.length; i++, token++) {
+        const word = words[i]
+        if (word.capitalised) capitalised.set(token, word.spelling)
+        else seenInLowerCase.add(word.spelling)
+
+        const shared = dictionary.readingsOf(word.spelling)
+        if (shared) readings.set(token, shared)
+        offsets[token] = word.offset
+        lengths[token] = word.length
+        lemmaIds[token] = shared
+          ? HOMOGRAPH
+          : (word.rank ?? unrecognisedId(word.spelling))
+      }
+      starts[id + 1] = token
     }
-  }
+  })
 
-  function readCapitalised(from: number, to: number) {
-    for (const { id, words } of withCapitals.slice(from, to))
-      tokens[id] = toTokens(words)
+  // A capitalised word is a name unless the book also has it in lower case.
+  capitalised.forEach((spelling, token) => {
+    if (!seenInLowerCase.has(spelling)) lemmaIds[token] = NAME
+  })
+  const unlisted = [...unrecognised.keys()]
+  return {
+    starts,
+    offsets,
+    lengths,
+    lemmaIds,
+    readings,
+    lemmaIdCount: firstUnrecognised + unlisted.length,
+    lemmaOf: (id) =>
+      id < firstUnrecognised
+        ? dictionary.lemmaAt(id)
+        : unlisted[id - firstUnrecognised],
   }
-
-  await inSlices(runs.length, RUNS_PER_STEP, checkpoint, readRuns)
-  await inSlices(
-    withCapitals.length,
-    RUNS_PER_STEP,
-    stage(checkpoint, 1, 1),
-    readCapitalised,
-  )
-  return { tokens, tallies: [...tallies.values()] }
 }

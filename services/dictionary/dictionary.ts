@@ -4,12 +4,15 @@ export type Dictionary = {
   size: number
   /** Undefined for an unrecognised lemma. */
   rankOf(lemma: string): number | undefined
-  entryAt(rank: number): DictionaryEntry
   find(lemma: string): DictionaryEntry | undefined
+  entryAt(rank: number): DictionaryEntry
+  lemmaAt(rank: number): string
   /** The part of speech of the first sense. */
-  mainPosOf(lemma: string): string | undefined
-  /** A lemma that has this lower-case spelling. */
+  mainPosAt(rank: number): string
+  /** A lemma that has this lower-case spelling; its own headword, if it is one. */
   lemmaOf(spelling: string): string | undefined
+  /** The rank of `lemmaOf(spelling)`. */
+  lookUp(spelling: string): number | undefined
   /** Defined only for a spelling that several lemmas share. */
   readingsOf(spelling: string): Reading[] | undefined
 }
@@ -19,27 +22,32 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   const forms = asset.forms.split('\n')
   const details = asset.details.split('\n')
 
-  // One table for forms and headwords, where a headword wins over another's form.
-  const indexBySpelling = new Map<string, number>()
+  const ranks = new Map<string, number>()
   for (let index = 0; index < forms.length; index++) {
     if (forms[index] === '') continue
     const own = forms[index].split(' ')
-    for (let i = 0; i < own.length; i++) indexBySpelling.set(own[i], index)
+    for (let i = 0; i < own.length; i++) ranks.set(own[i], index + 1)
   }
-  lemmas.forEach((lemma, index) => indexBySpelling.set(lemma, index))
+  lemmas.forEach((lemma, index) => ranks.set(lemma, index + 1))
 
-  const homographs = new Map<string, string>()
-  for (const line of asset.homographs.split('\n'))
-    homographs.set(line.slice(0, line.indexOf('|')), line)
+  const homographs = new Map<string, Reading[]>()
+  for (const line of asset.homographs.split('\n')) {
+    const [spelling, ...readings] = line.split('|')
+    homographs.set(spelling, readings.map(parseReading))
+  }
+
+  function parseReading(text: string): Reading {
+    const [lemma, role, weight] = text.split(' ')
+    const rank = ranks.get(lemma) ?? 0
+    return { lemma, rank, role: role as Role, weight: Number(weight) }
+  }
 
   function rankOf(lemma: string) {
-    const index = indexBySpelling.get(lemma)
-    return index !== undefined && lemmas[index] === lemma
-      ? index + 1
-      : undefined
+    const rank = ranks.get(lemma)
+    return rank !== undefined && lemmas[rank - 1] === lemma ? rank : undefined
   }
 
-  const entryAt = (rank: number): DictionaryEntry => {
+  function entryAt(rank: number): DictionaryEntry {
     const [pos, gloss, example] = details[rank - 1].split('|')
     const own = forms[rank - 1]
     return {
@@ -55,25 +63,18 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   return {
     size: lemmas.length,
     rankOf,
-    entryAt,
     find(lemma) {
       const rank = rankOf(lemma)
       return rank === undefined ? undefined : entryAt(rank)
     },
-    mainPosOf(lemma) {
-      const rank = rankOf(lemma)
-      return rank === undefined ? undefined : /\w+/.exec(details[rank - 1])?.[0]
-    },
+    entryAt,
+    lemmaAt: (rank) => lemmas[rank - 1],
+    mainPosAt: (rank) => details[rank - 1].split(/[,|]/, 1)[0],
     lemmaOf(spelling) {
-      const index = indexBySpelling.get(spelling)
-      return index === undefined ? undefined : lemmas[index]
+      const rank = ranks.get(spelling)
+      return rank === undefined ? undefined : lemmas[rank - 1]
     },
-    readingsOf: (spelling) =>
-      homographs.get(spelling)?.split('|').slice(1).map(parseReading),
+    lookUp: (spelling) => ranks.get(spelling),
+    readingsOf: (spelling) => homographs.get(spelling),
   }
-}
-
-function parseReading(text: string): Reading {
-  const [lemma, role, weight] = text.split(' ')
-  return { lemma, role: role as Role, weight: Number(weight) }
 }
