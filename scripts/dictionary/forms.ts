@@ -140,13 +140,16 @@ export function formsOf(
   const bases = [entry.lemma, bare, ...entry.spellings].filter(
     (base) => base === entry.lemma || !headwords.has(base),
   )
-  const others = entry.otherForms.map((spelling): Form => ({
-    spelling,
-    pos: entry.pos[0],
-    role: entry.pos.includes('v') ? 'third' : 'other',
-    share: SHARES.third,
-    generated: false,
-  }))
+  // The tokeniser splits n't off, so that Isn’t is no name in a book that has is.
+  const others = entry.otherForms
+    .filter((form) => !form.endsWith("n't"))
+    .map((spelling): Form => ({
+      spelling,
+      pos: entry.pos[0],
+      role: entry.pos.includes('v') ? 'third' : 'other',
+      share: SHARES.third,
+      generated: false,
+    }))
   // SCOWL has every true form of a beginner's word, and no furnitures.
   const isReal = ({ spelling, generated }: Form) =>
     !generated ||

@@ -12,29 +12,39 @@ const GROWS_OUT_OF: Partial<Record<Role, Role[]>> = {
 
 /** Its base's card teaches it, so a second card would only split the count. */
 export const REDUNDANT = 0.002
+/** Its gloss is near its base's and so is its level: dried, wounded. */
+const AKIN = 0.04
 /** Its meaning has drifted (learned, striking); the neighbours must speak for it. */
-const DERIVED = 0.3
+const DRIFTED = 0.3
+const NEAR_LEVELS = 2
 
 /** A gloss's words without their endings: kanji, katakana, or the first kana. */
-const stemsOf = (gloss: string): string[] =>
-  gloss
-    .replace(/（.*?）/g, '')
-    .match(/[一-龥]+|[ァ-ー]{2,}|(?<=^|[、；])[ぁ-ん]{3}/g) ?? []
+const STEM = /[一-龥]+|[ァ-ー]{2,}|(?<=^|[、；])[ぁ-ん]{3}/g
+const KANJI = /[一-龥]/g
 
-const teaches = (base: WrittenEntry, { gloss }: WrittenEntry) =>
-  stemsOf(gloss.split('；')[0]).some((stem) =>
-    stemsOf(base.gloss).includes(stem),
-  )
+const piecesOf = (gloss: string, piece: RegExp): string[] =>
+  gloss.replace(/（.*?）/g, '').match(piece) ?? []
+
+function preferenceOver(base: WrittenEntry, { gloss, level }: WrittenEntry) {
+  const [firstSense] = gloss.split('；')
+  const shares = (piece: RegExp) =>
+    piecesOf(firstSense, piece).some((own) =>
+      piecesOf(base.gloss, piece).includes(own),
+    )
+  // A word that learners meet before its base keeps its place: tired, excited.
+  if (level < base.level) return 1
+  if (shares(STEM)) return REDUNDANT
+  return shares(KANJI) && level <= base.level + NEAR_LEVELS ? AKIN : DRIFTED
+}
 
 /** How readily a spelling is counted under this sense, among all that share it. */
-export function preferenceFor({ entry, role }: Sense, all: Sense[]) {
-  // A word that learners meet before its base keeps its place: tired, excited.
-  const bases = all.filter(
-    (base) =>
-      base.entry !== entry &&
-      base.entry.level <= entry.level &&
-      GROWS_OUT_OF[role]?.includes(base.role),
+export const preferenceFor = ({ entry, role }: Sense, all: Sense[]) =>
+  Math.min(
+    1,
+    ...all
+      .filter(
+        (base) =>
+          base.entry !== entry && GROWS_OUT_OF[role]?.includes(base.role),
+      )
+      .map((base) => preferenceOver(base.entry, entry)),
   )
-  if (bases.length === 0) return 1
-  return bases.some((base) => teaches(base.entry, entry)) ? REDUNDANT : DERIVED
-}

@@ -33,6 +33,8 @@ const IN_NOUN_PHRASE: Cue = {
   participle: -2,
   gerund: -2,
 }
+/** Excuse my saying so. */
+const AFTER_POSSESSIVE: Cue = { ...IN_NOUN_PHRASE, gerund: -0.5 }
 const AFTER_MODAL: Cue = {
   verb: 4,
   past: -4,
@@ -50,7 +52,8 @@ const AFTER_BE: Cue = {
 }
 
 const AFTER_WORD = cueTable([
-  ['the my your his its our their thy whose no', IN_NOUN_PHRASE],
+  ['the whose no', IN_NOUN_PHRASE],
+  ['my your his its our their thy', AFTER_POSSESSIVE],
   ['a an every another', { ...IN_NOUN_PHRASE, plural: -2 }],
   [
     'these those many several few two three four both',
@@ -78,10 +81,7 @@ const AFTER_WORD = cueTable([
   ],
   ["have has had having 've", AFTER_HAVE],
   ["'d", { ...AFTER_MODAL, participle: 4 }],
-  [
-    "am is are was were be been being isn't aren't wasn't weren't ain't 'm 're",
-    AFTER_BE,
-  ],
+  ["am is are was were be been being ain't 'm 're", AFTER_BE],
   [
     'seem seems seemed look looks looked feel feels felt become became grow grew get got',
     { ...NOT_FINITE, adjective: 2 },
@@ -156,7 +156,7 @@ const BEFORE_PART_OF_SPEECH = cueTable([
 ])
 
 /** In a consoling thought, no verb follows. */
-const AFTER_PARTICIPLE: Cue = { verb: -2, past: -3, third: -2 }
+const AFTER_PARTICIPLE: Cue = { verb: -2, past: -3, participle: -1, third: -2 }
 
 const mark = (forNext: Cue, forPrevious: Cue) => ({
   forNext,
@@ -183,7 +183,7 @@ export function cuesOf(word: WordSpan, dictionary: Dictionary): Cues {
     clitic === "'s"
       ? listed
         ? AFTER_BE
-        : IN_NOUN_PHRASE
+        : AFTER_POSSESSIVE
       : AFTER_WORD.get(clitic)
   return {
     forNext: ofClitic ?? listed ?? ofPos ?? NO_CUE,

@@ -2,7 +2,7 @@ import { LETTERS } from './words'
 
 /** End marks, any closing quotes or brackets, and the space or dash after them. */
 const STOP =
-  /([.!?…]{1,8}(?: \.){0,8}|(?:[—–]|--)(?=[”’"']))([”’"')\]]{0,8})( |—|--)/g
+  /([.!?…]{1,8}(?: \.){0,8}|(?:[—–]|--)(?=[”’"']))([”’"')\]]{0,8})( |— ?|-- ?)/g
 const OPENS_SENTENCE = /^[“‘"'’([—–…. -]*[A-ZÀ-ÖØ-Þ0-9]/
 const LAST_WORD = new RegExp(`[0-9${LETTERS}.]*$`)
 

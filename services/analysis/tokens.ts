@@ -2,11 +2,12 @@ import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
+import { unrecognisedLemma } from './unlisted-forms'
 import { findWords } from './words'
 
 /** In place of a lemma's id. */
 export const NAME = 0
-export const HOMOGRAPH = -1
+const HOMOGRAPH = -1
 
 /** The words of a book's distinct runs, as columns by token number. */
 export type Tokens = {
@@ -41,9 +42,9 @@ export async function tokenise(
   const capitalised = new Map<number, string>()
 
   function unrecognisedId(spelling: string) {
-    const id =
-      unrecognised.get(spelling) ?? firstUnrecognised + unrecognised.size
-    unrecognised.set(spelling, id)
+    const lemma = unrecognisedLemma(spelling, dictionary)
+    const id = unrecognised.get(lemma) ?? firstUnrecognised + unrecognised.size
+    unrecognised.set(lemma, id)
     return id
   }
 

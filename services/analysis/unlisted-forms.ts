@@ -25,3 +25,15 @@ const lookUpBase = (stem: string, { rankOf, mainPosAt }: Dictionary) =>
     .filter((base) => base.length > 2)
     .map(rankOf)
     .find((rank) => rank && ['n', 'v'].includes(mainPosAt(rank)))
+
+const SHORTEST = { head: 2, tail: 4 }
+
+/** An unrecognised compound is a plural if its last part is one: armholes. */
+export function unrecognisedLemma(spelling: string, dictionary: Dictionary) {
+  if (!spelling.endsWith('s')) return spelling
+  for (let at = SHORTEST.head; at <= spelling.length - SHORTEST.tail; at++) {
+    const lemma = dictionary.lemmaOf(spelling.slice(at))
+    if (lemma !== undefined) return spelling.slice(0, at) + lemma
+  }
+  return spelling
+}

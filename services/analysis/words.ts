@@ -22,7 +22,7 @@ const JOINERS = "'’-"
 export const RUN_CHARACTERS = `0-9${LETTERS}${JOINERS}`
 
 const WORD = new RegExp(
-  `[0-9${LETTERS}]+(?:[${JOINERS}][0-9${LETTERS}]+)*`,
+  `[0-9${LETTERS}]+(?:(?:['’]-|[${JOINERS}])[0-9${LETTERS}]+)*`,
   'g',
 )
 const PLAIN = /^[a-z'-]+$/
@@ -120,7 +120,7 @@ function addParts(
   const parts = compound.split('-')
   parts.forEach((part, index) => {
     if (index === parts.length - 1 || !PREFIXES.has(part.toLowerCase()))
-      addWord(part, offset, dictionary, spans)
+      addWord(part.replace(/['’]$/, ''), offset, dictionary, spans)
     offset += part.length + 1
   })
 }
