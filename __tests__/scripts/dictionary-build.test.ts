@@ -1,0 +1,66 @@
+import { buildAsset } from '@/scripts/dictionary/asset'
+import { parseEntry } from '@/scripts/dictionary/entries'
+import { readSources } from '@/scripts/dictionary/sources'
+import { openDictionary } from '@/services/dictionary/dictionary'
+
+const ENTRIES = [
+  'burn|v|2|燃える|Wood burns.|v:burned,burnt',
+  'burning|adj|3|燃えている|A burning log fell.',
+  'favor|n|3|好意|Do me a favor.',
+  'goose|n|4|ガチョウ|A goose hissed.|n:geese',
+  'lantern|n|5|ランタン|He lit a lantern.',
+  'saw|n,v|5|のこぎり|The saw is sharp.',
+  'see|v|1|見える|I see it.|v:saw,seen',
+  'tire|v|4|疲れさせる|Hills tire me.',
+  'tired|adj|1|疲れた|I am tired.',
+].map(parseEntry)
+
+const sources = readSources()
+const asset = buildAsset(ENTRIES, sources)
+const dictionary = openDictionary(asset)
+const likeliest = (spelling: string) => dictionary.readingsOf(spelling)?.[0]
+
+it('gives the same asset each time', () => {
+  expect(buildAsset(ENTRIES, sources)).toEqual(asset)
+})
+
+it('keeps an entry whole, under its rank', () => {
+  const frequencyRank = dictionary.rankOf('goose') ?? NaN
+  expect(dictionary.size).toBe(ENTRIES.length)
+  expect(dictionary.entryAt(frequencyRank)).toEqual({
+    lemma: 'goose',
+    gloss: 'ガチョウ',
+    pos: 'n',
+    frequencyRank,
+    forms: ['geese'],
+    example: 'A goose hissed.',
+  })
+})
+
+it('finds a lemma by its form, but an entry only by its lemma', () => {
+  expect(dictionary.lemmaOf('geese')).toBe('goose')
+  for (const word of ['geese', 'constructor', ''])
+    expect(dictionary.find(word)).toBeUndefined()
+})
+
+it('adds regular forms and British spellings', () => {
+  expect(dictionary.find('favor')?.forms.sort()).toEqual([
+    'favors',
+    'favour',
+    'favours',
+  ])
+})
+
+it('lists readings only for a shared spelling, the likeliest first', () => {
+  expect(dictionary.readingsOf('lanterns')).toBeUndefined()
+  expect(dictionary.readingsOf('saw')).toMatchObject([
+    { lemma: 'see', role: 'past', rank: dictionary.rankOf('see') },
+    { lemma: 'saw', role: 'noun' },
+    { lemma: 'saw', role: 'verb' },
+  ])
+})
+
+it('prefers the verb to its participle, unless learners meet that first', () => {
+  expect(likeliest('burning')?.lemma).toBe('burn')
+  expect(likeliest('tired')?.lemma).toBe('tired')
+})

@@ -1,0 +1,95 @@
+import { dictionary } from '@/services/dictionary/bundled'
+
+import { analyse, lemmasOf, tokensOf } from './support'
+
+const gives = (cases: [text: string, lemmas: string][]) =>
+  it.each(cases)('%s → %s', async (text, lemmas) => {
+    expect(await lemmasOf(text)).toBe(lemmas)
+  })
+
+describe('forms', () =>
+  gives([
+    ['geese mice children knives', 'goose mouse child knife'],
+    ['went ate stopped dying is', 'go eat stop die be'],
+    ['happier biggest', 'happy big'],
+    [
+      'colour color grey gray realise realize',
+      'color color gray gray realize realize',
+    ],
+    ['constructor prototype length', 'constructor prototype length'],
+  ]))
+
+describe('numbers and marks', () =>
+  gives([
+    ['12 geese on the 3rd, in the 1920s', 'goose on the in the'],
+    ['£3.50 — (b) … * * *', ''],
+    ['a 12-foot wall', 'a foot wall'],
+    ['日本語 lantern λόγος 🙂 heron', 'lantern heron'],
+  ]))
+
+describe('names', () => {
+  gives([
+    ['and Marwick’s dog met MARWICK', 'and dog meet'],
+    ['Then I left, and then', 'then I leave and then'],
+    ['the HATTER, the Hatter, a hatter', 'the hatter the hatter a hatter'],
+    ['with Mr. Banks on the bank', 'with on the bank'],
+    ['with Émile O’Brien and J. K. Pell', 'with and'],
+    ['a half-Welsh dog', 'a half dog'],
+    ['Isn’t it? it is', 'be it it be'],
+  ])
+
+  it('takes lower case in a later chapter as proof', async () => {
+    const { tokenCounts } = await analyse('Witch!', 'Toto!', 'a witch')
+    expect(tokenCounts).toEqual([1, 0, 2])
+  })
+})
+
+describe('contractions and possessives', () =>
+  gives([
+    ["didn’t won't can’t shan’t isn’t", 'do will can shall be'],
+    ['I’m I’d they’re we’ll you’ve it’s', 'I I they we you it'],
+    ['couldn’t’ve she’d’ve', 'could she'],
+    ['the miller’s boat, the sailors’ cook', 'the miller boat the sailor cook'],
+    ['ain’t o’clock ’twas', "ain't o'clock twas"],
+    ["‘never’ 'never' ’never", 'never never never'],
+  ]))
+
+describe('dashes and compounds', () =>
+  gives([
+    [
+      'weary—and weary--but cold – wet - dark',
+      'weary and weary but cold wet dark',
+    ],
+    ['a moss-heavy gate', 'a moss heavy gate'],
+    ['my brother-in-law’s well-known dog', 'my brother-in-law well-known dog'],
+    ['a goin’-home song', 'a go home song'],
+    ['to-day up-stairs', 'today upstairs'],
+    ['un-kissed, b-but', 'kiss but'],
+  ]))
+
+describe('accents', () =>
+  gives([['café cafés naïve encyclopædia', 'cafe cafe naive encyclopedia']]))
+
+describe('unlisted forms', () =>
+  gives([
+    ['goin’ runnin’ nothin’', 'go run nothing'],
+    ['speaketh criest lov’d', 'speak cry love'],
+    ['growed whisperings', 'grow whisper'],
+    ['a big-chimneyed house', 'a big chimney house'],
+  ]))
+
+describe('unrecognised words', () => {
+  it('are counted under their own spelling', async () => {
+    expect(dictionary.rankOf('slithy')).toBeUndefined()
+    expect(await lemmasOf('slithy Slithy vous')).toBe('slithy slithy vous')
+  })
+
+  gives([['a nanospring, two nanosprings', 'a nanospring two nanospring']])
+})
+
+it('marks each word in the form that the book uses', async () => {
+  const tokens = await tokensOf('🙂 ‘geese’ didn’t--miller’s moss-heavy café')
+  expect(tokens.map(({ marked }) => marked).join(' ')).toBe(
+    'geese didn’t miller moss heavy café',
+  )
+})
