@@ -185,7 +185,13 @@ describe.each([
   })
 
   it('leaves out matter by its title, and lists it', async () => {
-    const front = ['Praise for The Mill', 'About', 'Copyright', 'Introduction']
+    const front = [
+      'Praise for The Mill',
+      'About',
+      'Copyright',
+      'The Publisher to the Reader',
+      'Introduction',
+    ]
     const back = ['Acknowledgments', 'Also by Ann Pell']
     const pages = (titles: string[]) =>
       titles.map((title) => page(title, essay))

@@ -256,6 +256,16 @@ it.each([
   ])
 })
 
+it('does not take a shout for a chapter’s title', async () => {
+  const book = await read(
+    paragraphs('Chapter 1', '“ANN!”', miller, 'Chapter 2', heron),
+  )
+  expect(book.chapters[0]).toEqual({
+    title: 'Chapter 1',
+    text: `“ANN!”\n${miller}`,
+  })
+})
+
 it('keeps numbered sections and lists inside their chapter', async () => {
   const list = ['1. Buy flour.', '2. Mend the wheel.']
   const book = await read(

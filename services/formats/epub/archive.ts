@@ -1,4 +1,4 @@
-import { Inflate } from 'fflate'
+import { Inflate, inflateSync } from 'fflate'
 
 import { decodeMarkup } from '@/services/formats/epub/decode-markup'
 import {
@@ -70,10 +70,12 @@ export function readXmlEntry(entry: ZipEntry, checkpoint: Checkpoint) {
 }
 
 async function inflate({ packed, size }: ZipEntry, checkpoint: Checkpoint) {
+  // The limits rely on the declared size, so an entry may not outgrow it.
+  if (packed.length <= PACKED_BYTES_PER_STEP)
+    return inflateSync(packed, { out: new Uint8Array(size + 1) })
   const bytes = new Uint8Array(size)
   let length = 0
   const inflater = new Inflate((chunk) => {
-    // The limits rely on the declared size, so an entry may not outgrow it.
     if (length + chunk.length > size) throw new Refusal('corrupt')
     bytes.set(chunk, length)
     length += chunk.length

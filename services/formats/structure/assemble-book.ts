@@ -30,10 +30,10 @@ export async function assembleBook(
     measure,
     stage(checkpoint, 0, 0.4),
   )
-  const { story, leftOut } = findStory(
-    cutSections(blocks, headings, measure),
-    title,
-  )
+  await checkpoint(0.4)
+  const sections = cutSections(blocks, headings, measure)
+  await checkpoint(0.4)
+  const { story, leftOut } = findStory(sections, title)
   if (draft !== extracted) leftOut.push(formatsCopy.gutenberg)
   if (draft.hadNotes) leftOut.push(formatsCopy.notes)
   const ownChapters = await gatherChapters(

@@ -11,7 +11,7 @@ import { isMatterTitle } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { inReadingOrder } from '@/services/formats/structure/reading-order'
 import { joinSplitHeadings } from '@/services/formats/structure/split-headings'
-import type { Checkpoint } from '@/services/pacing'
+import { type Checkpoint, stage } from '@/services/pacing'
 
 /** An entry that the file itself does not list is `inferred`. */
 export type Heading = OutlineEntry & { inferred?: boolean }
@@ -32,8 +32,17 @@ export async function chooseOutline(
   measure: Measure,
   checkpoint: Checkpoint,
 ): Promise<ChosenOutline> {
-  const listed = joinSplitHeadings(outline, measure)
-  const inferred = await inferOutline(blocks, measure, checkpoint)
+  const listed = await joinSplitHeadings(
+    outline,
+    measure,
+    stage(checkpoint, 0, 0.1),
+  )
+  const inferred = await inferOutline(
+    blocks,
+    measure,
+    stage(checkpoint, 0.1, 1),
+  )
+  await checkpoint(1)
 
   const storyEntries = listed.filter(({ title }) => !isMatterTitle(title))
   const isThin =

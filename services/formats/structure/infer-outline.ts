@@ -20,6 +20,7 @@ import {
   couldBeTitle,
   isProse,
   looksLikeTitle,
+  opensWithQuote,
 } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
@@ -48,6 +49,8 @@ export async function inferOutline(
     candidates,
     measure,
   )
+  await checkpoint(1)
+
   // In "CHAPTER I / INTRODUCTION" the second line is the chapter's title.
   const titleLines = new Set(
     series
@@ -58,11 +61,21 @@ export async function inferOutline(
     numbered !== undefined || !titleLines.has(at)
   const taken = new Set(all.filter(isOwnHeading).map(({ at }) => at))
 
-  const titleOf = ({ at, text, numbered }: Candidate) => {
+  const subtitleOf = ({ at, numbered }: Candidate) => {
     const next = blocks[at + 1]
-    const hasSubtitle =
-      next && !numbered?.rest && !taken.has(at + 1) && isSubtitle(next)
-    return hasSubtitle ? `${text} ${next.text}` : text
+    return next && !numbered?.rest && !taken.has(at + 1) && isSubtitle(next)
+      ? next.text
+      : undefined
+  }
+  // Where no other chapter has a title, a quoted line is the first line of dialogue.
+  const hasSubtitles = series
+    .map(subtitleOf)
+    .some((text) => text && !opensWithQuote(text))
+  const titleOf = (candidate: Candidate) => {
+    const subtitle = subtitleOf(candidate)
+    return subtitle && (hasSubtitles || !opensWithQuote(subtitle))
+      ? `${candidate.text} ${subtitle}`
+      : candidate.text
   }
   const chapters = series.map((candidate) => ({
     title: titleOf(candidate),

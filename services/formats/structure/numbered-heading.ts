@@ -1,3 +1,4 @@
+import { remembered } from '@/services/formats/remembered'
 import {
   type Notation,
   notationOf,
@@ -68,13 +69,21 @@ const ORDINAL_FIRST = new RegExp(
 const NUMBER_FIRST = new RegExp(`^(${NUMERAL})${REST}`, 'i')
 const LAST_CHAPTER = /^chapter the last\b\W*(.*)$/i
 const JAPANESE = /^第(\d{1,4})章\s*(.*)$/
-const ORNAMENT = /^[#=~[(–—•·\s-]+|[#=~•·\s]+$/g
+const LEADING_ORNAMENT = '[#=~[(–—•·\\s-]'
+const ORNAMENT = new RegExp(`^${LEADING_ORNAMENT}+|[#=~•·\\s]+$`, 'g')
+/** Turns most lines away at their first word. */
+const HEADING_START = new RegExp(
+  `^${LEADING_ORNAMENT}*(?:the )?(?:${WORD}|${NUMERAL}|第)`,
+  'i',
+)
 
 /** Reads "CHAPTER XII. Title", "The Second Book", "3. Title" or "IV". */
-export function parseNumberedHeading(
-  line: string,
-): NumberedHeading | undefined {
-  if (line.length > MAX_HEADING_LENGTH) return undefined
+export const parseNumberedHeading = (line: string) =>
+  line.length <= MAX_HEADING_LENGTH && HEADING_START.test(line)
+    ? parse(line)
+    : undefined
+
+const parse = remembered((line): NumberedHeading | undefined => {
   const text = line.replace(ORNAMENT, '')
 
   let match = WORD_FIRST.exec(text)
@@ -90,7 +99,7 @@ export function parseNumberedHeading(
   if ((match = NUMBER_FIRST.exec(text)))
     return withoutWord(match[1], match[2], match[3])
   return undefined
-}
+})
 
 function withWord(word: string, numeral: string, gap: string, rest: string) {
   // "Chapter 3 of the manual…" and "Part two, she said" are prose.

@@ -1,21 +1,26 @@
 import type { OutlineEntry } from '@/services/formats/draft'
+import { inSteps } from '@/services/formats/steps'
 import type { Measure } from '@/services/formats/structure/measure'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import {
   isGroupHeading,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import { type Checkpoint } from '@/services/pacing'
 
 const SLACK = 10
 
 /** "Chapter I" and "The Cyclone", listed with nothing between, are one heading. */
-export function joinSplitHeadings(
+export async function joinSplitHeadings(
   outline: OutlineEntry[],
   measure: Measure,
-): OutlineEntry[] {
+  checkpoint: Checkpoint,
+): Promise<OutlineEntry[]> {
   const joined: OutlineEntry[] = []
-  for (let i = 0; i < outline.length; i++) {
-    const [entry, next, after] = outline.slice(i, i + 3)
+  let absorbed = -1
+  await inSteps(outline, checkpoint, (entry, i) => {
+    if (i === absorbed) return
+    const [next, after] = outline.slice(i + 1, i + 3)
     const numbered = parseNumberedHeading(entry.title)
     const isSplit =
       next &&
@@ -30,7 +35,7 @@ export function joinSplitHeadings(
     joined.push(
       isSplit ? { ...entry, title: `${entry.title} ${next.title}` } : entry,
     )
-    if (isSplit) i++
-  }
+    if (isSplit) absorbed = i + 1
+  })
   return joined
 }

@@ -20,7 +20,7 @@ const LABELS: Record<string, string | undefined> = {
 }
 
 /** A novel's first accent may come long after the 200 kB read by default. */
-const SAMPLE_BYTES = 4 * 1024 * 1024
+const SAMPLE_BYTES = 1024 * 1024
 
 const detect = (bytes: Uint8Array) =>
   chardet.detect(bytes, {

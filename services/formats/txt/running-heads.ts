@@ -19,7 +19,8 @@ function headOf({ lines }: Stanza) {
     heading?.word && heading.rest === ''
       ? text
       : text.replace(PAGE_NUMBER, '').trim()
-  return { name, hasNumber: name !== text, isHeading: Boolean(heading?.word) }
+  const chapter = heading?.word && `${heading.word} ${heading.number}`
+  return { name, hasNumber: name !== text, chapter }
 }
 
 const stopsMidSentence = ({ lines }: Stanza) =>
@@ -55,6 +56,7 @@ export async function withoutRunningHeads(
   const running = new Set(breaks.flat())
   const seen = new Set<string>()
   const kept: Stanza[] = []
+  let chapter = ''
   let interrupted: Stanza | undefined
   await inSteps(
     stanzas,
@@ -64,10 +66,11 @@ export async function withoutRunningHeads(
       // A chapter's heading stands once before it runs along the top of its pages.
       const isRunning =
         head &&
-        (head.hasNumber
-          ? running.has(head.name) || seen.has(head.name)
-          : running.has(head.name) && (!head.isHeading || seen.has(head.name)))
+        (head.chapter
+          ? head.chapter === chapter
+          : running.has(head.name) || (head.hasNumber && seen.has(head.name)))
       if (head) seen.add(head.name)
+      chapter = head?.chapter || chapter
       if (isRunning) {
         const above: Stanza | undefined = kept[kept.length - 1]
         if (above && !headOf(above) && stopsMidSentence(above))
