@@ -1,4 +1,7 @@
-import type { DictionaryAsset } from '@/services/dictionary/entry'
+import {
+  type DictionaryAsset,
+  PARTS_OF_SPEECH,
+} from '@/services/dictionary/entry'
 
 import type { WrittenEntry } from './entries'
 import { orderByRank } from './ranks'
@@ -31,6 +34,9 @@ export function buildAsset(
     details: ranked
       .map(({ pos, gloss, example }) => `${pos}|${gloss}|${example}`)
       .join('\n'),
+    mainPos: ranked
+      .map(({ pos }) => PARTS_OF_SPEECH.indexOf(pos[0]).toString(36))
+      .join(''),
     homographs: homographs.join('\n'),
   }
 }

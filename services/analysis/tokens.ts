@@ -3,7 +3,7 @@ import type { Reading } from '@/services/dictionary/entry'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
 import { unrecognisedLemma } from './unlisted-forms'
-import { findWords } from './words'
+import { findWords, type WordSpan } from './words'
 
 /** In place of a lemma's id. */
 export const NAME = 0
@@ -24,6 +24,17 @@ export type Tokens = {
 }
 
 const RUNS_PER_STEP = 2000
+/** A reading about 400 times rarer than the likeliest is never worth choosing. */
+const HOPELESS_GAP = 6
+
+/** Whether the neighbours can matter: they tell roles apart, and nothing else. */
+const isContested = (readings: Reading[]) =>
+  readings.some(
+    ({ rank, role, weight }) =>
+      rank !== readings[0].rank &&
+      role !== readings[0].role &&
+      weight > readings[0].weight - HOPELESS_GAP,
+  )
 
 export async function tokenise(
   runs: string[],
@@ -48,6 +59,15 @@ export async function tokenise(
     return id
   }
 
+  function lemmaIdOf({ spelling, rank }: WordSpan, token: number) {
+    if (rank === undefined) return unrecognisedId(spelling)
+    const shared = dictionary.readingsOf(spelling)
+    if (shared === undefined) return rank
+    if (!isContested(shared)) return shared[0].rank
+    readings.set(token, shared)
+    return HOMOGRAPH
+  }
+
   await inSlices(runs.length, RUNS_PER_STEP, checkpoint, (from, to) => {
     for (let id = from, token = starts[from]; id < to; id++) {
       const words = findWords(runs[id], dictionary)
@@ -56,13 +76,9 @@ export async function tokenise(
         if (word.capitalised) capitalised.set(token, word.spelling)
         else seenInLowerCase.add(word.spelling)
 
-        const shared = dictionary.readingsOf(word.spelling)
-        if (shared) readings.set(token, shared)
         offsets[token] = word.offset
         lengths[token] = word.length
-        lemmaIds[token] = shared
-          ? HOMOGRAPH
-          : (word.rank ?? unrecognisedId(word.spelling))
+        lemmaIds[token] = lemmaIdOf(word, token)
       }
       starts[id + 1] = token
     }

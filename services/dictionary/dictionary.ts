@@ -1,4 +1,11 @@
-import type { DictionaryAsset, DictionaryEntry, Reading, Role } from './entry'
+import {
+  type DictionaryAsset,
+  type DictionaryEntry,
+  type PartOfSpeech,
+  PARTS_OF_SPEECH,
+  type Reading,
+  type Role,
+} from './entry'
 
 export type Dictionary = {
   size: number
@@ -8,7 +15,7 @@ export type Dictionary = {
   entryAt(rank: number): DictionaryEntry
   lemmaAt(rank: number): string
   /** The part of speech of the first sense. */
-  mainPosAt(rank: number): string
+  mainPosAt(rank: number): PartOfSpeech
   /** A lemma that has this lower-case spelling; its own headword, if it is one. */
   lemmaOf(spelling: string): string | undefined
   /** The rank of `lemmaOf(spelling)`. */
@@ -69,7 +76,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     },
     entryAt,
     lemmaAt: (rank) => lemmas[rank - 1],
-    mainPosAt: (rank) => details[rank - 1].split(/[,|]/, 1)[0],
+    mainPosAt: (rank) => PARTS_OF_SPEECH[parseInt(asset.mainPos[rank - 1], 36)],
     lemmaOf(spelling) {
       const rank = ranks.get(spelling)
       return rank === undefined ? undefined : lemmas[rank - 1]

@@ -55,6 +55,8 @@ export type DictionaryAsset = {
   forms: string
   /** `pos|gloss|example` */
   details: string
+  /** One base-36 digit an entry: the index of its first part of speech. */
+  mainPos: string
   /** `spelling|lemma role weight|…`, the likeliest reading first. */
   homographs: string
 }
