@@ -4,13 +4,13 @@ import { delimiter, join } from 'node:path'
 
 import { chromium } from '@playwright/test'
 
+const searchPath: string = process.env.PATH ?? ''
+
 /** Playwright's own Chromium, or the system's. */
 export const findChromium = () =>
   [
     chromium.executablePath(),
-    ...(process.env.PATH ?? '')
-      .split(delimiter)
-      .map((folder) => join(folder, 'chromium')),
+    ...searchPath.split(delimiter).map((folder) => join(folder, 'chromium')),
   ].find((path) => existsSync(path))
 
 /** Root on Debian, as in CI, takes the system's build, with a font that has kanji. */
