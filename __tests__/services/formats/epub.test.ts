@@ -11,6 +11,7 @@ import {
   textsOf,
   times,
   titlesOf,
+  wrapped,
 } from './helpers'
 
 const link = (title: string, href: string) => ({ title, href })
@@ -163,6 +164,23 @@ describe.each([
       `${first} / Chapter 2`,
       `${second} / Chapter 1`,
     ])
+  })
+
+  it('keeps a chapter that the contents put under the preface', async () => {
+    const book = await read(
+      makeEpub({
+        files: [page('Preface', essay), ...files],
+        contents: [
+          {
+            ...link('Preface', 'c1.xhtml'),
+            children: [link('Chapter 1', 'c2.xhtml')],
+          },
+          link('Chapter 2', 'c3.xhtml'),
+          link('Chapter 3', 'c4.xhtml'),
+        ],
+      }),
+    )
+    expect(book.chapters).toEqual(chapters)
   })
 
   it('folds listed sub-sections into their chapter', async () => {
@@ -340,6 +358,14 @@ it.each([
   ],
 ])('reads %s', async (_, body, text) => {
   expect(await textOf(makeEpub({ files: [{ body }] }))).toBe(text)
+})
+
+it('cuts parts where each file is a scanned page', async () => {
+  const text = prose('miller', 6)
+  const book = await read(
+    makeEpub({ files: wrapped(text).map((body) => ({ body })) }),
+  )
+  expect(book).toMatchObject({ division: 'parts', chapters: [{ text }] })
 })
 
 describe('the container', () => {

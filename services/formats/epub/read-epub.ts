@@ -1,5 +1,5 @@
 import { createBlockList } from '@/services/formats/block-list'
-import type { DraftReader } from '@/services/formats/draft'
+import type { Block, DraftReader } from '@/services/formats/draft'
 import { openArchive, readEntry } from '@/services/formats/epub/archive'
 import { refuseEncrypted, refuseScrambled } from '@/services/formats/epub/drm'
 import { type Place, readOutline } from '@/services/formats/epub/outline'
@@ -9,7 +9,13 @@ import type { ZipEntry } from '@/services/formats/epub/zip-directory'
 import { MAX_TEXT_BYTES } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
 import { sum } from '@/services/formats/structure/measure'
+import { startsLowerCase } from '@/services/formats/text/shape'
 import { stage } from '@/services/pacing'
+
+/** A book made from a scan has a file for each page, and pages start mid-sentence. */
+const arePages = (firstBlocks: Block[]) =>
+  firstBlocks.filter(({ text }) => startsLowerCase(text)).length >
+  firstBlocks.length / 4
 
 export const readEpub: DraftReader = async (bytes, checkpoint) => {
   const archive = openArchive(bytes)
@@ -21,6 +27,7 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
   const list = createBlockList()
   const { blocks } = list
   const places = new Map<ZipEntry, Place>()
+  const firstBlocks: Block[] = []
   let hadNotes = false
   let bytesRead = 0
   for (const { entry, isAside } of epub.spine) {
@@ -41,9 +48,11 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
 
     places.set(entry, { start, anchors: document.anchors })
     hadNotes ||= document.hadNotes
-    if (blocks[start]) blocks[start].opensFile = true
+    if (blocks[start]) firstBlocks.push(blocks[start])
     if (isAside) for (const block of blocks.slice(start)) block.isMatter = true
   }
+  if (!arePages(firstBlocks))
+    for (const block of firstBlocks) block.opensFile = true
 
   return {
     title: epub.title,

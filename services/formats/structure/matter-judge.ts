@@ -7,6 +7,7 @@ import {
   sum,
   typicalSize,
 } from '@/services/formats/structure/measure'
+import { isChapterHeading } from '@/services/formats/structure/numbered-heading'
 import {
   type Section,
   sizeWithChildren,
@@ -15,6 +16,7 @@ import { comparable, isProse } from '@/services/formats/text/shape'
 
 const NEVER_A_CHAPTER =
   /preface|foreword|acknowledg|afterword|['’]s (?:note|intro)|^introduction\W*$/i
+const OPENING_ESSAY = /introduction|preface|foreword/i
 const PLAIN_NOTES = /foot|end|transcriber/i
 /** More than this after "The End" is another story, not advertisements. */
 const MAX_SHARE_AFTER_END = 0.1
@@ -48,8 +50,12 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
     sections.filter(
       (section) =>
         (section.kind === 'essay' || section.kind === 'notes') &&
-        // Contents that are nested wrongly may put the whole story under a preface.
-        sizeWithChildren(section) - section.size < total / 2,
+        // Contents that are nested wrongly may put the story under a preface.
+        sizeWithChildren(section) - section.size < total / 2 &&
+        !(
+          OPENING_ESSAY.test(section.title) &&
+          section.children.some(({ numbered }) => isChapterHeading(numbered))
+        ),
     ),
   )
   const isInsideMatter = ({ parent }: Section): boolean =>
