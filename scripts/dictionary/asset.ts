@@ -8,6 +8,11 @@ import { orderByRank } from './ranks'
 import { collectReadings } from './readings'
 import type { Sources } from './sources'
 
+function boundsOf(parts: { length: number }[]) {
+  let end = 0
+  return [0, ...parts.map(({ length }) => (end += length))]
+}
+
 export function buildAsset(
   entries: WrittenEntry[],
   sources: Sources,
@@ -28,12 +33,16 @@ export function buildAsset(
     homographs.push([spelling, ...new Set(listed)].join('|'))
   }
 
+  const formLists = [...forms.values()].map((own) => [...own])
+  const details = ranked.map(
+    ({ pos, gloss, example }) => `${pos}|${gloss}|${example}`,
+  )
   return {
-    lemmas: ranked.map(({ lemma }) => lemma).join('\n'),
-    forms: [...forms.values()].map((own) => [...own].join(' ')).join('\n'),
-    details: ranked
-      .map(({ pos, gloss, example }) => `${pos}|${gloss}|${example}`)
-      .join('\n'),
+    lemmas: ranked.map(({ lemma }) => lemma).join(' '),
+    forms: formLists.flat().join(' '),
+    formBounds: boundsOf(formLists),
+    details: details.join(''),
+    detailBounds: boundsOf(details),
     mainPos: ranked
       .map(({ pos }) => PARTS_OF_SPEECH.indexOf(pos[0]).toString(36))
       .join(''),

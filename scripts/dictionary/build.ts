@@ -6,5 +6,5 @@ import { readSources } from './sources'
 
 const entries = readEntries('dictionary/entries')
 const asset = buildAsset(entries, readSources())
-writeFileSync('assets/dictionary.json', `${JSON.stringify(asset, null, 2)}\n`)
+writeFileSync('assets/dictionary.json', `${JSON.stringify(asset)}\n`)
 console.log(`assets/dictionary.json: ${entries.length} entries`)

@@ -25,17 +25,15 @@ export type Dictionary = {
 }
 
 export function openDictionary(asset: DictionaryAsset): Dictionary {
-  const lemmas = asset.lemmas.split('\n')
-  const forms = asset.forms.split('\n')
-  const details = asset.details.split('\n')
+  const { formBounds, details, detailBounds } = asset
+  const lemmas = asset.lemmas.split(' ')
+  const forms = asset.forms.split(' ')
+  const size = lemmas.length
 
   const ranks = new Map<string, number>()
-  for (let index = 0; index < forms.length; index++) {
-    if (forms[index] === '') continue
-    const own = forms[index].split(' ')
-    for (let i = 0; i < own.length; i++) ranks.set(own[i], index + 1)
-  }
-  lemmas.forEach((lemma, index) => ranks.set(lemma, index + 1))
+  for (let rank = 1, form = 0; rank <= size; rank++)
+    while (form < formBounds[rank]) ranks.set(forms[form++], rank)
+  for (let rank = 1; rank <= size; rank++) ranks.set(lemmas[rank - 1], rank)
 
   const homographs = new Map<string, Reading[]>()
   for (const line of asset.homographs.split('\n')) {
@@ -55,20 +53,21 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   }
 
   function entryAt(rank: number): DictionaryEntry {
-    const [pos, gloss, example] = details[rank - 1].split('|')
-    const own = forms[rank - 1]
+    const [pos, gloss, example] = details
+      .slice(detailBounds[rank - 1], detailBounds[rank])
+      .split('|')
     return {
       lemma: lemmas[rank - 1],
       gloss,
       pos,
       frequencyRank: rank,
-      forms: own ? own.split(' ') : [],
+      forms: forms.slice(formBounds[rank - 1], formBounds[rank]),
       example,
     }
   }
 
   return {
-    size: lemmas.length,
+    size,
     rankOf,
     find(lemma) {
       const rank = rankOf(lemma)

@@ -46,17 +46,22 @@ export type Reading = {
 }
 
 /**
- * Strings, not objects: Hermes maps them from the bundle without parsing.
- * The first three hold one line an entry, in rank order.
+ * Long strings, not objects: Hermes maps them from the bundle without parsing.
+ * Entries are in rank order. The part of rank N runs from bound N - 1 to bound N.
  */
 export type DictionaryAsset = {
+  /** Space-separated. */
   lemmas: string
   /** Space-separated. */
   forms: string
-  /** `pos|gloss|example` */
+  /** In forms. */
+  formBounds: number[]
+  /** `pos|gloss|example`, with nothing between entries. */
   details: string
+  /** In characters. */
+  detailBounds: number[]
   /** One base-36 digit an entry: the index of its first part of speech. */
   mainPos: string
-  /** `spelling|lemma role weight|…`, the likeliest reading first. */
+  /** Lines of `spelling|lemma role weight|…`, the likeliest reading first. */
   homographs: string
 }
