@@ -6,18 +6,12 @@ module.exports = {
       // Plain TypeScript, run as `analyze` runs it.
       displayName: 'services',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/__tests__/{services,scripts}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/__tests__/{services,controllers,scripts}/**/*.test.ts',
+      ],
       moduleNameMapper: alias,
-      transform: {
-        '\\.(m?js|ts)$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: ['babel-preset-expo'],
-            plugins: ['./plugins/inline-dynamic-imports'],
-          },
-        ],
-      },
+      // Babel takes a minute over pdf.js alone.
+      transform: { '\\.(m?js|ts)$': '@swc/jest' },
       transformIgnorePatterns: [
         '/node_modules/(?!.*(htmlparser2|entities|dom|pdfjs-dist|@exodus|jschardet|fast-check|pure-rand))',
       ],
@@ -25,9 +19,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
-      testMatch: [
-        '<rootDir>/__tests__/{app,controllers,device}/**/*.test.ts?(x)',
-      ],
+      testMatch: ['<rootDir>/__tests__/{app,device}/**/*.test.ts?(x)'],
       moduleNameMapper: alias,
     },
   ],

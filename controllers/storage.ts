@@ -28,6 +28,9 @@ export function save<Value>(
   work: (database: Database, now: Date) => Promise<Value>,
 ): Saved<Value> {
   const change = lastChange
+    // `work` must not read half of a failed commit, yet may be what frees a full disk.
+    .then(() => storage().database.rollBack())
+    .catch(() => undefined)
     .then(() => work(storage().database, clockActions.tick()))
     .then(succeed, () => fail('write-failed'))
   lastChange = change

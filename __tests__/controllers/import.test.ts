@@ -1,0 +1,146 @@
+import { loadContent } from '@/controllers/content'
+import { importActions, importStore } from '@/controllers/stores/import.store'
+
+import { makeEpub } from '../support/make-epub'
+import { makePdf } from '../support/make-pdf'
+import {
+  books,
+  dump,
+  fileOf,
+  importBook,
+  install,
+  launch,
+  SAMPLE,
+} from '../support/running-app'
+
+const LINE = 'The miller walked home by the river and sang to himself.'
+const FILES = {
+  txt: SAMPLE,
+  epub: fileOf(
+    makeEpub({
+      title: 'The Mill',
+      author: 'A. Miller',
+      files: [1, 2].map((n) => ({
+        title: `Chapter ${n}`,
+        body: `<p>${LINE}</p>`,
+      })),
+    }),
+    'mill.epub',
+  ),
+  pdf: fileOf(
+    makePdf({
+      pages: [[LINE], ['His wife was waiting at the door with a lamp.']],
+    }),
+    'mill.pdf',
+  ),
+}
+let disk, empty
+
+beforeEach(async () => {
+  disk = await install()
+  empty = dump(disk)
+})
+afterEach(() => jest.restoreAllMocks())
+
+function expectNothingSaved() {
+  expect(books()).toEqual([])
+  expect(dump(disk)).toEqual(empty)
+  expect(disk.sources.size).toBe(0)
+}
+
+it("fills in an EPUB's own details, and drops the file's copy", async () => {
+  await importBook(FILES.epub)
+  expect(books()).toMatchObject([
+    {
+      title: 'The Mill',
+      author: 'A. Miller',
+      format: 'epub',
+      status: 'ready',
+      chapterCount: 2,
+      currentChapterIndex: 0,
+    },
+  ])
+  expect(disk.sources.size).toBe(0)
+})
+
+it("reads a chapter's text only when it is quoted", async () => {
+  const bookId = await importBook()
+  const reads = [jest.spyOn(disk, 'read'), jest.spyOn(disk, 'readAll')]
+  const chapterKeys = () =>
+    reads
+      .flatMap(({ mock }) => mock.calls)
+      .filter(([store]) => store.endsWith('/chapters'))
+      .map(([, key]) => key)
+  await launch(disk)
+  expect(chapterKeys()).toEqual([])
+  await (await loadContent(bookId)).readChapter(1)
+  expect(chapterKeys()).toEqual(['list', '1'])
+})
+
+it('says so when the same file comes again, under any name', async () => {
+  const bookId = await importBook()
+  await importActions.start({ ...SAMPLE, name: 'copy.txt' })
+  expect(importStore.getState()).toEqual({ phase: 'duplicate', bookId })
+  expect(books()).toHaveLength(1)
+})
+
+it.each([
+  ['no-text', fileOf(makePdf({ pages: [[]] }), 'scan.pdf')],
+  ['corrupt', fileOf(FILES.epub.bytes.slice(0, 300), 'cut.epub')],
+  ['no-english', fileOf('吾輩は猫である。名前はまだ無い。'.repeat(20))],
+])(
+  'saves nothing of a file refused as %s',
+  async (failure, file) => {
+    await importActions.start(file)
+    expect(importStore.getState()).toEqual({ phase: 'refused', failure })
+    expectNothingSaved()
+  },
+  60_000,
+)
+
+it.each(Object.keys(FILES))(
+  'shows progress, and cancels cleanly at any point of a %s',
+  async (format) => {
+    // Every checkpoint then finds its time slice used up.
+    let time = Date.now()
+    jest.spyOn(Date, 'now').mockImplementation(() => (time += 100))
+
+    for (let cancelAt = 1; ; cancelAt++) {
+      const shares = []
+      const stop = importStore.subscribe(({ phase, share }) => {
+        if (phase === 'working' && shares.push(share) === cancelAt)
+          void Promise.resolve().then(importActions.close)
+      })
+      await importActions.start(FILES[format])
+      stop()
+      if (shares.length >= cancelAt) {
+        expectNothingSaved()
+        continue
+      }
+      expect(books()).toMatchObject([{ status: 'ready', format }])
+      expect(shares).toEqual([...shares].sort((a, b) => a - b))
+      expect(new Set(shares).size).toBeGreaterThan(5)
+      return
+    }
+  },
+  60_000,
+)
+
+it('leaves no part of the book behind, wherever the disk fills up', async () => {
+  for (let room = 0; ; room++) {
+    let left = room
+    disk.faults.beforeWrite = (isRemoval) => {
+      // A removal frees space for the small records that finish the clean-up.
+      if (isRemoval && left < 0) left = Infinity
+      if (!isRemoval && --left < 0) throw new Error('ENOSPC')
+    }
+    await importActions.start(SAMPLE)
+    if (importStore.getState().phase === 'done')
+      return expect(room).toBeGreaterThan(10)
+    expect(importStore.getState()).toEqual({
+      phase: 'refused',
+      failure: 'write-failed',
+    })
+    expectNothingSaved()
+  }
+})

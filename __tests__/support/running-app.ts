@@ -1,0 +1,85 @@
+import { createHash, randomUUID } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+
+import { launchActions, launchStore } from '@/controllers/launch'
+import { importActions, importStore } from '@/controllers/stores/import.store'
+import {
+  profileActions,
+  profileStore,
+} from '@/controllers/stores/profile.store'
+import { shelfStore } from '@/controllers/stores/shelf.store'
+import { vocabularyStore } from '@/controllers/stores/vocabulary.store'
+import { studyActions } from '@/controllers/study'
+import { createMemoryDisk } from '@/scripts/support/memory-disk'
+import { dictionary } from '@/services/dictionary/bundled'
+
+export const fileOf = (content, name = 'book.txt') => ({
+  name,
+  bytes: new Uint8Array(Buffer.from(content)),
+  fingerprint: createHash('sha256').update(content).digest('hex'),
+})
+
+export const SAMPLE = fileOf(
+  readFileSync('samples/the-lantern-keeper.txt'),
+  'The Lantern Keeper.txt',
+)
+
+/** Starts the app on a disk, as after a restart. Gives the launch's state. */
+export async function launch(disk) {
+  await launchActions.open(async () => disk, randomUUID)
+  return launchStore.getState()
+}
+
+/** A fresh install, past the level check. Gives its disk. */
+export async function install(profile = {}) {
+  const disk = createMemoryDisk()
+  await launch(disk)
+  await profileActions.update({ levelRank: 2000, ...profile })
+  return disk
+}
+
+/** Gives the book's id. */
+export async function importBook(file = SAMPLE) {
+  await importActions.start(file)
+  expect(importStore.getState().phase).toBe('done')
+  return importStore.getState().bookId
+}
+
+export const answer = (lemma, kind, bookId, chapterIndex = undefined) =>
+  studyActions.answer(dictionary.find(lemma), kind, { bookId, chapterIndex })
+
+export const books = () => shelfStore.getState().books
+
+/** What the screens would show. */
+export const shownState = () => ({
+  books: books(),
+  words: Object.fromEntries(vocabularyStore.getState().words),
+  profile: profileStore.getState(),
+})
+
+/** Every record on a disk, by store and key. */
+export const dump = (disk) =>
+  Object.fromEntries(
+    [...disk.stores].map(([store, records]) => [
+      store,
+      Object.fromEntries(records),
+    ]),
+  )
+
+export function diskWith(stores, sources = new Map()) {
+  const disk = createMemoryDisk()
+  for (const [store, records] of Object.entries(stores))
+    disk.stores.set(store, new Map(Object.entries(records)))
+  sources.forEach((bytes, bookId) => disk.sources.set(bookId, bytes))
+  return disk
+}
+
+export const recordsIn = (disk, store) =>
+  Object.values(dump(disk)[store] ?? {}).map((json) => JSON.parse(json))
+
+/** Fakes only the date, since long work waits on real timers. */
+export const setClock = (time) =>
+  jest.useFakeTimers({
+    now: new Date(time),
+    doNotFake: ['setTimeout', 'clearTimeout', 'nextTick', 'queueMicrotask'],
+  })
