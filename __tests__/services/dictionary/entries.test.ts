@@ -61,6 +61,17 @@ describe('glosses', () => {
     expect(sensesOf(lemma).join()).toContain(sense)
   })
 
+  it.each([
+    ['gay', '同性愛の', '陽気な'],
+    ['charger', '充電器', '軍馬'],
+    ['casket', '棺', '小箱'],
+    ['precinct', '分署', '構内'],
+  ])('put the modern sense before the dated one: %s', (lemma, now, dated) => {
+    const [first, ...rest] = sensesOf(lemma)
+    expect(first).toContain(now)
+    expect(rest.join()).toContain(dated)
+  })
+
   it.each(['negro', 'gypsy', 'squaw', 'whore', 'bastard'])(
     'mark %s as offensive',
     (lemma) => {

@@ -8,7 +8,8 @@ it.each(
     'goose geese, woman women, potato potatoes, lady ladies, stomach stomachs, go gone, lie lying, ' +
       'admit admitted, visit visited, travel travelled, travel traveled, panic panicking, ' +
       'singe singeing, see seeing, big bigger, happy happiest, mere merest, ' +
-      'color coloured, center centres, apologize apologising, distress distressed',
+      'color coloured, center centres, apologize apologising, distress distressed, ' +
+      'text texted, steeple steepled',
   ),
 )('%s has the form %s', (lemma, form) => {
   expect(dictionary.find(lemma)?.forms).toContain(form)
@@ -18,7 +19,7 @@ it.each(
   pairs(
     'star stare, star stared, hop hoping, even evening, doe does, wee weed, ' +
       'own owner, numb number, sing singed, go goed, be bes, human humen, ' +
-      'homework homeworks, quoth quothing, short shorts',
+      'homework homeworks, quoth quothing, short shorts, booty booties, autism autisms',
   ),
 )('%s has no form %s', (lemma, form) => {
   expect(dictionary.find(lemma)?.forms).not.toContain(form)
