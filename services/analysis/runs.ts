@@ -12,8 +12,6 @@ export type Runs = {
   ids: Int32Array
   offsets: Int32Array
   countByChapter: number[]
-  /** How long a column may have to be. Its unused end takes no memory. */
-  mostWords: number
 }
 
 /**
@@ -36,10 +34,10 @@ export async function findRuns(
   checkpoint: Checkpoint,
 ): Promise<Runs> {
   const lengths = texts.map((text) => text.length)
-  const mostWords = lengths.reduce((sum, length) => sum + length + 1, 0) >> 1
+  const mostRuns = lengths.reduce((sum, length) => sum + length + 1, 0) >> 1
   const distinct: string[] = []
-  const ids = new Int32Array(mostWords)
-  const offsets = new Int32Array(mostWords)
+  const ids = new Int32Array(mostRuns)
+  const offsets = new Int32Array(mostRuns)
   const countByChapter = texts.map(() => 0)
   const numberBySlot = new Float64Array(SLOTS)
   const idBySlot = new Int32Array(SLOTS)
@@ -92,5 +90,5 @@ export async function findRuns(
     resumeAt = scan(texts[index], from === first ? 0 : resumeAt, to - first)
     countByChapter[index] += count - before
   })
-  return { texts, distinct, ids, offsets, countByChapter, mostWords }
+  return { texts, distinct, ids, offsets, countByChapter }
 }

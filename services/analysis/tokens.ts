@@ -2,12 +2,12 @@ import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
+import { mayBeNamePart } from './name-parts'
 import { unrecognisedLemma } from './unlisted-forms'
-import { findWords, type WordSpan } from './words'
+import { findWords } from './words'
 
 /** In place of a lemma's id. */
 export const NAME = 0
-const HOMOGRAPH = -1
 
 /** The words of a book's distinct runs, as columns by token number. */
 export type Tokens = {
@@ -16,7 +16,10 @@ export type Tokens = {
   /** Where the word stands in its run. */
   offsets: Int32Array
   lengths: Int32Array
-  /** A lemma's id is its rank; unrecognised lemmas follow the last rank. */
+  /**
+   * A lemma's id is its rank; unrecognised lemmas follow the last rank.
+   * It is negated where the word's neighbours have the last say.
+   */
   lemmaIds: Int32Array
   readings: Map<number, Reading[]>
   lemmaIdCount: number
@@ -49,8 +52,10 @@ export async function tokenise(
   const readings = new Map<number, Reading[]>()
   const unrecognised = new Map<string, number>()
   const firstUnrecognised = dictionary.size + 1
-  const seenInLowerCase = new Set(['i'])
-  const capitalised = new Map<number, string>()
+  /** By token: 0 in lower case, or else the id that its spelling looks up. */
+  const capitalisedIds = new Int32Array(most)
+  const seenInLowerCase = new Uint8Array(firstUnrecognised + most)
+  seenInLowerCase[dictionary.rankOf('I') ?? NAME] = 1
 
   function unrecognisedId(spelling: string) {
     const lemma = unrecognisedLemma(spelling, dictionary)
@@ -59,35 +64,37 @@ export async function tokenise(
     return id
   }
 
-  function lemmaIdOf({ spelling, rank }: WordSpan, token: number) {
-    if (rank === undefined) return unrecognisedId(spelling)
+  function idOfToken(token: number, spelling: string, lemmaId: number) {
     const shared = dictionary.readingsOf(spelling)
-    if (shared === undefined) return rank
+    if (shared === undefined)
+      return mayBeNamePart(spelling) ? -lemmaId : lemmaId
     if (!isContested(shared)) return shared[0].rank
     readings.set(token, shared)
-    return HOMOGRAPH
+    return -lemmaId
   }
 
   await inSlices(runs.length, RUNS_PER_STEP, checkpoint, (from, to) => {
     for (let id = from, token = starts[from]; id < to; id++) {
       const words = findWords(runs[id], dictionary)
       for (let i = 0; i < words.length; i++, token++) {
-        const word = words[i]
-        if (word.capitalised) capitalised.set(token, word.spelling)
-        else seenInLowerCase.add(word.spelling)
+        const { offset, length, spelling, rank, capitalised } = words[i]
+        const lemmaId = rank ?? unrecognisedId(spelling)
+        if (capitalised) capitalisedIds[token] = lemmaId
+        else seenInLowerCase[lemmaId] = 1
 
-        offsets[token] = word.offset
-        lengths[token] = word.length
-        lemmaIds[token] = lemmaIdOf(word, token)
+        offsets[token] = offset
+        lengths[token] = length
+        lemmaIds[token] = idOfToken(token, spelling, lemmaId)
       }
       starts[id + 1] = token
     }
   })
 
-  // A capitalised word is a name unless the book also has it in lower case.
-  capitalised.forEach((spelling, token) => {
-    if (!seenInLowerCase.has(spelling)) lemmaIds[token] = NAME
-  })
+  // A capitalised word is a name unless the book has a form of it in lower case.
+  for (let token = 0; token < starts[runs.length]; token++) {
+    const lemmaId = capitalisedIds[token]
+    if (lemmaId > 0 && !seenInLowerCase[lemmaId]) lemmaIds[token] = NAME
+  }
   const unlisted = [...unrecognised.keys()]
   return {
     starts,

@@ -27,6 +27,9 @@ const WORD = new RegExp(
 )
 const PLAIN = /^[a-z'-]+$/
 const CLITICS = /(?:n't|'(?:s|d|ll|re|ve|m|t|st|em)){1,3}$/
+/** A number, or an ending that has come loose: it ’ll, the ——th regiment. */
+const NO_WORD = /\d|^(?:ll|ve|re|st|nd|rd|th)$/
+const LONGEST_SYLLABLE = 3
 
 /** What is left of a verb that n't has changed. */
 const NEGATED = new Map([
@@ -34,6 +37,10 @@ const NEGATED = new Map([
   ['ca', 'can'],
   ['sha', 'shall'],
   ["sha'", 'shall'],
+  ['hai', 'have'],
+  ["hav'", 'have'],
+  ['war', 'was'],
+  ["wa'", 'was'],
 ])
 
 /** Not words on their own: re-enter counts as enter unless it is listed. */
@@ -99,28 +106,37 @@ function addWord(
   }
   if (rank === undefined && spelling.includes('-')) {
     // Older books hyphenate what is now one word: to-day, up-stairs.
-    spelling = spelling.replace(/-/g, '')
-    rank = dictionary.lookUp(spelling)
-    if (rank === undefined) return addParts(word, offset, dictionary, spans)
+    const joined = spelling.replace(/-/g, '')
+    rank = dictionary.lookUp(joined)
+    if (rank !== undefined) spelling = joined
+    else {
+      const parts = partsOf(word, offset, dictionary)
+      if (!areSyllables(parts)) return parts.forEach((part) => spans.push(part))
+    }
   }
   // Initials, list marks and stammers are no more words than numbers are.
   if (spelling.length < 2 && spelling !== 'a' && spelling !== 'i') return
-  if (rank === undefined && /\d/.test(spelling)) return
+  if (rank === undefined && NO_WORD.test(spelling)) return
 
   rank ??= lookUpUnlisted(spelling + clitic, dictionary)
   spans.push(spanOf(word, offset, spelling, clitic, rank))
 }
 
-function addParts(
-  compound: string,
-  offset: number,
-  dictionary: Dictionary,
-  spans: WordSpan[],
-) {
+function partsOf(compound: string, offset: number, dictionary: Dictionary) {
+  const spans: WordSpan[] = []
   const parts = compound.split('-')
   parts.forEach((part, index) => {
     if (index === parts.length - 1 || !PREFIXES.has(part.toLowerCase()))
       addWord(part.replace(/['’]$/, ''), offset, dictionary, spans)
     offset += part.length + 1
   })
+  return spans
 }
+
+/** A cry or a name is one word, whatever its syllables spell: Hil-lo, Sol-leks. */
+const areSyllables = (parts: WordSpan[]) =>
+  parts.some(({ rank }) => rank === undefined) &&
+  !parts[parts.length - 1].capitalised &&
+  parts.every(
+    ({ rank, length }) => rank === undefined || length <= LONGEST_SYLLABLE,
+  )

@@ -32,9 +32,16 @@ describe('names', () => {
     ['and Marwick’s dog met MARWICK', 'and dog meet'],
     ['Then I left, and then', 'then I leave and then'],
     ['the HATTER, the Hatter, a hatter', 'the hatter the hatter a hatter'],
-    ['with Mr. Banks on the bank', 'with on the bank'],
+    ['the Scarecrow and two scarecrows', 'the scarecrow and two scarecrow'],
+    ['Geese hissed at a goose', 'goose hiss at a goose'],
+    ['with Anne de Bourgh, von Roe and de la Mole', 'with and'],
+    ['the van I saw with van Roe', 'the van I see with'],
+    ['oh la, la belle', 'oh la belle'],
+    ['in ——shire, ⸺shire, D--shire or this shire', 'in or this shire'],
+    ['a ten-ton load', 'a ten ton load'],
+    ['with Rikki-tikki', 'with'],
     ['with Émile O’Brien and J. K. Pell', 'with and'],
-    ['a half-Welsh dog', 'a half dog'],
+    ['a half-Welsh, anti-Marwick dog', 'a half dog'],
     ['Isn’t it? it is', 'be it it be'],
   ])
 
@@ -48,6 +55,7 @@ describe('contractions and possessives', () =>
   gives([
     ["didn’t won't can’t shan’t isn’t", 'do will can shall be'],
     ['I’m I’d they’re we’ll you’ve it’s', 'I I they we you it'],
+    ['it ’ll do, hain’t it, warn’t it', 'it do have it be it'],
     ['couldn’t’ve she’d’ve', 'could she'],
     ['the miller’s boat, the sailors’ cook', 'the miller boat the sailor cook'],
     ['ain’t o’clock ’twas', "ain't o'clock twas"],
@@ -64,6 +72,8 @@ describe('dashes and compounds', () =>
     ['my brother-in-law’s well-known dog', 'my brother-in-law well-known dog'],
     ['a goin’-home song', 'a go home song'],
     ['to-day up-stairs', 'today upstairs'],
+    ['Hil-lo, hol-lo', 'hol-lo'],
+    ['a man-cub, a slithy-looking one', 'a man cub a slithy look one'],
     ['un-kissed, b-but', 'kiss but'],
   ]))
 
