@@ -2,8 +2,8 @@ import { LETTERS } from './words'
 
 /** End marks, any closing quotes or brackets, and the space or dash after them. */
 const STOP =
-  /([.!?…]{1,8}(?: \.){0,8}|(?:[—–]|--)(?=[”’"']))([”’"')\]]{0,8})( |— ?|-- ?)/g
-const OPENS_SENTENCE = /^[“‘"'’([—–…. -]*[A-ZÀ-ÖØ-Þ0-9]/
+  /([.!?…]{1,8}(?: \.){0,8}|(?:[—–]|--)(?=[”’"']))([”’"')\]]{0,8})( |(?:—|--)(?![”’]|["']+(?: |$)) ?)/g
+const OPENS_SENTENCE = /^[“‘"'`’([—–…. -]*[A-ZÀ-ÖØ-Þ0-9]/
 const LAST_WORD = new RegExp(`[0-9${LETTERS}.]*$`)
 
 const wordSet = (words: string) => new Set(words.split(' '))
@@ -17,7 +17,7 @@ const BEFORE_NUMBERS = wordSet(
   'no nos vol ch chap p pp fig art jan feb mar apr aug sep sept oct nov dec',
 )
 /** These may end one, which shows in the word that follows. */
-const ABBREVIATIONS = wordSet('st jr sr esq co inc ltd bros etc')
+const ABBREVIATIONS = wordSet('st jr sr esq co inc ltd bros')
 const USUAL_OPENERS =
   /^(?:[“‘"]|(?:I|He|She|It|We|They|You|The|A|An|But|And|Then|There|This|That|When|What|In|At|On|If|So|As|My|His|Her|No|Now|Yet)\b(?!\.))/
 

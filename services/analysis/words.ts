@@ -39,6 +39,7 @@ const NEGATED = new Map([
   ["sha'", 'shall'],
   ['hai', 'have'],
   ["hav'", 'have'],
+  ['mus', 'must'],
   ['war', 'was'],
   ["wa'", 'was'],
 ])

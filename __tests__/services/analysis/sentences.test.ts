@@ -28,6 +28,10 @@ it.each([
   [['"Good night, my--"', 'He stopped.']],
   [['She said, “It is ‘late.’”', '(Nobody heard.)', 'Night fell.']],
   [['I thought... I knew . . . Alice better…', 'Then she left.']],
+  [['"May I ask?—"', 'But he stopped.']],
+  [['"May I ask?--"']],
+  [['She sent love, etc. to all, with thanks, etc.', 'Mrs. Pell wept.']],
+  [['He nodded.', "`It is late.'"]],
   [['Oh! how cold it was.']],
 ])('keeps the sentences of %j', (sentences) => {
   expect(sentencesOf(sentences.join(' '))).toEqual(sentences)
