@@ -13,6 +13,7 @@ export type PdfBookmark = {
   page: number
   /** Without it, the bookmark leads to the whole page. */
   y?: number
+  x?: number
   children?: PdfBookmark[]
 }
 
@@ -94,8 +95,8 @@ export function makePdf({
   function addBookmarks(siblings: PdfBookmark[], parent: string): string {
     if (siblings.length === 0) return ''
     const own = siblings.map(() => add())
-    siblings.forEach(({ title, page, y, children = [] }, i) => {
-      const view = y === undefined ? '/Fit' : `/XYZ 0 ${y} 0`
+    siblings.forEach(({ title, page, x = 0, y, children = [] }, i) => {
+      const view = y === undefined ? '/Fit' : `/XYZ ${x} ${y} 0`
       const next = own[i + 1] ? `/Next ${own[i + 1]}` : ''
       objects.set(
         own[i],

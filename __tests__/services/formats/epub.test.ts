@@ -75,6 +75,35 @@ describe.each([
         files,
         contents: times(3, (n) => link(`Chapter ${n}`, `old${n}.xhtml`)),
       },
+      'a converter’s labels for its files': {
+        files: [{ body: '<p>The Mill</p>' }, ...files],
+        contents: times(4, (n) => link(`Section ${n}`, `c${n}.xhtml`)),
+      },
+      'pictures for headings, and no contents': {
+        files: chapters.map(({ title, text }) => ({
+          body: section(`<img alt="${title}"/>`, text),
+        })),
+      },
+      'an unlisted chapter whose heading is a plain paragraph': {
+        files: [
+          {
+            ...files[0],
+            body: `${files[0].body}<p>Chapter 2</p><p>${heron}</p>`,
+          },
+          files[2],
+        ],
+      },
+      'contents that also list the printed contents': {
+        files: [
+          { body: '<p>Contents</p><p>Chapter 1</p>' },
+          page('Chapter 2', ''),
+          {
+            title: 'Chapter 3',
+            body: section('Chapter 3', '') + files[0].body,
+          },
+          ...files.slice(1),
+        ],
+      },
       'encoded paths': {
         files: files.map((file, i) => ({
           ...file,
@@ -97,6 +126,34 @@ describe.each([
       makeEpub({ files: story.map((text) => ({ body: `<p>${text}</p>` })) }),
     )
     expect(textsOf(book)).toEqual(story)
+  })
+
+  it('labels the spine’s files with the titles that they open with', async () => {
+    const titles = ['The River', 'The Ford', 'The Sea']
+    const book = await read(
+      makeEpub({
+        files: story.map((text, i) => ({
+          body: `<p>${titles[i]}</p><p>${text}</p>`,
+        })),
+      }),
+    )
+    expect(titlesOf(book)).toEqual(titles)
+  })
+
+  it('does not take the running heads of a converted PDF for chapters', async () => {
+    const book = await read(
+      makeEpub({
+        files: ['The River', 'The Sea'].map((title, i) =>
+          page(
+            title,
+            story.join(
+              `</p><p>CHAPTER ${i + 1}. ${title.toUpperCase()}</p><p>`,
+            ),
+          ),
+        ),
+      }),
+    )
+    expect(textsOf(book)).toEqual(times(2, () => story.join('\n')))
   })
 
   it('joins a chapter that spans files', async () => {
@@ -271,6 +328,23 @@ it.each([
     [],
     ['Read on for an excerpt from The Ford', 'Chapter 1'],
   ],
+  [
+    'the prologue of the next book',
+    [],
+    ['The Ford Teaser', 'Prologue', 'Chapter 1'],
+  ],
+  ['the next book under its own title', [], ['Also by Ann Pell', 'The Ford']],
+  [
+    'a reading-group guide',
+    [],
+    ['Reading-Group Guide', 'Enhance Your Book Club'],
+  ],
+  [
+    'a blurb before the title page',
+    ['Who Killed the Miller?', 'Title Page'],
+    [],
+  ],
+  ['words to the reader', ['Dear Reader', 'Content Warning'], []],
 ])('leaves out %s', async (_, front, back) => {
   const matter = (title: string) => page(title, prose('murderer', 15))
   const story = times(3, (n) => page(`Chapter ${n}`, prose('miller', 100)))
@@ -278,6 +352,44 @@ it.each([
     makeEpub({ files: [...front.map(matter), ...story, ...back.map(matter)] }),
   )
   expect(titlesOf(book)).toEqual(['Chapter 1', 'Chapter 2', 'Chapter 3'])
+})
+
+it('leaves out a preview that the contents do not list', async () => {
+  const story = times(3, (n) => page(`Chapter ${n}`, prose('miller', 100)))
+  const invitation = {
+    body: '<p>If you liked it, turn the page for a sneak peek at her next novel.</p>',
+  }
+  const book = await read(
+    makeEpub({
+      files: [
+        ...story,
+        invitation,
+        { body: section('One', prose('murderer')) },
+      ],
+    }),
+  )
+  expect(textsOf(book)).toEqual(times(3, () => prose('miller', 100)))
+})
+
+it.each([
+  ['Six Months Later', 8],
+  ['Bonus Epilogue', 8],
+  ['The End', 100],
+])('keeps a closing chapter called "%s"', async (title, length) => {
+  const story = times(12, (n) => page(`Chapter ${n}`, prose('miller', 100)))
+  const text = prose('heron', length)
+  const book = await read(makeEpub({ files: [...story, page(title, text)] }))
+  expect(book.chapters.pop()).toEqual({ title, text })
+})
+
+it('keeps each story of an anthology that has matter between them', async () => {
+  const titles = [...'ABCDEFGH'].map((letter) => `Song of ${letter}`)
+  const files = titles.flatMap((title) => [
+    page('Introduction', prose('editor', 3)),
+    page(title, prose('miller')),
+    page('About the Author', prose('author', 3)),
+  ])
+  expect(titlesOf(await read(makeEpub({ files })))).toEqual(titles)
 })
 
 it.each([

@@ -100,6 +100,39 @@ describe('chapters', () => {
     )
   })
 
+  it('may start in a page’s second column', async () => {
+    const column = (x: number, ...texts: string[]) =>
+      texts.map((text, row) => ({ text, x, y: top - leading * row }))
+    const book = await read(
+      makePdf({
+        pages: [
+          [
+            ...column(
+              left,
+              'Chapter 1',
+              'The miller went down',
+              'to the river and did',
+            ),
+            ...column(
+              320,
+              'not come home.',
+              'Chapter 2',
+              'The heron flew away.',
+            ),
+          ],
+        ],
+        bookmarks: [
+          bookmarks[0],
+          { title: 'Chapter 2', page: 1, x: 320, y: top - leading },
+        ],
+      }),
+    )
+    expect(textsOf(book)).toEqual([
+      'The miller went down to the river and did not come home.',
+      'The heron flew away.',
+    ])
+  })
+
   it('start after the front matter', async () => {
     const book = await read(
       makePdf({
@@ -166,6 +199,20 @@ describe('page furniture', () => {
     expect(text.replace(/\n/g, ' ')).toBe(texts.join(' '))
   })
 
+  it('does not hide the line that opens a licence in small type', async () => {
+    const licence = [
+      '*** END OF THE PROJECT GUTENBERG EBOOK THE MILL ***',
+      '',
+      ...wrapped(prose('licence', 2)),
+    ].map((text) => ({ text, size: 8 }))
+    expect(
+      await textOfPages(
+        [...wrapped(story[0]), '', ...licence],
+        licence.slice(2),
+      ),
+    ).toBe(story[0])
+  })
+
   it('is not a line of the story that happens to recur', async () => {
     const text = await textOfPages(
       ...texts.map((text, i) => [
@@ -187,6 +234,7 @@ describe('lines', () => {
     ['Anglo-', 'Saxon', 'Anglo-Saxon'],
     ['sister-in-', 'law', 'sister-in-law'],
     ['boat—', 'his own', 'boat—his own'],
+    ['boat', '—his own', 'boat—his own'],
   ])('joins "%s" and "%s"', async (end, start, joined) => {
     expect(await textOfPages([`${LEAD} ${end}`, `${start}.`])).toBe(
       `${LEAD} ${joined}.`,

@@ -256,6 +256,75 @@ it.each([
   ])
 })
 
+it('finds a heading under a byline in a file with no blank lines', async () => {
+  const book = await read(
+    [
+      'The Mill',
+      'by Ann Pell',
+      'Chapter 1',
+      'A Dance and other Matters',
+      miller,
+      'Chapter 2',
+      heron,
+    ].join('\n'),
+  )
+  expect(book.chapters[0]).toEqual({
+    title: 'Chapter 1 A Dance and other Matters',
+    text: miller,
+  })
+})
+
+it('finds a heading that has lost the blank line above it', async () => {
+  const ending = 'The miller was out by the river before the sun had risen.'
+  const book = await read(
+    paragraphs('Chapter 1', `${ending}\nChapter 2`, heron),
+  )
+  expect(textsOf(book)).toEqual([ending, heron])
+})
+
+it('takes titles that are all in quotation marks', async () => {
+  const book = await read(
+    paragraphs(
+      'Chapter 1',
+      '“A Long Way”',
+      miller,
+      'Chapter 2',
+      '“Home”',
+      heron,
+    ),
+  )
+  expect(titlesOf(book)).toEqual(['Chapter 1 “A Long Way”', 'Chapter 2 “Home”'])
+})
+
+it('leaves out a preface that stands inside the first volume', async () => {
+  const story = prose('miller', 100)
+  const book = await read(
+    paragraphs(
+      'Volume I',
+      'Preface',
+      prose('murderer', 70),
+      'Chapter 1',
+      story,
+      'Volume II',
+      'Chapter 2',
+      story,
+    ),
+  )
+  expect(textsOf(book)).toEqual([story, story])
+})
+
+it('does not take a short first chapter for a contents list', async () => {
+  const texts = [prose('swan', 3), miller, heron, otter]
+  const headings = ['BOOK ONE\n\nI', 'II', 'BOOK TWO\n\nI', 'II']
+  expect(
+    textsOf(
+      await read(
+        paragraphs(...texts.flatMap((text, i) => [headings[i], text])),
+      ),
+    ),
+  ).toEqual(texts)
+})
+
 it('does not take a shout for a chapter’s title', async () => {
   const book = await read(
     paragraphs('Chapter 1', '“ANN!”', miller, 'Chapter 2', heron),

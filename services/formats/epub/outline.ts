@@ -22,6 +22,10 @@ import type { Checkpoint } from '@/services/pacing'
 /** The index of a file's first block, and of the block that each id is in or before. */
 export type Place = { start: number; anchors: Map<string, number> }
 
+/** What converters call a file that has no heading. */
+const GENERATED_LABEL =
+  /^(?:(?:section|page) ?\d+|untitled|unnamed|\S+\.x?html?)$/i
+
 /** The navigation document's entries, or the NCX's where it has more to offer. */
 export async function readOutline(
   archive: Archive,
@@ -46,6 +50,7 @@ export async function readOutline(
       const [path, id = ''] = href.split('#')
       const entry = path ? archive(path, file.name) : file
       const label = tidy(title)
+      if (GENERATED_LABEL.test(label)) return
       if (!entry && parseNumberedHeading(label)) missingChapters++
       const place = entry && places.get(entry)
       if (!place) return

@@ -9,6 +9,7 @@ import {
 import { MAX_MARKUP_DEPTH } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
 import { inSlices } from '@/services/formats/steps'
+import { namesHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
   cutLongParagraph,
@@ -49,10 +50,11 @@ export async function readDocument(
   /** Where the open superscript or link began, in case it is a note mark. */
   let markStart = -1
   let dropCap = ''
+  let drawnHeading = ''
 
   function endBlock() {
-    const raw = text.trim()
-    text = ''
+    const raw = text.trim() || drawnHeading
+    text = drawnHeading = ''
     markStart = -1
     if (raw !== '') addBlock(raw)
   }
@@ -78,6 +80,12 @@ export async function readDocument(
         isMatter,
       })
     dropCap = ''
+  }
+
+  /** Most `alt` texts describe a picture; a few spell the letters drawn in it. */
+  function readPicture(alt: string) {
+    if (scope.headingLevel && namesHeading(alt)) drawnHeading = alt
+    else if (isInitial(alt)) dropCap = alt
   }
 
   function enter(tag: string, role: Role | undefined): Scope {
@@ -110,12 +118,8 @@ export async function readDocument(
           (tag === 'sup' || (tag === 'a' && attributes.href?.includes('#')))
         )
           markStart = text.length
-        else if (
-          tag === 'img' &&
-          text.trim() === '' &&
-          isInitial(attributes.alt ?? '')
-        )
-          dropCap = attributes.alt
+        else if (tag === 'img' && attributes.alt && text.trim() === '')
+          readPicture(attributes.alt)
 
         const id = attributes.id ?? attributes.name
         if (id !== undefined && !anchors.has(id)) anchors.set(id, blocks.length)

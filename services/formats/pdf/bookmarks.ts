@@ -16,6 +16,7 @@ type Bookmark = {
   title: string
   depth: number
   page: number
+  left: number
   top: number
 }
 
@@ -56,14 +57,19 @@ async function locate(document: PDFDocumentProxy, dest: OutlineNode['dest']) {
   const index =
     typeof page === 'number' ? page : await document.getPageIndex(page)
   const top: unknown = target[TOP_INDEX[name]]
-  return { page: index + 1, top: typeof top === 'number' ? top : Infinity }
+  const left: unknown = name === 'XYZ' && target[2]
+  return {
+    page: index + 1,
+    left: typeof left === 'number' ? left : 0,
+    top: typeof top === 'number' ? top : Infinity,
+  }
 }
 
 const MIN_TITLE_START = 8
 
 /** The line that a bookmark leads to, or undefined past the book's last line. */
 export function lineAt(
-  { title, page, top }: Bookmark,
+  { title, page, left, top }: Bookmark,
   pages: Line[][],
 ): Line | undefined {
   const lines = pages[page - 1] ?? []
@@ -84,6 +90,8 @@ export function lineAt(
   const isExact = below.length < lines.length
   return (
     (isExact ? undefined : below.find(isHeading)) ??
+    // It may lead to the second column.
+    below.find(({ right }) => right > left) ??
     below[0] ??
     pages.slice(page).find((later) => later.length > 0)?.[0]
   )

@@ -1,7 +1,8 @@
 import type { Line } from '@/services/formats/pdf/lines'
 import { isSmallType, type Typography } from '@/services/formats/pdf/typography'
 
-const NOTE_OPENING = /^(?:\d{1,3}(?!st|nd|rd|th)\.?|[*†‡]+) ?['"‘“(]?[A-Za-z]/
+const NOTE_OPENING =
+  /^(?:\d{1,3}(?!st|nd|rd|th)\.?|[*†‡]{1,2}) ?['"‘“(]?[A-Za-z]/
 
 /** Cuts off small type that ends a page and opens with a note's mark. */
 export function withoutFootnotes(page: Line[], body: Typography): Line[] {

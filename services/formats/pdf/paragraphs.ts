@@ -4,7 +4,7 @@ import {
   commonestSize,
   type Typography,
 } from '@/services/formats/pdf/typography'
-import { kindOfHeading } from '@/services/formats/structure/named-heading'
+import { namesHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
   endsSentence,
@@ -159,6 +159,4 @@ function startsParagraph(
   )
 }
 
-const isHeadingText = (text: string) =>
-  !isProse(text) &&
-  (parseNumberedHeading(text) ?? kindOfHeading(text)) !== undefined
+const isHeadingText = (text: string) => !isProse(text) && namesHeading(text)

@@ -4,6 +4,7 @@ import { Refusal } from '@/services/formats/refusal'
 import { inSteps } from '@/services/formats/steps'
 import {
   type HeadingKind,
+  invitesToPreview,
   kindOfHeading,
 } from '@/services/formats/structure/named-heading'
 import {
@@ -63,7 +64,12 @@ export async function findCandidates(
         !isLongSentence(numbered.rest)
       )
         candidates.push({ at, text, numbered })
-    } else if (isMarked || !endsSentence(text) || looksLikeTitle(text)) {
+    } else if (
+      isMarked ||
+      !endsSentence(text) ||
+      looksLikeTitle(text) ||
+      (block.opensFile && invitesToPreview(text))
+    ) {
       if (text.startsWith('I ') && looksLikeTitle(text))
         opensWithI = {
           at,

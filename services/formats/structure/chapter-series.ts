@@ -75,7 +75,7 @@ export function chooseSeries(
 /** Keeps the members that count on from a neighbour, allowing one missing or misprinted. */
 function inOrder(members: NumberedCandidate[]): NumberedCandidate[] {
   const { numbered } = members[0]
-  if (isChapterHeading(numbered)) return members
+  if (isChapterHeading(numbered)) return withoutRunningHeads(members)
   const numbers = members.map((member) => member.numbered.number)
   const counts = (a: number, b: number) => b - a === 1 || b - a === 2
   const kept = members.filter(
@@ -90,6 +90,15 @@ function inOrder(members: NumberedCandidate[]): NumberedCandidate[] {
   const startsLow = kept.some((member) => member.numbered.number <= 2)
   return startsLow || numbered.word ? kept : []
 }
+
+/** A book converted from a PDF repeats a chapter's heading on each of its pages. */
+const withoutRunningHeads = (members: NumberedCandidate[]) =>
+  members.filter(
+    ({ text, numbered }, i) =>
+      numbered.rest === '' ||
+      numbered.number !== members[i - 1]?.numbered.number ||
+      (text !== members[i - 1].text && text !== members[i + 1]?.text),
+  )
 
 /** Headings in another style that carry the main series' count on. */
 function gapFillers(main: NumberedCandidate[], all: NumberedCandidate[]) {

@@ -32,15 +32,20 @@ export async function chooseOutline(
   measure: Measure,
   checkpoint: Checkpoint,
 ): Promise<ChosenOutline> {
-  const listed = await joinSplitHeadings(
-    outline,
-    measure,
-    stage(checkpoint, 0, 0.1),
-  )
   const inferred = await inferOutline(
     blocks,
     measure,
-    stage(checkpoint, 0.1, 1),
+    stage(checkpoint, 0, 0.9),
+  )
+  // Converters also list the lines of a book's printed contents.
+  const lastUse = new Map(outline.map((entry) => [entry.title, entry]))
+  const listed = await joinSplitHeadings(
+    outline.filter(
+      (entry) =>
+        lastUse.get(entry.title) === entry || !inferred.isInContentsList(entry),
+    ),
+    measure,
+    stage(checkpoint, 0.9, 1),
   )
   await checkpoint(1)
 

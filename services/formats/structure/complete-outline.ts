@@ -25,12 +25,10 @@ export function unlistedHeadings(
   blocks: Block[],
   measure: Measure,
 ): OutlineEntry[] {
-  const listsChapters = listed.some(({ title }) =>
-    isChapterHeading(parseNumberedHeading(title)),
-  )
-  const listsGroups = listed.some(({ title }) =>
-    isGroupHeading(parseNumberedHeading(title)),
-  )
+  const numbering = listed.map(({ title }) => parseNumberedHeading(title))
+  const listsChapters = numbering.some(isChapterHeading)
+  const listsGroups = numbering.some(isGroupHeading)
+  const listedNumbers = new Set(numbering.map((heading) => heading?.number))
   const isNamed = new Set(named)
   const found = inReadingOrder([...chapters, ...named])
   const opening = { title: '', at: 0, depth: listed[0].depth }
@@ -57,8 +55,13 @@ export function unlistedHeadings(
       const { headingLevel, opensFile } = blocks[entry.at]
       const isOwn =
         host !== opening && measure(host.at, entry.at) < OWN_HEADING_REACH
+      const isSkipped =
+        isChapterHeading(numbered) && !listedNumbers.has(numbered?.number)
       const standsOut =
-        headingLevel || opensFile || kindOfHeading(entry.title) === 'end'
+        isSkipped ||
+        headingLevel ||
+        opensFile ||
+        kindOfHeading(entry.title) === 'end'
       const belongs =
         isNamed.has(entry) ||
         (kindOfHeading(host.title) !== 'notes' &&

@@ -34,9 +34,7 @@ export function findContentsLists(
     // After bare entries, a new count with text under it is the story, however short.
     const opensStory =
       candidate.numbered?.number === 1 &&
-      blocks
-        .slice(candidate.at + 1, candidates[i + 1]?.at)
-        .some(({ text }) => isRunningProse(text)) &&
+      hasProse(candidate.at + 1, candidates[i + 1]?.at) &&
       hasBareEntries(runStart, i)
     if (bodies[i] <= thin && !opensStory && i < candidates.length - 1) return
     const run = candidates.slice(runStart, i + 1)
@@ -48,6 +46,10 @@ export function findContentsLists(
       storyHasBegun = true
   })
   return lists
+
+  function hasProse(from: number, to?: number) {
+    return blocks.slice(from, to).some(({ text }) => isRunningProse(text))
+  }
 
   function hasBareEntries(from: number, to: number) {
     return (
@@ -66,9 +68,13 @@ export function findContentsLists(
     }
     if (steps.length === 0) return undefined
     const last = steps[steps.length - 1]
-    if (!isAnnounced && steps.length < 2 && !recurs(last)) return undefined
-    const first = run.find(({ kind, numbered }) => numbered || kind === 'list')
-    return { from: (first ?? last).at, to: last.at + 1 }
+    const first =
+      run.find(({ kind, numbered }) => numbered || kind === 'list') ?? last
+    const isList =
+      isAnnounced ||
+      ((steps.length > 1 || recurs(last)) &&
+        !hasProse(first.at + 1, steps[0].at))
+    return isList ? { from: first.at, to: last.at + 1 } : undefined
   }
 
   function recurs({ at, numbered }: Candidate) {

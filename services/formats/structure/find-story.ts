@@ -2,16 +2,14 @@ import { formatsCopy } from '@/constants/copy/formats'
 import { startOfClosingImprint } from '@/services/formats/structure/imprint'
 import { createMatterJudge } from '@/services/formats/structure/matter-judge'
 import { LONG_PROSE, sum } from '@/services/formats/structure/measure'
+import { isGroupHeading } from '@/services/formats/structure/numbered-heading'
 import type { Section } from '@/services/formats/structure/sections'
 import { splitMatter } from '@/services/formats/structure/split-matter'
+import {
+  earliestStart,
+  latestEnd,
+} from '@/services/formats/structure/story-bounds'
 import { comparable } from '@/services/formats/text/shape'
-
-/** The story has not begun before these, and is over after these. */
-const BEFORE_STORY = /^(?:(?:general )?introduction|(?:table of )?contents)\b/i
-const BEFORE_FIRST_CHAPTER = /dedication|preface|foreword/i
-const AFTER_STORY =
-  /^(?:about the author|acknowledge?ments|afterword|appendix)\b|excerpt|preview|sneak peek|read on for/i
-const MAX_SHARE_BEYOND = 0.2
 
 /** Splits a book into its story and the labels of what surrounds it. */
 export function findStory(
@@ -25,8 +23,8 @@ export function findStory(
   )
   const judge = createMatterJudge(sections, titleKey)
 
-  const from = frontBoundary(sections, total)
-  const to = backBoundary(sections, total)
+  const from = earliestStart(sections, total)
+  const to = latestEnd(sections, total)
   const carries = sections.map(
     (section, i) => i >= from && i < to && judge.carriesStory(section),
   )
@@ -34,8 +32,8 @@ export function findStory(
   const last = carries.lastIndexOf(true)
   if (first < 0) return { story: sections, leftOut: [] }
 
-  const firstNumbered = sections.findIndex(
-    ({ numbered }, i) => numbered && carries[i],
+  const firstChapter = sections.findIndex(
+    (section, i) => carries[i] && isNumberedChapter(section),
   )
   const story: Section[] = []
   const leftOut: string[] = []
@@ -43,7 +41,7 @@ export function findStory(
     const isMatter =
       i < first ||
       i > last ||
-      (i < firstNumbered
+      (i < firstChapter
         ? judge.isCalledMatter(section)
         : judge.isMatterAnywhere(section))
     if (isMatter) {
@@ -68,40 +66,10 @@ export function findStory(
   return { story, leftOut }
 }
 
-/** An essay under a title of its own is still front matter if an introduction follows. */
-function frontBoundary(sections: Section[], total: number): number {
-  let boundary = 0
-  let lastPreliminary = 0
-  let passed = 0
-  for (const [i, { title, kind, numbered, size }] of sections.entries()) {
-    if (kind === 'story' || passed > total * MAX_SHARE_BEYOND) break
-    if (numbered) return Math.max(boundary, lastPreliminary)
-    if (kind && !sections[i].parent) {
-      if (BEFORE_STORY.test(title)) boundary = i
-      if (BEFORE_FIRST_CHAPTER.test(title)) lastPreliminary = i
-    }
-    passed += size
-  }
-  return boundary
-}
-
-/** The first chapter of the author's next book is not this book's last. */
-function backBoundary(sections: Section[], total: number): number {
-  let boundary = sections.length
-  let passed = 0
-  for (let i = sections.length - 1; i > 0; i--) {
-    const { title, kind, numbered, size } = sections[i]
-    if (
-      kind === 'story' ||
-      (numbered?.number ?? 0) > 3 ||
-      passed > total * MAX_SHARE_BEYOND
-    )
-      break
-    if (kind && AFTER_STORY.test(title)) boundary = i
-    passed += size
-  }
-  return boundary
-}
+/** Not "Volume I", which may stand before the preface. */
+const isNumberedChapter = ({ numbered, children }: Section) =>
+  numbered !== undefined &&
+  !(isGroupHeading(numbered) && children.some((child) => child.numbered))
 
 function labelOf(section: Section, isFront: boolean, titleKey: string) {
   const { title, size, kind, blocks } = section

@@ -29,6 +29,7 @@ export type InferredOutline = {
   chapters: OutlineEntry[]
   /** Prologues, prefaces, notes and the like. */
   named: OutlineEntry[]
+  isInContentsList: (entry: { at: number }) => boolean
 }
 
 const CHAPTER_DEPTH = GROUP_WORDS.length + 1
@@ -41,9 +42,9 @@ export async function inferOutline(
 ): Promise<InferredOutline> {
   const all = await findCandidates(blocks, checkpoint)
   const lists = findContentsLists(all, blocks, measure)
-  const candidates = all.filter(
-    ({ at }) => !lists.some(({ from, to }) => at >= from && at < to),
-  )
+  const isInContentsList = ({ at }: { at: number }) =>
+    lists.some(({ from, to }) => at >= from && at < to)
+  const candidates = all.filter((candidate) => !isInContentsList(candidate))
   const series = withoutSectionsOfMatter(
     chooseSeries(candidates.filter(isNumbered), blocks, measure),
     candidates,
@@ -70,7 +71,7 @@ export async function inferOutline(
   // Where no other chapter has a title, a quoted line is the first line of dialogue.
   const hasSubtitles = series
     .map(subtitleOf)
-    .some((text) => text && !opensWithQuote(text))
+    .some((text) => text && (!opensWithQuote(text) || couldBeTitle(text)))
   const titleOf = (candidate: Candidate) => {
     const subtitle = subtitleOf(candidate)
     return subtitle && (hasSubtitles || !opensWithQuote(subtitle))
@@ -129,6 +130,7 @@ export async function inferOutline(
         : [...chapters, ...titledGroups],
     ),
     named,
+    isInContentsList,
   }
 }
 

@@ -6,11 +6,15 @@ import {
   typicalSize,
 } from '@/services/formats/structure/measure'
 import { isMatterTitle } from '@/services/formats/structure/named-heading'
+import { couldBeTitle, looksLikeTitle } from '@/services/formats/text/shape'
 
 const CHAPTER_LEVELS = [1, 2, 3, 4]
 /** Converters split a long file by size; such pieces are not chapters. */
 const SPLIT_BY_SIZE = 100_000
 const MAX_CHAPTER_SHARE = 0.8
+
+const titleOf = ({ text, headingLevel }: Block) =>
+  headingLevel || (couldBeTitle(text) && looksLikeTitle(text)) ? text : ''
 
 /** For unnumbered chapters: the marked headings, or else an EPUB's files. */
 export function outlineByLayout(
@@ -19,9 +23,7 @@ export function outlineByLayout(
 ): OutlineEntry[] {
   const entriesWhere = (starts: (block: Block) => unknown) =>
     blocks.flatMap((block, at) =>
-      starts(block)
-        ? [{ title: block.headingLevel ? block.text : '', at, depth: 0 }]
-        : [],
+      starts(block) ? [{ title: titleOf(block), at, depth: 0 }] : [],
     )
   const sizesOf = (entries: OutlineEntry[]) =>
     sizesUnder(entries, measure).filter(

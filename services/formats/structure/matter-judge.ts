@@ -24,6 +24,9 @@ const MAX_SHARE_AFTER_END = 0.1
 const isMarkedAsMatter = ({ blocks }: Section) =>
   blocks.length > 0 && blocks.every(({ isMatter }) => isMatter)
 
+const isChapterCalledTheEnd = ({ kind, blocks, size }: Section) =>
+  kind === 'end' && size > MAX_PAGE && blocks[0].opensFile
+
 const isImprint = ({ title, blocks, size }: Section) =>
   size < (title === '' ? MAX_PAGE : LONG_PROSE) && hasImprint(blocks)
 
@@ -43,6 +46,9 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
         .map(({ size }) => size),
     ) || Infinity
   const hasNumbers = sections.filter(({ numbered }) => numbered).length > 1
+  const followsChapter = new Set(
+    sections.filter((_, i) => sections[i - 1]?.numbered),
+  )
   const exceeds = (size: number, share: number) =>
     size > total * share && size > MAX_PAGE
 
@@ -66,6 +72,7 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
     const { kind, size, numbered } = section
     if (
       kind === 'story' ||
+      isChapterCalledTheEnd(section) ||
       exceeds(size, kind === 'end' ? MAX_SHARE_AFTER_END : 0.5)
     )
       return false
@@ -104,7 +111,9 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
     if (size > total / 2) return true
     if (isImprint(section)) return false
     const mayBeTitlePage =
-      hasNumbers || title === '' || comparable(title) === titleKey
+      (hasNumbers && !followsChapter.has(section)) ||
+      title === '' ||
+      comparable(title) === titleKey
     const enough = mayBeTitlePage
       ? Math.min(LONG_PROSE, chapterSize / 2)
       : Math.min(LONG_PROSE / 2, chapterSize / 8, pieceSize / 4)

@@ -1,4 +1,5 @@
 import { remembered } from '@/services/formats/remembered'
+import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 
 /**
  * - story: a prologue or an epilogue
@@ -15,6 +16,11 @@ const OWNER =
 /** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
 const TAIL =
   '(?:(?: (?:to|by|on|of|for|from|about|and)\\b| ?[:.,(–—-]| [a-z\\d]\\b| [ivx]+\\b).*)?'
+const READ_ON = '(?:read on|keep reading|turn the page|continue reading) for'
+const INVITATION = new RegExp(
+  `${READ_ON} .*(?:excerpt|extract|preview|peek|first chapter)`,
+  'i',
+)
 
 const whole = (...patterns: string[]) =>
   new RegExp(`^(?:${patterns.join('|')})$`)
@@ -23,7 +29,7 @@ const KINDS: [HeadingKind, RegExp][] = [
   [
     'story',
     whole(
-      '(?:the )?(?:pro|epi)log(?:ue)?\\b.*',
+      '(?:the |bonus |extended )?(?:pro|epi)log(?:ue)?\\b.*',
       `(?:the )?(?:prelude|interlude|finale|coda)${TAIL}`,
       'conclusion',
       'プロローグ|エピローグ',
@@ -56,13 +62,16 @@ const KINDS: [HeadingKind, RegExp][] = [
       `${OWNER}(?:sketch|notice) of the author.*`,
       'biographical (?:sketch|notice).*|(?:the )?life of the author',
       'index|references|extracts|etymology|vocabulary|word list|commentary|synopsis|summary|plot summary|errata|advertisements?',
-      `${OWNER}to the readers?`,
+      `${OWNER}to the readers?|dear readers?|(?:a )?(?:letter|word|message) (?:from the author|to (?:the |my )?readers?)`,
+      'dedicatory (?:letter|epistle)|(?:letter|epistle) (?:dedicatory|of dedication)',
+      '(?:the story )?behind the book|pronunciation guide',
       '(?:suggestions for |suggested )?further reading',
-      "(?:a )?(?:reading group|readers?'?s?|book club|study|discussion|teacher's) (?:guide|questions|notes).*",
-      '(?:topics and )?questions (?:and topics )?for (?:discussion|study).*',
+      "(?:an? (?:\\w+ )?)?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|teacher's) (?:guide|questions|notes).*",
+      '(?:topics (?:and|&) )?questions (?:(?:and|&) topics )?for (?:discussion|study).*',
       '(?:an? )?(?:conversation|interview|q ?& ?a) with .*',
-      '(?:an? |read an |exclusive |bonus |special )*(?:excerpt|preview|sneak peek|sneak preview|teaser)(?: (?:from|of|at)\\b.*|:.*)?',
-      '(?:read on|keep reading|turn the page|continue reading) for .*|coming soon.*',
+      '(?:an? |read an |exclusive |bonus |special |sneak )*(?:excerpt|preview|sneak peek|teaser|sample chapters?)(?: (?:from|of|at)\\b.*|:.*)?',
+      '(?!(?:the|an?) \\w+$).+ (?:excerpt|teaser|sneak peek)|coming soon.*',
+      `${READ_ON} .*|.*${INVITATION.source}.*`,
       'まえがき|あとがき|はじめに|解説|訳者あとがき',
     ),
   ],
@@ -72,6 +81,7 @@ const KINDS: [HeadingKind, RegExp][] = [
       '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|title|frontispiece|front ?matter|back ?matter',
       '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|credits|permissions|disclaimer|licen[cs]e|legal notices?',
       'dedication|epigraph|maps?|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters',
+      '(?:content|trigger) warnings?|playlist|meet the author',
       'about|about (?:the |this )?(?:authors?|translators?|editors?|illustrator|publisher|book|e-?book|edition|series|type).*',
       '(?:also|other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|by the same author.*|also (?:by|available.*)',
       '(?:advance |more )?praise(?: for .*)?|newsletter.*|sign up .*|more info(?:rmation)?|thank you for (?:reading|buying).*',
@@ -81,7 +91,7 @@ const KINDS: [HeadingKind, RegExp][] = [
   ],
 ]
 
-const MAX_LENGTH = 120
+const MAX_LENGTH = 160
 
 /** What a heading such as "Epilogue" or "About the Author" announces. */
 export const kindOfHeading = (title: string) =>
@@ -94,6 +104,13 @@ const kindOfTitle = remembered((title) => {
     .replace(/^[#=[(\s]+|[.:=\])\s]+$/g, '')
   return KINDS.find(([, pattern]) => pattern.test(name))?.[0]
 })
+
+/** "Chapter 3" or "Preface", but not a title that could be any phrase. */
+export const namesHeading = (text: string) =>
+  (parseNumberedHeading(text) ?? kindOfHeading(text)) !== undefined
+
+/** A sentence that heads the preview of another book. */
+export const invitesToPreview = (text: string) => INVITATION.test(text)
 
 export function isMatterTitle(title: string): boolean {
   const kind = kindOfHeading(title)

@@ -50,7 +50,9 @@ export async function learnSpelling(
 
   function withEnding(text: string, next: string): string {
     if (!endsWithHyphen(text))
-      return /[^ ]—$/.test(text.slice(-2)) ? text : `${text} `
+      return /[^ ]—[^ ]/.test(text.slice(-2) + next.slice(0, 2))
+        ? text
+        : `${text} `
     const head = HEAD.exec(text.slice(-LONGEST_WORD))?.[1]
     const tail = TAIL.exec(next)?.[0]
     if (!head) return text.endsWith(' -') ? `${text} ` : text

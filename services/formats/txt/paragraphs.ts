@@ -8,6 +8,7 @@ import {
   couldBeTitle,
   endsSentence,
   looksLikeTitle,
+  startsLowerCase,
 } from '@/services/formats/text/shape'
 import { lineCount, type Stanza } from '@/services/formats/txt/stanzas'
 import type { Checkpoint } from '@/services/pacing'
@@ -17,6 +18,8 @@ const MAX_WRAP = 130
 const SHORT_LINE = 50
 /** Past this many lines, blank lines are not what separates paragraphs. */
 const MAX_PARAGRAPH_LINES = 60
+const BYLINE = /^by [A-Z]/
+const CHAPTER = /^\s*chapter/i
 
 export async function splitParagraphs(
   stanzas: Stanza[],
@@ -46,7 +49,8 @@ function groupLines(lines: string[]): string[][] {
   const opensWithHeading =
     lines[0].length < SHORT_LINE + 30 && isHeadingLine(lines[0])
   const hasShortLine = lines.some(
-    (line, i) => line.length < SHORT_LINE && i < lines.length - 1,
+    (line, i) =>
+      line.length < SHORT_LINE && (i < lines.length - 1 || CHAPTER.test(line)),
   )
   if (!isUnwrapped && !lacksBlankLines && !opensWithHeading && !hasShortLine)
     return [lines]
@@ -55,23 +59,30 @@ function groupLines(lines: string[]): string[][] {
   const headingCount = headings.filter(Boolean).length
   const isList = headingCount > 1 && headingCount >= lines.length / 3
   const width = Math.max(...lines.map((line) => line.length))
+  const halfWidth = Math.min(width, MAX_WRAP) / 2
   const paragraphs: string[][] = []
   let afterHeading = false
   let length = 0
   lines.forEach((line, i) => {
     const previous = i === 0 ? '' : lines[i - 1].trim()
     const afterSentence = endsSentence(previous)
+    // A byline or a title has no full stop, but it stops well short of the margin.
+    const afterShortLine =
+      (isUnwrapped || lacksBlankLines || BYLINE.test(previous)) &&
+      previous.length < halfWidth &&
+      !startsLowerCase(line.trimStart())
     const isHeading: boolean =
       headings[i] &&
       (i === 0 ||
         afterHeading ||
         isList ||
+        afterShortLine ||
         looksLikeTitle(previous) ||
         (afterSentence &&
           (lacksBlankLines ||
             opensWithHeading ||
             isUnwrapped ||
-            /^\s*chapter/i.test(line))))
+            CHAPTER.test(line))))
     const isWrappedTitle =
       afterHeading &&
       !isList &&
@@ -85,6 +96,7 @@ function groupLines(lines: string[]): string[][] {
       length >
         (afterSentence ? MAX_PARAGRAPH_LENGTH / 2 : MAX_PARAGRAPH_LENGTH) ||
       (afterHeading && !isWrappedTitle) ||
+      (afterShortLine && line.length >= halfWidth) ||
       (isUnwrapped && (afterSentence || looksLikeTitle(previous))) ||
       (lacksBlankLines &&
         (afterSentence || looksLikeTitle(previous)) &&
