@@ -21,6 +21,12 @@ describe('the written entries', () => {
     expect(dictionary.size).toBe(entries.length)
   })
 
+  it('give three senses at most', () => {
+    expect(entries.filter(({ gloss }) => gloss.split('；').length > 3)).toEqual(
+      [],
+    )
+  })
+
   it('punctuate their glosses one way', () => {
     const stray = /[;,()～…]|^[、；]|[、；]$|[、；]{2}|（[^）]*(（|$)/
     expect(entries.filter(({ gloss }) => stray.test(gloss))).toEqual([])
