@@ -20,7 +20,14 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/{app,device}/**/*.test.ts?(x)'],
-      moduleNameMapper: alias,
+      moduleNameMapper: {
+        '\\.css$': '<rootDir>/__tests__/support/no-styles.js',
+        ...alias,
+      },
+      setupFiles: ['<rootDir>/__tests__/support/native-modules.js'],
+      transformIgnorePatterns: [
+        '/node_modules/(?!.*(react-native|expo|flash-list|standard-navigation|htmlparser2|entities|dom|@exodus|jschardet))',
+      ],
     },
   ],
 }

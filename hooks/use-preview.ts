@@ -24,6 +24,7 @@ export function usePreview() {
     coverage,
     target,
     words,
+    atLimit: scope.wordsLeftToday === 0,
     /** The word with which the target is reached. */
     lastNeeded: reachable ? keyWords[wordsToTarget - 1].lemma : undefined,
   }

@@ -4,29 +4,35 @@ import { useStore } from 'zustand'
 import { commonCopy } from '@/constants/copy/common'
 import { formatDueTime } from '@/constants/copy/review'
 import { wordsCopy } from '@/constants/copy/words'
+import { clockStore } from '@/controllers/stores/clock.store'
 import {
   vocabularyStore,
   wordActions,
 } from '@/controllers/stores/vocabulary.store'
 import { reported } from '@/utils/toast.helpers'
 
-import { useToday } from './use-clock'
 import { useConfirmation } from './use-confirmation'
 import { useRecallCard } from './use-flash-card'
+import { useFocusedStore } from './use-focused-store'
 
 export function useWordDetail() {
   const [opened, open] = useState<string>()
   const shown = useRecallCard(
     useStore(vocabularyStore, ({ words }) => words.get(opened ?? '')),
   )
-  const today = useToday()
+  const { now, today } = useFocusedStore(clockStore)
   const { question, ask } = useConfirmation()
   if (!shown) return { open }
 
   const { lemma, state, dueAt } = shown.word
   const close = () => open(undefined)
   const tags = [commonCopy.states[state]]
-  if (dueAt) tags.push(wordsCopy.nextDue(formatDueTime(dueAt, today)))
+  if (dueAt)
+    tags.push(
+      new Date(dueAt) <= now
+        ? wordsCopy.dueNow
+        : wordsCopy.nextDue(formatDueTime(dueAt, today)),
+    )
   const actions = {
     state,
     onReset: () => reported(wordActions.reset(lemma)),

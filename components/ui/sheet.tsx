@@ -34,6 +34,9 @@ const Handle = () => (
   <View className='my-3 h-1 w-10 self-center rounded-full bg-gray-200' />
 )
 
+/** The default spring settles slowly, and the screen takes no tap until it has. */
+const SLIDE = { duration: 200 }
+
 type Props = PropsWithChildren<{ label: string; onClose: () => void }>
 
 /** Open while mounted. The Modal covers the tab bar, holds the focus and takes Android's back. */
@@ -52,6 +55,8 @@ export function Sheet({ label, onClose, children }: Props) {
         <BottomSheet
           ref={sheet}
           enablePanDownToClose
+          overDragResistanceFactor={0}
+          animationConfigs={SLIDE}
           topInset={top + 48}
           accessible={false}
           accessibilityRole={null}

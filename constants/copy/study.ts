@@ -54,7 +54,7 @@ export const studyCopy = {
   learn: '覚える',
   undo: 'ひとつ前の回答を取り消す',
   limit: '今日の新出語は上限です',
-  limitHint: '続きは明日の0時から。上限は設定で変えられます。',
+  limitHint: '続きは明日。上限は設定で変えられます。',
   finishEarly: 'ここまでにする',
 }
 

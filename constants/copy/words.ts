@@ -8,6 +8,7 @@ export const wordsCopy = {
   noMatch: '条件に合う単語はありません',
   noMatchHint: '検索語や絞り込みを変えてみてください。',
   nextDue: (time: string) => `次の復習 ${time}`,
+  dueNow: 'いま復習できます',
   reset: '未学習に戻す',
   markKnown: '習得済みにする',
   remove: '単語を削除',

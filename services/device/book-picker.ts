@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
 import { getDocumentAsync } from 'expo-document-picker'
+import { Platform } from 'react-native'
 
 import { MAX_FILE_BYTES } from '@/services/formats/limits'
 import type { BookFile } from '@/services/import/book-file'
@@ -8,6 +9,8 @@ import { fail, type Outcome, succeed } from '@/services/outcome'
 import { clearPickedFiles, readPickedFile } from './files'
 
 const BOOK_TYPES = ['text/plain', 'application/epub+zip', 'application/pdf']
+/** Many of Android's file providers give an EPUB no better type. */
+const UNTYPED = 'application/octet-stream'
 
 const toHex = (hash: ArrayBuffer) =>
   Array.from(new Uint8Array(hash), (byte) =>
@@ -19,7 +22,7 @@ export async function pickBookFile(): Promise<
 > {
   try {
     const picked = await getDocumentAsync({
-      type: BOOK_TYPES,
+      type: Platform.OS === 'android' ? [...BOOK_TYPES, UNTYPED] : BOOK_TYPES,
       copyToCacheDirectory: true,
       base64: false,
     })

@@ -5,11 +5,21 @@ import { DAILY_LIMIT_RANGE, TARGET_RANGE } from '@/constants/ranges'
 /** Raise it, with a migration, whenever a stored shape changes. */
 export const STORAGE_FORMAT = 1
 
-const between = (least: number, most = Number.MAX_SAFE_INTEGER) =>
-  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most))
+// Every word is checked at launch, and on Hermes a `pipe` costs several times a `custom`.
+const between = (least: number, most = Infinity) =>
+  v.custom<number>(
+    (value) =>
+      typeof value === 'number' &&
+      value % 1 === 0 &&
+      value >= least &&
+      value <= most,
+  )
+const matching = (pattern: RegExp) =>
+  v.custom<string>((value) => typeof value === 'string' && pattern.test(value))
+
 const count = between(0)
-const instant = v.pipe(v.string(), v.isoTimestamp())
-const localDate = v.pipe(v.string(), v.isoDate())
+const instant = matching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)
+const localDate = matching(v.ISO_DATE_REGEX)
 const stage = between(0, 6)
 
 export const ProfileSchema = v.object({

@@ -9,20 +9,23 @@ export const localDate = (time: Date | dayjs.Dayjs) =>
 export const addDays = (date: string, days: number) =>
   localDate(dayjs(`${date}T12:00`).add(days, 'day'))
 
+/** A date alone is parsed as UTC, where every day is as long as the next. */
+const dayNumber = (date: string) => Date.parse(date) / 86_400_000
+
 export function currentStreak(activityDays: readonly string[], today: string) {
-  const active = new Set(activityDays)
-  let day = active.has(today) ? today : addDays(today, -1)
+  const active = new Set(activityDays.map(dayNumber))
+  const last = dayNumber(today) - (activityDays.includes(today) ? 0 : 1)
   let streak = 0
-  for (; active.has(day); day = addDays(day, -1)) streak++
+  while (active.has(last - streak)) streak++
   return streak
 }
 
 export function longestStreak(activityDays: readonly string[]) {
-  const days = [...activityDays].sort()
+  const days = [...activityDays].sort().map(dayNumber)
   let longest = 0
   let run = 0
   days.forEach((day, index) => {
-    run = index > 0 && addDays(days[index - 1], 1) === day ? run + 1 : 1
+    run = days[index - 1] === day - 1 ? run + 1 : 1
     longest = Math.max(longest, run)
   })
   return longest

@@ -10,11 +10,8 @@ import { Section } from '@/components/ui/section'
 import { Sheet } from '@/components/ui/sheet'
 import { Body, Title } from '@/components/ui/text'
 import { commonCopy } from '@/constants/copy/common'
-import {
-  creditsCopy,
-  exportCopy,
-  settingsCopy as copy,
-} from '@/constants/copy/settings'
+import { creditsCopy } from '@/constants/copy/credits'
+import { exportCopy, settingsCopy as copy } from '@/constants/copy/settings'
 import { DAILY_LIMIT_RANGE, TARGET_RANGE } from '@/constants/ranges'
 import { ROUTES } from '@/constants/routes'
 import { useReminder } from '@/hooks/use-reminder'

@@ -2,6 +2,7 @@ import { BookWordSheet } from '@/components/preview/book-word-sheet'
 import { PreviewSummary } from '@/components/preview/preview-summary'
 import { SortingRow } from '@/components/preview/sorting-row'
 import { TargetLine } from '@/components/preview/target-line'
+import { LimitBanner } from '@/components/study/limit-banner'
 import { Button } from '@/components/ui/button'
 import { List, ListNote } from '@/components/ui/list'
 import { Notice } from '@/components/ui/notice'
@@ -11,13 +12,29 @@ import { usePreview } from '@/hooks/use-preview'
 import { goBack } from '@/utils/navigation.helpers'
 
 export default function PreviewScreen() {
-  const { title, words, coverage, target, lastNeeded, rowOf, sheet, start } =
-    usePreview()
+  const {
+    title,
+    words,
+    coverage,
+    target,
+    lastNeeded,
+    rowOf,
+    sheet,
+    start,
+    atLimit,
+  } = usePreview()
   return (
     <Screen
       title={title}
       onBack={goBack}
-      footer={words.length > 0 && <Button {...start} />}>
+      footer={
+        words.length > 0 && (
+          <>
+            {atLimit && <LimitBanner />}
+            <Button {...start} />
+          </>
+        )
+      }>
       <PreviewSummary coverage={coverage} />
       {words.length === 0 ? (
         <Notice

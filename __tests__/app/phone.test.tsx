@@ -1,0 +1,151 @@
+import { readFileSync } from 'node:fs'
+
+import { userEvent } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
+import * as Notifications from 'expo-notifications'
+import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library'
+import { shareAsync } from 'expo-sharing'
+import { speak } from 'expo-speech'
+
+import { launchActions } from '@/controllers/launch'
+import { profileActions } from '@/controllers/stores/profile.store'
+import { shelfStore } from '@/controllers/stores/shelf.store'
+import { openDisk } from '@/services/device/disk'
+import { newId } from '@/services/device/ids'
+import { metadataLookup } from '@/services/device/metadata'
+
+import { EMMA, metadataStandIn } from '../support/metadata-stand-in'
+import { offerFile } from '../support/picker'
+
+// The first test compiles every screen.
+jest.setTimeout(300_000)
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
+const sees = async (text) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen()
+
+async function tap(label) {
+  await wait(400)
+  await userEvent.press(await screen.findByLabelText(label))
+}
+
+async function importSample() {
+  offerFile(
+    'lantern.txt',
+    readFileSync('samples/the-lantern-keeper.txt', 'utf8'),
+  )
+  await tap('本を取り込む')
+  await sees('取り込みました')
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks()
+  await launchActions.open(openDisk, newId)
+  await profileActions.update({ levelRank: 3000 })
+  renderRouter('./app')
+  await sees('本を取り込んでください')
+})
+
+it("imports, studies, exports and deletes through the phone's own modules", async () => {
+  await importSample()
+  await tap('保存して開く')
+  await tap('今の章を予習')
+  await tap(/語を学習$/)
+  const { children: lemma } = (await screen.findByTestId('headword')).props
+  await tap(/発音を聞く/)
+  expect(speak.mock.calls).toEqual([[lemma, { language: 'en-US' }]])
+  await tap('覚える')
+  for (let i = 0; i < 3; i++) await tap('戻る')
+
+  await tap('復習')
+  await tap('意味を見る')
+  await tap(/^覚えた/)
+  await sees('今日の復習は完了')
+  await tap('単語')
+  await sees(lemma)
+  await tap('記録')
+  expect(await screen.findByLabelText('連続学習 1日')).toBeOnTheScreen()
+
+  await tap('設定')
+  await tap('単語の書き出し')
+  await tap('書き出す')
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled())
+  const exported = new File(shareAsync.mock.lastCall[0])
+  expect(await exported.text()).toContain(`\r\n${lemma},`)
+
+  await tap('戻る')
+  await tap('すべてのデータを削除')
+  await tap('すべて削除する')
+  await sees('読む前に、その本の単語を')
+  expect(exported.exists).toBe(false)
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
+})
+
+it('turns the reminder on only with permission', async () => {
+  const toggle = async (granted) => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted })
+    await userEvent.press(screen.getByText('復習のリマインダー'))
+  }
+  await tap('設定')
+  await toggle(false)
+  await sees('通知が許可されていません')
+  expect(screen.getByRole('switch')).not.toBeChecked()
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled()
+
+  await toggle(true)
+  expect(screen.getByRole('switch')).toBeChecked()
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1)
+})
+
+describe('looking up details', () => {
+  const book = () => shelfStore.getState().books[0]
+
+  async function lookUp(answer) {
+    jest
+      .spyOn(metadataLookup, 'find')
+      .mockImplementation(metadataStandIn(answer).find)
+    await importSample()
+    const before = book()
+    await tap('書籍情報を調べる')
+    return before
+  }
+
+  it('fills in what is found', async () => {
+    await lookUp('record')
+    expect(screen.getByLabelText('タイトル')).toHaveDisplayValue('Emma')
+    expect(book()).toMatchObject(EMMA)
+  })
+
+  it.each([
+    ['offline', 0, 'オフラインです'],
+    ['silent', 10_000, 'オフラインです'],
+    ['empty', 0, '書籍情報は取得できませんでした'],
+  ])(
+    'keeps the book as typed when the service is %s',
+    async (answer, ms, message) => {
+      const before = await lookUp(answer)
+      await wait(ms)
+      await sees(message)
+      expect(book()).toEqual(before)
+    },
+  )
+
+  it('never blocks the import', async () => {
+    await lookUp('silent')
+    await tap('保存して開く')
+    await sees('本全体を学習')
+  })
+})
+
+it('shows a crash in Japanese, with a way back', async () => {
+  jest.spyOn(console, 'error').mockReturnValue()
+  await importSample()
+  const { books } = shelfStore.getState()
+  act(() =>
+    shelfStore.setState({ books: [{ ...books[0], currentChapterIndex: 99 }] }),
+  )
+  await tap('保存して開く')
+  await sees('問題が発生しました')
+  await tap('本棚に戻る')
+  expect(await screen.findByTestId('book-card')).toBeOnTheScreen()
+})

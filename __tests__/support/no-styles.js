@@ -1,0 +1,1 @@
+// Metro compiles global.css; Jest gets this in its place.
