@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process'
+import { execFile, spawnSync } from 'node:child_process'
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
@@ -10,13 +10,27 @@ import { packInput, readAnswer } from './protocol'
 export type Finished<Output> = { output: Output; peakBytes: number }
 
 const BINARIES: Partial<Record<NodeJS.Platform, string>> = {
+  linux: 'linux64-bin/hermes',
   darwin: 'osx-bin/hermes',
   win32: 'win64-bin/hermes.exe',
 }
 const HERMES = resolve(
   'node_modules/hermes-engine-cli',
-  BINARIES[process.platform] ?? 'linux64-bin/hermes',
+  BINARIES[process.platform] ?? 'none',
 )
+
+/**
+ * Why Hermes cannot run here, if it cannot. Where the package has a binary, a
+ * failure to start is a fault, and is left to fail.
+ */
+export function whyNoHermes() {
+  const { platform, arch } = process
+  // The Mac's binary is universal, and other Arm machines may emulate x86-64.
+  const runs = () => spawnSync(HERMES, ['-version']).status === 0
+  return (platform in BINARIES && arch === 'x64') || runs()
+    ? undefined
+    : `hermes-engine-cli has no binary that runs on ${platform} ${arch}`
+}
 
 const execute = (program: string, args: string[], env?: object) =>
   promisify(execFile)(program, args, {
