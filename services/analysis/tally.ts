@@ -1,7 +1,7 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Checkpoint } from '@/services/pacing'
 
-import { type BookLemma, MAX_SENTENCE_REFS } from './book-lemma'
+import { MAX_SENTENCE_REFS } from './book-lemma'
 import { type ChapterRange, inChapterSlices } from './chapter-slices'
 import { createReadingChooser } from './homographs'
 import { isNamePart } from './name-parts'
@@ -22,7 +22,7 @@ export type Tally = {
 }
 
 /** The numbers in a ref, and in a row. */
-const WIDTH = 3
+export const WIDTH = 3
 
 /** Walks the book once, and counts each word under its lemma. */
 export async function tallyLemmas(
@@ -108,26 +108,4 @@ export async function tallyLemmas(
 
   await inChapterSlices(runs.countByChapter, checkpoint, count)
   return tally
-}
-
-/** The lists are cut from one buffer, which costs far less than growing each. */
-export function toBookLemma(
-  lemma: string,
-  id: number,
-  { totals, refs, rows, firstRows }: Tally,
-  buffer: number[],
-): BookLemma {
-  let length = 0
-  for (let row = firstRows[id]; row !== 0; row = rows[row + 2]) {
-    buffer[length++] = rows[row]
-    buffer[length++] = rows[row + 1]
-  }
-  const countByChapter = buffer.slice(0, length)
-
-  const countTotal = totals[id]
-  const firstRef = id * MAX_SENTENCE_REFS * WIDTH
-  length = Math.min(countTotal, MAX_SENTENCE_REFS) * WIDTH
-  for (let i = 0; i < length; i++) buffer[i] = refs[firstRef + i]
-  const sentenceRefs = buffer.slice(0, length)
-  return { lemma, countTotal, countByChapter, sentenceRefs }
 }
