@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { Badge } from '@/components/ui/badge'
 import { Chevron } from '@/components/ui/row'
-import { Tappable } from '@/components/ui/tappable'
+import { spokenAs, Tappable } from '@/components/ui/tappable'
 import { Caption, Label } from '@/components/ui/text'
 import { bookCopy } from '@/constants/copy/book'
 import type { ChapterCoverage } from '@/services/study/chapters'
@@ -18,11 +18,11 @@ type Props = {
 export function ChapterRow({ chapter, target, badge, onPress }: Props) {
   const { title, percent, unknownWords } = chapter
   const unknown = bookCopy.unknownWords(unknownWords)
-  const spoken = [title, badge, bookCopy.coverageOf(percent), unknown]
+  const spoken = [title, badge, unknown, bookCopy.known(percent)]
   return (
     <Tappable
       testID='chapter-row'
-      label={spoken.filter(Boolean).join('、')}
+      label={spokenAs(spoken)}
       className='min-h-16 flex-row items-center gap-2 bg-white px-4 py-3'
       onPress={onPress}>
       <View className='flex-1 gap-0.5'>

@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Chevron } from '@/components/ui/row'
-import { Tappable } from '@/components/ui/tappable'
+import { spokenAs, Tappable } from '@/components/ui/tappable'
 import { Caption, Headword, Label } from '@/components/ui/text'
 import { bookCopy, describeDistance } from '@/constants/copy/book'
 import { libraryCopy } from '@/constants/copy/library'
@@ -25,19 +25,23 @@ type Props = {
 export function BookCard({ book, status, coverage, shortcuts, onOpen }: Props) {
   const ready = status === 'ready'
   const broken = status === 'failed' || status === 'damaged'
+  const state = `${book.format.toUpperCase()}・${libraryCopy.status[status]}`
   const figures = coverage
     ? [bookCopy.coverageOf(coverage.percent), describeDistance(coverage)]
     : []
   const [percent = bookCopy.coverage, wordsLeft] = figures
   return (
     <Card testID='book-card'>
+      {/* Outside the button, whose name would otherwise have to start with the initial. */}
+      <View className='absolute left-4 top-4'>
+        <BookCover book={book} />
+      </View>
       <Tappable
-        label={[book.title, libraryCopy.status[status], ...figures].join('、')}
+        label={spokenAs([book.title, book.author, state, ...figures])}
         className='gap-3'
         disabled={!ready}
         onPress={onOpen}>
-        <View className='flex-row items-center gap-3'>
-          <BookCover book={book} />
+        <View className='min-h-[68px] flex-row items-center gap-3 pl-[60px]'>
           <View className='flex-1 gap-0.5'>
             <Headword numberOfLines={3} className='leading-snug'>
               {book.title}
@@ -46,7 +50,7 @@ export function BookCard({ book, status, coverage, shortcuts, onOpen }: Props) {
               <Caption numberOfLines={1}>{book.author}</Caption>
             ) : null}
             <Caption className={broken ? 'text-red-600' : undefined}>
-              {book.format.toUpperCase()}・{libraryCopy.status[status]}
+              {state}
             </Caption>
           </View>
           {ready && <Chevron />}

@@ -24,6 +24,10 @@ function registerTap({ nativeEvent }: GestureResponderEvent, once: boolean) {
   return true
 }
 
+/** One label from a row's texts, in the order shown, which is what voice control matches. */
+export const spokenAs = (texts: (string | undefined)[]) =>
+  texts.filter(Boolean).join('、 ')
+
 export type TappableProps = Omit<PressableProps, 'onPress' | 'disabled'> & {
   label: string
   onPress: () => void

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 
-import { Tappable } from '@/components/ui/tappable'
+import { spokenAs, Tappable } from '@/components/ui/tappable'
 import { Caption, Headword } from '@/components/ui/text'
 import { commonCopy } from '@/constants/copy/common'
 import type { WordState } from '@/services/storage/records'
@@ -25,11 +25,11 @@ export function WordRow({
   children,
 }: Props) {
   const times = count === undefined ? undefined : commonCopy.times(count)
-  const spoken = [lemma, gloss, times, state && commonCopy.states[state]]
+  const spoken = [lemma, times, gloss, state && commonCopy.states[state]]
   return (
     <View testID='word-row' className='flex-row items-center gap-2 px-4'>
       <Tappable
-        label={spoken.filter(Boolean).join('、')}
+        label={spokenAs(spoken)}
         className='min-h-16 flex-1 flex-row items-center gap-2 py-2.5'
         onPress={onOpen}>
         <View className='flex-1'>

@@ -9,6 +9,7 @@ export const unitOf = ({ division }: Pick<Book, 'division'>) =>
 export const bookCopy = {
   coverage: 'カバー率',
   coverageOf: (percent: number) => `カバー率 ${formatPercent(percent)}`,
+  known: (percent: number) => `${formatPercent(percent)} をカバー`,
   coverageMeaning: 'カバー率は、知っている単語の割合です。',
   targetMet: '目標達成',
   wordsLeft: ({ wordsToTarget }: Coverage) =>

@@ -3,10 +3,20 @@ import { readFileSync } from 'node:fs'
 import { expect, test as base } from '@playwright/test'
 
 import pool from '../../assets/level-check.json'
+import { seed, stored } from './database'
 
 export const SAMPLE = {
   name: 'The Lantern Keeper.txt',
   bytes: readFileSync('samples/the-lantern-keeper.txt'),
+}
+
+const PROFILE = {
+  levelRank: 3000,
+  targetCoverage: 95,
+  dailyNewLimit: 20,
+  activityDays: [],
+  newAddedToday: 0,
+  newAddedDate: '',
 }
 
 const BANDS = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000]
@@ -103,27 +113,30 @@ export function driverOf(page) {
       await expect(byId('current-chapter')).toHaveText(title)
     },
 
-    /** A store's records, as the browser holds them. */
-    stored: (store) =>
-      page.evaluate(async (prefix) => {
-        const settled = (request) =>
-          new Promise(
-            (resolve) => (request.onsuccess = () => resolve(request.result)),
-          )
-        const database = await settled(
-          indexedDB.open('book-vocabulary-builder'),
-        )
-        const values = await settled(
-          database
-            .transaction('records')
-            .objectStore('records')
-            .getAll(IDBKeyRange.bound(`${prefix}/`, `${prefix}/\uffff`)),
-        )
-        database.close()
-        return values.map((value) =>
-          typeof value === 'string' ? JSON.parse(value) : 'bytes',
-        )
-      }, store),
+    async grade(name) {
+      await tap('意味を見る')
+      await tap(new RegExp(`^${name}`))
+      await expect(byId('gloss')).toBeHidden()
+    },
+
+    /** From Book detail or the Library, through the preview to the first card. */
+    async study(from = '今の章を予習') {
+      await tap(from)
+      await tap(/語を学習$/)
+      await expect(byId('headword')).toBeVisible()
+    },
+
+    /** Opens the app as a reader who has done the level check. */
+    async start(profile = {}, records = {}) {
+      await seed(page, {
+        'profile/format': 1,
+        'profile/profile': { ...PROFILE, ...profile },
+        ...records,
+      })
+      await page.goto('/')
+    },
+
+    stored: (store) => stored(page, store),
   }
 }
 

@@ -1,0 +1,37 @@
+import { expect, test } from './support/app'
+
+test('a damaged record is reported, and the app opens', async ({ app }) => {
+  await app.start({}, { 'words/lantern': { lemma: 'lantern' } })
+  await expect(app.text('読み取れない記録1件')).toBeVisible()
+  await app.tap('閉じる')
+  await expect(app.button('本を取り込む')).toBeVisible()
+})
+
+test('data from a newer app asks for an update', async ({ app }) => {
+  await app.start({}, { 'profile/format': 2 })
+  await expect(app.text('アプリの更新が必要です')).toBeVisible()
+})
+
+test('a crash and a wrong address both lead back to the Library', async ({
+  app,
+  page,
+}) => {
+  await app.start()
+  await app.importBook()
+  const [book] = await app.stored('books')
+  await app.start(
+    {},
+    { [`books/${book.id}`]: { ...book, currentChapterIndex: 99 } },
+  )
+
+  for (const [address, message] of [
+    [`/book/${book.id}`, '問題が発生しました'],
+    ['/book/gone', 'ページが見つかりません'],
+    ['/nowhere', 'ページが見つかりません'],
+  ]) {
+    await page.goto(address)
+    await expect(app.text(message)).toBeVisible()
+    await app.tap('本棚に戻る')
+    await expect(app.byId('book-card')).toBeVisible()
+  }
+})
