@@ -6,7 +6,6 @@ export const formatsCopy = {
   notes: '注',
   gutenberg: 'Project Gutenberg の案内・ライセンス',
   opening: '冒頭',
-  untitled: '見出しなし',
   untitledAt: (percent: number) => `見出しなし（${percent}%〜）`,
   partByPages: (part: number, first: number, last: number) =>
     `パート${part}（p.${first === last ? first : `${first}–${last}`}）`,

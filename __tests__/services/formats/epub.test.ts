@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
 import { strFromU8, unzipSync, zipSync } from 'fflate'
 
 import { type EpubFile, makeEpub } from '@/__tests__/support/make-epub'
@@ -382,6 +385,21 @@ it.each([
   expect(book.chapters.pop()).toEqual({ title, text })
 })
 
+it('keeps the short pieces of a collection in numbered books', async () => {
+  const songs = [...'ABCDEFGHIJ'].map((letter) =>
+    page(`Song of ${letter}`, prose('heron', 4)),
+  )
+  const files = [
+    page('Book I', ''),
+    ...songs.slice(0, 5),
+    page('Book II', ''),
+    ...songs.slice(5),
+  ]
+  expect(titlesOf(await read(makeEpub({ files })))).toEqual(
+    songs.map(({ title }) => title),
+  )
+})
+
 it('keeps each story of an anthology that has matter between them', async () => {
   const titles = [...'ABCDEFGH'].map((letter) => `Song of ${letter}`)
   const files = titles.flatMap((title) => [
@@ -515,6 +533,18 @@ describe('the container', () => {
       'The Ford.epub',
     )
     expect([book.title, book.author]).toEqual(['The Ford', undefined])
+  })
+
+  it('refuses a zip that needs a password', async () => {
+    const zip = Buffer.from(makeEpub({ files }))
+    const flags = zip.lastIndexOf('META-INF/container.xml') - 38
+    zip[flags] |= 1
+    expect(await failureOf(new Uint8Array(zip))).toBe('password')
+  })
+
+  it('reads a book in the ZIP64 format', async () => {
+    const file = readFileSync(join(__dirname, 'fixtures/zip64.epub'))
+    expect(await textOf(new Uint8Array(file))).toBe(whole)
   })
 
   it('does not take an obfuscated font for DRM', async () => {

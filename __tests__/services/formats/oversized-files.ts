@@ -75,6 +75,17 @@ export const OVERSIZED: [
     () => epubWith(times(limits.MAX_HEADINGS + 1, () => LINK)),
   ],
   [
+    'too many files in the zip',
+    'file-too-large',
+    () =>
+      makeEpub({
+        files: [{ body: 'He came.' }],
+        entries: Object.fromEntries(
+          times(limits.MAX_ZIP_ENTRIES, (n) => [`${n}.jpg`, '']),
+        ),
+      }),
+  ],
+  [
     'a chapter that unzips to 4 GB',
     'file-too-large',
     () => declaring(4e9, 'OEBPS/c1.xhtml'),

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
 import { makePdf, PDF_LAYOUT, type PdfLine } from '@/__tests__/support/make-pdf'
 
 import {
@@ -290,6 +293,11 @@ describe('lines', () => {
       ]),
     ).toBe(`${LEAD} river. ${lines[0]}\n${lines[1]} ${lines[2]}\n${lines[3]}`)
   })
+})
+
+it('reads a file whose password only restricts copying', async () => {
+  const file = readFileSync(join(__dirname, 'fixtures/owner-locked.pdf'))
+  expect(await textOf(new Uint8Array(file))).toContain('heron')
 })
 
 describe('refusals', () => {

@@ -140,6 +140,14 @@ describe.each([
     expect(leftOut).toEqual([expect.stringMatching(/^(contents|目次)$/i)])
   })
 
+  it('leaves out a contents list that ends with "Chapter the Last"', () => {
+    const headings = [...titled, 'Chapter the Last']
+    return expectChapters(
+      paragraphs('Contents', ...headings, 'Home again.', bookOf(headings)),
+      headings,
+    )
+  })
+
   it('leaves out a contents list at the end', () =>
     expectChapters(
       paragraphs(bookOf(titled), 'Contents', titled.join('\n')),
@@ -277,7 +285,7 @@ it('finds a heading under a byline in a file with no blank lines', async () => {
 it('finds a heading that has lost the blank line above it', async () => {
   const ending = 'The miller was out by the river before the sun had risen.'
   const book = await read(
-    paragraphs('Chapter 1', `${ending}\nChapter 2`, heron),
+    paragraphs('Chapter 1', `_${ending}_\nChapter 2`, heron),
   )
   expect(textsOf(book)).toEqual([ending, heron])
 })

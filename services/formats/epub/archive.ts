@@ -7,8 +7,7 @@ import {
 } from '@/services/formats/epub/zip-directory'
 import { MAX_XML_BYTES } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { inSlices } from '@/services/formats/steps'
-import { type Checkpoint, stage } from '@/services/pacing'
+import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
 /** Finds an entry by its path, or by a link to it from the file at `base`. */
 export type Archive = (href: string, base?: string) => ZipEntry | undefined

@@ -8,7 +8,6 @@ import {
 } from '@/services/formats/epub/element-roles'
 import { MAX_MARKUP_DEPTH } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { inSlices } from '@/services/formats/steps'
 import { namesHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
@@ -21,7 +20,7 @@ import {
   startsLowerCase,
 } from '@/services/formats/text/shape'
 import { tidy } from '@/services/formats/text/tidy'
-import type { Checkpoint } from '@/services/pacing'
+import { type Checkpoint, inSlices } from '@/services/pacing'
 
 /** What holds for the text inside an element. */
 type Scope = {

@@ -1,4 +1,4 @@
-import '@/services/formats/engine/install-text-decoder'
+import '@/services/formats/text/install-text-decoder'
 
 /**
  * pdf.js reads pages ahead and never awaits the damaged ones. A phone ignores

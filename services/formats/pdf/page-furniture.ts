@@ -1,7 +1,7 @@
-import { addToGroup } from '@/services/formats/groups'
+import { addToGroup } from '@/services/formats/add-to-group'
+import { inSteps } from '@/services/formats/in-steps'
 import type { Line } from '@/services/formats/pdf/lines'
 import { isSmallType, type Typography } from '@/services/formats/pdf/typography'
-import { inSteps } from '@/services/formats/steps'
 import { isProse } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 

@@ -1,7 +1,7 @@
 import type { Block } from '@/services/formats/draft'
+import { inSteps } from '@/services/formats/in-steps'
 import { MAX_HEADINGS } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { inSteps } from '@/services/formats/steps'
 import {
   type HeadingKind,
   invitesToPreview,

@@ -1,5 +1,5 @@
+import { addToGroup } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
-import { addToGroup } from '@/services/formats/groups'
 import type { NumberedCandidate } from '@/services/formats/structure/candidates'
 import {
   type Measure,

@@ -5,6 +5,7 @@ import {
   type NumberedCandidate,
 } from '@/services/formats/structure/candidates'
 import { type Measure, typicalSize } from '@/services/formats/structure/measure'
+import { THE_LAST } from '@/services/formats/structure/numbered-heading'
 import { isRunningProse } from '@/services/formats/text/shape'
 
 /** An entry may be followed by a summary of its chapter. */
@@ -88,7 +89,8 @@ export function findContentsLists(
 function countingSteps(run: NumberedCandidate[]): Candidate[] {
   const latest = new Map<string, number>()
   return run.filter(({ numbered: { word, number } }) => {
-    const follows = latest.get(word) === number - 1
+    const follows =
+      number === THE_LAST ? latest.has(word) : latest.get(word) === number - 1
     latest.set(word, number)
     return follows
   })

@@ -20,6 +20,7 @@ const OPENING_ESSAY = /introduction|preface|foreword/i
 const PLAIN_NOTES = /foot|end|transcriber/i
 /** More than this after "The End" is another story, not advertisements. */
 const MAX_SHARE_AFTER_END = 0.1
+const MIN_NUMBERED_SHARE = 0.2
 
 const isMarkedAsMatter = ({ blocks }: Section) =>
   blocks.length > 0 && blocks.every(({ isMatter }) => isMatter)
@@ -45,7 +46,12 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
         )
         .map(({ size }) => size),
     ) || Infinity
-  const hasNumbers = sections.filter(({ numbered }) => numbered).length > 1
+  const numberedCount = sections.filter(({ numbered }) => numbered).length
+  const titledCount = sections.filter(
+    ({ title, kind }) => title && !kind,
+  ).length
+  const numbersItsChapters =
+    numberedCount > Math.max(1, titledCount * MIN_NUMBERED_SHARE)
   const followsChapter = new Set(
     sections.filter((_, i) => sections[i - 1]?.numbered),
   )
@@ -111,7 +117,7 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
     if (size > total / 2) return true
     if (isImprint(section)) return false
     const mayBeTitlePage =
-      (hasNumbers && !followsChapter.has(section)) ||
+      (numbersItsChapters && !followsChapter.has(section)) ||
       title === '' ||
       comparable(title) === titleKey
     const enough = mayBeTitlePage

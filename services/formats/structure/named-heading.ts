@@ -61,7 +61,7 @@ const KINDS: [HeadingKind, RegExp][] = [
       `(?!note$)${OWNER}notes?(?: (?:to|on|from|about|by) .*)?`,
       `${OWNER}(?:sketch|notice) of the author.*`,
       'biographical (?:sketch|notice).*|(?:the )?life of the author',
-      'index|references|extracts|etymology|vocabulary|word list|commentary|synopsis|summary|plot summary|errata|advertisements?',
+      '(?:index|references|extracts|etymology|vocabulary|word list|commentary|synopsis|(?:plot )?summary|errata|advertisements?)(?: \\(.*)?',
       `${OWNER}to the readers?|dear readers?|(?:a )?(?:letter|word|message) (?:from the author|to (?:the |my )?readers?)`,
       'dedicatory (?:letter|epistle)|(?:letter|epistle) (?:dedicatory|of dedication)',
       '(?:the story )?behind the book|pronunciation guide',

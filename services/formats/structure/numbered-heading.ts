@@ -55,6 +55,9 @@ const OTHER_WORDS = [
   'essay',
 ]
 
+/** The number given to "Chapter the Last". */
+export const THE_LAST = 999
+
 export const MAX_HEADING_LENGTH = 320
 const WORD = `(${[...GROUP_WORDS, ...CHAPTER_WORDS, ...OTHER_WORDS].join('|')})`
 const REST = '(\\s*[.:)\\]–—-]*\\s*)(.*)$'
@@ -93,7 +96,7 @@ const parse = remembered((line): NumberedHeading | undefined => {
   if ((match = ORDINAL_FIRST.exec(text)))
     return withWord(match[2], match[1], match[3], match[4])
   if ((match = LAST_CHAPTER.exec(text)) && looksLikeTitle(text))
-    return heading('chapter', '999', match[1])
+    return heading('chapter', String(THE_LAST), match[1])
   if ((match = JAPANESE.exec(text)))
     return heading('chapter', match[1], match[2])
   if ((match = NUMBER_FIRST.exec(text)))

@@ -1,6 +1,6 @@
 import { formatsCopy } from '@/constants/copy/formats'
 import type { Block } from '@/services/formats/draft'
-import { inSteps } from '@/services/formats/steps'
+import { inSteps } from '@/services/formats/in-steps'
 import type { Chapter } from '@/services/formats/structure/chapters'
 import { sum } from '@/services/formats/structure/measure'
 import { countWords } from '@/services/formats/text/shape'

@@ -1,12 +1,12 @@
 import type { OutlineEntry } from '@/services/formats/draft'
-import { inSteps } from '@/services/formats/steps'
+import { inSteps } from '@/services/formats/in-steps'
 import type { Measure } from '@/services/formats/structure/measure'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import {
   isGroupHeading,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
-import { type Checkpoint } from '@/services/pacing'
+import type { Checkpoint } from '@/services/pacing'
 
 const SLACK = 10
 

@@ -1,7 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js'
 
-import { inSlices } from '@/services/formats/steps'
-import type { Checkpoint } from '@/services/pacing'
+import { type Checkpoint, inSlices } from '@/services/pacing'
 
 const BYTES_PER_STEP = 256 * 1024
 

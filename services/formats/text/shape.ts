@@ -1,4 +1,4 @@
-const SENTENCE_END = /[.!?…:—-]['"’”)\]]*$/
+const SENTENCE_END = /[.!?…:—-]['"’”)\]_*]*$/
 const SMALL_WORD =
   /^(?:a|an|and|as|at|but|by|de|for|from|in|into|is|of|off|on|or|over|the|to|under|up|upon|with)$/
 const MAX_TITLE_LENGTH = 160

@@ -1,5 +1,5 @@
 import { dictionary } from '@/services/dictionary/bundled'
-import { inSteps } from '@/services/formats/steps'
+import { inSteps } from '@/services/formats/in-steps'
 import type { Checkpoint } from '@/services/pacing'
 
 export type PrintedLine = { text: string; dropCap?: string }

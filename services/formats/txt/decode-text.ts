@@ -1,4 +1,4 @@
-import '@/services/formats/engine/install-text-decoder'
+import '@/services/formats/text/install-text-decoder'
 
 import { getBOMEncoding } from '@exodus/bytes/encoding.js'
 import { chardet } from 'jschardet'

@@ -1,4 +1,4 @@
-import { inSteps } from '@/services/formats/steps'
+import { inSteps } from '@/services/formats/in-steps'
 import {
   learnSpelling,
   type PrintedLine,

@@ -1,6 +1,6 @@
+import { inSteps } from '@/services/formats/in-steps'
 import { MAX_PARAGRAPHS } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { inSteps } from '@/services/formats/steps'
 import { kindOfHeading } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { MAX_PARAGRAPH_LENGTH } from '@/services/formats/text/long-paragraph'
@@ -15,9 +15,13 @@ import type { Checkpoint } from '@/services/pacing'
 
 /** No editor wraps wider than this, so a longer line is a whole paragraph. */
 const MAX_WRAP = 130
+const USUAL_WRAP = 80
 const SHORT_LINE = 50
+/** Of the stanza's width. */
+const FULL_LINE = 0.8
 /** Past this many lines, blank lines are not what separates paragraphs. */
 const MAX_PARAGRAPH_LINES = 60
+const MAX_HEADING_LINES = 3
 const BYLINE = /^by [A-Z]/
 const CHAPTER = /^\s*chapter/i
 
@@ -30,9 +34,11 @@ export async function splitParagraphs(
     stanzas,
     checkpoint,
     (stanza) => {
-      groupLines(stanza.lines).forEach((lines, i) =>
-        paragraphs.push({ lines, gapAbove: i === 0 ? stanza.gapAbove : 0 }),
-      )
+      if (isOneParagraph(stanza.lines)) paragraphs.push(stanza)
+      else
+        groupLines(stanza.lines).forEach((lines, i) =>
+          paragraphs.push({ lines, gapAbove: i === 0 ? stanza.gapAbove : 0 }),
+        )
       if (paragraphs.length > MAX_PARAGRAPHS)
         throw new Refusal('file-too-large')
     },
@@ -41,72 +47,82 @@ export async function splitParagraphs(
   return paragraphs
 }
 
+/** Most stanzas are full lines of prose, and need no closer look. */
+const isOneParagraph = (lines: string[]) =>
+  lines.length === 1 ||
+  (lines.length <= MAX_PARAGRAPH_LINES &&
+    lines.every((line, i) =>
+      line.length < SHORT_LINE
+        ? i === lines.length - 1 && !CHAPTER.test(line)
+        : line.length <= MAX_WRAP,
+    ) &&
+    !(lines[0].length < USUAL_WRAP && isHeadingLine(lines[0])))
+
 /** Groups wrapped lines, but not headings, list entries or whole paragraphs. */
 function groupLines(lines: string[]): string[][] {
-  if (lines.length === 1) return [lines]
-  const isUnwrapped = lines.some((line) => line.length > MAX_WRAP)
-  const lacksBlankLines = lines.length > MAX_PARAGRAPH_LINES
-  const opensWithHeading =
-    lines[0].length < SHORT_LINE + 30 && isHeadingLine(lines[0])
-  const hasShortLine = lines.some(
-    (line, i) =>
-      line.length < SHORT_LINE && (i < lines.length - 1 || CHAPTER.test(line)),
-  )
-  if (!isUnwrapped && !lacksBlankLines && !opensWithHeading && !hasShortLine)
-    return [lines]
-
+  const width = Math.max(...lines.map((line) => line.length))
+  const halfWidth = Math.min(width, MAX_WRAP) / 2
+  const isUnwrapped = width > MAX_WRAP
+  const holdsParagraphs = isUnwrapped || lines.length > MAX_PARAGRAPH_LINES
   const headings = lines.map(isHeadingLine)
   const headingCount = headings.filter(Boolean).length
   const isList = headingCount > 1 && headingCount >= lines.length / 3
-  const width = Math.max(...lines.map((line) => line.length))
-  const halfWidth = Math.min(width, MAX_WRAP) / 2
-  const paragraphs: string[][] = []
-  let afterHeading = false
-  let length = 0
-  lines.forEach((line, i) => {
-    const previous = i === 0 ? '' : lines[i - 1].trim()
-    const afterSentence = endsSentence(previous)
-    // A byline or a title has no full stop, but it stops well short of the margin.
-    const afterShortLine =
-      (isUnwrapped || lacksBlankLines || BYLINE.test(previous)) &&
-      previous.length < halfWidth &&
-      !startsLowerCase(line.trimStart())
+
+  /** A byline or a title has no full stop, but it ends well before the margin. */
+  const stopsShort = (above: string, line: string) =>
+    (holdsParagraphs || BYLINE.test(above)) &&
+    above.length < halfWidth &&
+    !startsLowerCase(line.trimStart())
+
+  const mayPrecedeHeading = (above: string, line: string) =>
+    isList ||
+    looksLikeTitle(above) ||
+    stopsShort(above, line) ||
+    (endsSentence(above) &&
+      (holdsParagraphs || headings[0] || CHAPTER.test(line)))
+
+  const continuesHeading = (i: number) =>
+    !isList &&
+    !isUnwrapped &&
+    lines.length <= MAX_HEADING_LINES &&
+    lines[i - 1].length >= SHORT_LINE &&
+    looksLikeTitle(lines[i].trim())
+
+  function opensParagraph(i: number, lengthSoFar: number) {
+    if (!holdsParagraphs) return false
+    const [above, line] = [lines[i - 1].trim(), lines[i]]
+    if (endsSentence(above) || looksLikeTitle(above))
+      return (
+        isUnwrapped ||
+        above.length < width * FULL_LINE ||
+        indentOf(line) > indentOf(lines[i - 1]) ||
+        lengthSoFar > MAX_PARAGRAPH_LENGTH / 2
+      )
+    return (
+      (line.length >= halfWidth && stopsShort(above, line)) ||
+      lengthSoFar > MAX_PARAGRAPH_LENGTH
+    )
+  }
+
+  const paragraphs = [[lines[0]]]
+  let afterHeading = headings[0]
+  let length = lines[0].length
+  for (let i = 1; i < lines.length; i++) {
+    const line = lines[i]
     const isHeading: boolean =
       headings[i] &&
-      (i === 0 ||
-        afterHeading ||
-        isList ||
-        afterShortLine ||
-        looksLikeTitle(previous) ||
-        (afterSentence &&
-          (lacksBlankLines ||
-            opensWithHeading ||
-            isUnwrapped ||
-            CHAPTER.test(line))))
-    const isWrappedTitle =
-      afterHeading &&
-      !isList &&
-      lines[i - 1].length >= SHORT_LINE &&
-      lines.length <= 3 &&
-      !isUnwrapped &&
-      looksLikeTitle(line.trim())
-    const startsParagraph =
-      i === 0 ||
+      (afterHeading || mayPrecedeHeading(lines[i - 1].trim(), line))
+    if (
       isHeading ||
-      length >
-        (afterSentence ? MAX_PARAGRAPH_LENGTH / 2 : MAX_PARAGRAPH_LENGTH) ||
-      (afterHeading && !isWrappedTitle) ||
-      (afterShortLine && line.length >= halfWidth) ||
-      (isUnwrapped && (afterSentence || looksLikeTitle(previous))) ||
-      (lacksBlankLines &&
-        (afterSentence || looksLikeTitle(previous)) &&
-        (previous.length < width * 0.8 ||
-          indentOf(line) > indentOf(lines[i - 1])))
-    if (startsParagraph) paragraphs.push([])
+      (afterHeading ? !continuesHeading(i) : opensParagraph(i, length))
+    ) {
+      paragraphs.push([])
+      length = 0
+    }
     paragraphs[paragraphs.length - 1].push(line)
+    length += line.length
     afterHeading = isHeading
-    length = line.length + (startsParagraph ? 0 : length)
-  })
+  }
   return paragraphs
 }
 

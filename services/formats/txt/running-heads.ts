@@ -1,4 +1,4 @@
-import { inSteps } from '@/services/formats/steps'
+import { inSteps } from '@/services/formats/in-steps'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { looksLikeTitle, startsLowerCase } from '@/services/formats/text/shape'
 import { MAX_STANZA_LINES, type Stanza } from '@/services/formats/txt/stanzas'

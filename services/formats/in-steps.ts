@@ -22,16 +22,3 @@ export async function inSteps<Item>(
     step()
   }
 }
-
-/** The same for bytes or characters. The last slice ends at `length`. */
-export async function inSlices(
-  length: number,
-  sliceLength: number,
-  checkpoint: Checkpoint,
-  visit: (from: number, to: number) => void,
-): Promise<void> {
-  for (let from = 0; from < length; from += sliceLength) {
-    await checkpoint(from / length)
-    visit(from, Math.min(length, from + sliceLength))
-  }
-}
