@@ -59,6 +59,16 @@ test('sorting a long list keeps its place, and the session holds the marked word
   await expect(app.text('今日はあと20語')).toBeVisible()
 })
 
+test('a list behind another screen does not draw all its rows', async ({
+  app,
+  page,
+}) => {
+  await app.importBook()
+  await app.study('本全体を学習')
+  await app.answer('覚える')
+  expect(await page.getByTestId('word-row').count()).toBeLessThan(40)
+})
+
 test("a word below the reader's band is found by search and studied", async ({
   app,
   page,

@@ -1,15 +1,20 @@
-import { loadBook, MOBY_DICK } from '../../scripts/bench/books'
+import { execFileSync } from 'node:child_process'
+import { readFileSync } from 'node:fs'
+
 import { fillLibrary, LIBRARY_SIZES } from '../../scripts/support/fill-library'
 import { createMemoryDisk } from '../../scripts/support/memory-disk'
-import { prepareBook } from '../../services/import/prepare-book'
-import { uninterrupted } from '../../services/pacing'
 import { test } from '../support/app'
 import { seed } from '../support/database'
 import { startStopwatch } from './stopwatch'
 
 const SLOWDOWN = 4
 const ROUNDS = 3
-const BOOK = process.env.BOOK ?? MOBY_DICK
+const FOLDER = 'dist/timings'
+
+test.beforeAll(() => {
+  const script = ['e2e/tools/write-timed-book.ts', FOLDER, process.env.BOOK]
+  execFileSync(process.execPath, ['--import=tsx', ...script.filter(Boolean)])
+})
 
 test.describe.configure({ timeout: 900_000 })
 
@@ -76,11 +81,10 @@ test.afterAll(() => console.table(table))
 
 for (const [name, size] of Object.entries(LIBRARY_SIZES))
   test(`screens, ${name} library`, async ({ app, page }) => {
-    const { bytes } = (await loadBook(BOOK)).inFormat('txt')
     const disk = createMemoryDisk()
     await fillLibrary(
       disk,
-      (await prepareBook(bytes, 'Book.txt', uninterrupted)).value,
+      JSON.parse(readFileSync(`${FOLDER}/prepared.json`, 'utf8')),
       size,
     )
     for (const [store, records] of disk.stores)
@@ -108,10 +112,8 @@ for (const [name, size] of Object.entries(LIBRARY_SIZES))
 
 for (const format of ['txt', 'epub', 'pdf'])
   test(`import, ${format}`, async ({ app, page }) => {
-    const file = {
-      ...(await loadBook(BOOK)).inFormat(format),
-      name: `book.${format}`,
-    }
+    const name = `book.${format}`
+    const file = { name, bytes: readFileSync(`${FOLDER}/${name}`) }
     const stopwatch = await startStopwatch(page, SLOWDOWN)
     await app.start()
     await app.button('本を取り込む').waitFor()
