@@ -37,7 +37,8 @@ export async function analyseBook(
   )
   const lemmas = await listLemmas(
     tally,
-    tokens.lemmaOf,
+    tokens,
+    dictionary,
     stage(checkpoint, 0.9, 1),
   )
   const { tokenCounts } = tally

@@ -1,7 +1,9 @@
+import type { Dictionary } from '@/services/dictionary/dictionary'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
 import { type BookLemma, MAX_SENTENCE_REFS } from './book-lemma'
 import { type Tally, WIDTH } from './tally'
+import type { Tokens } from './tokens'
 
 const LEMMAS_PER_STEP = 1000
 
@@ -9,7 +11,7 @@ const LEMMAS_PER_STEP = 1000
 function toBookLemma(
   lemma: string,
   id: number,
-  { totals, refs, rows, firstRows }: Tally,
+  { totals, firstRefs, firstRows, refs, rows }: Tally,
   buffer: number[],
 ): BookLemma {
   let length = 0
@@ -20,7 +22,7 @@ function toBookLemma(
   const countByChapter = buffer.slice(0, length)
 
   const countTotal = totals[id]
-  const firstRef = id * MAX_SENTENCE_REFS * WIDTH
+  const firstRef = firstRefs[id]
   length = Math.min(countTotal, MAX_SENTENCE_REFS) * WIDTH
   for (let i = 0; i < length; i++) buffer[i] = refs[firstRef + i]
   const sentenceRefs = buffer.slice(0, length)
@@ -30,9 +32,14 @@ function toBookLemma(
 /** One record for each lemma that is used, in the order of their ids. */
 export async function listLemmas(
   tally: Tally,
-  lemmaOf: (lemmaId: number) => string,
+  { unrecognised }: Tokens,
+  { size, lemmaAt }: Dictionary,
   checkpoint: Checkpoint,
 ) {
+  const unlisted = [...unrecognised.keys()]
+  const lemmaOf = (id: number) =>
+    id <= size ? lemmaAt(id) : unlisted[id - size - 1]
+
   const { totals } = tally
   const lemmas: BookLemma[] = []
   const buffer: number[] = []

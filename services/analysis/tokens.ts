@@ -22,8 +22,15 @@ export type Tokens = {
    */
   lemmaIds: Int32Array
   readings: Map<number, Reading[]>
-  lemmaIdCount: number
-  lemmaOf(lemmaId: number): string
+  /** The unrecognised lemmas with their ids, in the order of those. */
+  unrecognised: Map<string, number>
+}
+
+/** Both hold the id that a spelling looks up, whatever it is then read as. */
+type Casing = {
+  /** By token; 0 for one in lower case. */
+  capitalisedIds: Int32Array
+  seenInLowerCase: Uint8Array
 }
 
 const RUNS_PER_STEP = 2000
@@ -39,73 +46,78 @@ const isContested = (readings: Reading[]) =>
       weight > readings[0].weight - HOPELESS_GAP,
   )
 
+function unrecognisedId(
+  { unrecognised }: Tokens,
+  spelling: string,
+  dictionary: Dictionary,
+) {
+  const lemma = unrecognisedLemma(spelling, dictionary)
+  const id = unrecognised.get(lemma) ?? dictionary.size + 1 + unrecognised.size
+  unrecognised.set(lemma, id)
+  return id
+}
+
+function setToken(
+  tokens: Tokens,
+  casing: Casing,
+  token: number,
+  { offset, length, spelling, rank, capitalised }: WordSpan,
+  dictionary: Dictionary,
+) {
+  const id = rank ?? unrecognisedId(tokens, spelling, dictionary)
+  if (capitalised) casing.capitalisedIds[token] = id
+  else casing.seenInLowerCase[id] = 1
+  tokens.offsets[token] = offset
+  tokens.lengths[token] = length
+
+  const shared = dictionary.readingsOf(spelling)
+  if (shared === undefined)
+    tokens.lemmaIds[token] = mayBeNamePart(spelling) ? -id : id
+  else if (isContested(shared)) {
+    tokens.lemmaIds[token] = -id
+    tokens.readings.set(token, shared)
+  } else tokens.lemmaIds[token] = shared[0].rank
+}
+
+/** A capitalised word is a name unless the book has a form of it in lower case. */
+function markNames(
+  { starts, lemmaIds }: Tokens,
+  { capitalisedIds, seenInLowerCase }: Casing,
+) {
+  for (let token = 0, end = starts[starts.length - 1]; token < end; token++) {
+    const id = capitalisedIds[token]
+    if (id > 0 && !seenInLowerCase[id]) lemmaIds[token] = NAME
+  }
+}
+
 export async function tokenise(
   runs: string[],
   dictionary: Dictionary,
   checkpoint: Checkpoint,
 ): Promise<Tokens> {
   const most = runs.reduce((sum, run) => sum + ((run.length + 1) >> 1), 0)
-  const starts = new Int32Array(runs.length + 1)
-  const offsets = new Int32Array(most)
-  const lengths = new Int32Array(most)
-  const lemmaIds = new Int32Array(most)
-  const readings = new Map<number, Reading[]>()
-  const unrecognised = new Map<string, number>()
-  const firstUnrecognised = dictionary.size + 1
-  /** By token: 0 in lower case, or else the id that its spelling looks up. */
-  const capitalisedIds = new Int32Array(most)
-  const seenInLowerCase = new Uint8Array(firstUnrecognised + most)
-  seenInLowerCase[dictionary.rankOf('I') ?? NAME] = 1
-
-  function unrecognisedId(spelling: string) {
-    const lemma = unrecognisedLemma(spelling, dictionary)
-    const id = unrecognised.get(lemma) ?? firstUnrecognised + unrecognised.size
-    unrecognised.set(lemma, id)
-    return id
+  const tokens: Tokens = {
+    starts: new Int32Array(runs.length + 1),
+    offsets: new Int32Array(most),
+    lengths: new Int32Array(most),
+    lemmaIds: new Int32Array(most),
+    readings: new Map(),
+    unrecognised: new Map(),
   }
-
-  function idOfToken(token: number, spelling: string, lemmaId: number) {
-    const shared = dictionary.readingsOf(spelling)
-    if (shared === undefined)
-      return mayBeNamePart(spelling) ? -lemmaId : lemmaId
-    if (!isContested(shared)) return shared[0].rank
-    readings.set(token, shared)
-    return -lemmaId
+  const casing: Casing = {
+    capitalisedIds: new Int32Array(most),
+    seenInLowerCase: new Uint8Array(dictionary.size + 1 + most),
   }
+  casing.seenInLowerCase[dictionary.rankOf('I') ?? NAME] = 1
 
   await inSlices(runs.length, RUNS_PER_STEP, checkpoint, (from, to) => {
-    for (let id = from, token = starts[from]; id < to; id++) {
+    for (let id = from, token = tokens.starts[from]; id < to; id++) {
       const words = findWords(runs[id], dictionary)
-      for (let i = 0; i < words.length; i++, token++) {
-        const { offset, length, spelling, rank, capitalised } = words[i]
-        const lemmaId = rank ?? unrecognisedId(spelling)
-        if (capitalised) capitalisedIds[token] = lemmaId
-        else seenInLowerCase[lemmaId] = 1
-
-        offsets[token] = offset
-        lengths[token] = length
-        lemmaIds[token] = idOfToken(token, spelling, lemmaId)
-      }
-      starts[id + 1] = token
+      for (let i = 0; i < words.length; i++)
+        setToken(tokens, casing, token++, words[i], dictionary)
+      tokens.starts[id + 1] = token
     }
   })
-
-  // A capitalised word is a name unless the book has a form of it in lower case.
-  for (let token = 0; token < starts[runs.length]; token++) {
-    const lemmaId = capitalisedIds[token]
-    if (lemmaId > 0 && !seenInLowerCase[lemmaId]) lemmaIds[token] = NAME
-  }
-  const unlisted = [...unrecognised.keys()]
-  return {
-    starts,
-    offsets,
-    lengths,
-    lemmaIds,
-    readings,
-    lemmaIdCount: firstUnrecognised + unlisted.length,
-    lemmaOf: (id) =>
-      id < firstUnrecognised
-        ? dictionary.lemmaAt(id)
-        : unlisted[id - firstUnrecognised],
-  }
+  markNames(tokens, casing)
+  return tokens
 }
