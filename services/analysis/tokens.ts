@@ -4,7 +4,7 @@ import { type Checkpoint, inSlices } from '@/services/pacing'
 
 import { mayBeNamePart } from './name-parts'
 import { unrecognisedLemma } from './unlisted-forms'
-import { findWords } from './words'
+import { findWords, type WordSpan } from './words'
 
 /** In place of a lemma's id. */
 export const NAME = 0
