@@ -3,7 +3,7 @@ import { type Checkpoint, inSlices } from '@/services/pacing'
 /** A chapter's stretch of a column that runs through the whole book. */
 export type ChapterRange = { index: number; first: number; end: number }
 
-const ITEMS_PER_STEP = 50_000
+const ITEMS_PER_STEP = 25_000
 
 /** `inSlices` over a book's items, where no slice crosses into another chapter. */
 export async function inChapterSlices(

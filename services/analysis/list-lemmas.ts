@@ -5,7 +5,7 @@ import { type BookLemma, MAX_SENTENCE_REFS } from './book-lemma'
 import { type Tally, WIDTH } from './tally'
 import type { Tokens } from './tokens'
 
-const LEMMAS_PER_STEP = 1000
+const LEMMAS_PER_STEP = 250
 
 /** The lists are cut from one buffer, which costs far less than growing each. */
 function toBookLemma(
