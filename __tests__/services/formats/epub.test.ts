@@ -386,8 +386,8 @@ it.each([
 })
 
 it('keeps the short pieces of a collection in numbered books', async () => {
-  const songs = [...'ABCDEFGHIJ'].map((letter) =>
-    page(`Song of ${letter}`, prose('heron', 4)),
+  const songs = [...'ABCDEFGHIJ'].map((letter, i) =>
+    page(`Song of ${letter}`, prose('heron', i < 8 ? 20 : 6)),
   )
   const files = [
     page('Book I', ''),

@@ -20,7 +20,8 @@ const OPENING_ESSAY = /introduction|preface|foreword/i
 const PLAIN_NOTES = /foot|end|transcriber/i
 /** More than this after "The End" is another story, not advertisements. */
 const MAX_SHARE_AFTER_END = 0.1
-const MIN_NUMBERED_SHARE = 0.2
+/** A book with more unnumbered pieces than this is a collection. */
+const MAX_UNNUMBERED_ESSAYS = 5
 
 const isMarkedAsMatter = ({ blocks }: Section) =>
   blocks.length > 0 && blocks.every(({ isMatter }) => isMatter)
@@ -46,12 +47,13 @@ export function createMatterJudge(sections: Section[], titleKey: string) {
         )
         .map(({ size }) => size),
     ) || Infinity
-  const numberedCount = sections.filter(({ numbered }) => numbered).length
-  const titledCount = sections.filter(
-    ({ title, kind }) => title && !kind,
-  ).length
+  const unnumberedWorks = sections.filter(
+    ({ title, kind, numbered, parent, size }) =>
+      title && !kind && !numbered && !parent && size > LONG_PROSE,
+  )
   const numbersItsChapters =
-    numberedCount > Math.max(1, titledCount * MIN_NUMBERED_SHARE)
+    sections.filter(({ numbered }) => numbered).length > 1 &&
+    unnumberedWorks.length <= MAX_UNNUMBERED_ESSAYS
   const followsChapter = new Set(
     sections.filter((_, i) => sections[i - 1]?.numbered),
   )
