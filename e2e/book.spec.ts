@@ -30,6 +30,15 @@ test('acceptance 4: 900 of 1,000 tokens known gives 90.0% and three more words',
   await app.tap('本全体を学習')
   const line = app.text('ここまで覚えると目標の95%')
   await expect(line.locator('../..')).toContainText('gorse')
+  const place = await app.pile('ember', '学ぶ').boundingBox()
+  for (const reached of [true, false]) {
+    for (const lemma of ['lantern', 'hearth', 'gorse'])
+      await app.pile(lemma, '知ってる').click()
+    await expect(app.text('目標の95%に届いています')).toBeVisible({
+      visible: reached,
+    })
+    expect(await app.pile('ember', '学ぶ').boundingBox()).toEqual(place)
+  }
   await app.tap('戻る')
   await app.tap('戻る')
   await app.openTab('設定')

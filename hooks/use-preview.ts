@@ -1,5 +1,8 @@
 import { useMemo, useState } from 'react'
 
+import { bookCopy } from '@/constants/copy/book'
+import { previewCopy } from '@/constants/copy/study'
+
 import { useScope } from './use-scope'
 import { useWordSorting } from './use-word-sorting'
 
@@ -17,15 +20,25 @@ export function usePreview() {
     [listed, names],
   )
 
-  const reachable = wordsToTarget > 0 && ceilingPercent === undefined
+  // For the same reason, the line stays where it was once the target is met.
+  const [lastNeeded, setLastNeeded] = useState<string>()
+  const needed = coverage.targetMet
+    ? lastNeeded
+    : ceilingPercent === undefined
+      ? keyWords[wordsToTarget - 1].lemma
+      : undefined
+  if (needed !== lastNeeded) setLastNeeded(needed)
+
   return {
     ...useWordSorting(scope),
     title,
     coverage,
-    target,
     words,
     atLimit: scope.wordsLeftToday === 0,
     /** The word with which the target is reached. */
-    lastNeeded: reachable ? keyWords[wordsToTarget - 1].lemma : undefined,
+    lastNeeded,
+    targetLine: (coverage.targetMet
+      ? bookCopy.readyToRead
+      : previewCopy.targetLine)(target),
   }
 }

@@ -16,7 +16,7 @@ export default function PreviewScreen() {
     title,
     words,
     coverage,
-    target,
+    targetLine,
     lastNeeded,
     rowOf,
     sheet,
@@ -52,9 +52,7 @@ export default function PreviewScreen() {
           renderItem={({ item }) => (
             <>
               <SortingRow {...rowOf(item)} />
-              {item.lemma === lastNeeded && (
-                <TargetLine text={previewCopy.targetLine(target)} />
-              )}
+              {item.lemma === lastNeeded && <TargetLine text={targetLine} />}
             </>
           )}
         />
