@@ -56,7 +56,7 @@ export function parseEntry(line: string): WrittenEntry {
   }
 }
 
-export const readLines = (path: string) =>
+const readLines = (path: string) =>
   readFileSync(path, 'utf8').split(/\r?\n/).filter(Boolean)
 
 export function readEntries(folder: string): WrittenEntry[] {

@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib'
 import type { WrittenEntry } from './entries'
 
 /** The stems of the Japanese words that a reference gives for each English word. */
-export type Reference = ReadonlyMap<string, ReadonlySet<string>>
+type Reference = ReadonlyMap<string, ReadonlySet<string>>
 
 type Pair = [english: string, japanese: string]
 
