@@ -43,7 +43,7 @@ test('the word list filters and searches, and a word can be reset, marked known 
 }) => {
   await app.study('本全体を学習')
   const [learning] = await app.answer('覚える')
-  const gloss = await app.byId('gloss').innerText()
+  const gloss = await app.byId('gloss').textContent()
   const [known] = await app.answer('知っている')
   await page.goto('/')
   await app.pick(SAMPLE_EPUB)

@@ -9,6 +9,7 @@ import { cardCopy } from '@/constants/copy/study'
 import type { FlashCard } from '@/controllers/flash-cards'
 
 import { Examples } from './examples'
+import { Gloss } from './gloss'
 
 /** The most letters that fit a 320-point screen at the large size. */
 const LONG_HEADWORD = 10
@@ -57,9 +58,7 @@ export function WordCard({
           {reviewCopy.prompt}
         </Label>
       ) : (
-        <Label testID='gloss' className='py-1 text-xl font-semibold'>
-          {gloss}
-        </Label>
+        <Gloss gloss={gloss} />
       )}
       <Examples card={card} />
     </View>
