@@ -24,7 +24,7 @@ const BANDS = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000]
 const BETWEEN_TAPS_MS = 320
 
 /** Drives the app as a reader does, by the labels on screen. */
-export function driverOf(page) {
+function driverOf(page) {
   const button = (name) => page.getByRole('button', { name, exact: true })
   // Screens behind the current one stay in the page, hidden.
   const inFront = (locator) =>

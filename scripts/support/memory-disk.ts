@@ -41,5 +41,3 @@ export function createMemoryDisk() {
   }
   return { ...disk, stores, sources, faults }
 }
-
-export type MemoryDisk = ReturnType<typeof createMemoryDisk>
