@@ -44,7 +44,7 @@ export const importCopy = {
     },
     'file-too-large': {
       title: 'ファイルが大きすぎます',
-      body: `取り込めるのは約${Math.round(MAX_FILE_BYTES / 2 ** 20)}MBまでです。画像の少ない版や、巻ごとのファイルでお試しください。`,
+      body: `ファイルの大きさ（${Math.round(MAX_FILE_BYTES / 2 ** 20)}MBまで）、本文の量、構造の複雑さのいずれかが上限を超えています。別の版や、巻ごとのファイルでお試しください。`,
     },
     'write-failed': {
       title: '本を保存できませんでした',
