@@ -1,6 +1,8 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' }
 
 module.exports = {
+  // Only there to end a hang; no test is about speed.
+  testTimeout: 600_000,
   projects: [
     {
       // Plain TypeScript, run as `analyze` runs it.

@@ -7,6 +7,7 @@ const ADDRESS = '127.0.0.1:8317'
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -25,7 +26,7 @@ export default defineConfig({
     { name: 'timings', testMatch: 'tools/timings.ts', workers: 1 },
   ],
   webServer: {
-    command: `serve dist/web --single --no-request-logging --no-clipboard --listen tcp://${ADDRESS}`,
+    command: `serve dist/web --single --no-compression --no-request-logging --no-clipboard --listen tcp://${ADDRESS}`,
     env: { NO_UPDATE_CHECK: '1' },
     url: `http://${ADDRESS}`,
   },

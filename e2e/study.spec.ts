@@ -147,12 +147,15 @@ test("undo restores the word, the daily count and the day's activity", async ({
   ])
 })
 
-test('a double tap answers one card', async ({ app }) => {
+test('a double tap answers one card', async ({ app, page }) => {
   await app.study()
-  await app.answer('知っている')
-  await app.button('覚える').dblclick({ delay: 30 })
-  await app.answer('知っている')
-  await expect(app.text('4 / 20')).toBeVisible()
+  await page.clock.pauseAt('2027-03-09T23:30+09:00')
+  await app.answer('覚える')
+  await page.clock.runFor(150)
+  await app.tap('覚える')
+  await page.clock.resume()
+  await app.answer('覚える')
+  await expect(app.text('3 / 20')).toBeVisible()
 })
 
 test('a failed write is reported, and the card stays', async ({

@@ -17,9 +17,6 @@ import { metadataLookup } from '@/services/device/metadata'
 import { EMMA, metadataStandIn } from '../support/metadata-stand-in'
 import { offerFile } from '../support/picker'
 
-// The first test compiles every screen.
-jest.setTimeout(300_000)
-
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
 const sees = async (text) =>
   expect(await screen.findByText(text)).toBeOnTheScreen()

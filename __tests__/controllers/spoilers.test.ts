@@ -156,4 +156,4 @@ it('shows the earliest allowed sentences and no others, whatever the reader does
     ),
     { seed: 20270109, numRuns: 150 },
   )
-}, 120_000)
+})

@@ -60,7 +60,7 @@ describeIfRunnable("on the phone's engine", () => {
     const bundle = await bundleForHermes('scripts/hermes/import-job.ts')
     onHermes = (await runOnHermes<Imported>(bundle, FILES)).output
     onNode = await importFiles(FILES)
-  }, 600_000)
+  })
 
   test.each(Object.keys(BOOKS))('Hermes imports %s as Node does', (name) => {
     expect(onHermes[name]).toMatchObject({

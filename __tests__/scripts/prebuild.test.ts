@@ -50,7 +50,7 @@ beforeAll(() => {
   for (const folder of ['assets', 'node_modules', 'plugins'])
     symlinkSync(resolve(folder), join(project, folder), 'junction')
   expo('cli', 'prebuild', '--no-install')
-}, 180_000)
+})
 
 afterAll(() => rmSync(project, { recursive: true }))
 

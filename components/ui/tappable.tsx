@@ -10,9 +10,13 @@ const DOUBLE_TAP = { ms: 300, distance: 40 }
 /** Shared, since the second tap may land on a control that the first one revealed. */
 let lastTap = { at: -Infinity, x: 0, y: 0 }
 
-function registerTap({ nativeEvent }: GestureResponderEvent, once: boolean) {
+function registerTap(
+  { nativeEvent, timeStamp }: GestureResponderEvent,
+  once: boolean,
+) {
   const tap = {
-    at: performance.now(),
+    // When the finger lifted, since a busy phone handles the second tap late.
+    at: nativeEvent.timestamp ?? timeStamp,
     x: nativeEvent.pageX,
     y: nativeEvent.pageY,
   }
