@@ -56,13 +56,13 @@ function driverOf(page) {
     await button('レベルチェックを始める').click()
   }
 
-  async function pick({ name, bytes }, from = '本を取り込む') {
+  async function pick({ name, bytes, path }, from = '本を取り込む') {
     const choosing = page.waitForEvent('filechooser')
     await tap(from)
     const mimeType = 'application/octet-stream'
     await (
       await choosing
-    ).setFiles({ name, mimeType, buffer: Buffer.from(bytes) })
+    ).setFiles(path ?? { name, mimeType, buffer: Buffer.from(bytes) })
   }
 
   return {

@@ -16,7 +16,7 @@ test.beforeAll(() => {
   execFileSync(process.execPath, ['--import=tsx', ...script.filter(Boolean)])
 })
 
-test.describe.configure({ timeout: 900_000 })
+test.describe.configure({ mode: 'serial', timeout: 900_000 })
 
 /** Each step's name, its action, and a text that shows it done. */
 const stepsOf = (app, page) => [
@@ -112,8 +112,8 @@ for (const [name, size] of Object.entries(LIBRARY_SIZES))
 
 for (const format of ['txt', 'epub', 'pdf'])
   test(`import, ${format}`, async ({ app, page }) => {
-    const name = `book.${format}`
-    const file = { name, bytes: readFileSync(`${FOLDER}/${name}`) }
+    // By path, since Playwright decodes bytes in the page, which would be the longest stall.
+    const file = { path: `${FOLDER}/book.${format}` }
     const stopwatch = await startStopwatch(page, SLOWDOWN)
     await app.start()
     await app.button('本を取り込む').waitFor()
