@@ -50,7 +50,7 @@ export function CoverageCard(props: Props) {
     <Card className='gap-2'>
       <View className='flex-row flex-wrap items-center justify-center gap-3'>
         <CoverageRing {...coverage} target={target} />
-        <View className='min-w-28 flex-1 gap-1'>
+        <View className='min-w-36 flex-1 gap-1'>
           <Outlook {...props} />
         </View>
       </View>

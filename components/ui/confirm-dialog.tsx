@@ -26,12 +26,12 @@ export function ConfirmDialog({ question }: { question?: Question }) {
       animationType='fade'
       aria-label={title}
       onRequestClose={onCancel ?? onConfirm}>
-      <View className='flex-1 items-center justify-center bg-black/50 px-6 py-16'>
-        <ScrollView
-          className='w-full max-w-sm grow-0 rounded-3xl bg-white'
-          contentContainerClassName='gap-3 p-6'>
-          <Title>{title}</Title>
-          <Body className='mb-2'>{body}</Body>
+      <View className='flex-1 items-center justify-center bg-black/50 px-6 py-12'>
+        <View className='w-full max-w-sm shrink gap-3 rounded-3xl bg-white p-6'>
+          <ScrollView className='mb-2 grow-0' contentContainerClassName='gap-3'>
+            <Title>{title}</Title>
+            <Body>{body}</Body>
+          </ScrollView>
           <Button
             once={destructive}
             label={confirm}
@@ -45,7 +45,7 @@ export function ConfirmDialog({ question }: { question?: Question }) {
               onPress={onCancel}
             />
           )}
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   )

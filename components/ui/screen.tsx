@@ -37,7 +37,7 @@ export function Screen(props: Props) {
         <Text
           role='heading'
           numberOfLines={2}
-          className='flex-1 px-2 py-1 text-lg font-semibold leading-tight text-gray-900'>
+          className='my-1 min-w-0 flex-1 px-2 text-lg font-semibold leading-tight text-gray-900'>
           {title}
         </Text>
         {actions}

@@ -12,6 +12,7 @@ describe('forms', () =>
     ['geese mice children knives', 'goose mouse child knife'],
     ['went ate stopped dying is', 'go eat stop die be'],
     ['happier biggest', 'happy big'],
+    ['tell ’em so', 'tell them so'],
     [
       'colour color grey gray realise realize',
       'color color gray gray realize realize',
