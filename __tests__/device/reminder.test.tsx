@@ -18,6 +18,8 @@ const {
   setNotificationChannelAsync,
 } = Notifications
 
+const [handler] = Notifications.setNotificationHandler.mock.lastCall
+
 beforeEach(() => {
   jest.clearAllMocks()
   jest.replaceProperty(Platform, 'OS', 'ios')
@@ -53,6 +55,12 @@ it('neither asks nor schedules at launch, once the permission is gone', async ()
   expect((await scheduleReminder('20:00', false)).failure).toBe('denied')
   expect(requestPermissionsAsync).not.toHaveBeenCalled()
   expect(scheduleNotificationAsync).not.toHaveBeenCalled()
+})
+
+it('shows a reminder that fires while the app is open', async () => {
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+  })
 })
 
 it('reports a failure of the system', async () => {

@@ -6,6 +6,16 @@ import { fail, type Outcome, succeed } from '@/services/outcome'
 
 const REMINDER_ID = 'daily-review'
 
+// Without a handler, a reminder that fires while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+})
+
 /** Replaces the daily reminder. `time` is HH:mm. Only the reader's own tap may `ask`. */
 export async function scheduleReminder(
   time: string,
