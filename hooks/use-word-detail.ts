@@ -11,27 +11,31 @@ import {
 } from '@/controllers/stores/vocabulary.store'
 import { reported } from '@/utils/toast.helpers'
 
+import { useToday } from './use-clock'
 import { useConfirmation } from './use-confirmation'
 import { useRecallCard } from './use-flash-card'
-import { useFocusedStore } from './use-focused-store'
 
 export function useWordDetail() {
   const [opened, open] = useState<string>()
   const shown = useRecallCard(
     useStore(vocabularyStore, ({ words }) => words.get(opened ?? '')),
   )
-  const { now, today } = useFocusedStore(clockStore)
+  const today = useToday()
+  const dueAt = shown?.word.dueAt
+  // Not the time itself, which would redraw the word list at each tick.
+  const isDue = useStore(
+    clockStore,
+    ({ now }) => dueAt !== undefined && new Date(dueAt) <= now,
+  )
   const { question, ask } = useConfirmation()
   if (!shown) return { open }
 
-  const { lemma, state, dueAt } = shown.word
+  const { lemma, state } = shown.word
   const close = () => open(undefined)
   const tags = [commonCopy.states[state]]
   if (dueAt)
     tags.push(
-      new Date(dueAt) <= now
-        ? wordsCopy.dueNow
-        : wordsCopy.nextDue(formatDueTime(dueAt, today)),
+      isDue ? wordsCopy.dueNow : wordsCopy.nextDue(formatDueTime(dueAt, today)),
     )
   const actions = {
     state,
