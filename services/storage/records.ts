@@ -6,7 +6,7 @@ import { DAILY_LIMIT_RANGE, TARGET_RANGE } from '@/constants/ranges'
 export const STORAGE_FORMAT = 1
 
 // Every word is checked at launch, and on Hermes a `pipe` costs several times a `custom`.
-const between = (least: number, most = Infinity) =>
+const between = (least: number, most = Number.MAX_SAFE_INTEGER) =>
   v.custom<number>(
     (value) =>
       typeof value === 'number' &&
