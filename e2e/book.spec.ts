@@ -1,3 +1,4 @@
+import { word } from '../__tests__/support/words'
 import { expect, test } from './support/app'
 
 test.beforeEach(({ app }) => app.start())
@@ -110,16 +111,11 @@ test('a band that proves too low is raised only when the reader agrees', async (
 }) => {
   const known = Array.from({ length: 20 }, (_, i) => [
     `words/w${i}`,
-    {
+    word('lantern', {
       lemma: `w${i}`,
       state: 'known',
-      gloss: '',
-      pos: 'n',
       frequencyRank: 4000 + i,
-      stage: 0,
-      addedAt: new Date().toISOString(),
-      lapses: 0,
-    },
+    }),
   ])
   await app.start({}, Object.fromEntries(known))
   await app.importBook()

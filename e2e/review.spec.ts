@@ -1,20 +1,16 @@
+import { word } from '../__tests__/support/words'
 import { expect, test } from './support/app'
 
 const [MINUTE, DAY] = [60_000, 86_400_000]
 const DUE = '2027-03-09T00:00:00.000Z'
 
 const dueAtStage = (stage) => ({
-  'words/lantern': {
-    lemma: 'lantern',
+  'words/lantern': word('lantern', {
     state: 'review',
-    gloss: 'ランプ',
-    pos: 'n',
-    frequencyRank: 4000,
     stage,
     dueAt: DUE,
     addedAt: DUE,
-    lapses: 0,
-  },
+  }),
 })
 
 // In Tokyo the 10th has just begun; in UTC it is still the 9th.
@@ -23,11 +19,11 @@ test.beforeEach(({ page }) =>
 )
 
 async function gradedWord(app) {
-  const [[word], [log]] = [
+  const [[graded], [log]] = [
     await app.stored('words'),
     await app.stored('review-logs'),
   ]
-  return { ...word, wait: Date.parse(word.dueAt) - Date.parse(log.at) }
+  return { ...graded, wait: Date.parse(graded.dueAt) - Date.parse(log.at) }
 }
 
 test('acceptance 8: Good takes stage 2 to stage 3, due in 7 days', async ({
