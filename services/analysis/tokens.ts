@@ -2,6 +2,7 @@ import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
+import type { BookNames } from './book-names'
 import { mayBeNamePart } from './name-parts'
 import { unrecognisedLemma } from './unlisted-forms'
 import { findWords, type WordSpan } from './words'
@@ -24,6 +25,7 @@ export type Tokens = {
   readings: Map<number, Reading[]>
   /** The unrecognised lemmas with their ids, in the order of those. */
   unrecognised: Map<string, number>
+  names: BookNames
 }
 
 /** Both hold the id that a spelling looks up, whatever it is then read as. */
@@ -94,6 +96,7 @@ export async function tokenise(
   runs: string[],
   dictionary: Dictionary,
   checkpoint: Checkpoint,
+  names?: BookNames,
 ): Promise<Tokens> {
   const most = runs.reduce((sum, run) => sum + ((run.length + 1) >> 1), 0)
   const tokens: Tokens = {
@@ -103,6 +106,7 @@ export async function tokenise(
     lemmaIds: new Int32Array(most),
     readings: new Map(),
     unrecognised: new Map(),
+    names: { words: [] },
   }
   const casing: Casing = {
     capitalisedIds: new Int32Array(most),
@@ -118,6 +122,11 @@ export async function tokenise(
       tokens.starts[id + 1] = token
     }
   })
+  for (const word of names?.words ?? [])
+    casing.seenInLowerCase[dictionary.rankOf(word) ?? NAME] = 1
   markNames(tokens, casing)
+  tokens.names.words = [...new Set(casing.capitalisedIds)]
+    .filter((id) => id && id <= dictionary.size && casing.seenInLowerCase[id])
+    .map(dictionary.lemmaAt)
   return tokens
 }
