@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test'
 
 import { findChromium } from './scripts/support/chromium'
 
-const ADDRESS = '127.0.0.1:8317'
+const ADDRESS = `127.0.0.1:${process.env.PORT ?? 8317}`
 
 export default defineConfig({
   testDir: 'e2e',
