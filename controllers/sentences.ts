@@ -24,6 +24,15 @@ export const studySentences = (
   lemma: string,
 ) => fromBook(bookId, lemma, { kind: 'study', chapterIndex })
 
+/** The prepared chapter's own sentences. The whole book's study has none. */
+export const chapterSentences = async (
+  { bookId, chapterIndex }: WordSource,
+  lemma: string,
+) =>
+  chapterIndex === undefined
+    ? []
+    : fromBook(bookId, lemma, { kind: 'this-chapter', chapterIndex })
+
 /** For review, word detail and export: one sentence, or none. */
 export async function recallSentences({
   lemma,

@@ -4,6 +4,7 @@ import Papa from 'papaparse'
 import { deletionActions } from '@/controllers/deletion'
 import { exportWords } from '@/controllers/export'
 import { recallCard, studyCard } from '@/controllers/flash-cards'
+import { chapterSentences } from '@/controllers/sentences'
 import { shelfActions } from '@/controllers/stores/shelf.store'
 import { findWord, wordActions } from '@/controllers/stores/vocabulary.store'
 import { dictionary } from '@/services/dictionary/bundled'
@@ -73,12 +74,12 @@ async function holdsFor(chapters, steps) {
   /** The chapter from whose preview each stored word came. */
   const learnedFrom = new Map()
 
-  const earliest = (wanted, last, count) =>
+  const earliest = (wanted, last, count, first = 0) =>
     chapters
       .slice(0, last + 1)
       .flatMap((uses, index) =>
         uses.flatMap((own, at) =>
-          own === wanted
+          own === wanted && index >= first
             ? [[`Chapter ${index + 1}`, sentenceOf(own, index, at), FORMS[own]]]
             : [],
         ),
@@ -96,10 +97,15 @@ async function holdsFor(chapters, steps) {
       expect(shownOn(await studyCard({ bookId }, own))).toEqual(
         earliest(own, current + 1, 3),
       )
-      for (const chapterIndex of chapters.keys())
-        expect(shownOn(await studyCard({ bookId, chapterIndex }, own))).toEqual(
+      for (const chapterIndex of chapters.keys()) {
+        const source = { bookId, chapterIndex }
+        expect(shownOn(await studyCard(source, own))).toEqual(
           earliest(own, Math.max(chapterIndex, current), 3),
         )
+        expect(
+          shownOn({ sentences: await chapterSentences(source, own) }),
+        ).toEqual(earliest(own, chapterIndex, 3, chapterIndex))
+      }
     }
   }
 

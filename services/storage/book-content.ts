@@ -1,5 +1,7 @@
+import { analyseBook } from '@/services/analysis/analyse-book'
 import type { BookLemma, LemmaTotal } from '@/services/analysis/book-lemma'
-import type { Checkpoint } from '@/services/pacing'
+import { dictionary } from '@/services/dictionary/bundled'
+import { type Checkpoint, createCheckpoint } from '@/services/pacing'
 
 import type { Database } from './database'
 import {
@@ -15,6 +17,8 @@ export type BookContent = {
   chapters: Chapter[]
   lemmas: BookLemma[]
   findLemma(lemma: string): BookLemma | undefined
+  /** One chapter counted alone, so that the refs are its own first uses. Empty when it is damaged. */
+  lemmasIn(chapterIndex: number): Promise<BookLemma[]>
   /** Undefined when the record is damaged. */
   readChapter(index: number): Promise<string | undefined>
 }
@@ -29,10 +33,20 @@ export function toBookContent(
 ): BookContent {
   const byLemma = new Map<string, BookLemma>()
   lemmas.forEach((record) => byLemma.set(record.lemma, record))
+
+  async function analyseChapter(wanted: number) {
+    const text = (await readChapter(wanted)) ?? ''
+    // The other chapters stay as blanks, so that the refs carry this one's index.
+    const texts = chapters.map(({ index }) => (index === wanted ? text : ''))
+    return (await analyseBook(texts, dictionary, createCheckpoint())).lemmas
+  }
+  const byChapter: Promise<BookLemma[]>[] = []
+
   return {
     chapters,
     lemmas,
     readChapter,
+    lemmasIn: (index) => (byChapter[index] ??= analyseChapter(index)),
     findLemma: (lemma) => byLemma.get(lemma),
   }
 }

@@ -22,6 +22,9 @@ const instant = matching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)
 const localDate = matching(v.ISO_DATE_REGEX)
 const stage = between(0, 6)
 
+export const KEY_WORD_ORDERS = ['count', 'appearance', 'book-count'] as const
+export type KeyWordOrder = (typeof KEY_WORD_ORDERS)[number]
+
 export const ProfileSchema = v.object({
   /** Absent until the level check is done. */
   levelRank: v.optional(count),
@@ -30,6 +33,7 @@ export const ProfileSchema = v.object({
   targetCoverage: between(TARGET_RANGE.least, TARGET_RANGE.most),
   dailyNewLimit: between(DAILY_LIMIT_RANGE.least, DAILY_LIMIT_RANGE.most),
   reminderTime: v.optional(v.pipe(v.string(), v.isoTime())),
+  keyWordOrder: v.optional(v.picklist(KEY_WORD_ORDERS)),
   activityDays: v.array(localDate),
   newAddedToday: count,
   newAddedDate: v.string(),
@@ -96,9 +100,11 @@ export const WordSchema = v.object({
   stage,
   dueAt: v.optional(instant),
   addedAt: instant,
+  /** When it was last graded. */
+  gradedAt: v.optional(instant),
   lapses: count,
   sourceBookId: v.optional(v.string()),
-  /** The chapter whose preview it was taken from. */
+  /** The chapter on whose study card it was answered. */
   sourceChapterIndex: v.optional(count),
 })
 export type Word = v.InferOutput<typeof WordSchema>
