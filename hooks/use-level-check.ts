@@ -9,7 +9,10 @@ import {
 } from '@/controllers/stores/profile.store'
 import {
   type Band,
+  CHECK_LENGTH,
   drawLevelCheck,
+  type LevelAnswer,
+  nextLevelItem,
   scoreLevelCheck,
 } from '@/services/study/level'
 import { goBack } from '@/utils/navigation.helpers'
@@ -24,20 +27,21 @@ async function saveLevel(levelRank: Band) {
 }
 
 export function useLevelCheck() {
-  const [items] = useState(() => drawLevelCheck(pool, Math.random))
-  const [known, setKnown] = useState<boolean[]>([])
+  const [drawn] = useState(() => drawLevelCheck(pool, Math.random))
+  const [answers, setAnswers] = useState<LevelAnswer[]>([])
   const [chosen, setChosen] = useState<Band>()
 
-  const finished = known.length === items.length
-  const score = scoreLevelCheck(items, known)
+  const item = nextLevelItem(drawn, answers)
+  const score = scoreLevelCheck(answers)
   const band = chosen ?? score.band
   return {
     /** Undefined once every item is answered. */
-    word: finished ? undefined : items[known.length].word,
-    progress: { done: known.length, total: items.length },
-    answer: (knows: boolean) => setKnown([...known, knows]),
+    word: item?.word,
+    progress: { done: answers.length, total: CHECK_LENGTH },
+    answer: (known: boolean) =>
+      item && setAnswers([...answers, { ...item, known }]),
     undo() {
-      setKnown(known.slice(0, -1))
+      setAnswers(answers.slice(0, -1))
       setChosen(undefined)
     },
     result: {
