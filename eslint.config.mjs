@@ -58,6 +58,24 @@ export default defineConfig([
     },
   },
   {
+    files: ['{app,components}/**'],
+    ignores: ['components/ui/tappable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXIdentifier[name=/^(Pressable|Touchable.*)$/]',
+          message: 'Use Tappable or TapArea, which ignore a double tap.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name!=/^(View|Tappable)$/] > JSXAttribute[name.name="aria-live"], JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name=/^aria-/]',
+          message: 'A phone ignores this here. Use the accessibility* prop.',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/**'],
     rules: forbid(
       'Routes only compose hooks and components.',

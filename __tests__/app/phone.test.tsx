@@ -81,7 +81,8 @@ it("imports, studies, exports and deletes through the phone's own modules", asyn
 it('turns the reminder on only with permission', async () => {
   const toggle = async (granted) => {
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted })
-    await userEvent.press(screen.getByText('復習のリマインダー'))
+    await wait(400)
+    await userEvent.press(screen.getByTestId('switch-row'))
   }
   await tap('設定')
   await toggle(false)

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '@/components/ui/icon'
+import { TabButton } from '@/components/ui/tab-button'
 import { COLORS } from '@/constants/colors'
 import { commonCopy } from '@/constants/copy/common'
 
@@ -20,6 +21,7 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: COLORS.blue600,
         tabBarInactiveTintColor: COLORS.gray500,
         tabBarAllowFontScaling: false,

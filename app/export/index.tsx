@@ -23,7 +23,6 @@ export default function ExportScreen() {
         <>
           <Body className='text-center'>{exportCopy.count(count)}</Body>
           <Button
-            once
             label={busy ? exportCopy.running : exportCopy.run}
             disabled={busy || count === 0}
             onPress={share}

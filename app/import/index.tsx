@@ -27,7 +27,6 @@ function ImportedBook({ book }: { book: Book }) {
       grouped
       footer={
         <Button
-          once
           label={importCopy.save}
           disabled={!form.valid}
           onPress={form.save}

@@ -40,11 +40,7 @@ export default function LevelCheckScreen() {
         />
       }
       footer={
-        word ? (
-          answers
-        ) : (
-          <Button once label={levelCopy.confirm} onPress={confirm} />
-        )
+        word ? answers : <Button label={levelCopy.confirm} onPress={confirm} />
       }>
       {word ? (
         <>

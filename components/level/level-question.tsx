@@ -10,7 +10,7 @@ export function LevelQuestion({ word }: { word: string }) {
         <Body className='text-center'>{levelCopy.question}</Body>
         <Headword
           testID='level-word'
-          aria-live='polite'
+          accessibilityLiveRegion='polite'
           className='text-center text-4xl leading-snug'>
           {word}
         </Headword>

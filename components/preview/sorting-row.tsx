@@ -31,7 +31,7 @@ export const SortingRow = memo(function SortingRow(props: SortingRowProps) {
           {PILES.map((own) => (
             <Chip
               key={own}
-              once
+              repeatable
               label={`${lemma}：${previewCopy.piles[own]}`}
               text={previewCopy.piles[own]}
               selected={pile === own}

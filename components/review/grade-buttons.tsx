@@ -15,7 +15,6 @@ export function GradeButtons({ stage, onGrade }: Props) {
       {GRADES.map((grade) => (
         <Button
           key={grade}
-          once
           label={reviewCopy.grades[grade]}
           detail={reviewCopy.after(nextStep(stage, grade).minutes)}
           tone={grade === 'good' ? 'primary' : 'secondary'}

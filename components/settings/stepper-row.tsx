@@ -24,18 +24,20 @@ export function StepperRow(props: Props) {
         <View className='flex-row items-center'>
           <IconButton
             tinted
+            repeatable
             icon='minus'
             label={commonCopy.decrease(title)}
             disabled={value <= range.least}
             onPress={() => onChange(Math.max(range.least, value - step))}
           />
           <Label
-            aria-live='polite'
+            accessibilityLiveRegion='polite'
             className='min-w-14 text-center font-semibold'>
             {text}
           </Label>
           <IconButton
             tinted
+            repeatable
             icon='plus'
             label={commonCopy.increase(title)}
             disabled={value >= range.most}

@@ -1,5 +1,6 @@
-import { Pressable, Switch, View } from 'react-native'
+import { Switch, View } from 'react-native'
 
+import { TapArea } from '@/components/ui/tappable'
 import { Label } from '@/components/ui/text'
 import { COLORS } from '@/constants/colors'
 
@@ -7,23 +8,22 @@ const TRACK = { false: COLORS.gray400, true: COLORS.blue600 }
 
 type Props = { title: string; on: boolean; onToggle: () => void }
 
-/** The title toggles too, since a switch alone is a small target. */
 export function SwitchRow({ title, on, onToggle }: Props) {
   return (
-    <View className='flex-row items-center gap-3 px-4'>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        className='min-h-16 flex-1 justify-center py-3'
-        onPress={onToggle}>
-        <Label>{title}</Label>
-      </Pressable>
+    <View className='min-h-16 flex-row items-center gap-3 px-4 py-3'>
+      <Label className='flex-1'>{title}</Label>
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={on}
         trackColor={TRACK}
         thumbColor={COLORS.white}
         onValueChange={onToggle}
+      />
+      {/* Over the switch, which is a small target and would act on a double tap. */}
+      <TapArea
+        testID='switch-row'
+        className='absolute inset-0'
+        onPress={onToggle}
       />
     </View>
   )

@@ -33,7 +33,6 @@ export function ConfirmDialog({ question }: { question?: Question }) {
             <Body>{body}</Body>
           </ScrollView>
           <Button
-            once={destructive}
             label={confirm}
             tone={destructive ? 'destructive' : 'primary'}
             onPress={onConfirm}

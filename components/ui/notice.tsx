@@ -35,7 +35,7 @@ export function Busy() {
   return (
     <View className='flex-1 justify-center'>
       <ActivityIndicator
-        aria-label={commonCopy.loading}
+        accessibilityLabel={commonCopy.loading}
         color={COLORS.blue600}
       />
     </View>

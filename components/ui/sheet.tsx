@@ -3,6 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet'
 import { type PropsWithChildren, useRef } from 'react'
 import { Modal, View } from 'react-native'
@@ -12,21 +13,27 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { commonCopy } from '@/constants/copy/common'
 
 import { Button } from './button'
+import { TapArea } from './tappable'
 import { Toaster } from './toaster'
 
 // The library's own parts announce themselves in English, as sliders.
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <View aria-hidden className='absolute inset-0'>
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-    />
-  </View>
-)
+function Backdrop(props: BottomSheetBackdropProps) {
+  const sheet = useBottomSheet()
+  return (
+    <View aria-hidden className='absolute inset-0'>
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior='none'>
+        <TapArea className='flex-1' onPress={() => sheet.close()} />
+      </BottomSheetBackdrop>
+    </View>
+  )
+}
 const Background = ({ style }: BottomSheetBackgroundProps) => (
   <View style={style} className='rounded-t-3xl bg-white' />
 )

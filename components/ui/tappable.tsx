@@ -8,22 +8,23 @@ import { twMerge } from 'tailwind-merge'
 const DOUBLE_TAP = { ms: 300, distance: 40 }
 
 /** Shared, since the second tap may land on a control that the first one revealed. */
-let lastTap = { at: -Infinity, x: 0, y: 0 }
+let lastTap = { at: -Infinity, x: 0, y: 0, repeatable: false }
 
-function registerTap(
+function acceptTap(
   { nativeEvent, timeStamp }: GestureResponderEvent,
-  once: boolean,
+  repeatable: boolean,
 ) {
   const tap = {
     // When the finger lifted, since a busy phone handles the second tap late.
     at: nativeEvent.timestamp ?? timeStamp,
     x: nativeEvent.pageX,
     y: nativeEvent.pageY,
+    repeatable,
   }
-  const repeats =
+  const doubles =
     tap.at - lastTap.at < DOUBLE_TAP.ms &&
     Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < DOUBLE_TAP.distance
-  if (once && repeats) return false
+  if (doubles && !(repeatable && lastTap.repeatable)) return false
   lastTap = tap
   return true
 }
@@ -36,14 +37,15 @@ export type TappableProps = Omit<PressableProps, 'onPress' | 'disabled'> & {
   label: string
   onPress: () => void
   disabled?: boolean
-  /** Ignores the second half of a double tap. */
-  once?: boolean
+  /** For a stepper or a tick, which reveals nothing and so may be tapped fast. */
+  repeatable?: boolean
 }
 
+/** Every control is one of these, so that none acts on the second half of a double tap. */
 export function Tappable({
   label,
   onPress,
-  once = false,
+  repeatable = false,
   className,
   ...props
 }: TappableProps) {
@@ -52,7 +54,21 @@ export function Tappable({
       role='button'
       aria-label={label}
       className={twMerge('min-h-11 min-w-11 active:opacity-60', className)}
-      onPress={(event) => registerTap(event, once) && onPress()}
+      onPress={(event) => acceptTap(event, repeatable) && onPress()}
+      {...props}
+    />
+  )
+}
+
+type AreaProps = Omit<PressableProps, 'onPress'> & { onPress: () => void }
+
+/** A larger target for a control nearby, which screen readers and keyboards use. */
+export function TapArea({ onPress, ...props }: AreaProps) {
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={(event) => acceptTap(event, false) && onPress()}
       {...props}
     />
   )

@@ -37,7 +37,7 @@ export function WordCard({
         <Headword
           testID='headword'
           role='heading'
-          aria-live='polite'
+          accessibilityLiveRegion='polite'
           className={`flex-1 ${size} leading-snug`}>
           {lemma}
         </Headword>

@@ -44,7 +44,7 @@ function driverOf(page) {
     for (let i = 0; i < 35; i++) {
       await expect(text(`${i + 1} / 35`)).toBeVisible()
       const word = await byId('level-word').innerText()
-      await button(knows(word) ? '知っている' : '知らない').click()
+      await tap(knows(word) ? '知っている' : '知らない')
     }
   }
 
@@ -53,7 +53,7 @@ function driverOf(page) {
     await button('次へ').click()
     await expect(page.getByLabel('3ページ中2ページ目')).toBeVisible()
     await tap('次へ')
-    await button('レベルチェックを始める').click()
+    await tap('レベルチェックを始める')
   }
 
   async function pick({ name, bytes, path }, from = '本を取り込む') {
@@ -69,11 +69,12 @@ function driverOf(page) {
     button,
     text,
     byId,
+    press,
     tap,
     pick,
     startLevelCheck,
     answerLevelCheck,
-    openTab: (name) => page.getByRole('tab', { name }).click(),
+    openTab: (name) => press(page.getByRole('tab', { name })),
     choose: (name) => press(page.getByRole('radio', { name })),
     pile: (lemma, name) =>
       page.getByRole('checkbox', { name: `${lemma}：${name}`, exact: true }),

@@ -1,11 +1,10 @@
-import { Pressable } from 'react-native'
-
 import { GradeButtons } from '@/components/review/grade-buttons'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Busy, Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { ScrollBody } from '@/components/ui/scroll-body'
+import { TapArea } from '@/components/ui/tappable'
 import { Caption } from '@/components/ui/text'
 import { WordCard } from '@/components/word/word-card'
 import { commonCopy } from '@/constants/copy/common'
@@ -35,7 +34,6 @@ export default function ReviewScreen() {
           <GradeButtons stage={word.stage} onGrade={grade} />
         ) : (
           <Button
-            once
             label={reviewCopy.reveal}
             className='min-h-14'
             onPress={reveal}
@@ -43,16 +41,11 @@ export default function ReviewScreen() {
         )
       }>
       <ScrollBody key={word.lemma}>
-        {/* A larger target for the footer's button, which screen readers use. */}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          className='grow'
-          onPress={reveal}>
+        <TapArea className='grow' onPress={reveal}>
           <Card>
             <WordCard card={card} meaningHidden={!revealed} onSpeak={onSpeak} />
           </Card>
-        </Pressable>
+        </TapArea>
       </ScrollBody>
     </Screen>
   )

@@ -28,7 +28,6 @@ const frameOf = ({ title, progress, undo }: StudySession) => ({
   onBack: goBack,
   actions: (
     <IconButton
-      once
       icon='rotate-ccw'
       label={studyCopy.undo}
       disabled={progress.done === 0}
@@ -45,12 +44,10 @@ function Cards({ session }: Props) {
       footer={
         <ButtonPair
           secondary={{
-            once: true,
             label: studyCopy.know,
             onPress: () => answer('know'),
           }}
           primary={{
-            once: true,
             label: studyCopy.learn,
             disabled: atLimit,
             onPress: () => answer('learn'),
@@ -78,7 +75,7 @@ function Cards({ session }: Props) {
 function Summary({ session }: Props) {
   const { summary, atLimit, studyOn, markReached, finish } = session
   const offer = useLevelOffer()
-  const done = { once: true, label: summaryCopy.done, onPress: finish }
+  const done = { label: summaryCopy.done, onPress: finish }
   return (
     <Screen
       {...frameOf(session)}
@@ -87,7 +84,6 @@ function Summary({ session }: Props) {
           <ButtonPair
             secondary={done}
             primary={{
-              once: true,
               label: summaryCopy.studyOn,
               onPress: studyOn,
             }}

@@ -40,7 +40,6 @@ export default function UnrecognisedScreen() {
           renderItem={({ item: { lemma, countTotal } }) => (
             <Row title={lemma} detail={commonCopy.times(countTotal)}>
               <Button
-                once
                 small
                 tone='tinted'
                 className='max-w-[50%] px-3'
