@@ -1,7 +1,7 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Role } from '@/services/dictionary/entry'
 
-import type { WordSpan } from './words'
+import type { Form } from './word-stream'
 
 /** How much a neighbour adds to each role's log-likelihood. */
 type Cue = Partial<Record<Role, number>>
@@ -164,14 +164,14 @@ const mark = (forNext: Cue, forPrevious: Cue) => ({
   isAside: false,
 })
 
-export const PAUSE = mark({ gerund: 1.5 }, { noun: 0.5, plural: 0.5 })
-export const HYPHEN = mark(
+export const PAUSE_CUES = mark({ gerund: 1.5 }, { noun: 0.5, plural: 0.5 })
+export const HYPHEN_CUES = mark(
   { ...NOT_FINITE, noun: 1, plural: 1, adjective: 1 },
   IN_NOUN_PHRASE,
 )
-export const NUMBER = mark({ plural: 3 }, NO_CUE)
+export const NUMBER_CUES = mark({ plural: 3 }, NO_CUE)
 
-export function cuesOf(word: WordSpan, dictionary: Dictionary): Cues {
+export function cuesOf(word: Form, dictionary: Dictionary): Cues {
   const { spelling, clitic, rank, capitalised } = word
   const listed = AFTER_WORD.get(spelling)
   const pos = rank === undefined ? 'n' : dictionary.mainPosAt(rank)

@@ -1,97 +1,58 @@
-import type { Dictionary } from '@/services/dictionary/dictionary'
+import type { Reading } from '@/services/dictionary/entry'
 
-import type { ChapterRange } from './chapter-slices'
-import { type Cues, cuesOf, HYPHEN, NUMBER, PAUSE } from './cues'
-import type { Runs } from './runs'
-import type { Tokens } from './tokens'
-import { findWords } from './words'
-
-/** What a word's neighbours are read from. */
-export type Surroundings = {
-  runs: Runs
-  tokens: Tokens
-  dictionary: Dictionary
-  /** Filled as they are needed. */
-  cuesByRunId: (Cues | null)[]
-}
+import { cuesOf, HYPHEN_CUES, NUMBER_CUES, PAUSE_CUES } from './cues'
+import { lemmaIdOf, NUMBER } from './lemma-table'
+import { formAt, HYPHEN, SPACE, type WordStream } from './word-stream'
 
 /** "He had not yet quite left" */
 const MOST_ASIDES = 3
+/** A reading about 400 times rarer than the likeliest is never worth choosing. */
+const HOPELESS_GAP = 6
 
-function cuesOfRun(run: string, dictionary: Dictionary): Cues {
-  const words = findWords(run, dictionary)
-  if (words.length === 0) return /\d/.test(run) ? NUMBER : PAUSE
-  const first = cuesOf(words[0], dictionary)
-  const last =
-    words.length > 1 ? cuesOf(words[words.length - 1], dictionary) : first
-  return {
-    forNext: (run.endsWith('-') ? PAUSE : last).forNext,
-    forPrevious: (words[0].offset > 0 ? PAUSE : first).forPrevious,
-    isAside: last.isAside,
-  }
+/** The readings, if the neighbours can matter: they tell roles apart, and nothing else. */
+export const contestedReadings = (readings: Reading[]) =>
+  readings.some(
+    ({ rank, role, weight }) =>
+      rank !== readings[0].rank &&
+      role !== readings[0].role &&
+      weight > readings[0].weight - HOPELESS_GAP,
+  )
+    ? readings
+    : undefined
+
+/** The cues of the word before (-1) or after (1), if only a space lies between. */
+function neighbour(stream: WordStream, position: number, side: -1 | 1) {
+  const gap = stream.gaps[side < 0 ? position : position + 1]
+  if (gap !== SPACE) return gap === HYPHEN ? HYPHEN_CUES : PAUSE_CUES
+  const form = formAt(stream, position + side)
+  return (form.cues ??=
+    form.lemmaId === NUMBER ? NUMBER_CUES : cuesOf(form, stream.dictionary))
 }
 
-/** The cues of the run before (-1) or after (1), if only a space lies between. */
-function neighbour(
-  { runs, dictionary, cuesByRunId }: Surroundings,
-  position: number,
-  side: -1 | 1,
-  chapter: ChapterRange,
-) {
-  const { texts, distinct, ids, offsets } = runs
-  const left = side < 0 ? position - 1 : position
-  if (left < chapter.first || left + 1 >= chapter.end) return PAUSE
-  const gap = offsets[left] + distinct[ids[left]].length
-  if (gap + 1 !== offsets[left + 1] || texts[chapter.index][gap] !== ' ')
-    return PAUSE
-  const id = ids[position + side]
-  return (cuesByRunId[id] ??= cuesOfRun(distinct[id], dictionary))
-}
-
-/** Inside a run, one hyphen joins a compound; two are a dash. */
-const markCues = (mark: string, beyond: string) =>
-  mark === '-' && beyond !== '-' ? HYPHEN : PAUSE
-
-/**
- * Picks among the lemmas that share a token's spelling, by the neighbours of the
- * run at `position` and then by frequency.
- */
-export function chooseRank(
-  around: Surroundings,
-  token: number,
-  position: number,
-  chapter: ChapterRange,
-) {
-  const { runs, tokens } = around
-  const run = runs.distinct[runs.ids[position]]
-  const offset = tokens.offsets[token]
-  const end = offset + tokens.lengths[token]
-  let before =
-    offset > 0
-      ? markCues(run[offset - 1], run[offset - 2])
-      : neighbour(around, position, -1, chapter)
-  const after =
-    end < run.length
-      ? markCues(run[end], run[end + 1])
-      : neighbour(around, position, 1, chapter)
+/** The id of the lemma that a shared form has here: by its neighbours, then by frequency. */
+export function chooseLemma(stream: WordStream, position: number) {
+  let before = neighbour(stream, position, -1)
+  const after = neighbour(stream, position, 1)
   const aside = before.isAside ? before.forNext : undefined
   for (let back = 1; before.isAside && back <= MOST_ASIDES; back++)
-    before = neighbour(around, position - back, -1, chapter)
+    before = neighbour(stream, position - back, -1)
 
-  const readings = tokens.readings.get(token) ?? []
+  const { readings = [], lemmaId } = formAt(stream, position)
   let best = 0
   let bestScore = -Infinity
   for (let i = 0; i < readings.length; i++) {
-    const { rank, role, weight } = readings[i]
+    const { role, weight } = readings[i]
     const score =
       weight +
       (before.forNext[role] ?? 0) +
       (aside?.[role] ?? 0) +
       (after.forPrevious[role] ?? 0)
     if (score > bestScore) {
-      best = rank
+      best = i
       bestScore = score
     }
   }
-  return best
+  return best === 0
+    ? lemmaId
+    : lemmaIdOf(stream.lemmas, readings[best].rank, stream.dictionary)
 }

@@ -1,152 +1,152 @@
-import type { Dictionary } from '@/services/dictionary/dictionary'
-import type { Checkpoint } from '@/services/pacing'
+import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
-import { MAX_SENTENCE_REFS } from './book-lemma'
-import { type ChapterRange, inChapterSlices } from './chapter-slices'
-import { chooseRank, type Surroundings } from './homographs'
-import { isNamePart } from './name-parts'
-import type { Runs } from './runs'
-import { NAME, type Tokens } from './tokens'
+import { type BookLemma, MAX_SENTENCE_REFS } from './book-lemma'
+
+/** The uses of some lemmas or expressions, as columns in book order. */
+export type Uses = {
+  /** By id. One that is empty is not counted. */
+  headwords: string[]
+  /** Each chapter's first use, and last the number of uses. */
+  chapterStarts: number[]
+  ids: ArrayLike<number>
+  offsets: ArrayLike<number>
+  lengthAt(use: number): number
+}
 
 /** The lemmas' lists share typed arrays, since Hermes is slow to grow small ones. */
-export type Tally = {
-  /** chapterIndex, offset, length… with room for each lemma's first uses. */
+type Tally = {
+  /** These four are by id. The totals leave out the chapter being counted. */
+  totals: number[]
+  inChapter: number[]
+  firstRows: number[]
+  lastRows: number[]
+  /** The ids met in the chapter being counted. */
+  met: number[]
+  /** By id: chapterIndex, offset, length… with room for its first uses. */
   refs: Int32Array
-  freeRef: number
-  /** chapterIndex, count, where the lemma's next row is… No row is at 0. */
+  /** chapterIndex, count, where the id's next row is… No row is at 0. */
   rows: Int32Array
   freeRow: number
-  /** Where the rows of the chapter being counted start. */
-  chapterRow: number
-  /** These four are by lemma id. */
-  totals: Int32Array
-  firstRefs: Int32Array
-  firstRows: Int32Array
-  lastRows: Int32Array
-  /** By chapter index. */
-  tokenCounts: number[]
 }
 
 /** The numbers in a ref, and in a row. */
-export const WIDTH = 3
+const WIDTH = 3
+const REFS_WIDTH = MAX_SENTENCE_REFS * WIDTH
+const USES_PER_STEP = 25_000
+const RECORDS_PER_STEP = 250
+const COUNTING_SHARE = 0.7
 
-/** Makes room for every lemma to get a row in the chapter. */
-function startChapter(tally: Tally) {
-  tally.chapterRow = tally.freeRow
-  const needed = tally.freeRow + tally.totals.length * WIDTH
-  if (needed <= tally.rows.length) return
-  const rows = new Int32Array(needed * 2)
-  rows.set(tally.rows)
-  tally.rows = rows
-}
-
-/** Counts a lemma's first use in a chapter. */
-function addRow(tally: Tally, id: number, chapterIndex: number) {
-  const { rows, lastRows, freeRow } = tally
-  const last = lastRows[id]
-  if (last > 0) rows[last + 2] = freeRow
-  else {
-    tally.firstRows[id] = freeRow
-    tally.firstRefs[id] = tally.freeRef
-    tally.freeRef += MAX_SENTENCE_REFS * WIDTH
-  }
-  rows[freeRow] = chapterIndex
-  rows[freeRow + 1] = 1
-  lastRows[id] = freeRow
-  tally.freeRow = freeRow + WIDTH
-}
-
-function lemmaIdInPlace(
-  around: Surroundings,
-  token: number,
-  position: number,
-  chapter: ChapterRange,
-) {
-  const { runs, tokens } = around
-  if (tokens.readings.has(token))
-    return chooseRank(around, token, position, chapter)
-  const offset = runs.offsets[position] + tokens.offsets[token]
-  return isNamePart(runs.texts[chapter.index], offset)
-    ? NAME
-    : -tokens.lemmaIds[token]
-}
-
-/** Counts the words of a stretch of runs, and returns how many there were. */
 function count(
-  tally: Tally,
-  around: Surroundings,
-  chapter: ChapterRange,
+  { totals, inChapter, met, refs }: Tally,
+  { ids, offsets, lengthAt }: Uses,
+  chapterIndex: number,
   from: number,
   to: number,
 ) {
-  const { totals, firstRefs, lastRows, refs, rows, chapterRow } = tally
-  const { starts, lemmaIds, offsets, lengths } = around.tokens
-  const { ids: runIds, offsets: runOffsets } = around.runs
   const mostRefs = MAX_SENTENCE_REFS
-  let counted = 0
-
-  for (let position = from; position < to; position++) {
-    const runId = runIds[position]
-    const end = starts[runId + 1]
-    for (let token = starts[runId]; token < end; token++) {
-      let id = lemmaIds[token]
-      if (id <= 0) {
-        if (id < 0) id = lemmaIdInPlace(around, token, position, chapter)
-        if (id === NAME) continue
-      }
-      counted++
-
-      const row = lastRows[id]
-      if (row >= chapterRow) rows[row + 1]++
-      else addRow(tally, id, chapter.index)
-
-      const earlier = totals[id]++
-      if (earlier >= mostRefs) continue
-      const ref = firstRefs[id] + earlier * WIDTH
-      refs[ref] = chapter.index
-      refs[ref + 1] = runOffsets[position] + offsets[token]
-      refs[ref + 2] = lengths[token]
-    }
+  let metCount = met.length
+  for (let use = from; use < to; use++) {
+    const id = ids[use]
+    const here = inChapter[id]++
+    if (here >= mostRefs) continue
+    if (here === 0) met[metCount++] = id
+    const earlier = totals[id] + here
+    if (earlier >= mostRefs) continue
+    const ref = id * REFS_WIDTH + earlier * WIDTH
+    refs[ref] = chapterIndex
+    refs[ref + 1] = offsets[use]
+    refs[ref + 2] = lengthAt(use)
   }
+}
+
+/** Gives each id met in the chapter its row, and returns the chapter's count. */
+function closeChapter(tally: Tally, headwords: string[], chapterIndex: number) {
+  const { totals, inChapter, firstRows, lastRows, met } = tally
+  let { rows, freeRow } = tally
+  const needed = freeRow + met.length * WIDTH
+  if (needed > rows.length) {
+    rows = new Int32Array(needed * 2)
+    rows.set(tally.rows)
+  }
+  let counted = 0
+  for (let i = 0, { length } = met; i < length; i++, freeRow += WIDTH) {
+    const id = met[i]
+    const here = inChapter[id]
+    const last = lastRows[id]
+    if (last === 0) firstRows[id] = freeRow
+    else rows[last + 2] = freeRow
+    lastRows[id] = freeRow
+    rows[freeRow] = chapterIndex
+    rows[freeRow + 1] = here
+    totals[id] += here
+    inChapter[id] = 0
+    if (headwords[id] !== '') counted += here
+  }
+  tally.met = []
+  tally.rows = rows
+  tally.freeRow = freeRow
   return counted
 }
 
-/** Walks the book once, and counts each word under its lemma. */
-export async function tallyLemmas(
-  runs: Runs,
-  tokens: Tokens,
-  dictionary: Dictionary,
-  checkpoint: Checkpoint,
-): Promise<Tally> {
-  const idCount = dictionary.size + 1 + tokens.unrecognised.size
+/** The lists are cut from one buffer, which costs far less than growing each. */
+function toBookLemma(
+  lemma: string,
+  id: number,
+  { totals, firstRows, refs, rows }: Tally,
+  buffer: number[],
+): BookLemma {
+  let length = 0
+  for (let row = firstRows[id]; row !== 0; row = rows[row + 2]) {
+    buffer[length++] = rows[row]
+    buffer[length++] = rows[row + 1]
+  }
+  const countByChapter = buffer.slice(0, length)
+
+  const countTotal = totals[id]
+  const firstRef = id * REFS_WIDTH
+  length = Math.min(countTotal, MAX_SENTENCE_REFS) * WIDTH
+  for (let i = 0; i < length; i++) buffer[i] = refs[firstRef + i]
+  const sentenceRefs = buffer.slice(0, length)
+  return { lemma, countTotal, countByChapter, sentenceRefs }
+}
+
+/** One record for each id that is used, in their order, and each chapter's count. */
+export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
+  const { headwords, chapterStarts } = uses
+  const zeros = () => new Array<number>(headwords.length).fill(0)
   const tally: Tally = {
-    refs: new Int32Array(idCount * MAX_SENTENCE_REFS * WIDTH),
-    freeRef: 0,
+    totals: zeros(),
+    inChapter: zeros(),
+    firstRows: zeros(),
+    lastRows: zeros(),
+    met: [],
+    refs: new Int32Array(headwords.length * REFS_WIDTH),
     rows: new Int32Array(0),
     freeRow: WIDTH,
-    chapterRow: WIDTH,
-    totals: new Int32Array(idCount),
-    firstRefs: new Int32Array(idCount),
-    firstRows: new Int32Array(idCount),
-    lastRows: new Int32Array(idCount),
-    tokenCounts: runs.texts.map(() => 0),
   }
-  const cuesByRunId = new Array<null>(runs.distinct.length).fill(null)
-  const around: Surroundings = { runs, tokens, dictionary, cuesByRunId }
 
-  await inChapterSlices(
-    runs.countByChapter,
-    checkpoint,
-    (chapter, from, to) => {
-      if (from === chapter.first) startChapter(tally)
-      tally.tokenCounts[chapter.index] += count(
-        tally,
-        around,
-        chapter,
-        from,
-        to,
-      )
+  const useCount = chapterStarts[chapterStarts.length - 1]
+  const counts: number[] = []
+  for (let chapter = 0; chapter < chapterStarts.length - 1; chapter++) {
+    const end = chapterStarts[chapter + 1]
+    for (let from = chapterStarts[chapter]; from < end; from += USES_PER_STEP) {
+      await checkpoint((COUNTING_SHARE * from) / useCount)
+      count(tally, uses, chapter, from, Math.min(from + USES_PER_STEP, end))
+    }
+    counts.push(closeChapter(tally, headwords, chapter))
+  }
+
+  const records: BookLemma[] = []
+  const buffer: number[] = []
+  await inSlices(
+    headwords.length,
+    RECORDS_PER_STEP,
+    stage(checkpoint, COUNTING_SHARE, 1),
+    (from, to) => {
+      for (let id = from; id < to; id++)
+        if (tally.totals[id] > 0 && headwords[id] !== '')
+          records.push(toBookLemma(headwords[id], id, tally, buffer))
     },
   )
-  return tally
+  return { records, counts }
 }

@@ -19,7 +19,7 @@ export type WordSpan = {
 export const LETTERS = 'A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ'
 const JOINERS = "'’-"
 
-export const RUN_CHARACTERS = `0-9${LETTERS}${JOINERS}`
+export const RUN_CHARACTERS = `0-9${LETTERS}‘${JOINERS}`
 
 const WORD = new RegExp(
   `[0-9${LETTERS}]+(?:(?:['’]-|[${JOINERS}])[0-9${LETTERS}]+)*`,
@@ -27,8 +27,8 @@ const WORD = new RegExp(
 )
 const PLAIN = /^[a-z'-]+$/
 const CLITICS = /(?:n't|'(?:s|d|ll|re|ve|m|t|st|em)){1,3}$/
-/** A number, or an ending that has come loose: it ’ll, the ——th regiment. */
-const NO_WORD = /\d|^(?:ll|ve|re|st|nd|rd|th)$/
+/** An ending that has come loose: it ’ll, the ——th regiment. */
+const NO_WORD = /^(?:ll|ve|re|st|nd|rd|th)$/
 const LONGEST_SYLLABLE = 3
 
 /** What is left of a verb that n't has changed. */
@@ -75,7 +75,7 @@ const spanOf = (
   capitalised: word !== spelling && word[0] !== word[0].toLowerCase(),
 })
 
-/** The words in a text, names among them, but no numbers. */
+/** The words in a text, names, initials and numbers among them. */
 export function findWords(text: string, dictionary: Dictionary): WordSpan[] {
   // Most of a book's runs are one listed word, which needs no pattern.
   const lower = text.toLowerCase()
@@ -115,8 +115,12 @@ function addWord(
       if (!areSyllables(parts)) return parts.forEach((part) => spans.push(part))
     }
   }
-  // Initials, list marks and stammers are no more words than numbers are.
-  if (spelling.length < 2 && spelling !== 'a' && spelling !== 'i') return
+  // List marks and stammers are no words. An initial is part of a name.
+  if (spelling.length < 2 && spelling !== 'a' && spelling !== 'i') {
+    if (!/^[a-z]/.test(word))
+      spans.push(spanOf(word, offset, spelling, clitic, undefined))
+    return
+  }
   if (rank === undefined && NO_WORD.test(spelling)) return
 
   rank ??= lookUpUnlisted(spelling + clitic, dictionary)
@@ -136,7 +140,8 @@ function partsOf(compound: string, offset: number, dictionary: Dictionary) {
 
 /** A cry or a name is one word, whatever its syllables spell: Hil-lo, Sol-leks. */
 const areSyllables = (parts: WordSpan[]) =>
-  parts.some(({ rank }) => rank === undefined) &&
+  parts.some(({ rank, length }) => rank === undefined && length > 1) &&
+  !parts.some(({ spelling }) => /\d/.test(spelling)) &&
   !parts[parts.length - 1].capitalised &&
   parts.every(
     ({ rank, length }) => rank === undefined || length <= LONGEST_SYLLABLE,

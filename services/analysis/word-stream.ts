@@ -1,0 +1,64 @@
+import type { Dictionary } from '@/services/dictionary/dictionary'
+import type { Reading } from '@/services/dictionary/entry'
+
+import type { Cues } from './cues'
+import type { LemmaTable } from './lemma-table'
+import type { WordSpan } from './words'
+
+/**
+ * What parts a word from the one before, as flags: ,” is PAUSE | QUOTE. They
+ * rise in strength, so `gap >= STOP` finds any stop.
+ */
+export const SPACE = 0
+export const HYPHEN = 1
+/** A comma, dash, colon, bracket or any other mark. */
+export const PAUSE = 2
+export const QUOTE = 4
+/** Not the stop of a title or an initial: Mr. J. Pell. */
+export const STOP = 8
+/** Also at a chapter's start. */
+export const PARAGRAPH = 16
+
+/** One distinct way of writing a word, with what holds wherever it stands. */
+export type Form = Omit<WordSpan, 'offset'> & {
+  /** Its index in `forms`. */
+  id: number
+  /** What it is unless its place says otherwise. */
+  lemmaId: number
+  /** Set if the neighbours choose its lemma. */
+  readings: Reading[] | undefined
+  /** Whether any rule looks at its uses one by one. */
+  isDoubtful: boolean
+  /** Filled when first needed. */
+  cues: Cues | undefined
+}
+
+/** A text with each of its words decided. Names and numbers keep a position. */
+export type WordStream = {
+  texts: string[]
+  dictionary: Dictionary
+  forms: Form[]
+  lemmas: LemmaTable
+  /** Each chapter's first position, and last the number of positions. */
+  chapterStarts: number[]
+  /** These four are by position, in book order. */
+  formIds: Int32Array
+  /** Within the chapter's text. */
+  offsets: Int32Array
+  /** Indexes of `lemmas`, or NAME, FOREIGN or NUMBER. */
+  lemmaIds: Int32Array
+  gaps: Uint8Array
+}
+
+export const formAt = ({ forms, formIds }: WordStream, position: number) =>
+  forms[formIds[position]]
+
+export function chapterAt({ chapterStarts }: WordStream, position: number) {
+  let low = 0
+  for (let high = chapterStarts.length - 1; high - low > 1;) {
+    const middle = (low + high) >> 1
+    if (chapterStarts[middle] <= position) low = middle
+    else high = middle
+  }
+  return low
+}
