@@ -4,15 +4,15 @@ import { readSources } from '@/scripts/dictionary/sources'
 import { openDictionary } from '@/services/dictionary/dictionary'
 
 const ENTRIES = [
-  'burn|v|2|燃える|Wood burns.|v:burned,burnt',
-  'burning|adj|3|燃えている|A burning log fell.',
-  'favor|n|3|好意|Do me a favor.',
-  'goose|n|4|ガチョウ|A goose hissed.|n:geese',
-  'lantern|n|5|ランタン|He lit a lantern.',
-  'saw|n,v|5|のこぎり|The saw is sharp.',
-  'see|v|1|見える|I see it.|v:saw,seen',
-  'tire|v|4|疲れさせる|Hills tire me.',
-  'tired|adj|1|疲れた|I am tired.',
+  'burn|2|v 燃える|Wood burns.|v:burned,burnt',
+  'burning|3|adj 燃えている|A burning log fell.',
+  'favor|3|n 好意|Do me a favor.',
+  'goose|4|n ガチョウ|A goose hissed.|n:geese',
+  'lantern|5|n ランタン|He lit a lantern.',
+  'saw|5|n8 のこぎり；v2 のこぎりで切る|The saw is sharp.',
+  'see|1|v 見える|I see it.|v:saw,seen',
+  'tire|4|v 疲れさせる|Hills tire me.',
+  'tired|1|adj 疲れた|I am tired.',
 ].map(parseEntry)
 
 const sources = readSources()
@@ -29,6 +29,9 @@ it('keeps an entry whole, under its rank', () => {
   expect(dictionary.size).toBe(ENTRIES.length)
   expect(dictionary.entryAt(frequencyRank)).toEqual({
     lemma: 'goose',
+    senses: [
+      { pos: 'n', gloss: 'ガチョウ', share: 1, cues: [], hasExample: true },
+    ],
     gloss: 'ガチョウ',
     pos: 'n',
     frequencyRank,

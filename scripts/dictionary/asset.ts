@@ -1,7 +1,10 @@
+import { createHash } from 'node:crypto'
+
 import {
   type DictionaryAsset,
   PARTS_OF_SPEECH,
 } from '@/services/dictionary/entry'
+import { packReading } from '@/services/dictionary/packed-readings'
 
 import type { WrittenEntry } from './entries'
 import { orderByRank } from './ranks'
@@ -21,24 +24,29 @@ export function buildAsset(
   const ranked = orderByRank(entries, readings, sources)
 
   const forms = new Map(ranked.map(({ lemma }) => [lemma, new Set<string>()]))
-  const homographs: string[] = []
-  for (const [spelling, all] of readings) {
+  for (const [spelling, all] of readings)
     for (const { lemma } of all)
       if (lemma !== spelling) forms.get(lemma)?.add(spelling)
-    if (all.every(({ lemma }) => lemma === all[0].lemma)) continue
-    const listed = all.map(
-      ({ lemma, role, uses, preference }) =>
-        `${lemma} ${role} ${Math.log(uses * preference).toFixed(1)}`,
-    )
-    homographs.push([spelling, ...new Set(listed)].join('|'))
-  }
 
   const formLists = [...forms.values()].map((own) => [...own])
-  const details = ranked.map(
-    ({ pos, gloss, example }) => `${pos}|${gloss}|${example}`,
+  const lemmas = ranked.map(({ lemma }) => lemma)
+  const ranks = new Map(lemmas.map((lemma, index) => [lemma, index + 1]))
+  const packed = [...lemmas, ...formLists.flat()].map((spelling) =>
+    (readings.get(spelling) ?? [])
+      .map(({ lemma, role, uses, preference }) =>
+        packReading({
+          rank: ranks.get(lemma) ?? 0,
+          role,
+          weight: Math.log(uses * preference),
+        }),
+      )
+      .join(''),
   )
-  return {
-    lemmas: ranked.map(({ lemma }) => lemma).join(' '),
+  const details = ranked.map(
+    ({ writtenSenses, example }) => `${writtenSenses}|${example}`,
+  )
+  const asset = {
+    lemmas: lemmas.join(' '),
     forms: formLists.flat().join(' '),
     formBounds: boundsOf(formLists),
     details: details.join(''),
@@ -46,6 +54,9 @@ export function buildAsset(
     mainPos: ranked
       .map(({ pos }) => PARTS_OF_SPEECH.indexOf(pos[0]).toString(36))
       .join(''),
-    homographs: homographs.join('\n'),
+    readings: packed.join(''),
+    readingBounds: boundsOf(packed),
   }
+  const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')
+  return { hash, ...asset }
 }

@@ -1,4 +1,9 @@
-import type { PartOfSpeech, Role } from '@/services/dictionary/entry'
+import {
+  type PartOfSpeech,
+  POS_OF_ROLE,
+  type Role,
+  ROLES,
+} from '@/services/dictionary/entry'
 
 import type { WrittenEntry } from './entries'
 import { withS, withSuffix } from './inflect'
@@ -14,13 +19,10 @@ export type Form = {
   generated: boolean
 }
 
-const BASE_ROLES: Partial<Record<PartOfSpeech, Role>> = {
-  n: 'noun',
-  v: 'verb',
-  adj: 'adjective',
-}
+const baseRole = (pos: PartOfSpeech) =>
+  ROLES.find((role) => POS_OF_ROLE[role] === pos) ?? 'noun'
 
-const SHARES = {
+const SHARES: Partial<Record<Role, number>> = {
   noun: 0.75,
   plural: 0.25,
   verb: 0.35,
@@ -28,10 +30,9 @@ const SHARES = {
   past: 0.3,
   participle: 0.15,
   gerund: 0.15,
-  adjective: 1,
-  other: 1,
 }
 const COMPARISON_SHARE = 0.04
+const OTHER_FORM_SHARE = 0.05
 const BEGINNER_LEVEL = 2
 
 function formsAs(
@@ -44,7 +45,7 @@ function formsAs(
     role: Role,
     spellings: string[],
     generated: boolean,
-    share = SHARES[role],
+    share = SHARES[role] ?? 1,
   ) => spellings.map((spelling) => ({ spelling, pos, role, share, generated }))
   const listedOr = (
     role: Role,
@@ -56,7 +57,7 @@ function formsAs(
       ? make(role, listed, false, share)
       : make(role, regular, true, share)
 
-  const own = make(BASE_ROLES[pos] ?? 'other', [base], false)
+  const own = make(baseRole(pos), [base], false)
   if (pos === 'n' || pos === 'num')
     return [...own, ...listedOr('plural', entry.plurals, plurals(base, lists))]
   if (pos === 'v') {
@@ -108,13 +109,17 @@ function sortPasts(listed: string[]) {
   }
 }
 
+/** Only a plural that a frequency list has met: SCOWL also holds autisms. */
 function plurals(noun: string, lists: WordLists) {
   const men = noun.replace(/man$/, 'men')
   if (men !== noun && lists.attested.has(men)) return [men]
   // A noun in -s is often a plural already: trousers, tidings.
-  return withS(noun, lists).filter(
-    (form) => !noun.endsWith('s') || lists.attested.has(form),
-  )
+  return withS(noun, lists).filter((form) => {
+    const last = form.slice(form.lastIndexOf('-') + 1)
+    return (
+      lists.inUse.has(last) && (!noun.endsWith('s') || lists.attested.has(last))
+    )
+  })
 }
 
 /**
@@ -146,8 +151,8 @@ export function formsOf(
     .map((spelling): Form => ({
       spelling,
       pos: entry.pos[0],
-      role: entry.pos.includes('v') ? 'third' : 'other',
-      share: SHARES.third,
+      role: entry.pos.includes('v') ? 'third' : baseRole(entry.pos[0]),
+      share: OTHER_FORM_SHARE,
       generated: false,
     }))
   // SCOWL has every true form of a beginner's word, and no furnitures.

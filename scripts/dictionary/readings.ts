@@ -23,6 +23,9 @@ const PLAUSIBLE_SHARE = 0.03
 /** Or no neighbour could outweigh be, as in a human being. */
 const MOST_USES = 1500
 
+const MOST_TRUST_IN_WORDNET = 0.5
+const HALF_TRUST_AT = 10
+
 const AMERICAN_SPELLINGS: [RegExp, string][] = [
   [/our/, 'or'],
   [/([iy])s(?=e|ing|ation|abl)/, '$1z'],
@@ -36,14 +39,29 @@ const AMERICAN_SPELLINGS: [RegExp, string][] = [
   [/plough/, 'plow'],
 ]
 
-function estimateUses(entry: WrittenEntry, form: Form, sources: Sources) {
-  const tagged = sources.taggedCounts.get(`${entry.lemma} ${form.pos}`) ?? 0
-  const prominence = form.pos === entry.pos[0] ? 1 : 0.125
+function usesOfLemma({ lemma, level, pos }: WrittenEntry, sources: Sources) {
+  const tagged = pos.reduce(
+    (sum, own) => sum + (sources.taggedCounts.get(`${lemma} ${own}`) ?? 0),
+    0,
+  )
   // WordNet has no function words, which are far commoner than their level says.
-  const isFunctionWord = !['n', 'v', 'adj', 'adv', 'int'].includes(form.pos)
-  const assumed =
-    ASSUMED_USES[entry.level] * prominence * (isFunctionWord ? 10 : 1)
-  return Math.min(tagged + assumed, MOST_USES) * form.share
+  const isFunctionWord = !['n', 'v', 'adj', 'adv', 'int'].includes(pos[0])
+  const assumed = ASSUMED_USES[level] * (isFunctionWord ? 10 : 1)
+  return Math.min(tagged + assumed, MOST_USES)
+}
+
+/** The written shares, drawn towards WordNet's counts as far as it has any. */
+function estimateUses(entry: WrittenEntry, form: Form, sources: Sources) {
+  const taggedAs = (pos: string) =>
+    sources.taggedCounts.get(`${entry.lemma} ${pos}`) ?? 0
+  const tagged = entry.pos.reduce((sum, pos) => sum + taggedAs(pos), 0)
+  const written = entry.senses
+    .filter(({ pos }) => pos === form.pos)
+    .reduce((sum, { share }) => sum + share, 0)
+  const trust = (MOST_TRUST_IN_WORDNET * tagged) / (tagged + HALF_TRUST_AT)
+  const share =
+    written * (1 - trust) + (taggedAs(form.pos) / (tagged || 1)) * trust
+  return usesOfLemma(entry, sources) * share * form.share
 }
 
 const totalUses = (candidates: Candidate[]) =>
@@ -55,8 +73,10 @@ function plausibleReadings(all: Candidate[]): CountedReading[] {
     !generated ||
     totalUses(all.filter((other) => other.entry === entry)) >=
       totalUses(rivals) * PLAUSIBLE_SHARE
+  const isRepeat = ({ entry, role }: Candidate, index: number) =>
+    all.findIndex((one) => one.entry === entry && one.role === role) < index
   return all
-    .filter(isPlausible)
+    .filter((one, index) => isPlausible(one) && !isRepeat(one, index))
     .map((candidate, _, plausible) => ({
       lemma: candidate.entry.lemma,
       role: candidate.role,

@@ -88,7 +88,7 @@ const AFTER_WORD = cueTable([
   ],
   [
     'very so too quite rather more most less how',
-    { adjective: 3, other: 1.5, verb: -2, past: -1 },
+    { adjective: 3, adverb: 1.5, verb: -2, past: -1 },
   ],
   [
     'of in on at by for with from into without upon through under',
@@ -106,7 +106,7 @@ const AFTER_WORD = cueTable([
     { gerund: 2 },
   ],
   ['and or but then', { past: 0.5, gerund: 0.5 }],
-  ['turn turns turned turning', { other: 2, adjective: 2, past: -2 }],
+  ['turn turns turned turning', { adverb: 2, adjective: 2, past: -2 }],
 ])
 
 const BEFORE_WORD = cueTable([
@@ -130,7 +130,7 @@ const BEFORE_WORD = cueTable([
   ['by', { participle: 2 }],
   ['of', { noun: 1.5, plural: 1.5, adjective: 0.5 }],
   ['is was are were has had', { noun: 2, plural: 2, past: -1, third: -2 }],
-  ['than', { adjective: 4, other: 4 }],
+  ['than', { adjective: 4, adverb: 4 }],
 ])
 
 const AFTER_PART_OF_SPEECH = cueTable([

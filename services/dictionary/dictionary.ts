@@ -4,10 +4,12 @@ import {
   type PartOfSpeech,
   PARTS_OF_SPEECH,
   type Reading,
-  type Role,
 } from './entry'
+import { READING_LENGTH, unpackReading } from './packed-readings'
+import { describeSenses } from './senses'
 
 export type Dictionary = {
+  hash: string
   size: number
   /** Undefined for an unrecognised lemma. */
   rankOf(lemma: string): number | undefined
@@ -22,44 +24,57 @@ export type Dictionary = {
   lookUp(spelling: string): number | undefined
   /** Defined only for a spelling that several lemmas share. */
   readingsOf(spelling: string): Reading[] | undefined
+  /** Every way to read a spelling, the likeliest first; none if it is unlisted. */
+  allReadingsOf(spelling: string): Reading[]
 }
 
 export function openDictionary(asset: DictionaryAsset): Dictionary {
-  const { formBounds, details, detailBounds } = asset
+  const { formBounds, details, detailBounds, readings, readingBounds } = asset
   const lemmas = asset.lemmas.split(' ')
   const forms = asset.forms.split(' ')
   const size = lemmas.length
 
-  const ranks = new Map<string, number>()
-  for (let rank = 1, form = 0; rank <= size; rank++)
-    while (form < formBounds[rank]) ranks.set(forms[form++], rank)
-  for (let rank = 1; rank <= size; rank++) ranks.set(lemmas[rank - 1], rank)
+  // A headword's place is its rank. The other spellings follow the last rank.
+  const places = new Map<string, number>()
+  for (let form = 0; form < forms.length; form++)
+    places.set(forms[form], size + 1 + form)
+  for (let rank = 1; rank <= size; rank++) places.set(lemmas[rank - 1], rank)
 
-  const homographs = new Map<string, Reading[]>()
-  for (const line of asset.homographs.split('\n')) {
-    const [spelling, ...readings] = line.split('|')
-    homographs.set(spelling, readings.map(parseReading))
-  }
-
-  function parseReading(text: string): Reading {
-    const [lemma, role, weight] = text.split(' ')
-    const rank = ranks.get(lemma) ?? 0
-    return { lemma, rank, role: role as Role, weight: Number(weight) }
+  function lookUp(spelling: string) {
+    const place = places.get(spelling)
+    return place === undefined || place <= size
+      ? place
+      : readings.charCodeAt(readingBounds[place - 1])
   }
 
   function rankOf(lemma: string) {
-    const rank = ranks.get(lemma)
-    return rank !== undefined && lemmas[rank - 1] === lemma ? rank : undefined
+    const place = places.get(lemma)
+    return place !== undefined && place <= size ? place : undefined
+  }
+
+  function readingsAt(place: number) {
+    const all: Reading[] = []
+    const end = readingBounds[place]
+    for (let at = readingBounds[place - 1]; at < end; at += READING_LENGTH)
+      all.push(unpackReading(readings, at, lemmas))
+    return all
+  }
+
+  function isShared(place: number) {
+    const first = readingBounds[place - 1]
+    const end = readingBounds[place]
+    for (let at = first + READING_LENGTH; at < end; at += READING_LENGTH)
+      if (readings.charCodeAt(at) !== readings.charCodeAt(first)) return true
+    return false
   }
 
   function entryAt(rank: number): DictionaryEntry {
-    const [pos, gloss, example] = details
+    const [senses, example] = details
       .slice(detailBounds[rank - 1], detailBounds[rank])
       .split('|')
     return {
       lemma: lemmas[rank - 1],
-      gloss,
-      pos,
+      ...describeSenses(senses),
       frequencyRank: rank,
       forms: forms.slice(formBounds[rank - 1], formBounds[rank]),
       example,
@@ -67,6 +82,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   }
 
   return {
+    hash: asset.hash,
     size,
     rankOf,
     find(lemma) {
@@ -77,10 +93,17 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     lemmaAt: (rank) => lemmas[rank - 1],
     mainPosAt: (rank) => PARTS_OF_SPEECH[parseInt(asset.mainPos[rank - 1], 36)],
     lemmaOf(spelling) {
-      const rank = ranks.get(spelling)
+      const rank = lookUp(spelling)
       return rank === undefined ? undefined : lemmas[rank - 1]
     },
-    lookUp: (spelling) => ranks.get(spelling),
-    readingsOf: (spelling) => homographs.get(spelling),
+    lookUp,
+    readingsOf(spelling) {
+      const place = places.get(spelling)
+      return place && isShared(place) ? readingsAt(place) : undefined
+    },
+    allReadingsOf(spelling) {
+      const place = places.get(spelling)
+      return place ? readingsAt(place) : []
+    },
   }
 }

@@ -1,5 +1,8 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
-import type { DictionaryEntry } from '@/services/dictionary/entry'
+import {
+  type DictionaryEntry,
+  PARTS_OF_SPEECH,
+} from '@/services/dictionary/entry'
 import type { Word } from '@/services/storage/records'
 
 /** The list in which the reader met a word; no chapter means the whole book's. */
@@ -46,6 +49,15 @@ export function entryOf(word: Word, dictionary: Dictionary): DictionaryEntry {
   return (
     dictionary.find(lemma) ?? {
       lemma,
+      senses: [
+        {
+          pos: PARTS_OF_SPEECH.find((own) => own === pos.split(',')[0]) ?? 'n',
+          gloss,
+          share: 1,
+          cues: [],
+          hasExample: false,
+        },
+      ],
       gloss,
       pos,
       frequencyRank,
