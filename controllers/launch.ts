@@ -1,20 +1,22 @@
-import * as v from 'valibot'
 import { createStore } from 'zustand'
 
+import { logError } from '@/services/error-log'
 import { finishCleanUps } from '@/services/storage/clean-up'
 import { type Database, openDatabase } from '@/services/storage/database'
 import type { Disk } from '@/services/storage/disk'
+import { migrate, readFormat } from '@/services/storage/migration'
 import { STORAGE_FORMAT } from '@/services/storage/records'
 
+import { finishArrivals } from './arrivals'
 import { forgetContent } from './content'
-import { attachStorage } from './storage'
+import { attachStorage, failureOf } from './storage'
 import { clockActions } from './stores/clock.store'
 import { loadProfile } from './stores/profile.store'
 import { loadShelf } from './stores/shelf.store'
 import { loadVocabulary } from './stores/vocabulary.store'
 
 export type LaunchState = {
-  status: 'opening' | 'ready' | 'newer-format' | 'cannot-open'
+  status: 'opening' | 'ready' | 'newer-format' | 'cannot-open' | 'unexpected'
   /** Records set aside since the reader was last told. */
   damagedRecords: number
 }
@@ -24,17 +26,8 @@ export const launchStore = createStore<LaunchState>(() => ({
   damagedRecords: 0,
 }))
 
-const readFormat = (database: Database) =>
-  database.get('profile', 'format', v.number())
-
 export async function loadRecords(database: Database) {
-  if ((await readFormat(database)) === undefined)
-    await database.put({
-      store: 'profile',
-      key: 'format',
-      value: STORAGE_FORMAT,
-    })
-  forgetContent()
+  await migrate(database)
   await Promise.all([
     loadShelf(database),
     loadVocabulary(database),
@@ -50,6 +43,7 @@ const noteDamage = () =>
 export const launchActions = {
   async open(openDisk: () => Promise<Disk>, newId: () => string) {
     launchStore.setState({ status: 'opening', damagedRecords: 0 })
+    forgetContent()
     try {
       const database = openDatabase(await openDisk(), noteDamage)
       if (((await readFormat(database)) ?? 0) > STORAGE_FORMAT)
@@ -60,9 +54,15 @@ export const launchActions = {
       attachStorage({ database, newId })
       clockActions.tick()
       launchStore.setState({ status: 'ready' })
-    } catch {
-      launchStore.setState({ status: 'cannot-open' })
+    } catch (error) {
+      const isOfDisk = failureOf('open the data', error) === 'write-failed'
+      return launchStore.setState({
+        status: isOfDisk ? 'cannot-open' : 'unexpected',
+      })
     }
+    await finishArrivals().catch((error: unknown) =>
+      logError('finish an import', error),
+    )
   },
 
   dismissDamage: () => launchStore.setState({ damagedRecords: 0 }),

@@ -33,22 +33,23 @@ export const chapterSentences = async (
     ? []
     : fromBook(bookId, lemma, { kind: 'this-chapter', chapterIndex })
 
+/** The word's earliest allowed sentence in its own book, if that is on the shelf. */
+export const shelvedSentences = async (word: Word) =>
+  word.sourceBookId !== undefined && findBook(word.sourceBookId)
+    ? fromBook(word.sourceBookId, word.lemma, {
+        kind: 'recall',
+        chapterIndex: word.sourceChapterIndex,
+      })
+    : []
+
+export const readKeptSentence = (lemma: string) =>
+  storage().database.get('kept-sentences', lemma, KeptSentenceSchema)
+
 /** For review, word detail and export: one sentence, or none. */
-export async function recallSentences({
-  lemma,
-  sourceBookId,
-  sourceChapterIndex,
-}: Word): Promise<Sentence[]> {
-  if (sourceBookId === undefined) return []
-  if (findBook(sourceBookId))
-    return fromBook(sourceBookId, lemma, {
-      kind: 'recall',
-      chapterIndex: sourceChapterIndex,
-    })
-  const kept = await storage().database.get(
-    'kept-sentences',
-    lemma,
-    KeptSentenceSchema,
-  )
-  return kept?.bookId === sourceBookId ? [kept.sentence] : []
+export async function recallSentences(word: Word): Promise<Sentence[]> {
+  const sentences = await shelvedSentences(word)
+  if (sentences.length > 0) return sentences
+  const kept = await readKeptSentence(word.lemma)
+  // One from a book still on the shelf was left by a deletion that was cut off.
+  return kept && !findBook(kept.bookId) ? [kept.sentence] : []
 }

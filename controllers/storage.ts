@@ -1,5 +1,7 @@
+import { logError } from '@/services/error-log'
 import { fail, type Outcome, succeed } from '@/services/outcome'
 import type { Database } from '@/services/storage/database'
+import { DiskFailure } from '@/services/storage/disk'
 
 import { clockActions } from './stores/clock.store'
 
@@ -18,7 +20,14 @@ export function storage() {
   return attached
 }
 
-export type Saved<Value = void> = Promise<Outcome<Value, 'write-failed'>>
+export type SaveFailure = 'write-failed' | 'unexpected'
+export type Saved<Value = void> = Promise<Outcome<Value, SaveFailure>>
+
+/** Logs an error, and tells the disk's refusal from a fault in the app. */
+export function failureOf(task: string, error: unknown): SaveFailure {
+  logError(task, error)
+  return error instanceof DiskFailure ? 'write-failed' : 'unexpected'
+}
 
 /**
  * Runs changes one at a time, so that each sees the last one's result. `work`
@@ -29,10 +38,9 @@ export function save<Value>(
 ): Saved<Value> {
   const change = lastChange
     // `work` must not read half of a failed commit, yet may be what frees a full disk.
-    .then(() => storage().database.rollBack())
-    .catch(() => undefined)
+    .then(() => storage().database.tryRollBack())
     .then(() => work(storage().database, clockActions.tick()))
-    .then(succeed, () => fail('write-failed'))
+    .then(succeed, (error: unknown) => fail(failureOf('save', error)))
   lastChange = change
   return change
 }

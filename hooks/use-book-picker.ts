@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 
 import { ROUTES } from '@/constants/routes'
-import { importActions } from '@/controllers/stores/import.store'
+import { importActions } from '@/controllers/import'
 import { pickBookFile } from '@/services/device/book-picker'
 import { warmUpReaders } from '@/services/formats/read-book'
 import { goTo } from '@/utils/navigation.helpers'

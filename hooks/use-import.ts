@@ -1,7 +1,8 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 
-import { importActions, importStore } from '@/controllers/stores/import.store'
+import { importActions } from '@/controllers/import'
+import { importStore } from '@/controllers/stores/import.store'
 
 import { useShelvedBook } from './use-open-book'
 

@@ -11,8 +11,10 @@ import { commonCopy, troubleCopy } from '@/constants/copy/common'
 import { launchActions, launchStore } from '@/controllers/launch'
 import { profileStore } from '@/controllers/stores/profile.store'
 import { openDisk } from '@/services/device/disk'
+import { keepError } from '@/services/device/error-file'
 import { clearCachedFiles } from '@/services/device/files'
 import { newId } from '@/services/device/ids'
+import { keepErrorsWith } from '@/services/error-log'
 
 import { useRunningClock } from './use-clock'
 import { restoreReminder } from './use-reminder'
@@ -23,6 +25,7 @@ const FONTS = {
   ...Feather.font,
 }
 
+keepErrorsWith(keepError)
 void preventAutoHideAsync()
 
 async function launch() {

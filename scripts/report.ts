@@ -48,7 +48,7 @@ export async function reportOn(
   const chapters = listChapters(prepared.value, randomUUID)
   const content = toBookContent(
     chapters,
-    analysis.lemmas,
+    analysis,
     async (index) => text.chapters[index].text,
   )
   const reader = {

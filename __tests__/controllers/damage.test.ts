@@ -3,7 +3,9 @@ import { deletionActions } from '@/controllers/deletion'
 import { recallCard, studyCard } from '@/controllers/flash-cards'
 import { launchStore } from '@/controllers/launch'
 import { reviewActions } from '@/controllers/review'
+import { save } from '@/controllers/storage'
 import { findWord } from '@/controllers/stores/vocabulary.store'
+import { keepErrorsWith } from '@/services/error-log'
 import { isBackedUp } from '@/services/storage/disk'
 
 import {
@@ -51,6 +53,26 @@ it.each([
   },
 )
 
+it.each([
+  ['targetCoverage', 950, { targetCoverage: 95 }],
+  ['reminderTime', '25:61', {}],
+  ['dailyNewLimit', undefined, { dailyNewLimit: 20 }],
+  [
+    'activityDays',
+    ['2027-01-05', '2O27-01-06'],
+    { activityDays: ['2027-01-05'] },
+  ],
+])('keeps the rest of a profile with a bad %s', async (field, bad, mended) => {
+  const { profile } = shownState()
+  const damaged = JSON.stringify({ ...profile, [field]: bad })
+  overwrite('profile', 'profile', damaged)
+  for (const damagedRecords of [1, 0]) {
+    expect(await launch(disk)).toMatchObject({ damagedRecords })
+    expect(shownState().profile).toEqual({ ...profile, ...mended })
+  }
+  expect(dump(disk)['damaged-progress']).toEqual({ 'profile/profile': damaged })
+})
+
 it('quotes the other chapters when one is damaged, and keeps that one out of the backup', async () => {
   overwrite(`content/${bookId}/chapters`, '0', '"The ferry left')
   await launch(disk)
@@ -62,8 +84,8 @@ it('quotes the other chapters when one is damaged, and keeps that one out of the
   ])
 })
 
-it('can delete a book whose index is damaged, and keeps its words', async () => {
-  overwrite(`content/${bookId}/lemmas`, 'sentenceRefs', '[[1,2')
+it('can delete a book whose list of chapters is damaged, and keeps its words', async () => {
+  overwrite(`content/${bookId}/chapters`, 'list', '[{')
   await launch(disk)
   expect(await loadContent(bookId)).toBeNull()
   await deletionActions.deleteBook(bookId)
@@ -72,7 +94,7 @@ it('can delete a book whose index is damaged, and keeps its words', async () => 
 })
 
 it('refuses data from a newer format, and leaves it untouched', async () => {
-  overwrite('profile', 'format', '2')
+  overwrite('profile', 'format', '3')
   overwrite('words', 'lantern', '{"a new":"shape"}')
   const before = dump(disk)
   expect((await launch(disk)).status).toBe('newer-format')
@@ -82,6 +104,24 @@ it('refuses data from a newer format, and leaves it untouched', async () => {
 it('says so when the disk cannot be read', async () => {
   disk.readAll = () => Promise.reject(new Error('EIO'))
   expect((await launch(disk)).status).toBe('cannot-open')
+})
+
+it('tells a refused write from a fault in the app, and logs the cause of each', async () => {
+  const log = []
+  keepErrorsWith((entry) => log.push(entry))
+  disk.faults.beforeWrite = () => {
+    throw new Error('No space left on device')
+  }
+  expect(await answer('gaunt', 'learn', bookId)).toMatchObject({
+    failure: 'write-failed',
+  })
+  expect(await save(async () => undefined.word)).toMatchObject({
+    failure: 'unexpected',
+  })
+  expect(log).toEqual([
+    expect.stringContaining('caused by\nError: No space left on device'),
+    expect.stringContaining('TypeError'),
+  ])
 })
 
 describe('a cloud backup', () => {

@@ -1,10 +1,14 @@
 import { loadContent } from '@/controllers/content'
-import { importActions, importStore } from '@/controllers/stores/import.store'
+import { importActions } from '@/controllers/import'
+import { importStore } from '@/controllers/stores/import.store'
+import { dictionary } from '@/services/dictionary/bundled'
+import { keepErrorsWith } from '@/services/error-log'
 
 import { makeEpub } from '../support/make-epub'
 import { makePdf } from '../support/make-pdf'
 import {
   books,
+  diskWith,
   dump,
   fileOf,
   importBook,
@@ -141,4 +145,61 @@ it('leaves no part of the book behind, wherever the disk fills up', async () => 
     })
     expectNothingSaved()
   }
+})
+
+/** Cancels at each write in turn, until the import ends first. Gives how many there were. */
+async function cancelAtEachWrite(act, check) {
+  for (let writes = 0; ; writes++) {
+    let left = writes
+    let cancelled = false
+    disk.faults.beforeWrite = () => {
+      if (left-- !== 0 || importStore.getState().phase !== 'working') return
+      cancelled = true
+      importActions.close()
+    }
+    await act()
+    if (!cancelled) return writes
+    await check()
+  }
+}
+
+it('saves nothing when cancelled during any write, the last included', async () => {
+  const start = () => importActions.start(SAMPLE)
+  expect(await cancelAtEachWrite(start, expectNothingSaved)).toBeGreaterThan(15)
+  expect(books()).toMatchObject([{ status: 'ready' }])
+})
+
+it('keeps Retry working when it is cancelled during any write', async () => {
+  const id = await importBook()
+  const failed = JSON.stringify({ ...books()[0], status: 'parsing' })
+  disk = diskWith(
+    { ...empty, books: { [id]: failed } },
+    new Map([[id, SAMPLE.bytes]]),
+  )
+  await launch(disk)
+  await cancelAtEachWrite(
+    () => importActions.retry(id),
+    async () => {
+      expect(books()).toMatchObject([{ status: 'failed' }])
+      await launch(disk)
+      expect(books()).toMatchObject([{ status: 'failed' }])
+    },
+  )
+  expect(books()).toMatchObject([{ status: 'ready' }])
+  expect(disk.sources.size).toBe(0)
+})
+
+it('blames neither the file nor the disk for a fault in the app, and logs it', async () => {
+  const log = []
+  keepErrorsWith((entry) => log.push(entry))
+  jest.spyOn(dictionary, 'rankOf').mockImplementation(() => undefined.rank)
+  await importActions.start(SAMPLE)
+  expect(importStore.getState()).toEqual({
+    phase: 'refused',
+    failure: 'unexpected',
+  })
+  expect(log).toEqual([
+    expect.stringMatching(/import a book\nTypeError: .*'rank'.*\n +at /),
+  ])
+  expectNothingSaved()
 })

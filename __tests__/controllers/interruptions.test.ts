@@ -1,14 +1,14 @@
 import { deletionActions } from '@/controllers/deletion'
 import { recallCard, studyCard } from '@/controllers/flash-cards'
+import { importActions } from '@/controllers/import'
 import { reviewActions } from '@/controllers/review'
-import { importActions } from '@/controllers/stores/import.store'
 import { profileActions } from '@/controllers/stores/profile.store'
 import { findWord, wordActions } from '@/controllers/stores/vocabulary.store'
 
 import {
+  afterEachWrite,
   answer,
   books,
-  diskWith,
   dump,
   importBook,
   install,
@@ -19,26 +19,12 @@ import {
   shownState,
 } from '../support/running-app'
 
-/** Runs `act` once for each of its writes, on a disk that takes no write from there on. */
-async function* afterEachWrite(stores, act) {
-  for (let writes = 0, finished = false; !finished; writes++) {
-    const disk = diskWith(stores)
-    await launch(disk)
-    let left = writes
-    disk.faults.beforeWrite = () => {
-      if (--left < 0) throw new Error('The device is off')
-    }
-    const outcome = await act()
-    disk.faults.beforeWrite = () => {}
-    finished = left >= 0
-    yield { disk, outcome, finished }
-  }
-}
-
 async function restart(disk) {
   expect(await launch(disk)).toEqual({ status: 'ready', damagedRecords: 0 })
   expect(Object.keys(dump(disk))).not.toEqual(
-    expect.arrayContaining([expect.stringMatching(/journal|clean-ups/)]),
+    expect.arrayContaining([
+      expect.stringMatching(/journal|clean-ups|arrivals/),
+    ]),
   )
 }
 

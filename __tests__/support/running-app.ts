@@ -1,8 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
+import { importActions } from '@/controllers/import'
 import { launchActions, launchStore } from '@/controllers/launch'
-import { importActions, importStore } from '@/controllers/stores/import.store'
+import { save } from '@/controllers/storage'
+import { importStore } from '@/controllers/stores/import.store'
 import {
   profileActions,
   profileStore,
@@ -83,3 +85,22 @@ export const setClock = (time) =>
     now: new Date(time),
     doNotFake: ['setTimeout', 'clearTimeout', 'nextTick', 'queueMicrotask'],
   })
+
+/** Waits for the writes that are queued. */
+export const settled = () => save(async () => {})
+
+/** Runs `act` once for each of its writes, on a disk that takes no write from there on. */
+export async function* afterEachWrite(stores, act, { launched = true } = {}) {
+  for (let writes = 0, finished = false; !finished; writes++) {
+    const disk = diskWith(stores)
+    if (launched) await launch(disk)
+    let left = writes
+    disk.faults.beforeWrite = () => {
+      if (--left < 0) throw new Error('The device is off')
+    }
+    const outcome = await act(disk)
+    disk.faults.beforeWrite = () => {}
+    finished = left >= 0
+    yield { disk, outcome, finished }
+  }
+}

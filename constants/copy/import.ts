@@ -50,6 +50,10 @@ export const importCopy = {
       title: '本を保存できませんでした',
       body: '端末の空き容量が足りないようです。空きを作ってから、もう一度取り込んでください。',
     },
+    unexpected: {
+      title: '本を取り込めませんでした',
+      body: 'アプリの中で予期しないエラーが発生しました。アプリを開き直して、もう一度お試しください。',
+    },
   } satisfies Record<ImportFailure, { title: string; body: string }>,
   duplicate: 'この本は取り込み済みです',
   duplicateBody: (title: string) => `「${title}」として本棚にあります。`,

@@ -2,7 +2,11 @@ import { createStore } from 'zustand'
 
 import { save } from '@/controllers/storage'
 import type { Change, Database } from '@/services/storage/database'
-import { type Profile, ProfileSchema } from '@/services/storage/records'
+import {
+  type Profile,
+  ProfileSchema,
+  soundFieldsOf,
+} from '@/services/storage/records'
 
 const NEW_PROFILE: Profile = {
   targetCoverage: 95,
@@ -23,9 +27,15 @@ export const profileChange = (value: Profile): Change => ({
 export const showProfile = (profile: Profile) =>
   profileStore.setState(profile, true)
 
+const mend = (damaged: object) => ({
+  ...NEW_PROFILE,
+  ...soundFieldsOf(damaged),
+})
+
 export const loadProfile = async (database: Database) =>
   showProfile(
-    (await database.get('profile', 'profile', ProfileSchema)) ?? NEW_PROFILE,
+    (await database.get('profile', 'profile', ProfileSchema, mend)) ??
+      NEW_PROFILE,
   )
 
 export const profileActions = {

@@ -2,6 +2,7 @@ import { createStore } from 'zustand'
 
 import { save } from '@/controllers/storage'
 import type { Change, Database } from '@/services/storage/database'
+import type { StoreName } from '@/services/storage/disk'
 import { type Profile, type Word, WordSchema } from '@/services/storage/records'
 import { asKnown, asReset } from '@/services/study/word-states'
 
@@ -20,6 +21,19 @@ export const loadVocabulary = async (database: Database) =>
     words: await database.getAll('words', WordSchema),
   })
 
+export const wordChange = (value: Word): Change => ({
+  store: 'words',
+  key: value.lemma,
+  value,
+})
+
+/** A word's kept sentence goes with it. */
+async function removalOf(database: Database, key: string): Promise<Change[]> {
+  const isKept = (await database.disk.read('kept-sentences', key)) !== undefined
+  const stores: StoreName[] = isKept ? ['words', 'kept-sentences'] : ['words']
+  return stores.map((store) => ({ store, key, value: undefined }))
+}
+
 /** Stores or removes a word, together with whatever else the action changes. */
 export async function commitWord(
   database: Database,
@@ -29,7 +43,7 @@ export async function commitWord(
 ) {
   const { profile, changes = [] } = along
   await database.commit([
-    { store: 'words', key: lemma, value: word },
+    ...(word ? [wordChange(word)] : await removalOf(database, lemma)),
     ...(profile ? [profileChange(profile)] : []),
     ...changes,
   ])
@@ -38,6 +52,12 @@ export async function commitWord(
   else words.delete(lemma)
   vocabularyStore.setState({ words })
   if (profile) showProfile(profile)
+}
+
+export function showWords(changed: Word[]) {
+  const { words } = vocabularyStore.getState()
+  changed.forEach((word) => words.set(word.lemma, word))
+  vocabularyStore.setState({ words })
 }
 
 const revise = (lemma: string, revised: (word: Word) => Word) =>
@@ -50,9 +70,5 @@ export const wordActions = {
   reset: (lemma: string) => revise(lemma, asReset),
   markKnown: (lemma: string) => revise(lemma, asKnown),
   remove: (lemma: string) =>
-    save((database) =>
-      commitWord(database, lemma, undefined, {
-        changes: [{ store: 'kept-sentences', key: lemma, value: undefined }],
-      }),
-    ),
+    save((database) => commitWord(database, lemma, undefined)),
 }

@@ -39,7 +39,7 @@ export async function fillLibrary(
     const content = {
       chapters: listChapters(prepared, () => `${Math.random()}`),
       texts: chapters.map(({ text }) => text),
-      lemmas: prepared.analysis.lemmas,
+      analysis: prepared.analysis,
     }
     await writeBookContent(database, id, content, uninterrupted)
     await put<Book>('books', id, {

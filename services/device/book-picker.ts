@@ -2,6 +2,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Platform } from 'react-native'
 
+import { logError } from '@/services/error-log'
 import { MAX_FILE_BYTES } from '@/services/formats/limits'
 import type { BookFile } from '@/services/import/book-file'
 import { fail, type Outcome, succeed } from '@/services/outcome'
@@ -38,7 +39,8 @@ export async function pickBookFile(): Promise<
     } finally {
       clearPickedFiles()
     }
-  } catch {
+  } catch (error) {
+    logError('open the picked file', error)
     return fail('cannot-open')
   }
 }

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
 import { settingsCopy } from '@/constants/copy/settings'
+import { logError } from '@/services/error-log'
 import { fail, type Outcome, succeed } from '@/services/outcome'
 
 const REMINDER_ID = 'daily-review'
@@ -45,7 +46,8 @@ export async function scheduleReminder(
       },
     })
     return succeed(undefined)
-  } catch {
+  } catch (error) {
+    logError('schedule the reminder', error)
     return fail('failed')
   }
 }

@@ -1,3 +1,4 @@
+import { logError } from '@/services/error-log'
 import { fail, type Outcome, succeed } from '@/services/outcome'
 
 export type BookMetadata = {
@@ -29,7 +30,9 @@ export async function lookUpDetails(
     const found = await Promise.race([lookup.find(title, author), timeLimit])
     return found ? succeed(found) : fail('not-available')
   } catch (error) {
-    return fail(error instanceof Offline ? 'offline' : 'not-available')
+    if (error instanceof Offline) return fail('offline')
+    logError('look up details', error)
+    return fail('not-available')
   } finally {
     clearTimeout(timer)
   }

@@ -1,5 +1,7 @@
 import * as v from 'valibot'
 
+import { logError } from '@/services/error-log'
+
 import type { Change, Database } from './database'
 import { BACKED_UP_STORES, PRIVATE_STORES } from './disk'
 
@@ -40,7 +42,9 @@ export async function runCleanUp(database: Database, task: CleanUp) {
 
 /** For a removal that is already committed: a failure only leaves it to the next launch. */
 export const tryCleanUp = (database: Database, task: CleanUp) =>
-  runCleanUp(database, task).catch(() => undefined)
+  runCleanUp(database, task).catch((error: unknown) =>
+    logError('remove files', error),
+  )
 
 export async function finishCleanUps(database: Database) {
   for (const task of (

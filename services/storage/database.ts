@@ -1,6 +1,8 @@
 import * as v from 'valibot'
 
-import { type Disk, isBackedUp, type StoreName } from './disk'
+import { logError } from '@/services/error-log'
+
+import { type Disk, isBackedUp, type StoreName, withDiskFailures } from './disk'
 
 /** A record to store as JSON; undefined removes it. */
 export type Change = { store: StoreName; key: string; value: unknown }
@@ -18,38 +20,60 @@ type Journal = v.InferOutput<typeof JournalSchema>
 function parse<Value>(schema: v.GenericSchema<Value>, json: string) {
   try {
     return v.parse(schema, JSON.parse(json))
-  } catch {
+  } catch (error) {
+    logError('make sense of a stored record', error)
     return undefined
   }
 }
 
 /** Checked records and all-or-nothing changes, over a disk that has neither. */
-export function openDatabase(disk: Disk, onDamage: () => void) {
+export function openDatabase(device: Disk, onDamage: () => void) {
+  const disk = withDiskFailures(device)
   let needsRollback = true
 
-  async function setAside(store: StoreName, key: string, json: string) {
+  const put = ({ store, key, value }: Change) =>
+    disk.write(store, key, JSON.stringify(value))
+
+  /** Keeps a copy of a damaged record, and puts the change's value in its place. */
+  async function setAside(change: Change, json: string) {
     onDamage()
     try {
       await disk.write(
-        isBackedUp(store) ? 'damaged-progress' : 'damaged-books',
-        `${store}/${key}`,
+        isBackedUp(change.store) ? 'damaged-progress' : 'damaged-books',
+        `${change.store}/${change.key}`,
         json,
       )
-      await disk.write(store, key, undefined)
-    } catch {
+      await put(change)
+    } catch (error) {
       // On a full disk it stays where it is, and the rest still opens.
+      logError('set a damaged record aside', error)
     }
   }
 
-  async function get<Value>(
+  /** Leaves a damaged record where it is, unreported: for one that can be made again. */
+  async function peek<Value>(
     store: StoreName,
     key: string,
     schema: v.GenericSchema<Value>,
   ) {
     const json = await disk.read(store, key)
+    return json === undefined ? undefined : parse(schema, json)
+  }
+
+  /** `mend` saves what it can of a damaged record that is still an object. */
+  async function get<Value>(
+    store: StoreName,
+    key: string,
+    schema: v.GenericSchema<Value>,
+    mend?: (damaged: object) => Value,
+  ) {
+    const json = await disk.read(store, key)
     if (json === undefined) return undefined
-    const value = parse(schema, json)
-    if (value === undefined) await setAside(store, key, json)
+    const sound = parse(schema, json)
+    if (sound !== undefined) return sound
+    const damaged = mend && parse(v.looseObject({}), json)
+    const value = damaged && mend(damaged)
+    await setAside({ store, key, value }, json)
     return value
   }
 
@@ -62,14 +86,12 @@ export function openDatabase(disk: Disk, onDamage: () => void) {
     for (let i = 0; i < stored.length; i++) {
       const key = stored[i][0]
       const value = parse(schema, stored[i][1])
-      if (value === undefined) await setAside(store, key, stored[i][1])
+      if (value === undefined)
+        await setAside({ store, key, value }, stored[i][1])
       else records.set(key, value)
     }
     return records
   }
-
-  const put = ({ store, key, value }: Change) =>
-    disk.write(store, key, JSON.stringify(value))
 
   /** Undoes a commit that was cut off or failed. */
   async function rollBack() {
@@ -83,6 +105,9 @@ export function openDatabase(disk: Disk, onDamage: () => void) {
     }
     needsRollback = false
   }
+
+  const tryRollBack = () =>
+    rollBack().catch((error: unknown) => logError('undo a change', error))
 
   /** MMKV has no transactions, so the old values are journalled first. */
   async function commit(changes: Change[]) {
@@ -99,12 +124,12 @@ export function openDatabase(disk: Disk, onDamage: () => void) {
     } catch (error) {
       // If this fails too, the next commit or launch tries again.
       needsRollback = true
-      await rollBack()
+      await tryRollBack()
       throw error
     }
   }
 
-  return { disk, get, getAll, put, commit, rollBack }
+  return { disk, peek, get, getAll, put, commit, rollBack, tryRollBack }
 }
 
 export type Database = ReturnType<typeof openDatabase>

@@ -14,6 +14,7 @@ export const PRIVATE_STORES = [
   'kept-sentences',
   'journal',
   'clean-ups',
+  'arrivals',
   'damaged-books',
 ] as const
 
@@ -38,4 +39,21 @@ export type Disk = {
   /** Removes a book's stores and source. */
   removeBook(bookId: string): Promise<void>
   removeAllBooks(): Promise<void>
+}
+
+/** The device refused a read or a write, as against a fault in the app. */
+export class DiskFailure extends Error {
+  name = 'DiskFailure'
+}
+
+export function withDiskFailures(disk: Disk): Disk {
+  const methods: Record<string, (...args: never[]) => Promise<unknown>> = disk
+  const marked = Object.keys(disk).map((method) => [
+    method,
+    (...args: never[]) =>
+      methods[method](...args).catch((cause: unknown) => {
+        throw new DiskFailure(`'${method}' failed`, { cause })
+      }),
+  ])
+  return Object.fromEntries(marked)
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot'
 import { DAILY_LIMIT_RANGE, TARGET_RANGE } from '@/constants/ranges'
 
 /** Raise it, with a migration, whenever a stored shape changes. */
-export const STORAGE_FORMAT = 1
+export const STORAGE_FORMAT = 2
 
 // Every word is checked at launch, and on Hermes a `pipe` costs several times a `custom`.
 const between = (least: number, most = Number.MAX_SAFE_INTEGER) =>
@@ -17,7 +17,12 @@ const between = (least: number, most = Number.MAX_SAFE_INTEGER) =>
 const matching = (pattern: RegExp) =>
   v.custom<string>((value) => typeof value === 'string' && pattern.test(value))
 
+/** Checks a long list natively; a schema per item would take seconds on Hermes. */
+const listOf = <Item>(isItem: (item: unknown) => boolean) =>
+  v.custom<Item[]>((list) => Array.isArray(list) && list.every(isItem))
+
 const count = between(0)
+const numbers = listOf<number>(Number.isInteger)
 const instant = matching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)
 const localDate = matching(v.ISO_DATE_REGEX)
 const stage = between(0, 6)
@@ -40,6 +45,20 @@ export const ProfileSchema = v.object({
 })
 export type Profile = v.InferOutput<typeof ProfileSchema>
 
+/** The fields of a damaged profile that are still good, and its good days. */
+export function soundFieldsOf(damaged: object): Partial<Profile> {
+  const fields: Record<string, unknown> = { ...damaged }
+  if (Array.isArray(fields.activityDays))
+    fields.activityDays = fields.activityDays.filter((day) =>
+      v.is(localDate, day),
+    )
+  return Object.fromEntries(
+    Object.entries(ProfileSchema.entries)
+      .filter(([name, schema]) => v.is(schema, fields[name]))
+      .map(([name]) => [name, fields[name]]),
+  )
+}
+
 export const BookSchema = v.object({
   id: v.string(),
   title: v.string(),
@@ -49,6 +68,8 @@ export const BookSchema = v.object({
   status: v.picklist(['parsing', 'ready', 'failed']),
   totalTokens: count,
   currentChapterIndex: count,
+  /** The furthest chapter that the reader has prepared. */
+  preparedChapterIndex: v.optional(count),
   coverImageUrl: v.optional(v.string()),
   isbn: v.optional(v.string()),
   fileName: v.string(),
@@ -69,25 +90,39 @@ export const ChaptersSchema = v.array(
     index: count,
     title: v.string(),
     tokenCount: count,
+    /** start, end, start, end… of what the file marks as not English. */
+    foreignSpans: v.optional(numbers),
   }),
 )
 export type Chapter = v.InferOutput<typeof ChaptersSchema>[number]
 
 export const ChapterTextSchema = v.string()
 
-/** Checks a long list natively; a schema per item would take seconds on Hermes. */
-const listOf = <Item>(isItem: (item: unknown) => boolean) =>
-  v.custom<Item[]>((list) => Array.isArray(list) && list.every(isItem))
-
 /** BookLemma records are stored as columns, so the Library reads only the totals. */
 export const LemmaTotalsSchema = v.pipe(
   v.object({
     lemma: listOf<string>((item) => typeof item === 'string'),
-    countTotal: listOf<number>(Number.isInteger),
+    countTotal: numbers,
   }),
   v.check(({ lemma, countTotal }) => lemma.length === countTotal.length),
 )
 export const LemmaColumnSchema = listOf<number[]>(Array.isArray)
+
+export const ExpressionsSchema = v.array(
+  v.object({
+    lemma: v.string(),
+    countTotal: count,
+    countByChapter: numbers,
+    sentenceRefs: numbers,
+  }),
+)
+
+/** A ready book that has yet to take in the words whose own book is gone. */
+export const ArrivalSchema = v.object({
+  /** Leaves out the words added since. */
+  addedBefore: v.optional(instant),
+})
+export type Arrival = v.InferOutput<typeof ArrivalSchema>
 
 export const WORD_STATES = ['new', 'learning', 'review', 'known'] as const
 

@@ -107,7 +107,7 @@ describe('by chapter', () => {
   })
 
   it('gives each row its coverage and its words to study', () => {
-    const content = toBookContent(chapters, lemmas)
+    const content = toBookContent(chapters, { lemmas, expressions: [] })
     expect(measureChapters(content, readerWith())).toMatchObject([
       { percent: 50, unknownWords: 1 },
       { percent: 45, unknownWords: 3 },

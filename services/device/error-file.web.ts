@@ -1,0 +1,3 @@
+export const keepError = (entry: string) => console.warn(entry)
+
+export function clearErrors() {}
