@@ -2,71 +2,145 @@ import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Checkpoint } from '@/services/pacing'
 
 import type { BookNames } from './book-names'
+import { type Capital, type Survey, surveyCapital } from './capitals'
+import { markPhraseAround, markSpans } from './foreign'
 import { chooseLemma } from './homographs'
 import { FIRST_LEMMA_ID, NAME } from './lemma-table'
-import { isNamePart, mayBeNamePart } from './name-parts'
-import { createScanner, finishScan, scan, startChapter } from './scanner'
-import { chapterAt, formAt, type WordStream } from './word-stream'
+import { isNamePart } from './name-parts'
+import { isName, judgeCapitals } from './names'
+import {
+  createScanner,
+  finishScan,
+  scan,
+  type Scanner,
+  startChapter,
+} from './scanner'
+import { chapterAt, type WordStream } from './word-stream'
 
 /** By chapter: start, end, start, end… of the text marked as another language. */
 export type ForeignSpans = (number[] | undefined)[]
 
 const CHARACTERS_PER_STEP = 25_000
 const DOUBTS_PER_STEP = 5000
-const SCANNING_SHARE = 0.8
+/** The share done after each pass. */
+const SCANNED = 0.75
+const SORTED = 0.85
+const NAMED = 0.9
 
-/** Yields the share done between small steps. */
-function* decideWords(
-  texts: string[],
-  dictionary: Dictionary,
-  known: BookNames | undefined,
-  isSentence: boolean,
-) {
+type Options = {
+  names?: BookNames
+  foreignSpans?: ForeignSpans
+  isSentence: boolean
+}
+
+/** The work is in generators, which yield the share done between small steps. */
+function* scanTexts(texts: string[], dictionary: Dictionary) {
   const scanner = createScanner(texts, dictionary)
   const length = texts.reduce((sum, text) => sum + text.length, 0)
   let done = 0
   for (const text of texts) {
     startChapter(scanner, text, length - done - text.length)
     while (scanner.offset < text.length) {
-      yield (SCANNING_SHARE * (done + scanner.offset)) / length
+      yield (SCANNED * (done + scanner.offset)) / length
       const until = scanner.offset + CHARACTERS_PER_STEP
       scan(scanner, text, Math.min(until, text.length))
     }
     done += text.length
   }
   finishScan(scanner)
+  return scanner
+}
 
-  const { stream, doubts } = scanner
-  const { lemmaIds, lemmas, gaps } = stream
-  const words = new Set(known?.words)
-  for (const form of stream.forms)
-    if (!form.capitalised) words.add(lemmas.headwords[form.lemmaId])
-  for (let i = 0; i < doubts.length; i++) {
-    if (i % DOUBTS_PER_STEP === 0)
-      yield SCANNING_SHARE + ((1 - SCANNING_SHARE) * i) / doubts.length
+/** Settles what needs no knowledge of the whole book, and sorts out the rest. */
+function sortDoubts(
+  { stream, doubts }: Scanner,
+  survey: Survey,
+  contested: number[],
+  from: number,
+  to: number,
+) {
+  const { forms, formIds, texts, offsets, lemmaIds } = stream
+  for (let i = from; i < to; i++) {
     const position = doubts[i]
-    const form = formAt(stream, position)
+    const form = forms[formIds[position]]
+    if (form.readings !== undefined) contested.push(position)
+    if (form.capitalised && form.spelling !== 'i')
+      surveyCapital(stream, survey, form, position)
+    if (form.mayBeForeign) markPhraseAround(stream, position)
     if (
-      form.capitalised
-        ? !words.has(lemmas.headwords[form.lemmaId]) &&
-          !(isSentence && form.rank && gaps[position] > 2)
-        : mayBeNamePart(form.spelling) &&
-          isNamePart(
-            texts[chapterAt(stream, position)],
-            stream.offsets[position],
-          )
+      form.mayBeNamePart &&
+      isNamePart(texts[chapterAt(stream, position)], offsets[position])
     )
       lemmaIds[position] = NAME
-    if (form.readings && lemmaIds[position] >= FIRST_LEMMA_ID)
+  }
+}
+
+function markNames(
+  stream: WordStream,
+  { positions, places, byFormId }: Survey,
+  from: number,
+  to: number,
+) {
+  const { formIds, lemmaIds } = stream
+  for (let i = from; i < to; i++) {
+    const position = positions[i]
+    const capital = byFormId[formIds[position]] as Capital
+    if (isName(stream, capital, places[i], position)) lemmaIds[position] = NAME
+  }
+}
+
+function chooseLemmas(
+  stream: WordStream,
+  contested: number[],
+  from: number,
+  to: number,
+) {
+  const { lemmaIds } = stream
+  for (let i = from; i < to; i++) {
+    const position = contested[i]
+    if (lemmaIds[position] >= FIRST_LEMMA_ID)
       lemmaIds[position] = chooseLemma(stream, position)
   }
-  const capitals = stream.forms
-    .filter((form) => form.capitalised)
-    .map((form) => lemmas.headwords[form.lemmaId])
-  return {
-    stream,
-    names: { words: [...new Set(capitals)].filter((word) => words.has(word)) },
+}
+
+function* inSteps(
+  { length }: number[],
+  [start, end]: [number, number],
+  work: (from: number, to: number) => void,
+) {
+  for (let from = 0; from < length; from += DOUBTS_PER_STEP) {
+    yield start + ((end - start) * from) / length
+    work(from, Math.min(from + DOUBTS_PER_STEP, length))
   }
+}
+
+function* decideWords(
+  texts: string[],
+  dictionary: Dictionary,
+  { names: known, foreignSpans, isSentence }: Options,
+) {
+  const scanner = yield* scanTexts(texts, dictionary)
+  const { stream, doubts } = scanner
+  foreignSpans?.forEach((spans = [], index) => markSpans(stream, index, spans))
+
+  const survey: Survey = {
+    bySpelling: new Map(),
+    byFormId: new Array(stream.forms.length),
+    positions: [],
+    places: [],
+  }
+  const contested: number[] = []
+  yield* inSteps(doubts, [SCANNED, SORTED], (from, to) =>
+    sortDoubts(scanner, survey, contested, from, to),
+  )
+  const names = judgeCapitals(stream, survey, known, isSentence)
+  yield* inSteps(survey.positions, [SORTED, NAMED], (from, to) =>
+    markNames(stream, survey, from, to),
+  )
+  yield* inSteps(contested, [NAMED, 1], (from, to) =>
+    chooseLemmas(stream, contested, from, to),
+  )
+  return { stream, names }
 }
 
 /** Decides what each word of a book is. Given `names`, the texts are a part of that book. */
@@ -75,9 +149,13 @@ export async function readWords(
   dictionary: Dictionary,
   checkpoint: Checkpoint,
   names?: BookNames,
-  _foreignSpans?: ForeignSpans,
+  foreignSpans?: ForeignSpans,
 ) {
-  const steps = decideWords(texts, dictionary, names, false)
+  const steps = decideWords(texts, dictionary, {
+    names,
+    foreignSpans,
+    isSentence: false,
+  })
   for (;;) {
     const step = steps.next()
     if (step.done) return step.value
@@ -91,7 +169,7 @@ export function readSentence(
   dictionary: Dictionary,
   names?: BookNames,
 ): WordStream {
-  const steps = decideWords([text], dictionary, names, true)
+  const steps = decideWords([text], dictionary, { names, isSentence: true })
   for (;;) {
     const step = steps.next()
     if (step.done) return step.value.stream

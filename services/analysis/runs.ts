@@ -1,3 +1,5 @@
+import { isApostrophe, restoreWord } from './dropped-letters'
+import { mayBeForeign } from './foreign'
 import { contestedReadings } from './homographs'
 import { lemmaIdOf, NAME, NUMBER } from './lemma-table'
 import { mayBeNamePart } from './name-parts'
@@ -20,6 +22,14 @@ export type Run = {
   gapAfter: number
 }
 
+/** A run that is read one way or another, by the text around it. */
+export type OpenRun = (chapter: string, offset: number) => Run
+
+function once(read: () => Run) {
+  let run: Run | undefined
+  return () => (run ??= read())
+}
+
 function lemmaIdOfWord(
   { lemmas, dictionary }: WordStream,
   { spelling, rank }: WordSpan,
@@ -32,13 +42,16 @@ function lemmaIdOfWord(
 
 function addForm(stream: WordStream, word: WordSpan) {
   const { forms, lemmas, dictionary } = stream
-  const { spelling, capitalised } = word
+  const { written, spelling, capitalised } = word
   const shared = dictionary.readingsOf(spelling)
   const readings = shared && contestedReadings(shared)
+  const foreign = mayBeForeign(word)
+  const namePart = !capitalised && mayBeNamePart(spelling)
   const id = forms.length
   return (forms[id] = {
     id,
     length: word.length,
+    written,
     spelling,
     clitic: word.clitic,
     rank: word.rank,
@@ -47,9 +60,15 @@ function addForm(stream: WordStream, word: WordSpan) {
       ? lemmaIdOf(lemmas, shared[0].rank, dictionary)
       : lemmaIdOfWord(stream, word),
     readings,
+    isAllCapitals:
+      capitalised && written.length > 1 && !/[a-zß-ÿ]/.test(written),
+    mayBeForeign: foreign,
+    mayBeNamePart: namePart,
     isDoubtful:
-      (capitalised ? spelling !== 'i' : mayBeNamePart(spelling)) ||
-      readings !== undefined,
+      (capitalised && spelling !== 'i') ||
+      readings !== undefined ||
+      foreign ||
+      namePart,
     cues: undefined,
   })
 }
@@ -68,12 +87,7 @@ function gapOf(marks: string, isBetweenWords: boolean) {
 const OWN_APOSTROPHE = /^['’]s\b|^['’](?=-|$)/i
 const TAKES_APOSTROPHE = /(?:s|in|^an|^o|^th|^wi)$/
 
-/** Applies the rules of language to a run. Most runs are one bare word: a Form. */
-export function readRun(stream: WordStream, text: string): Form | Run {
-  const spans = findWords(text, stream.dictionary)
-  if (spans.length === 1 && spans[0].length === text.length)
-    return addForm(stream, spans[0])
-
+function toRun(stream: WordStream, text: string, spans: WordSpan[]): Run {
   let end = 0
   const words = spans.map((span, index) => {
     const { offset, length, spelling, clitic } = span
@@ -84,4 +98,45 @@ export function readRun(stream: WordStream, text: string): Form | Run {
     return { form: addForm(stream, span), offset, gap }
   })
   return { words, gapAfter: gapOf(text.slice(end), false) }
+}
+
+/** A mark, and the letters after it as far as any contraction: ’e in ’e’s, ’as in ’asn’t. */
+const MARKED_START = /^['‘’]([A-Za-z]+?)(?=n['’]t|[^A-Za-z]|$)/
+
+/** The words of a run whose first mark stands for dropped letters, if it can. */
+function restoredSpans({ dictionary }: WordStream, text: string) {
+  const remains = MARKED_START.exec(text)?.[1]
+  const whole = remains && restoreWord(remains.toLowerCase(), dictionary)
+  if (!whole) return undefined
+  const head =
+    remains[0] < 'a' ? whole[0].toUpperCase() + whole.slice(1) : whole
+  const added = whole.length - remains.length - 1
+  return findWords(head + text.slice(remains.length + 1), dictionary).map(
+    (span, index) =>
+      index === 0
+        ? { ...span, length: span.length - added }
+        : { ...span, offset: span.offset - added },
+  )
+}
+
+/** Applies the rules of language to a run. Most runs are one bare word: a Form. */
+export function readRun(
+  stream: WordStream,
+  text: string,
+): Form | Run | OpenRun {
+  const { dictionary } = stream
+  const spans = findWords(text, dictionary)
+  if (spans.length === 1 && spans[0].length === text.length)
+    return addForm(stream, spans[0])
+
+  const restored = restoredSpans(stream, text)
+  if (restored === undefined) return toRun(stream, text, spans)
+  // What spells no word cannot be a quoted one.
+  if (!spans[0]?.rank && !spans[0]?.capitalised)
+    return toRun(stream, text, restored)
+  // Each reading waits for a use, since a form in lower case is evidence.
+  const quoted = once(() => toRun(stream, text, spans))
+  const clipped = once(() => toRun(stream, text, restored))
+  return (chapter, offset) =>
+    isApostrophe(chapter, offset) ? clipped() : quoted()
 }

@@ -1,7 +1,7 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
 import { createLemmaTable } from './lemma-table'
-import { readRun, type Run } from './runs'
+import { type OpenRun, readRun, type Run } from './runs'
 import {
   type Form,
   PARAGRAPH,
@@ -24,7 +24,7 @@ export type Scanner = {
   gap: number
   numberBySlot: Float64Array
   formBySlot: Form[]
-  byText: Map<string, Form | Run>
+  byText: Map<string, Form | Run | OpenRun>
 }
 
 /**
@@ -177,7 +177,8 @@ export function scan(scanner: Scanner, text: string, until: number) {
         if ('id' in run) form = run
         else {
           scanner.count = count
-          gap = addRun(scanner, run, start, gap)
+          const read = 'words' in run ? run : run(text, start)
+          gap = addRun(scanner, read, start, gap)
           count = scanner.count
           doubtCount = doubts.length
         }

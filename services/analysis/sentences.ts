@@ -1,17 +1,12 @@
+import { SHORTENED_TITLES, wordSet } from './word-lists'
 import { LETTERS } from './words'
 
-/** End marks, any closing quotes or brackets, and the space or dash after them. */
+/** End marks, any closing quotes or brackets, and the space or dash after them, if any. */
 const STOP =
-  /([.!?…]{1,8}(?: \.){0,8}|(?:[—–]|--)(?=[”’"']))([”’"')\]]{0,8})( |(?:—|--)(?![”’]|["']+(?: |$)) ?)/g
+  /([.!?…]{1,8}(?: \.){0,8}|(?:[—–]|--)(?=[”’"']))([”’"')\]]{0,8})( |(?:—|--)(?![”’]|["']+(?: |$)) ?|(?=[“‘]|[A-Z][a-z]|[AI][ '’]))/g
 const OPENS_SENTENCE = /^[“‘"'`’([—–…. -]*[A-ZÀ-ÖØ-Þ0-9]/
 const LAST_WORD = new RegExp(`[0-9${LETTERS}.]*$`)
 
-const wordSet = (words: string) => new Set(words.split(' '))
-
-/** These stand before a name, so they never end a sentence. */
-const TITLES = wordSet(
-  'mr mrs ms messrs mme mlle mm dr prof rev hon ste mt ft capt col gen lt lieut maj sgt cpl pvt adm cmdr gov sen rep pres supt insp det fr wm chas geo thos jas',
-)
 const CONNECTIVES = wordSet('vs viz cf e.g i.e')
 const BEFORE_NUMBERS = wordSet(
   'no nos vol ch chap p pp fig art jan feb mar apr aug sep sept oct nov dec',
@@ -23,9 +18,14 @@ const USUAL_OPENERS =
 
 const SPEECH_VERBS =
   'said|says|asked|asks|cried|cries|replied|answered|exclaimed|shouted|shouts|called|whispered|whispers|muttered|murmured|demanded|inquired|enquired|repeated|added|continued|screamed|yelled|gasped|snapped|thought|wondered|began|interrupted|echoed|sighed|laughed|groaned|roared|growled|begged|pleaded|suggested|remarked|protested|hissed|told|observed|returned|rejoined|retorted|responded|declared|insisted|explained|ejaculated|queried|urged|stammered|shrieked|sobbed|wailed|moaned|barked|bellowed|ordered|commanded|agreed|offered|blurted|breathed|went on|broke in|put in'
+const NO_SPEAKER =
+  'He|She|They|We|It|You|The|A|And|But|Then|When|So|His|Her|My|There|This|That|No|Nobody|Nothing|Everyone|Everybody|Silence'
+const SPEAKER = `(?!(?:${NO_SPEAKER})\\b)(?:[A-Z][${LETTERS}.’'-]* ){1,3}(?:had |would |[a-z]+ly )?`
+/** Any other verb tells of speech if no more follows than how or to whom it was said. */
+const MANNER = `(?: back| out)?(?: [a-z]+ly)?(?:[.,;:]| (?:at|to|after) (?:him|her|them|me|us|[A-Z])| in an? [a-z, ]*(?:voice|tone|whisper))`
 /** “Why?” Alice asked. The speaker's capital does not open a sentence. */
 const SPEECH_TAG = new RegExp(
-  `^(?!(?:He|She|They|We|It|You|The|A|And|But|Then|When|So|His|Her|My)\\b)(?:[A-Z][${LETTERS}.’'-]* ){1,3}(?:had |would |[a-z]+ly )?(?:${SPEECH_VERBS})\\b`,
+  `^${SPEAKER}(?:(?:${SPEECH_VERBS})\\b|[a-z]+${MANNER})`,
 )
 
 /** Characters that decide whether a stop ends a sentence. */
@@ -38,8 +38,10 @@ function endsSentence(stop: RegExpExecArray) {
   const next = stop.index + whole.length
   const after = stop.input.slice(next, next + CONTEXT.after)
   if (!OPENS_SENTENCE.test(after)) return false
+  // A dash before a quotation opens it.
+  if (gap === '' && /[—–-]/.test(marks)) return false
   // A dash may only interrupt, and I is a capital anywhere.
-  if (gap !== ' ' && marks !== '.' && /^I\b/.test(after)) return false
+  if (gap.trim() !== '' && marks !== '.' && /^I\b/.test(after)) return false
   if (closers !== '') return marks === '.' || !SPEECH_TAG.test(after)
   if (marks.includes('…') || marks.replace(/ /g, '') === '...')
     return USUAL_OPENERS.test(after) && !/^I\b/.test(after)
@@ -48,13 +50,13 @@ function endsSentence(stop: RegExpExecArray) {
   const before = stop.input.substring(stop.index - CONTEXT.before, stop.index)
   const word = LAST_WORD.exec(before)?.[0] ?? ''
   const lower = word.toLowerCase()
-  if (CONNECTIVES.has(lower) || (word !== lower && TITLES.has(lower)))
+  if (CONNECTIVES.has(lower) || (word !== lower && SHORTENED_TITLES.has(lower)))
     return false
   if (BEFORE_NUMBERS.has(lower) && /^\d/.test(after)) return false
   if (word === 'I') return !/^[A-Z]\./.test(after)
   const isInitial = /^(?:[A-Za-z]{1,2}\.)+[A-Za-z]$|^[A-Z]$/.test(word)
   return isInitial || ABBREVIATIONS.has(lower)
-    ? USUAL_OPENERS.test(after)
+    ? gap !== '' && USUAL_OPENERS.test(after)
     : true
 }
 

@@ -1,6 +1,7 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
 const ENDING = /^(..+?)(in|ings|i?eth|i?est|'st|'d|ed)$/
+const PLURAL = /..[^s]s$/
 
 /**
  * The rank of a form that no list holds. Goin’, speaketh, lov’d, growed and
@@ -8,23 +9,39 @@ const ENDING = /^(..+?)(in|ings|i?eth|i?est|'st|'d|ed)$/
  */
 export function lookUpUnlisted(spelling: string, dictionary: Dictionary) {
   const match = ENDING.exec(spelling)
-  if (match === null) return undefined
+  if (match === null) return lookUpPlural(spelling, dictionary)
   const [, stem, ending] = match
   const gerund = ending.startsWith('ie') ? `${stem}ying` : `${stem}ing`
   return (
     dictionary.readingsOf(gerund)?.find(({ role }) => role === 'gerund')
       ?.rank ??
     dictionary.lookUp(gerund) ??
-    (ending === 'ed' ? lookUpBase(stem, dictionary) : undefined)
+    (ending === 'ed'
+      ? lookUpBase(stem, dictionary)
+      : lookUpPlural(spelling, dictionary))
   )
 }
 
+const isNounOrVerb = (rank: number | undefined, { mainPosAt }: Dictionary) =>
+  rank !== undefined && ['n', 'v'].includes(mainPosAt(rank))
+
+/** Any noun or verb takes -s, though no list has met it so. */
+function lookUpPlural(spelling: string, dictionary: Dictionary) {
+  if (!PLURAL.test(spelling)) return undefined
+  return [
+    spelling.slice(0, -1),
+    spelling.replace(/([sxzho])es$/, '$1').replace(/ies$/, 'y'),
+  ]
+    .map(dictionary.rankOf)
+    .find((rank) => isNounOrVerb(rank, dictionary))
+}
+
 /** Any noun or verb takes -ed: bonneted, kind-hearted, quick-witted. */
-const lookUpBase = (stem: string, { rankOf, mainPosAt }: Dictionary) =>
+const lookUpBase = (stem: string, dictionary: Dictionary) =>
   [`${stem}e`, stem, stem.replace(/(.)\1$/, '$1').replace(/i$/, 'y')]
     .filter((base) => base.length > 2)
-    .map(rankOf)
-    .find((rank) => rank && ['n', 'v'].includes(mainPosAt(rank)))
+    .map(dictionary.rankOf)
+    .find((rank) => isNounOrVerb(rank, dictionary))
 
 const SHORTEST = { head: 2, tail: 4 }
 

@@ -27,6 +27,9 @@ export type Form = Omit<WordSpan, 'offset'> & {
   lemmaId: number
   /** Set if the neighbours choose its lemma. */
   readings: Reading[] | undefined
+  isAllCapitals: boolean
+  mayBeForeign: boolean
+  mayBeNamePart: boolean
   /** Whether any rule looks at its uses one by one. */
   isDoubtful: boolean
   /** Filled when first needed. */

@@ -6,6 +6,7 @@ import { lookUpUnlisted } from './unlisted-forms'
 export type WordSpan = {
   offset: number
   length: number
+  written: string
   /** Lower case, without accents or contraction: did for Didn’t. */
   spelling: string
   /** What the contraction or possessive added: n't for Didn’t. */
@@ -69,6 +70,7 @@ const spanOf = (
 ): WordSpan => ({
   offset,
   length: clitic === "'s" ? word.length - 2 : word.length,
+  written: word,
   spelling,
   clitic,
   rank,
@@ -121,7 +123,7 @@ function addWord(
       spans.push(spanOf(word, offset, spelling, clitic, undefined))
     return
   }
-  if (rank === undefined && NO_WORD.test(spelling)) return
+  if (rank === undefined && word !== 'St' && NO_WORD.test(spelling)) return
 
   rank ??= lookUpUnlisted(spelling + clitic, dictionary)
   spans.push(spanOf(word, offset, spelling, clitic, rank))

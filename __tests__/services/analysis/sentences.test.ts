@@ -24,6 +24,10 @@ it.each([
   [['“Is that a heron?” asked Mrs. Pell.', 'He left.']],
   [['“Why?” Alice asked.', '“Go!” I cried.']],
   [['“Why?”', 'Alice sat down.']],
+  [['“Drop it!” Owen thundered.', '“Never!” Aunt Tilda spat back, rising.']],
+  [['“Who?” Mr. Roe piped in a thin, high voice.']],
+  [['“Hello?”', 'Nobody answered.']],
+  [['He said--"Come to the U.S.A or Mr.Pell will."']],
   [['“Stop!”', 'He said no more.']],
   [['"Good night, my--"', 'He stopped.']],
   [['She said, “It is ‘late.’”', '(Nobody heard.)', 'Night fell.']],
@@ -41,6 +45,17 @@ it('ends a sentence at a stop before a dash', () => {
   expect(
     sentencesOf('Sit down!—Let me hear.--“No.” It is you!—I knew it.'),
   ).toEqual(['Sit down!', 'Let me hear.', '“No.”', 'It is you!—I knew it.'])
+})
+
+it('ends a sentence at a stop that has lost its space', () => {
+  const sentences = [
+    'It left at dawn.',
+    'Did it?',
+    '“Yes.”',
+    'I saw it!',
+    'A bell rang.',
+  ]
+  expect(sentencesOf(sentences.join(''))).toEqual(sentences)
 })
 
 it('never crosses a paragraph', () => {

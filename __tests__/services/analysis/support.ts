@@ -22,3 +22,8 @@ export async function tokensOf(text: string) {
 
 export const lemmasOf = async (text: string) =>
   (await tokensOf(text)).map(({ lemma }) => lemma).join(' ')
+
+export const gives = (cases: [text: string, lemmas: string][]) =>
+  it.each(cases)('%s → %s', async (text, lemmas) => {
+    expect(await lemmasOf(text)).toBe(lemmas)
+  })

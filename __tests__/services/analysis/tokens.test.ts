@@ -1,11 +1,8 @@
+import { analyseBook } from '@/services/analysis/analyse-book'
 import { dictionary } from '@/services/dictionary/bundled'
+import { uninterrupted } from '@/services/pacing'
 
-import { analyse, lemmasOf, tokensOf } from './support'
-
-const gives = (cases: [text: string, lemmas: string][]) =>
-  it.each(cases)('%s → %s', async (text, lemmas) => {
-    expect(await lemmasOf(text)).toBe(lemmas)
-  })
+import { analyse, gives, lemmasOf, tokensOf } from './support'
 
 describe('forms', () =>
   gives([
@@ -63,6 +60,47 @@ describe('contractions and possessives', () =>
     ["‘never’ 'never' ’never", 'never never never'],
   ]))
 
+describe('dropped first letters', () => {
+  gives([
+    ['my ’eel and ’arm, ’bout ’alf-way', 'my heel and harm about halfway'],
+    ['’e’s ’fraid it ’asn’t ’appened', 'he afraid it have happen'],
+    ['"mind the \'edge," he said', 'mind the hedge he say'],
+    ["'mind the 'edge, my 'eel,' he said", 'mind the hedge my heel he say'],
+    ['“mind the ‘edge, boy”', 'mind the hedge boy'],
+    ["the 'edge' of an ‘old arm’ chair", 'the edge of a old arm chair'],
+    ["'yes,' he said, 'and it is old.'", 'yes he say and it be old'],
+    ["he said, 'and it is\n'old and ill", 'he say and it be old and ill'],
+  ])
+
+  it('are marked with their apostrophe', async () => {
+    const tokens = await tokensOf('the ’orse’s ’ead')
+    expect(tokens.map(({ marked }) => marked)).toEqual(['the', '’orse', '’ead'])
+  })
+})
+
+describe('foreign phrases', () => {
+  gives([
+    ['le chat a mangé le pain, she said', 'le le she say'],
+    ['a cook par excellence in pain', 'a cook in pain'],
+    ['one small faux pas with the soup', 'one small with the soup'],
+    ['the coup de grâce came', 'the de come'],
+    ['ma mère is here', 'be here'],
+    ['my ma had a chat on par', 'my ma have a chat on par'],
+    ['a gloomy café, de old raft', 'a gloomy cafe de old raft'],
+  ])
+
+  it('are also those that the book marks', async () => {
+    const { lemmas } = await analyseBook(
+      ['pain', 'the pain of pain'],
+      dictionary,
+      uninterrupted,
+      undefined,
+      [undefined, [4, 8]],
+    )
+    expect(lemmas[0].sentenceRefs).toEqual([0, 0, 4, 1, 12, 4])
+  })
+})
+
 describe('dashes and compounds', () =>
   gives([
     [
@@ -92,7 +130,7 @@ describe('unlisted forms', () =>
 describe('unrecognised words', () => {
   it('are counted under their own spelling', async () => {
     expect(dictionary.rankOf('slithy')).toBeUndefined()
-    expect(await lemmasOf('slithy Slithy vous')).toBe('slithy slithy vous')
+    expect(await lemmasOf('slithy. Slithy, vous')).toBe('slithy slithy vous')
   })
 
   gives([['a nanospring, two nanosprings', 'a nanospring two nanospring']])
