@@ -12,6 +12,7 @@ export const ROUTES = {
   credits: '/credits',
   book: (id: string) => `/book/${id}`,
   currentChapter: (id: string) => `/book/${id}/current-chapter`,
+  details: (id: string) => `/book/${id}/details`,
   search: (id: string) => `/book/${id}/search`,
   unrecognised: (id: string) => `/book/${id}/unrecognised`,
   /** With no chapter, these two are for the whole book. */

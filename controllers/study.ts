@@ -35,7 +35,11 @@ export const toReader = (
 
 export const studyActions = {
   /** Changes nothing, and gives no answer, at the limit or for a word already answered. */
-  answer: (entry: DictionaryEntry, answer: StudyAnswer, source: WordSource) =>
+  answer: (
+    entry: DictionaryEntry,
+    answer: StudyAnswer,
+    source: Partial<WordSource>,
+  ) =>
     save(async (database, now): Promise<Answered | undefined> => {
       const { lemma } = entry
       const profile = profileStore.getState()
@@ -70,17 +74,20 @@ export const studyActions = {
       }),
     ),
 
-  /** Sorts a listed word, which is no study action. With no state, its rank decides again. */
+  /**
+   * Sorts a listed word, which is no study action and allows no chapter's sentences.
+   * With no state, its rank decides again.
+   */
   sort: (
     entry: DictionaryEntry,
     state: 'known' | 'new' | undefined,
-    source: WordSource,
+    { bookId }: WordSource,
   ) =>
     save((database, now) =>
       commitWord(
         database,
         entry.lemma,
-        state && startWord(entry, state, source, now),
+        state && startWord(entry, state, { bookId }, now),
       ),
     ),
 }

@@ -33,7 +33,7 @@ test('acceptance 8: Good takes stage 2 to stage 3, due in 7 days', async ({
   await app.tap('今日の復習 1語')
   await expect(app.byId('highlight')).toHaveText('lantern')
   await expect(app.byId('gloss')).toBeHidden()
-  await app.grade('覚えた 7日後')
+  await app.grade('思い出せた 7日後')
   await expect(app.text('今日の復習は完了')).toBeVisible()
   await expect(app.text('次の復習は 3月17日 0:0')).toBeVisible()
   expect(await gradedWord(app)).toMatchObject({ stage: 3, wait: 7 * DAY })
@@ -47,6 +47,8 @@ test('acceptance 9: Again takes stage 4 to stage 0, and the card returns in 10 m
   await app.openTab('復習')
   await app.grade('もう一度 10分後')
   await expect(app.text('今日の復習は完了')).toBeVisible()
+  await app.openTab('本棚')
+  await app.tap('今日の復習 0語')
   expect(await gradedWord(app)).toMatchObject({
     stage: 0,
     state: 'learning',
@@ -77,7 +79,7 @@ test('an app left open overnight turns to the new day', async ({
 }) => {
   await app.start({}, dueAtStage(0))
   await app.openTab('復習')
-  await app.grade('覚えた 1日後')
+  await app.grade('思い出せた 1日後')
   await app.openTab('本棚')
   await expect(app.button('今日の復習 0語')).toBeVisible()
   await page.clock.fastForward(DAY)
@@ -85,4 +87,14 @@ test('an app left open overnight turns to the new day', async ({
   await expect(app.text('連続1日')).toBeVisible()
   await page.clock.fastForward(DAY)
   await expect(app.text('連続0日')).toBeVisible()
+})
+
+test("a card that falls due later today is in the morning's review, as the Library says", async ({
+  app,
+}) => {
+  const { 'words/lantern': due } = dueAtStage(2)
+  const tonight = { ...due, gradedAt: DUE, dueAt: '2027-03-10T12:00:00.000Z' }
+  await app.start({}, { 'words/lantern': tonight })
+  await app.tap('今日の復習 1語')
+  await expect(app.byId('headword')).toHaveText('lantern')
 })

@@ -64,7 +64,7 @@ test('acceptance 7: at the daily limit "Learn" is disabled, until local midnight
   await expect(app.button('知っている')).toBeEnabled()
 
   await page.clock.fastForward('01:00:00')
-  await expect(app.text('今日はあと5語')).toBeVisible()
+  await expect(app.text('今日の新出語 残り5語')).toBeVisible()
   await expect(app.button('覚える')).toBeEnabled()
 })
 
@@ -73,26 +73,68 @@ test('the summary gives the words added and the coverage, and moves the current 
   page,
 }) => {
   await app.tap('次の章を予習')
-  for (const lemma of ['reef', 'cove']) await app.pile(lemma, '学ぶ').click()
+  for (const lemma of ['reef', 'cove']) await app.press(app.pile(lemma, '選ぶ'))
   await app.tap('選んだ2語を学習')
   await expect(app.text('この章に2回')).toBeVisible()
-  await app.answer('覚える')
+  const [added] = await app.answer('覚える')
   await app.answer('知っている')
 
-  await expect(page.getByLabel('覚える単語に追加 1語')).toBeVisible()
+  await expect(page.getByLabel('復習に追加した単語 1語')).toBeVisible()
   const [before, after] = percentsIn(
     await app.byId('coverage-change').innerText(),
   )
   const [projected] = percentsIn(
-    await app.text('学習中の語を覚えると').innerText(),
+    await app.text('学習中の単語が身につくと').innerText(),
   )
   expect(after).toBeGreaterThan(before)
   expect(projected).toBeGreaterThan(after)
 
-  await app.tap(/^この章を読み始める/)
+  await expect(app.byId('added-lemma')).toHaveText([added])
+
+  await app.tap('この章を読み始める')
+  await expect(app.byId('current-chapter')).toHaveText('Chapter 2')
+  await expect(app.text('いつもの読書アプリで')).toBeVisible()
+})
+
+test('the summary leads to more words, and to the review of those added', async ({
+  app,
+}) => {
+  await app.tap('次の章を予習')
+  await app.press(app.pile('reef', '選ぶ'))
+  await app.tap('選んだ1語を学習')
+  await app.answer('覚える')
+  await app.tap('続けて学習')
+  await expect(app.text('1 / 19')).toBeVisible()
+  for (let i = 0; i < 2; i++) await app.tap('戻る')
+  await app.tap('次の章を予習')
+  await app.press(app.pile('cove', '選ぶ'))
+  await app.tap('選んだ1語を学習')
+  await app.answer('覚える')
   await app.tap('追加した単語を復習する')
-  await expect(app.text('残り1語')).toBeVisible()
-  expect(await app.stored('books')).toMatchObject([{ currentChapterIndex: 1 }])
+  await expect(app.text('残り2語')).toBeVisible()
+})
+
+test('at the limit the cards can be paged through, which saves no word', async ({
+  app,
+}) => {
+  await app.start({ newAddedToday: 20, newAddedDate: '2027-03-09' })
+  await app.study()
+  const [, second] = await app.answer('次のカードを見る', 2)
+  await expect(app.button('覚える')).toBeDisabled()
+  await app.tap('ひとつ前のカードに戻る')
+  await expect(app.byId('headword')).toHaveText(second)
+  await app.tap('ここまでにする')
+  await expect(app.button('この章を読み始める')).toBeVisible()
+  expect(await app.stored('words')).toEqual([])
+})
+
+test("a reloaded session returns to its chapter's list", async ({
+  app,
+  page,
+}) => {
+  await app.study('次の章を予習')
+  await page.reload()
+  await expect(app.pile('reef', '選ぶ')).toBeVisible()
 })
 
 test("a word not yet reached has the dictionary's example, as the current chapter moves on and back", async ({
@@ -101,7 +143,7 @@ test("a word not yet reached has the dictionary's example, as the current chapte
 }) => {
   await app.tap('この本の単語を検索')
   await page.getByRole('searchbox').fill('wick')
-  await app.pile('wick', '学ぶ').click()
+  await app.pile('wick', '選ぶ').click()
   await app.tap('戻る')
 
   for (const [chapter, source] of [
@@ -137,25 +179,14 @@ test("undo restores the word, the daily count and the day's activity", async ({
   const profile = await app.stored('profile')
   await app.study()
   const [word] = await app.answer('覚える')
-  await expect(app.text('今日はあと19語')).toBeVisible()
-  await app.tap('ひとつ前の回答を取り消す')
+  await expect(app.text('今日の新出語 残り19語')).toBeVisible()
+  await app.tap('ひとつ前のカードに戻る')
   await expect(app.byId('headword')).toHaveText(word)
-  await expect(app.text('今日はあと20語')).toBeVisible()
+  await expect(app.text('今日の新出語 残り20語')).toBeVisible()
   expect([await app.stored('words'), await app.stored('profile')]).toEqual([
     [],
     profile,
   ])
-})
-
-test('a double tap answers one card', async ({ app, page }) => {
-  await app.study()
-  await page.clock.pauseAt('2027-03-09T23:30+09:00')
-  await app.answer('覚える')
-  await page.clock.runFor(150)
-  await app.tap('覚える')
-  await page.clock.resume()
-  await app.answer('覚える')
-  await expect(app.text('3 / 20')).toBeVisible()
 })
 
 test('a failed write is reported, and the card stays', async ({

@@ -35,3 +35,16 @@ test('a crash and a wrong address both lead back to the Library', async ({
     await expect(app.byId('book-card')).toBeVisible()
   }
 })
+
+test("a damaged book's screen deletes it", async ({ app, page }) => {
+  await app.start()
+  await app.importBook()
+  const [{ id }] = await app.stored('books')
+  await app.start({}, { [`content/${id}/chapters/list`]: 'damaged' })
+  await page.goto(`/book/${id}`)
+  await expect(app.text('この本のデータを読み込めません')).toBeVisible()
+  if (await app.button('閉じる').isVisible()) await app.tap('閉じる')
+  await app.tap('本を削除')
+  await app.tap('削除する')
+  await expect(app.text('本を取り込んでください')).toBeVisible()
+})

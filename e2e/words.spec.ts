@@ -61,22 +61,21 @@ test('the word list filters and searches, and a word can be reset, marked known 
   await expect(app.byId('row-lemma')).toHaveText([learning])
 
   await app.tap(new RegExp(`^${learning}、`))
-  for (const [action, state] of [
-    ['未学習に戻す', 'new'],
-    ['習得済みにする', 'known'],
-  ]) {
-    await app.tap(action)
-    await expect(app.button(action)).toBeDisabled()
-    expect(await app.stored('words')).toContainEqual(
-      expect.objectContaining({ lemma: learning, state }),
-    )
-  }
+  const stateNow = async () =>
+    (await app.stored('words')).find(({ lemma }) => lemma === learning).state
+  await app.tap('未学習に戻す')
+  await expect(app.text('この単語を未学習に戻しますか？')).toBeVisible()
+  expect(await stateNow()).toBe('learning')
+  await app.tap('未学習に戻す')
+  await expect.poll(stateNow).toBe('new')
+  await app.tap('習得済みにする')
+  await expect.poll(stateNow).toBe('known')
   await app.tap('単語を削除')
   await app.tap('削除する')
   await expect.poll(() => app.stored('words')).toMatchObject([{ lemma: known }])
 })
 
-test('deleting a book keeps its words, each with its sentence', async ({
+test('deleting a book keeps its words, each with its sentence, and one that is reset can be learned again', async ({
   app,
 }) => {
   await app.study()
@@ -89,6 +88,14 @@ test('deleting a book keeps its words, each with its sentence', async ({
   await app.openTab('復習')
   await expect(app.byId('sentence')).toHaveText(sentence)
   expect(await app.stored('content')).toEqual([])
+
+  await app.openTab('単語')
+  await app.press(app.byId('word-row'))
+  for (let i = 0; i < 2; i++) await app.tap('未学習に戻す')
+  await app.tap('覚える')
+  await app.tap('閉じる')
+  await app.openTab('復習')
+  await expect(app.byId('sentence')).toHaveText(sentence)
 })
 
 test('deleting all data asks first, then returns to Onboarding', async ({

@@ -1,31 +1,17 @@
 import { useCallback, useMemo } from 'react'
 
-import { bookCopy, unitOf } from '@/constants/copy/book'
+import { bookCopy } from '@/constants/copy/book'
 import { libraryCopy } from '@/constants/copy/library'
 import { ROUTES } from '@/constants/routes'
 import { loadTotals } from '@/controllers/content'
 import { importActions } from '@/controllers/import'
 import type { Book } from '@/services/storage/records'
-import { nextChapterIndex } from '@/services/study/chapters'
 import { measureCoverage } from '@/services/study/coverage'
 import { goTo } from '@/utils/navigation.helpers'
 
+import { previewShortcuts } from './chapter-actions'
 import { useLoaded } from './use-loaded'
 import { useReader } from './use-reader'
-
-/** Buttons for the current chapter and, if there is one, the next. */
-export function previewShortcuts(book: Book) {
-  const unit = unitOf(book)
-  const next = nextChapterIndex(book)
-  const shortcut = (label: string, chapterIndex: number) => ({
-    label,
-    onPress: () => goTo(ROUTES.preview(book.id, chapterIndex)),
-  })
-  return [
-    shortcut(bookCopy.previewCurrent(unit), book.currentChapterIndex),
-    ...(next === undefined ? [] : [shortcut(bookCopy.previewNext(unit), next)]),
-  ]
-}
 
 export function useBookCard(book: Book, onDelete: () => void) {
   const { id } = book

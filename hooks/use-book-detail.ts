@@ -1,11 +1,11 @@
 import { useMemo } from 'react'
 
-import { bookCopy } from '@/constants/copy/book'
+import { bookCopy, chapterLabel } from '@/constants/copy/book'
 import { ROUTES } from '@/constants/routes'
 import { measureChapters, risksSpoilers } from '@/services/study/chapters'
 import { goTo } from '@/utils/navigation.helpers'
 
-import { previewShortcuts } from './use-book-card'
+import { previewShortcuts } from './chapter-actions'
 import { useConfirmation } from './use-confirmation'
 import { useScope } from './use-scope'
 
@@ -13,17 +13,21 @@ export function useBookDetail() {
   const { book, content, reader, profile, coverage, target } = useScope()
   const { question, ask } = useConfirmation()
   const chapters = useMemo(
-    () => measureChapters(content, reader),
+    () =>
+      measureChapters(content, reader).map((chapter) => ({
+        ...chapter,
+        title: chapterLabel(chapter.title),
+      })),
     [content, reader],
   )
-  const [previewCurrent, previewNext] = previewShortcuts(book)
+  const shortcuts = previewShortcuts(book)
   return {
     book,
     chapters,
     outlook: { coverage, target, dailyNewLimit: profile.dailyNewLimit },
-    previewCurrent,
-    /** In the last chapter, that is all there is left to preview. */
-    mainAction: previewNext ?? previewCurrent,
+    mainAction:
+      shortcuts.find(({ tone }) => tone === 'primary') ?? shortcuts[0],
+    otherPreview: shortcuts.find(({ tone }) => tone !== 'primary'),
     spoilerWarning: question,
     openChapter(index: number) {
       const open = () => goTo(ROUTES.preview(book.id, index))

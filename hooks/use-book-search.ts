@@ -1,27 +1,45 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 
+import { searchCopy } from '@/constants/copy/study'
 import { dictionary } from '@/services/dictionary/bundled'
-import { searchWords } from '@/services/study/search'
+import { explainMiss, searchWords } from '@/services/study/search'
+import { isMarked } from '@/services/study/session'
 
+import { useLoaded } from './use-loaded'
 import { useScope } from './use-scope'
 import { useWordSorting } from './use-word-sorting'
 
 export function useBookSearch() {
   const scope = useScope()
-  const { lemmas } = scope.content
-  const { names } = scope.book
+  const { content, reader } = scope
+  const { names } = reader
   const [typed, setTyped] = useState('')
   const query = useDeferredValue(typed.trim())
-  const searching = query !== ''
 
   const words = useMemo(
     () =>
-      (searching ? searchWords(lemmas, query, dictionary) : [])
+      (query === '' ? [] : searchWords(content.lemmas, query, dictionary))
         .filter(
           ({ lemma }) => dictionary.rankOf(lemma) && !names.includes(lemma),
         )
         .map(({ lemma, countTotal }) => ({ lemma, count: countTotal })),
-    [lemmas, names, query, searching],
+    [content, names, query],
   )
-  return { ...useWordSorting(scope), typed, setTyped, query, searching, words }
+  const missed = query !== '' && words.length === 0
+  const miss = useLoaded(
+    useCallback(
+      async () => (missed ? explainMiss(content, query, reader) : undefined),
+      [missed, content, query, reader],
+    ),
+  )
+  const marked = words.filter(({ lemma }) => isMarked(lemma, reader))
+  return {
+    ...useWordSorting(scope, marked),
+    typed,
+    setTyped,
+    query,
+    words,
+    /** For when there are no words. Undefined while the book is being looked through. */
+    notice: missed ? miss && searchCopy.misses[miss] : searchCopy.invitation,
+  }
 }

@@ -8,17 +8,16 @@ import {
 } from '@/controllers/flash-cards'
 import { sayHeadword } from '@/services/device/speech'
 import type { Word } from '@/services/storage/records'
+import type { CountedWord } from '@/services/study/coverage'
 
 import { useLoaded } from './use-loaded'
 import { useShelvedBook } from './use-open-book'
-import type { Scope } from './use-scope'
-
-export type CountedWord = { lemma: string; count: number }
+import type { Place } from './use-place'
 
 const onSpeak = ({ entry }: FlashCard) => void sayHeadword(entry)
 
 /** A WordCard's props for a word in a preview or a study session. */
-export function useStudyCard({ source, unit }: Scope, word?: CountedWord) {
+export function useStudyCard({ source, unit }: Place, word?: CountedWord) {
   const loaded = useLoaded(
     useCallback(async () => {
       const card = word && (await studyCard(source, word.lemma))

@@ -16,5 +16,5 @@ export function useLibrary() {
     () => currentStreak(activityDays, today),
     [activityDays, today],
   )
-  return { books, streak, dueToday: useDueWords().dueToday }
+  return { books, streak, dueToday: useDueWords().count }
 }

@@ -7,23 +7,22 @@ import { reported } from '@/utils/toast.helpers'
 
 import { useToday } from './use-clock'
 import { useDueWords } from './use-due-words'
-import { useRecallCard } from './use-flash-card'
 
 export function useReview() {
-  const { first, dueNow } = useDueWords()
+  const { count, first, second, nextDueAt } = useDueWords()
   const today = useToday()
-  const shown = useRecallCard(dueNow > 0 ? first : undefined)
   // Grading makes a new record, which turns the next card face down.
-  const [revealedWord, setRevealedWord] = useState<Word>()
+  const [revealedWord, reveal] = useState<Word>()
   return {
-    dueNow,
-    shown,
-    revealed: shown !== undefined && shown.word === revealedWord,
-    reveal: () => setRevealedWord(shown?.word),
+    count,
+    word: first,
+    nextWord: second,
+    revealedWord,
+    reveal,
     grade: (grade: Grade) =>
-      shown && reported(reviewActions.grade(shown.word, grade)),
-    whatComesNext: first?.dueAt
-      ? reviewCopy.nextDue(formatDueTime(first.dueAt, today))
+      first && reported(reviewActions.grade(first, grade)),
+    whatComesNext: nextDueAt
+      ? reviewCopy.nextDue(formatDueTime(nextDueAt, today))
       : reviewCopy.nothingPlanned,
   }
 }

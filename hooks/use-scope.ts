@@ -1,48 +1,31 @@
-import { useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
 
-import { unitOf } from '@/constants/copy/book'
-import { cardCopy, previewCopy } from '@/constants/copy/study'
 import { countsIn } from '@/services/study/chapters'
 import { measureCoverage } from '@/services/study/coverage'
 import { newWordsLeft } from '@/services/study/days'
 
 import { useToday } from './use-clock'
-import { useOpenBook } from './use-open-book'
+import { usePlace } from './use-place'
 import { useReader } from './use-reader'
 
-/** What a screen is about: the route's chapter, or without one the whole book. */
+/** A screen's place, with the reader's coverage of it. */
 export function useScope() {
-  const { book, content } = useOpenBook()
-  const { reader, profile, target } = useReader(book)
-  const params = useLocalSearchParams<{ chapter?: string }>()
-  const chapter = content.chapters.find(
-    ({ index }) => `${index}` === params.chapter,
-  )
-  const chapterIndex = chapter?.index
-
-  const source = useMemo(
-    () => ({ bookId: book.id, chapterIndex }),
-    [book.id, chapterIndex],
-  )
+  const place = usePlace()
+  const { reader, profile, target } = useReader(place.book)
   const counts = useMemo(
-    () => countsIn(content.lemmas, chapterIndex),
-    [content, chapterIndex],
+    () => countsIn(place.content.lemmas, place.source.chapterIndex),
+    [place.content, place.source],
   )
   const coverage = useMemo(
     () => measureCoverage(counts, reader, target),
     [counts, reader, target],
   )
   return {
-    book,
-    content,
+    ...place,
     reader,
     profile,
     target,
-    source,
     coverage,
-    title: chapter?.title ?? previewCopy.wholeBook,
-    unit: chapter ? unitOf(book) : cardCopy.wholeBookUnit,
     wordsLeftToday: newWordsLeft(profile, useToday()),
   }
 }

@@ -1,103 +1,59 @@
-import { router } from 'expo-router'
-import { useState } from 'react'
+import { useStore } from 'zustand'
 
-import { studyCopy, summaryCopy } from '@/constants/copy/study'
-import { ROUTES } from '@/constants/routes'
-import { shelfActions } from '@/controllers/stores/shelf.store'
+import { studyCopy } from '@/constants/copy/study'
+import { clockStore } from '@/controllers/stores/clock.store'
+import { profileStore } from '@/controllers/stores/profile.store'
 import {
-  type Answered,
-  studyActions,
-  type StudyAnswer,
-} from '@/controllers/study'
-import { pickSession } from '@/services/study/session'
+  cardOf,
+  sessionActions,
+  sessionStore,
+} from '@/controllers/stores/session.store'
+import type { StudyAnswer } from '@/controllers/study'
+import { newWordsLeft } from '@/services/study/days'
 import { announce, reported } from '@/utils/toast.helpers'
 
-import { useStudyCard } from './use-flash-card'
-import { useScope } from './use-scope'
+import { usePlace } from './use-place'
 
-export function useStudySession() {
-  const scope = useScope()
-  const { book, source, reader, coverage, target, unit, wordsLeftToday } = scope
-  const { chapterIndex } = source
-  const plan = () => ({
-    words: pickSession(coverage.keyWords, reader.words, wordsLeftToday),
-    percentBefore: coverage.percent,
-  })
-  const [{ words, percentBefore }, setPlan] = useState(plan)
-  const [answers, setAnswers] = useState<Answered[]>([])
-  const [stopped, setStopped] = useState(false)
-
-  const finished = stopped || answers.length === words.length
-  const shown = useStudyCard(
-    scope,
-    finished ? undefined : words[answers.length],
-  )
-  const answered = (kind: StudyAnswer) =>
-    answers.filter(({ answer }) => answer === kind).length
-
-  async function answer(kind: StudyAnswer) {
-    if (!shown) return
-    const saved = await reported(
-      studyActions.answer(shown.card.entry, kind, source),
-    )
-    const given = saved.ok && saved.value
-    if (!given) return
-    setAnswers((earlier) => [...earlier, given])
-    // After the last card, the summary says so instead.
-    if (wordsLeftToday === 1 && answers.length + 1 < words.length)
-      announce({ title: studyCopy.limit })
-  }
-
-  async function undo() {
-    const last = answers[answers.length - 1]
-    if (!(await reported(studyActions.undo(last))).ok) return
-    setAnswers((earlier) => earlier.filter((given) => given !== last))
-    setStopped(false)
-  }
-
-  function studyOn() {
-    setPlan(plan())
-    setAnswers([])
-    setStopped(false)
-  }
-
-  async function markReached(index: number) {
-    const saved = await reported(shelfActions.setCurrentChapter(book.id, index))
-    if (saved.ok) announce(summaryCopy.reached(unit))
-  }
-
-  return {
-    title: scope.title,
-    empty: words.length === 0,
-    finished,
-    shown,
-    atLimit: wordsLeftToday === 0,
-    progress: {
-      done: answers.length,
-      total: words.length,
-      note: studyCopy.leftToday(wordsLeftToday),
-    },
-    answer,
-    undo,
-    stop: () => setStopped(true),
-    finish: () => router.dismissTo(ROUTES.book(book.id)),
-    summary: {
-      added: answered('learn'),
-      knew: answered('know'),
-      unit,
-      percentBefore,
-      coverage,
-      target,
-    },
-    studyOn:
-      finished && wordsLeftToday > 0 && plan().words.length > 0
-        ? studyOn
-        : undefined,
-    markReached:
-      chapterIndex !== undefined && chapterIndex > book.currentChapterIndex
-        ? () => markReached(chapterIndex)
-        : undefined,
-  }
+function shownLemma() {
+  const { session } = sessionStore.getState()
+  return session && cardOf(session)?.lemma
 }
 
-export type StudySession = ReturnType<typeof useStudySession>
+const wordsLeftToday = () =>
+  newWordsLeft(profileStore.getState(), clockStore.getState().today)
+
+/** The same for every card, so that an answer does not redraw the buttons. */
+export const cardActions = {
+  async onAnswer(answer: StudyAnswer) {
+    const hadRoom = wordsLeftToday() > 0
+    await reported(sessionActions.answer(shownLemma(), answer))
+    // After the last card, the summary says so instead.
+    if (hadRoom && wordsLeftToday() === 0 && shownLemma() !== undefined)
+      announce({ title: studyCopy.limit })
+  },
+  onSkip: () => reported(sessionActions.skip(shownLemma())),
+  onUndo: () => reported(sessionActions.undo()),
+  onStop: () => reported(sessionActions.stop()),
+}
+
+/** Follows neither the words nor the coverage, which a card does not show. */
+export function useStudySession() {
+  const place = usePlace()
+  const { bookId, chapterIndex } = place.source
+  const { session } = useStore(sessionStore)
+  // No list started it, as after a browser's reload.
+  if (
+    session?.source.bookId !== bookId ||
+    session.source.chapterIndex !== chapterIndex
+  )
+    return { place }
+
+  const { cards, steps } = session
+  return {
+    place,
+    session,
+    /** Undefined once the session is over. */
+    card: cardOf(session),
+    nextCard: cards.at(steps.length + 1),
+  }
+}

@@ -5,41 +5,63 @@ import { commonCopy } from '@/constants/copy/common'
 import { formatDueTime } from '@/constants/copy/review'
 import { wordsCopy } from '@/constants/copy/words'
 import { clockStore } from '@/controllers/stores/clock.store'
+import { shelfStore } from '@/controllers/stores/shelf.store'
 import {
   vocabularyStore,
   wordActions,
 } from '@/controllers/stores/vocabulary.store'
+import { studyActions } from '@/controllers/study'
+import type { Word } from '@/services/storage/records'
+import { countDue, planReviews } from '@/services/study/schedule'
+import { isNameInItsBook } from '@/services/study/word-states'
 import { reported } from '@/utils/toast.helpers'
 
 import { useToday } from './use-clock'
 import { useConfirmation } from './use-confirmation'
+import { useAtLimit } from './use-daily-limit'
 import { useRecallCard } from './use-flash-card'
+
+function useReviewTag(word: Word | undefined) {
+  const today = useToday()
+  const { books } = useStore(shelfStore)
+  const words = new Map(word && [[word.lemma, word]])
+  const { queue } = planReviews(words, today, books)
+  // Not the time itself, which would redraw the word list at each tick.
+  const isDue = useStore(clockStore, ({ now }) => countDue(queue, now) > 0)
+  if (word && isNameInItsBook(word, books)) return wordsCopy.isName
+  if (word?.dueAt === undefined) return undefined
+  return isDue
+    ? wordsCopy.dueNow
+    : wordsCopy.nextDue(formatDueTime(word.dueAt, today))
+}
 
 export function useWordDetail() {
   const [opened, open] = useState<string>()
   const shown = useRecallCard(
     useStore(vocabularyStore, ({ words }) => words.get(opened ?? '')),
   )
-  const today = useToday()
-  const dueAt = shown?.word.dueAt
-  // Not the time itself, which would redraw the word list at each tick.
-  const isDue = useStore(
-    clockStore,
-    ({ now }) => dueAt !== undefined && new Date(dueAt) <= now,
-  )
+  const reviewTag = useReviewTag(shown?.word)
+  const atLimit = useAtLimit()
   const { question, ask } = useConfirmation()
   if (!shown) return { open }
 
-  const { lemma, state } = shown.word
-  const close = () => open(undefined)
-  const tags = [commonCopy.states[state]]
-  if (dueAt)
-    tags.push(
-      isDue ? wordsCopy.dueNow : wordsCopy.nextDue(formatDueTime(dueAt, today)),
-    )
+  const { lemma, state, sourceBookId, sourceChapterIndex } = shown.word
+  const source = { bookId: sourceBookId, chapterIndex: sourceChapterIndex }
+  function close() {
+    question?.onCancel?.()
+    open(undefined)
+  }
   const actions = {
     state,
-    onReset: () => reported(wordActions.reset(lemma)),
+    atLimit,
+    onLearn: () =>
+      reported(studyActions.answer(shown.card.entry, 'learn', source)),
+    onReset: () =>
+      ask({
+        ...wordsCopy.resetWarning(lemma),
+        destructive: true,
+        onConfirm: () => reported(wordActions.reset(lemma)),
+      }),
     onMarkKnown: () => reported(wordActions.markKnown(lemma)),
     onRemove: () =>
       ask({
@@ -53,8 +75,9 @@ export function useWordDetail() {
   const sheet = {
     card: shown.card,
     onSpeak: shown.onSpeak,
-    tags,
+    tags: [commonCopy.states[state], ...(reviewTag ? [reviewTag] : [])],
+    question,
     onClose: close,
   }
-  return { open, detail: { sheet, actions, question } }
+  return { open, detail: { sheet, actions } }
 }

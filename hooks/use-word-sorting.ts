@@ -3,22 +3,24 @@ import { useCallback, useState } from 'react'
 import type { SortingRowProps } from '@/components/preview/sorting-row'
 import { previewCopy } from '@/constants/copy/study'
 import { ROUTES } from '@/constants/routes'
+import { sessionActions } from '@/controllers/stores/session.store'
 import { shelfActions } from '@/controllers/stores/shelf.store'
 import { studyActions } from '@/controllers/study'
 import { dictionary } from '@/services/dictionary/bundled'
+import type { CountedWord } from '@/services/study/coverage'
 import { isMarked, pickSession } from '@/services/study/session'
 import { type Pile, sortingOf } from '@/services/study/sorting'
 import { goTo } from '@/utils/navigation.helpers'
 import { announce, reported } from '@/utils/toast.helpers'
 
-import { type CountedWord, useStudyCard } from './use-flash-card'
+import { useStudyCard } from './use-flash-card'
 import type { Scope } from './use-scope'
 
 const PILE_STATES = { know: 'known', study: 'new' } as const
 
-/** What the preview and the search share: rows to sort, a word's sheet and the way into a session. */
-export function useWordSorting(scope: Scope) {
-  const { source, reader, coverage, wordsLeftToday } = scope
+/** What the preview and the search share: rows to sort, a word's sheet and the way into a session on `list`. */
+export function useWordSorting(scope: Scope, list: CountedWord[]) {
+  const { content, source, reader, coverage, wordsLeftToday } = scope
   const [opened, setOpened] = useState<CountedWord>()
   const shown = useStudyCard(scope, opened)
   const close = () => setOpened(undefined)
@@ -40,12 +42,16 @@ export function useWordSorting(scope: Scope) {
     if (saved.ok) announce(previewCopy.markedAsName(lemma))
   }
 
-  const session = pickSession(coverage.keyWords, reader.words, wordsLeftToday)
-  const hasMarked = session.some(({ lemma }) => isMarked(lemma, reader.words))
+  const cards = pickSession(list, reader, wordsLeftToday)
+  const hasMarked = cards.some(({ lemma }) => isMarked(lemma, reader))
   return {
     rowOf: ({ lemma, count }: CountedWord): SortingRowProps => ({
       lemma,
       count,
+      bookCount:
+        source.chapterIndex === undefined
+          ? undefined
+          : content.findLemma(lemma)?.countTotal,
       gloss: dictionary.find(lemma)?.gloss ?? '',
       ...sortingOf(lemma, reader),
       onSort,
@@ -56,11 +62,14 @@ export function useWordSorting(scope: Scope) {
       onClose: close,
       onMarkAsName: () => markAsName(shown.card.entry.lemma),
     },
-    hasMarked,
     start: {
-      label: previewCopy.start(session.length, hasMarked),
-      disabled: session.length === 0,
-      onPress: () => goTo(ROUTES.study(source.bookId, source.chapterIndex)),
+      label: previewCopy.start(cards.length, hasMarked),
+      disabled: cards.length === 0,
+      onPress() {
+        const percentBefore = coverage.percent
+        sessionActions.start({ source, list, cards, percentBefore })
+        goTo(ROUTES.study(source.bookId, source.chapterIndex))
+      },
     },
   }
 }

@@ -1,18 +1,22 @@
 import { readFileSync } from 'node:fs'
 
-import { userEvent } from '@testing-library/react-native'
+import { render, userEvent } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 import * as Notifications from 'expo-notifications'
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library'
 import { shareAsync } from 'expo-sharing'
 import { speak } from 'expo-speech'
+import { Modal } from 'react-native'
 
+import { Busy } from '@/components/ui/notice'
 import { launchActions } from '@/controllers/launch'
 import { profileActions } from '@/controllers/stores/profile.store'
 import { shelfStore } from '@/controllers/stores/shelf.store'
+import { studyActions } from '@/controllers/study'
 import { openDisk } from '@/services/device/disk'
 import { newId } from '@/services/device/ids'
 import { metadataLookup } from '@/services/device/metadata'
+import { dictionary } from '@/services/dictionary/bundled'
 
 import { EMMA, metadataStandIn } from '../support/metadata-stand-in'
 import { offerFile } from '../support/picker'
@@ -56,7 +60,7 @@ it("imports, studies, exports and deletes through the phone's own modules", asyn
 
   await tap('復習')
   await tap('意味を見る')
-  await tap(/^覚えた/)
+  await tap(/^思い出せた/)
   await sees('今日の復習は完了')
   await tap('単語')
   await sees(lemma)
@@ -76,6 +80,35 @@ it("imports, studies, exports and deletes through the phone's own modules", asyn
   await sees('読む前に、その本の単語を')
   expect(exported.exists).toBe(false)
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
+})
+
+it('asks about a word inside its sheet, since iOS freezes on nested Modals', async () => {
+  await act(() => studyActions.answer(dictionary.find('lantern'), 'learn', {}))
+  await tap('単語')
+  await tap(/^lantern、/)
+  await tap('単語を削除')
+  await sees('この単語を削除しますか？')
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1)
+  await tap('削除する')
+  await sees('まだ単語がありません')
+})
+
+// The native Switch, ActivityIndicator and Text are handed their props as they are, and know no aria-live.
+it('labels switches, spinners and live text with the props that a phone reads', async () => {
+  await tap('設定')
+  expect(screen.getByRole('switch')).toHaveProp(
+    'accessibilityLabel',
+    '復習のリマインダー',
+  )
+  expect(screen.getByText('95%')).toHaveProp(
+    'accessibilityLiveRegion',
+    'polite',
+  )
+  render(<Busy />)
+  expect(screen.getByLabelText('読み込み中')).toHaveProp(
+    'accessibilityLabel',
+    '読み込み中',
+  )
 })
 
 it('turns the reminder on only with permission', async () => {

@@ -15,8 +15,12 @@ function Outlook({ coverage, target, dailyNewLimit }: Props) {
       <>
         <Figure className='text-green-700'>{bookCopy.targetMet}</Figure>
         <Caption>{bookCopy.readyToRead(target)}</Caption>
+        {coverage.toEasyReading && (
+          <Label>{bookCopy.toEasyReading(coverage.toEasyReading)}</Label>
+        )}
       </>
     )
+  if (coverage.wordsToTarget === 0) return <Label>{bookCopy.noneLeft}</Label>
   const days = daysToTarget(coverage, dailyNewLimit)
   return (
     <>
@@ -55,11 +59,10 @@ export function CoverageCard(props: Props) {
         </View>
       </View>
       <Projection coverage={coverage} />
-      <Caption>
-        {coverage.ceilingPercent === undefined
-          ? bookCopy.coverageMeaning
-          : bookCopy.outOfReach(target)}
-      </Caption>
+      <Caption>{bookCopy.coverageMeaning(coverage.percent, target)}</Caption>
+      {coverage.ceilingPercent !== undefined && (
+        <Caption>{bookCopy.outOfReach(target)}</Caption>
+      )}
     </Card>
   )
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { Button } from '@/components/ui/button'
+import { Button, type ButtonProps } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Caption, Label } from '@/components/ui/text'
@@ -9,16 +9,12 @@ import { bookCopy } from '@/constants/copy/book'
 type Props = {
   unit: string
   title: string
-  onPreview: () => void
+  /** The preview that the footer does not offer. */
+  preview?: ButtonProps
   onChange: () => void
 }
 
-export function CurrentChapterCard({
-  unit,
-  title,
-  onPreview,
-  onChange,
-}: Props) {
+export function CurrentChapterCard({ unit, title, preview, onChange }: Props) {
   return (
     <Card>
       <View className='flex-row items-center gap-3'>
@@ -36,13 +32,7 @@ export function CurrentChapterCard({
           label={bookCopy.setCurrent(unit)}
           onPress={onChange}
         />
-        <Button
-          small
-          tone='tinted'
-          className='grow'
-          label={bookCopy.previewCurrent(unit)}
-          onPress={onPreview}
-        />
+        {preview && <Button small className='grow' {...preview} />}
       </View>
     </Card>
   )

@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Caption } from '@/components/ui/text'
 import { studyCopy } from '@/constants/copy/study'
 
-type Props = { done: number; total: number; note?: string }
+type Props = { done: number; total: number; note?: ReactNode }
 
 export function StepProgress({ done, total, note }: Props) {
   return (

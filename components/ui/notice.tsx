@@ -33,7 +33,7 @@ export function Notice({ icon, title, body, action }: Props) {
 
 export function Busy() {
   return (
-    <View className='flex-1 justify-center'>
+    <View className='min-h-16 flex-1 justify-center'>
       <ActivityIndicator
         accessibilityLabel={commonCopy.loading}
         color={COLORS.blue600}

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { commonCopy } from '@/constants/copy/common'
 
 import { Button } from './button'
+import { type Question, QuestionPanel } from './confirm-dialog'
 import { TapArea } from './tappable'
 import { Toaster } from './toaster'
 
@@ -44,10 +45,15 @@ const Handle = () => (
 /** The default spring settles slowly, and the screen takes no tap until it has. */
 const SLIDE = { duration: 200 }
 
-type Props = PropsWithChildren<{ label: string; onClose: () => void }>
+type Props = PropsWithChildren<{
+  label: string
+  /** Takes the place of the content until it is answered. */
+  question?: Question
+  onClose: () => void
+}>
 
 /** Open while mounted. The Modal covers the tab bar, holds the focus and takes Android's back. */
-export function Sheet({ label, onClose, children }: Props) {
+export function Sheet({ label, question, onClose, children }: Props) {
   const sheet = useRef<BottomSheet>(null)
   const { top, bottom } = useSafeAreaInsets()
   const close = () => sheet.current?.close()
@@ -74,12 +80,18 @@ export function Sheet({ label, onClose, children }: Props) {
           onClose={onClose}>
           <BottomSheetScrollView>
             <View className='gap-3 px-4' style={{ paddingBottom: bottom + 16 }}>
-              {children}
-              <Button
-                label={commonCopy.close}
-                tone='secondary'
-                onPress={close}
-              />
+              {question ? (
+                <QuestionPanel question={question} />
+              ) : (
+                <>
+                  {children}
+                  <Button
+                    label={commonCopy.close}
+                    tone='secondary'
+                    onPress={close}
+                  />
+                </>
+              )}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/icon'
 import { Caption } from '@/components/ui/text'
+import { chapterLabel } from '@/constants/copy/book'
 import { cardCopy } from '@/constants/copy/study'
 import type { FlashCard } from '@/controllers/flash-cards'
 import type { Excerpt } from '@/services/study/excerpt'
@@ -30,7 +31,7 @@ export function Examples({ card }: { card: FlashCard }) {
       <Example
         key={sentence.text}
         icon='book-open'
-        source={sentence.chapterTitle}
+        source={chapterLabel(sentence.chapterTitle)}
         excerpt={sentence}
       />
     ))

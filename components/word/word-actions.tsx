@@ -1,29 +1,33 @@
 import { View } from 'react-native'
 
+import { LimitBanner } from '@/components/study/limit-banner'
 import { Button } from '@/components/ui/button'
 import { Tappable } from '@/components/ui/tappable'
 import { Label } from '@/components/ui/text'
+import { studyCopy } from '@/constants/copy/study'
 import { wordsCopy } from '@/constants/copy/words'
 import type { WordState } from '@/services/storage/records'
 
 type Props = {
   state: WordState
+  atLimit: boolean
+  onLearn: () => void
   onReset: () => void
   onMarkKnown: () => void
   onRemove: () => void
 }
 
-export function WordActions({ state, onReset, onMarkKnown, onRemove }: Props) {
+export function WordActions(props: Props) {
+  const { state, atLimit, onLearn, onReset, onMarkKnown, onRemove } = props
+  const restart =
+    state === 'new'
+      ? { label: studyCopy.learn, disabled: atLimit, onPress: onLearn }
+      : { label: wordsCopy.reset, onPress: onReset }
   return (
     <>
+      {state === 'new' && atLimit && <LimitBanner />}
       <View className='mt-2 flex-row gap-3'>
-        <Button
-          label={wordsCopy.reset}
-          tone='tinted'
-          className='flex-1'
-          disabled={state === 'new'}
-          onPress={onReset}
-        />
+        <Button tone='tinted' className='flex-1' {...restart} />
         <Button
           label={wordsCopy.markKnown}
           tone='tinted'

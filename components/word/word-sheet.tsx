@@ -1,14 +1,17 @@
 import type { PropsWithChildren } from 'react'
 
+import type { Question } from '@/components/ui/confirm-dialog'
 import { Sheet } from '@/components/ui/sheet'
 
 import { WordCard, type WordCardProps } from './word-card'
 
-type Props = PropsWithChildren<WordCardProps & { onClose: () => void }>
+type Props = PropsWithChildren<
+  WordCardProps & { question?: Question; onClose: () => void }
+>
 
-export function WordSheet({ onClose, children, ...shown }: Props) {
+export function WordSheet({ question, onClose, children, ...shown }: Props) {
   return (
-    <Sheet label={shown.card.entry.lemma} onClose={onClose}>
+    <Sheet label={shown.card.entry.lemma} question={question} onClose={onClose}>
       <WordCard {...shown} />
       {children}
     </Sheet>

@@ -30,12 +30,12 @@ export const reviewCopy = {
   grades: {
     again: 'もう一度',
     hard: '難しい',
-    good: '覚えた',
+    good: '思い出せた',
   } satisfies Record<Grade, string>,
   after: (minutes: number | undefined) =>
     minutes === undefined ? '習得' : interval(minutes),
   done: '今日の復習は完了',
   nextDue: (time: string) => `次の復習は ${time} です。`,
   nothingPlanned:
-    '本棚で本を選び、単語を「覚える」に追加すると、ここに出題されます。',
+    '本棚で本を選び、カードで「覚える」を押すと、ここに出題されます。',
 }

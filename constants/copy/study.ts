@@ -1,4 +1,8 @@
+import type { KeyWordOrder } from '@/services/storage/records'
+import type { Miss } from '@/services/study/search'
 import { formatCount, formatPercent } from '@/utils/format.helpers'
+
+import { commonCopy } from './common'
 
 export const cardCopy = {
   speak: (lemma: string) => `${lemma} の発音を聞く`,
@@ -12,21 +16,34 @@ export const cardCopy = {
   fold: '短く表示',
 }
 
-const NOTHING_TO_STUDY = '新しく学ぶ単語はありません'
+/** One word for one action, in a list and on a card. */
+const KNOW = '知っている'
+const PICK = '選ぶ'
 
 export const previewCopy = {
   wholeBook: '本全体の単語',
-  hint: (count: number) =>
-    `全${formatCount(count)}語を、よく出る順に並べています。「知ってる」で外した単語は、今日の新出語に数えません。`,
-  targetLine: (target: number) => `ここまで覚えると目標の${target}%`,
-  piles: { know: '知ってる', study: '学ぶ' },
+  order: '並び順',
+  orders: (unit: string): Record<KeyWordOrder, string> => ({
+    count: `この${unit}で多い順`,
+    appearance: '出てくる順',
+    'book-count': '本全体で多い順',
+  }),
+  hint: `ここで「${KNOW}」にした単語は、今日の新出語に数えません。「${PICK}」を押すと、選んだ単語だけを学習します。`,
+  times: (count: number, inBook?: number) =>
+    commonCopy.times(count) +
+    (inBook === undefined ? '' : `（本全体${commonCopy.times(inBook)}）`),
+  targetLine: (target: number) => `ここまで身につくと目標の${target}%`,
+  piles: { know: KNOW, study: PICK },
   start: (count: number, marked: boolean) =>
     count === 0
-      ? NOTHING_TO_STUDY
-      : `${marked ? '選んだ' : '上から'}${formatCount(count)}語を学習`,
-  nothingToStudy: NOTHING_TO_STUDY,
-  empty: '知らない単語はありません',
-  emptyHint: 'このまま読み始められます。',
+      ? '新しく学習する単語はありません'
+      : marked
+        ? `選んだ${formatCount(count)}語を学習`
+        : '上から順に単語を学習',
+  empty: {
+    title: '知らない単語はありません',
+    body: 'このまま読み始められます。',
+  },
   markAsName: 'この本では名前として扱う',
   markedAsName: (lemma: string) => ({
     title: `${lemma} を名前にしました`,
@@ -38,29 +55,48 @@ export const searchCopy = {
   field: '英語または日本語で検索',
   invitation: {
     title: '本に出てくる単語を探せます',
-    body: 'レベルより易しい単語も、「学ぶ」を選ぶと学習に加えられます。',
+    body: `レベルより易しい単語も、「${PICK}」を押すと学習できます。`,
   },
-  noMatch: {
-    title: '見つかりませんでした',
-    body: 'つづりを確かめるか、別の言葉でお試しください。',
-  },
+  misses: {
+    'marked-name': {
+      title: 'この本では名前にした語です',
+      body: '「辞書にない語・名前」から単語に戻せます。',
+    },
+    unrecognised: {
+      title: '本には出てきますが、辞書にない語です',
+      body: '意味を表示できないため、学習はできません。',
+    },
+    uncounted: {
+      title: '本には出てきますが、名前などです',
+      body: '人名・地名、数字、英語以外の語は単語に数えず、学習もしません。',
+    },
+    absent: {
+      title: 'この本には出てきません',
+      body: '別の言葉でお試しください。',
+    },
+    'no-such-word': {
+      title: '見つかりませんでした',
+      body: 'つづりを確かめるか、別の言葉でお試しください。',
+    },
+  } satisfies Record<Miss, unknown>,
 }
 
 export const studyCopy = {
   progress: (position: number, total: number) => `${position} / ${total}`,
   progressLabel: '進み具合',
-  leftToday: (count: number) => `今日はあと${count}語`,
-  know: '知っている',
+  leftToday: (count: number) => `今日の新出語 残り${count}語`,
+  know: KNOW,
   learn: '覚える',
-  undo: 'ひとつ前の回答を取り消す',
+  undo: 'ひとつ前のカードに戻る',
   limit: '今日の新出語は上限です',
-  limitHint: '続きは明日。上限は設定で変えられます。',
-  finishEarly: 'ここまでにする',
+  limitHint: 'カードは見られます。追加は明日か、設定で上限を変えてから。',
+  skip: '次のカードを見る',
+  stop: 'ここまでにする',
 }
 
 export const summaryCopy = {
   title: 'おつかれさまでした',
-  added: '覚える単語に追加',
+  added: '復習に追加した単語',
   knew: '知っていた単語',
   coverageOf: (unit: string) => `この${unit}のカバー率`,
   change: (before: number, after: number) =>
@@ -68,14 +104,16 @@ export const summaryCopy = {
   projectedHint:
     '追加した単語は、復習で2回続けて思い出せるとカバー率に入ります。',
   studyOn: '続けて学習',
-  markReached: (unit: string) => ({
-    title: `この${unit}を読み始める`,
-    detail: `「今の${unit}」をここまで進めます`,
-  }),
-  reached: (unit: string) => ({
-    title: `今の${unit}に設定しました`,
-    body: 'いつもの読書アプリで読んでみましょう。',
-  }),
   review: '追加した単語を復習する',
   done: '完了',
+}
+
+export const readingCopy = {
+  invitation: (title: string) =>
+    `つぎは、いつもの読書アプリで「${title}」を読みましょう。`,
+  start: (unit: string) => `この${unit}を読み始める`,
+  started: (unit: string, title: string) => ({
+    title: `今の${unit}は「${title}」です`,
+    body: 'いつもの読書アプリで開きましょう。',
+  }),
 }

@@ -10,6 +10,12 @@ export const wordsCopy = {
   nextDue: (time: string) => `次の復習 ${time}`,
   dueNow: 'いま復習できます',
   reset: '未学習に戻す',
+  resetWarning: (lemma: string) => ({
+    title: 'この単語を未学習に戻しますか？',
+    body: `${lemma} の復習の進み具合が消え、知らない単語に戻ります。`,
+    confirm: '未学習に戻す',
+  }),
+  isName: '名前にしたため復習しません',
   markKnown: '習得済みにする',
   remove: '単語を削除',
   removeWarning: (lemma: string) => ({

@@ -3,6 +3,7 @@ import { createStore } from 'zustand'
 import { save } from '@/controllers/storage'
 import type { Change, Database } from '@/services/storage/database'
 import { type Book, BookSchema } from '@/services/storage/records'
+import { isAtHand } from '@/services/study/chapters'
 
 /** The newest import first. */
 export const shelfStore = createStore(() => ({ books: [] as Book[] }))
@@ -62,6 +63,19 @@ export const shelfActions = {
     revise(bookId, () => details),
   setCurrentChapter: (bookId: string, currentChapterIndex: number) =>
     revise(bookId, () => ({ currentChapterIndex })),
+  markPrepared: (bookId: string, chapterIndex: number) =>
+    revise(bookId, (book) =>
+      isAtHand(book, chapterIndex) &&
+      chapterIndex > (book.preparedChapterIndex ?? -1)
+        ? { preparedChapterIndex: chapterIndex }
+        : {},
+    ),
+  /** The reader goes off to read it, so the next chapter is the one to prepare. */
+  startReading: (bookId: string, chapterIndex: number) =>
+    revise(bookId, () => ({
+      currentChapterIndex: chapterIndex,
+      preparedChapterIndex: chapterIndex,
+    })),
   setIsName: (bookId: string, lemma: string, isName: boolean) =>
     revise(bookId, ({ names }) => ({
       names: [

@@ -76,6 +76,33 @@ function driverOf(page) {
     answerLevelCheck,
     openTab: (name) => press(page.getByRole('tab', { name })),
     choose: (name) => press(page.getByRole('radio', { name })),
+    /** Two taps on one spot. The browser stamps them `gap` ms apart, however busy it is. */
+    async doubleTap(control, gap = 200, revealed = undefined) {
+      await page.waitForTimeout(BETWEEN_TAPS_MS)
+      await control.scrollIntoViewIfNeeded()
+      const { x, y, width, height } = await control.boundingBox()
+      const spot = {
+        x: x + width / 2,
+        y: y + height / 2,
+        button: 'left',
+        clickCount: 1,
+      }
+      const input = await page.context().newCDPSession(page)
+      const tapAt = async (ms) => {
+        for (const type of ['mousePressed', 'mouseReleased'])
+          await input.send('Input.dispatchMouseEvent', {
+            type,
+            timestamp: ms / 1000,
+            ...spot,
+          })
+      }
+      const first = Date.now()
+      await tapAt(first)
+      if (revealed) await expect(revealed).toBeVisible()
+      await page.waitForTimeout(400)
+      await tapAt(first + gap)
+      await page.waitForTimeout(400)
+    },
     pile: (lemma, name) =>
       page.getByRole('checkbox', { name: `${lemma}：${name}`, exact: true }),
 

@@ -32,15 +32,19 @@ const stepsOf = (app, page) => [
   [
     'Search in the book',
     () => page.getByRole('searchbox').fill('con'),
-    /知ってる/,
+    /知っている/,
   ],
   ['', () => app.tap('戻る')],
-  ['Chapter preview', () => app.tap(/^次の.*を予習$/), /知ってる学ぶ|学習中$/],
+  [
+    'Chapter preview',
+    () => app.tap(/^次の.*を予習$/),
+    /知っている選ぶ|学習中$/,
+  ],
   ['', () => app.tap('戻る')],
-  ['Whole-book list', () => app.tap('本全体を学習'), /知ってる学ぶ|学習中$/],
+  ['Whole-book list', () => app.tap('本全体を学習'), /知っている選ぶ|学習中$/],
   [
     '"Already know"',
-    () => page.getByRole('checkbox', { name: '知ってる' }).first().click(),
+    () => page.getByRole('checkbox', { name: '知っている' }).first().click(),
     /あと\d/,
   ],
   ['First card', () => app.tap(/語を学習$/), /この本に\d/],
@@ -51,7 +55,7 @@ const stepsOf = (app, page) => [
   ['Back to the Library', () => app.tap('戻る'), /あと\d/],
   ['Review', () => app.openTab('復習'), /意味を見る/],
   ['Reveal', () => app.tap('意味を見る'), /もう一度/],
-  ['Grade', () => app.tap(/^覚えた/), /意味を見る/],
+  ['Grade', () => app.tap(/^思い出せた/), /意味を見る/],
   ['Word list', () => app.openTab('単語'), /[a-z]{3}.*(中|済み)$/],
   [
     'Search in the words',

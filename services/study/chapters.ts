@@ -66,3 +66,15 @@ export const nextChapterIndex = ({
 /** Past the next chapter, a preview can give the story away. */
 export const risksSpoilers = (book: Book, chapterIndex: number) =>
   chapterIndex > book.currentChapterIndex + 1
+
+/** The current chapter, until the reader has prepared it or a later one. */
+export function chapterToPrepare(book: Book) {
+  const { currentChapterIndex, preparedChapterIndex = -1 } = book
+  return preparedChapterIndex < currentChapterIndex
+    ? currentChapterIndex
+    : (nextChapterIndex(book) ?? currentChapterIndex)
+}
+
+/** The current chapter or the next. Any other is a look back or ahead, and moves nothing. */
+export const isAtHand = (book: Book, chapterIndex: number) =>
+  chapterIndex >= book.currentChapterIndex && !risksSpoilers(book, chapterIndex)

@@ -1,4 +1,8 @@
-import type { Grade, ReviewLog, Word } from '@/services/storage/records'
+import dayjs from 'dayjs'
+
+import type { Book, Grade, ReviewLog, Word } from '@/services/storage/records'
+
+import { isNameInItsBook } from './word-states'
 
 const DAY = 24 * 60
 /** By stage. */
@@ -44,36 +48,52 @@ export function gradeWord(
     stageBefore: word.stage,
     stageAfter: stage,
   }
+  const graded = { ...word, gradedAt: log.at }
   if (minutes === undefined)
-    return { word: { ...word, state: 'known', dueAt: undefined }, log }
+    return { word: { ...graded, state: 'known', dueAt: undefined }, log }
 
   const state = stage >= FIRST_REVIEW_STAGE ? 'review' : 'learning'
   const dueAt = new Date(now.getTime() + minutes * 60_000).toISOString()
-  return { word: { ...word, state, stage, lapses, dueAt }, log }
+  return { word: { ...graded, state, stage, lapses, dueAt }, log }
 }
 
-export type DueWords = {
-  /** The word that has waited longest; it is due if `dueNow` is not 0. */
-  first?: Word
-  dueNow: number
-  dueToday: number
-}
+/** A word that is due today, and the instant from which it is. */
+export type DueWord = { word: Word; from: string }
 
-/** Instants are all UTC ISO strings, which sort as they fall. */
-export function findDue(
+/**
+ * A word last graded on an earlier day is due from the start of its day, so that
+ * one visit a day meets them all. Instants are UTC ISO strings, which sort as they fall.
+ */
+export function planReviews(
   words: ReadonlyMap<string, Word>,
-  now: Date,
-  endOfDay: Date,
-): DueWords {
-  const [nowIso, endIso] = [now.toISOString(), endOfDay.toISOString()]
-  const due: DueWords = { dueNow: 0, dueToday: 0 }
+  today: string,
+  books: readonly Pick<Book, 'id' | 'names'>[],
+) {
+  const dayStart = dayjs(today).startOf('day').toISOString()
+  const dayEnd = dayjs(today).endOf('day').toISOString()
+  const withNames = books.filter(({ names }) => names.length > 0)
+  const byTurn = new Map<string, DueWord>()
+  let firstAfterToday: string | undefined
   words.forEach((word) => {
-    const { dueAt } = word
-    if (dueAt === undefined) return
-    if (dueAt <= nowIso) due.dueNow++
-    if (dueAt <= endIso) due.dueToday++
-    if (due.first?.dueAt === undefined || dueAt < due.first.dueAt)
-      due.first = word
+    const { lemma, dueAt, gradedAt = word.addedAt } = word
+    if (dueAt === undefined || isNameInItsBook(word, withNames)) return
+    if (dueAt <= dayEnd) {
+      const from = gradedAt < dayStart && dueAt > dayStart ? dayStart : dueAt
+      byTurn.set(from + dueAt + lemma, { word, from })
+    } else if (firstAfterToday === undefined || dueAt < firstAfterToday)
+      firstAfterToday = dueAt
   })
-  return due
+  // By `from` first, so that a word falling due never displaces the card on screen.
+  const queue = [...byTurn.keys()]
+    .sort()
+    .flatMap((key) => byTurn.get(key) ?? [])
+  return { queue, firstAfterToday }
+}
+
+/** How many of the queue's first words are due. */
+export function countDue(queue: DueWord[], now: Date) {
+  const instant = now.toISOString()
+  let count = queue.length
+  while (count > 0 && queue[count - 1].from > instant) count--
+  return count
 }

@@ -1,22 +1,23 @@
-import type { Word } from '@/services/storage/records'
-
-import type { KeyWord } from './coverage'
+import { type Reader, standingOf } from './coverage'
 
 const LONGEST_SESSION = 20
 
 /** A word marked "Study" is one with a Word record in the state 'new'. */
-export const isMarked = (lemma: string, words: ReadonlyMap<string, Word>) =>
+export const isMarked = (lemma: string, { words }: Reader) =>
   words.get(lemma)?.state === 'new'
 
-/** The words marked "Study", or else the top ones that today still allows. */
-export function pickSession(
-  keyWords: KeyWord[],
-  words: ReadonlyMap<string, Word>,
+/** Of a list as shown, the words marked "Study", or else the top ones that today still allows. */
+export function pickSession<Item extends { lemma: string }>(
+  list: Item[],
+  reader: Reader,
   newWordsLeft: number,
 ) {
-  const marked = keyWords.filter(({ lemma }) => isMarked(lemma, words))
+  const marked = list.filter(({ lemma }) => isMarked(lemma, reader))
   if (marked.length > 0) return marked
-  // At the limit "Know it" still works, so there is still a session.
+  // At the limit the cards can still be read, so there is still a session.
   const size = Math.min(newWordsLeft || LONGEST_SESSION, LONGEST_SESSION)
-  return keyWords.filter(({ learning }) => !learning).slice(0, size)
+  const top: Item[] = []
+  for (let i = 0; i < list.length && top.length < size; i++)
+    if (standingOf(list[i].lemma, reader) === 'unknown') top.push(list[i])
+  return top
 }

@@ -3,7 +3,7 @@ import {
   type DictionaryEntry,
   PARTS_OF_SPEECH,
 } from '@/services/dictionary/entry'
-import type { Word } from '@/services/storage/records'
+import type { Book, Word } from '@/services/storage/records'
 
 /** The list in which the reader met a word; no chapter means the whole book's. */
 export type WordSource = { bookId: string; chapterIndex?: number }
@@ -11,7 +11,7 @@ export type WordSource = { bookId: string; chapterIndex?: number }
 export function startWord(
   { lemma, gloss, pos, frequencyRank }: DictionaryEntry,
   state: 'new' | 'learning' | 'known',
-  source: WordSource,
+  source: Partial<WordSource>,
   now: Date,
 ): Word {
   return {
@@ -42,6 +42,12 @@ export const asKnown = (word: Word): Word => ({
   state: 'known',
   dueAt: undefined,
 })
+
+/** Such a word keeps its record, so that unmarking the name loses nothing. */
+export const isNameInItsBook = (
+  { lemma, sourceBookId }: Word,
+  books: readonly Pick<Book, 'id' | 'names'>[],
+) => books.some(({ id, names }) => id === sourceBookId && names.includes(lemma))
 
 /** The dictionary's entry, so that a corrected gloss reaches words already added. */
 export function entryOf(word: Word, dictionary: Dictionary): DictionaryEntry {

@@ -1,4 +1,5 @@
-import { findDue, gradeWord } from '@/services/study/schedule'
+import { localDate } from '@/services/study/days'
+import { countDue, gradeWord, planReviews } from '@/services/study/schedule'
 
 import { NOW, word, wordsOf } from '../../support/words'
 
@@ -52,19 +53,52 @@ it('retires a word after a Good at the last stage', () => {
   })
 })
 
-it('counts what is due now and today, and starts with the longest wait', () => {
-  const dueIn = (lemma, minutes) =>
-    word(lemma, { dueAt: after(minutes).toISOString() })
+describe('what is due', () => {
+  const at = (time) => new Date(`2027-03-${time}`)
+  const card = (lemma, graded, due, fields = {}) =>
+    word(lemma, {
+      gradedAt: at(graded).toISOString(),
+      dueAt: at(due).toISOString(),
+      ...fields,
+    })
+  function dueAt(now, words, books = []) {
+    const { queue } = planReviews(words, localDate(now), books)
+    return queue.slice(0, countDue(queue, now)).map((due) => due.word.lemma)
+  }
   const words = wordsOf(
-    dueIn('wick', 0),
-    dueIn('gorse', -5),
-    dueIn('ember', 30),
-    dueIn('shawl', DAY),
+    card('wick', '09T21:00', '10T21:00'),
+    card('gorse', '06T09:00', '09T09:00'),
+    card('ember', '10T07:55', '10T08:05'),
+    card('shawl', '10T07:00', '11T07:00'),
     word('gaunt'),
   )
-  expect(findDue(words, NOW, after(60))).toMatchObject({
-    dueNow: 2,
-    dueToday: 3,
-    first: { lemma: 'gorse' },
+
+  it("takes in the rest of today's cards, except those graded today", () => {
+    expect(dueAt(at('10T08:00'), words)).toEqual(['gorse', 'wick'])
+    expect(planReviews(words, '2027-03-10', []).firstAfterToday).toBe(
+      at('11T07:00').toISOString(),
+    )
+  })
+
+  it('puts a card that falls due behind the one on screen', () => {
+    expect(dueAt(at('10T08:05'), words)).toEqual(['gorse', 'wick', 'ember'])
+  })
+
+  it('leaves out a word marked as a name in its own book only', () => {
+    const names = ['wick']
+    const now = at('10T08:00')
+    expect(dueAt(now, words, [{ id: 'book', names }])).toEqual(['gorse'])
+    expect(dueAt(now, words, [{ id: 'other', names }])).toContain('wick')
+  })
+
+  it('has a card for a reader who comes a little earlier each morning', () => {
+    let own = word('wick', { stage: 0 })
+    for (let day = 0; day < 6; day++) {
+      const graded = at(`${10 + day}T08:${50 - day}`)
+      own = gradeWord({ ...own, stage: 0 }, 'good', graded).word
+      const next = at(`${11 + day}T08:${49 - day}`)
+      expect(dueAt(graded, wordsOf(own))).toEqual([])
+      expect(dueAt(next, wordsOf(own))).toEqual(['wick'])
+    }
   })
 })

@@ -1,9 +1,17 @@
 import { dictionary } from '@/services/dictionary/bundled'
 import { searchWords } from '@/services/study/search'
 
-const ITEMS = ['depart', 'artist', 'art', 'goose', 'lantern', 'color'].map(
-  (lemma) => ({ lemma }),
-)
+const ITEMS = [
+  'depart',
+  'artist',
+  'art',
+  'goose',
+  'lantern',
+  'color',
+  'do',
+  'hole',
+  'rabbit',
+].map((lemma) => ({ lemma }))
 
 it.each([
   ['art', ['art', 'artist', 'depart']],
@@ -14,10 +22,18 @@ it.each([
   ['らんぷ', ['lantern']],
   ['ﾗﾝﾌﾟ', ['lantern']],
   ['出発', ['depart']],
+  ['didn’t', ['do']],
+  ['rabbit-hole', ['hole', 'rabbit']],
+  ['artist’s', ['artist']],
   ['.*', []],
   [' ', ITEMS.map(({ lemma }) => lemma)],
 ])('finds %j', (typed, lemmas) => {
   expect(
     searchWords(ITEMS, typed, dictionary).map(({ lemma }) => lemma),
   ).toEqual(lemmas)
+})
+
+it.each(['（古）', '(古)'])("finds a gloss's label typed as %s", (typed) => {
+  const find = (lemma) => ({ gloss: lemma === 'art' ? '（古）である' : '古い' })
+  expect(searchWords(ITEMS, typed, { find })).toEqual([{ lemma: 'art' }])
 })

@@ -1,3 +1,5 @@
+import { memo } from 'react'
+
 import { GradeButtons } from '@/components/review/grade-buttons'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -6,47 +8,75 @@ import { Screen } from '@/components/ui/screen'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { TapArea } from '@/components/ui/tappable'
 import { Caption } from '@/components/ui/text'
+import { Deck } from '@/components/word/deck'
 import { WordCard } from '@/components/word/word-card'
 import { commonCopy } from '@/constants/copy/common'
 import { reviewCopy } from '@/constants/copy/review'
+import { useRecallCard } from '@/hooks/use-flash-card'
 import { useReview } from '@/hooks/use-review'
+import type { Word } from '@/services/storage/records'
+
+type CardProps = {
+  word: Word
+  revealed: boolean
+  onReveal: (word: Word) => void
+}
+
+const ReviewCard = memo(function ReviewCard(props: CardProps) {
+  const { word, revealed, onReveal } = props
+  const shown = useRecallCard(word)
+  if (!shown) return <Busy />
+  const { card, onSpeak } = shown
+  return (
+    <ScrollBody>
+      <TapArea className='grow' onPress={() => onReveal(word)}>
+        <Card>
+          <WordCard card={card} meaningHidden={!revealed} onSpeak={onSpeak} />
+        </Card>
+      </TapArea>
+    </ScrollBody>
+  )
+})
 
 export default function ReviewScreen() {
-  const { dueNow, shown, revealed, reveal, grade, whatComesNext } = useReview()
+  const { word, revealedWord, reveal, ...review } = useReview()
   const frame = { grouped: true, inTabs: true, title: commonCopy.tabs.review }
-  if (!shown)
+  if (!word)
     return (
       <Screen {...frame}>
-        {dueNow > 0 ? (
-          <Busy />
-        ) : (
-          <Notice icon='check' title={reviewCopy.done} body={whatComesNext} />
-        )}
+        <Notice
+          icon='check'
+          title={reviewCopy.done}
+          body={review.whatComesNext}
+        />
       </Screen>
     )
-  const { word, card, onSpeak } = shown
   return (
     <Screen
       {...frame}
-      actions={<Caption className='px-2'>{reviewCopy.left(dueNow)}</Caption>}
+      actions={
+        <Caption className='px-2'>{reviewCopy.left(review.count)}</Caption>
+      }
       footer={
-        revealed ? (
-          <GradeButtons stage={word.stage} onGrade={grade} />
+        word === revealedWord ? (
+          <GradeButtons stage={word.stage} onGrade={review.grade} />
         ) : (
           <Button
             label={reviewCopy.reveal}
             className='min-h-14'
-            onPress={reveal}
+            onPress={() => reveal(word)}
           />
         )
       }>
-      <ScrollBody key={word.lemma}>
-        <TapArea className='grow' onPress={reveal}>
-          <Card>
-            <WordCard card={card} meaningHidden={!revealed} onSpeak={onSpeak} />
-          </Card>
-        </TapArea>
-      </ScrollBody>
+      <Deck card={word} next={review.nextWord}>
+        {(own) => (
+          <ReviewCard
+            word={own}
+            revealed={own === revealedWord}
+            onReveal={reveal}
+          />
+        )}
+      </Deck>
     </Screen>
   )
 }

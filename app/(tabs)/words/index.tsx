@@ -1,7 +1,6 @@
 import { View } from 'react-native'
 
 import { ChipGroup } from '@/components/ui/chip'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { List } from '@/components/ui/list'
 import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
@@ -66,7 +65,6 @@ export default function WordListScreen() {
       {detail && (
         <WordSheet {...detail.sheet}>
           <WordActions {...detail.actions} />
-          <ConfirmDialog question={detail.question} />
         </WordSheet>
       )}
     </Screen>

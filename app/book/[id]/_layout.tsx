@@ -1,17 +1,38 @@
-import { Stack } from 'expo-router'
+import { Stack, useLocalSearchParams } from 'expo-router'
 
 import { TroubleScreen } from '@/components/trouble-screen'
-import { Busy } from '@/components/ui/notice'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Busy, Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { bookCopy } from '@/constants/copy/book'
 import { commonCopy, troubleCopy } from '@/constants/copy/common'
-import { OpenBookContext, useBookLoader } from '@/hooks/use-open-book'
-import { goBack } from '@/utils/navigation.helpers'
+import { useBookDeletion } from '@/hooks/use-book-deletion'
+import {
+  OpenBookContext,
+  useBookLoader,
+  useShelvedBook,
+} from '@/hooks/use-open-book'
+import { goBack, goToLibrary } from '@/utils/navigation.helpers'
+
+function DamagedBook() {
+  const book = useShelvedBook(useLocalSearchParams<{ id: string }>().id)
+  const { question, askToDelete } = useBookDeletion(goToLibrary)
+  const remove = book && {
+    label: bookCopy.deleteBook,
+    onPress: () => askToDelete(book),
+  }
+  return (
+    <Screen title={book?.title ?? commonCopy.appName} onBack={goBack}>
+      <Notice icon='alert-circle' {...bookCopy.damaged} action={remove} />
+      <ConfirmDialog question={question} />
+    </Screen>
+  )
+}
 
 export default function BookLayout() {
   const open = useBookLoader()
   if (open === 'missing') return <TroubleScreen {...troubleCopy.notFound} />
-  if (open === 'damaged') return <TroubleScreen {...bookCopy.damaged} />
+  if (open === 'damaged') return <DamagedBook />
   if (open === 'loading')
     return (
       <Screen grouped title={commonCopy.loading} onBack={goBack}>

@@ -33,7 +33,7 @@ export default function BookDetailScreen() {
       <CurrentChapterCard
         unit={unit}
         title={chapters[currentChapterIndex].title}
-        onPreview={detail.previewCurrent.onPress}
+        preview={detail.otherPreview}
         onChange={() => goTo(ROUTES.currentChapter(id))}
       />
       <Section>
@@ -41,6 +41,11 @@ export default function BookDetailScreen() {
           icon='help-circle'
           title={bookCopy.unrecognised}
           onPress={() => goTo(ROUTES.unrecognised(id))}
+        />
+        <Row
+          icon='edit-2'
+          title={bookCopy.editDetails}
+          onPress={() => goTo(ROUTES.details(id))}
         />
       </Section>
       <SectionTitle className='mt-2'>

@@ -1,7 +1,7 @@
 import { List, ListNote } from '@/components/ui/list'
 import { Row } from '@/components/ui/row'
 import { Screen } from '@/components/ui/screen'
-import { bookCopy, unitOf } from '@/constants/copy/book'
+import { bookCopy, chapterLabel, unitOf } from '@/constants/copy/book'
 import { useCurrentChapter } from '@/hooks/use-current-chapter'
 import { goBack } from '@/utils/navigation.helpers'
 
@@ -22,7 +22,7 @@ export default function CurrentChapterScreen() {
         )}
         renderItem={({ item: { index, title } }) => (
           <Row
-            title={title}
+            title={chapterLabel(title)}
             chosen={index === book.currentChapterIndex}
             onPress={() => choose(index)}
           />

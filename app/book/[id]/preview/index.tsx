@@ -1,58 +1,53 @@
+import { View } from 'react-native'
+
 import { BookWordSheet } from '@/components/preview/book-word-sheet'
 import { PreviewSummary } from '@/components/preview/preview-summary'
 import { SortingRow } from '@/components/preview/sorting-row'
 import { TargetLine } from '@/components/preview/target-line'
 import { LimitBanner } from '@/components/study/limit-banner'
 import { Button } from '@/components/ui/button'
+import { ChipGroup } from '@/components/ui/chip'
 import { List, ListNote } from '@/components/ui/list'
-import { Notice } from '@/components/ui/notice'
+import { Busy, Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { previewCopy } from '@/constants/copy/study'
 import { usePreview } from '@/hooks/use-preview'
 import { goBack } from '@/utils/navigation.helpers'
 
 export default function PreviewScreen() {
-  const {
-    title,
-    words,
-    coverage,
-    targetLine,
-    lastNeeded,
-    rowOf,
-    sheet,
-    start,
-    atLimit,
-  } = usePreview()
+  const { words, order, rowOf, sheet, ...preview } = usePreview()
   return (
     <Screen
-      title={title}
+      title={preview.title}
       onBack={goBack}
       footer={
-        words.length > 0 && (
+        words && (
           <>
-            {atLimit && <LimitBanner />}
-            <Button {...start} />
+            {preview.atLimit && words.length > 0 && <LimitBanner />}
+            <Button {...preview.mainAction} />
           </>
         )
       }>
-      <PreviewSummary coverage={coverage} />
-      {words.length === 0 ? (
-        <Notice
-          icon='check'
-          title={previewCopy.empty}
-          body={previewCopy.emptyHint}
-        />
+      <PreviewSummary {...preview.outlook} />
+      {words?.length === 0 ? (
+        <Notice icon='check' {...previewCopy.empty} />
       ) : (
         <List
           data={words}
           keyExtractor={({ lemma }) => lemma}
           ListHeaderComponent={
-            <ListNote text={previewCopy.hint(words.length)} />
+            <View className='pt-3'>
+              <ChipGroup {...order} />
+              <ListNote text={previewCopy.hint} />
+            </View>
           }
+          ListEmptyComponent={Busy}
           renderItem={({ item }) => (
             <>
               <SortingRow {...rowOf(item)} />
-              {item.lemma === lastNeeded && <TargetLine text={targetLine} />}
+              {item.lemma === preview.lastNeeded && (
+                <TargetLine text={preview.targetLine} />
+              )}
             </>
           )}
         />

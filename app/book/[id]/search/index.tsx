@@ -8,7 +8,6 @@ import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { SearchField } from '@/components/ui/search-field'
 import { bookCopy } from '@/constants/copy/book'
-import { searchCopy } from '@/constants/copy/study'
 import { useBookSearch } from '@/hooks/use-book-search'
 import { goBack } from '@/utils/navigation.helpers'
 
@@ -18,7 +17,7 @@ export default function BookSearchScreen() {
     <Screen
       title={bookCopy.search}
       onBack={goBack}
-      footer={search.hasMarked && <Button {...start} />}>
+      footer={!start.disabled && <Button {...start} />}>
       <View className='border-b border-slate-200 py-3'>
         <SearchField
           autoFocus
@@ -27,10 +26,7 @@ export default function BookSearchScreen() {
         />
       </View>
       {words.length === 0 ? (
-        <Notice
-          icon='search'
-          {...(search.searching ? searchCopy.noMatch : searchCopy.invitation)}
-        />
+        search.notice && <Notice icon='search' {...search.notice} />
       ) : (
         <List
           key={search.query}

@@ -1,28 +1,36 @@
-import { router } from 'expo-router'
+import { Redirect, router } from 'expo-router'
+import { memo } from 'react'
 
 import { LevelOffer } from '@/components/level/level-offer'
+import { AnswerButtons } from '@/components/study/answer-buttons'
 import { LimitBanner } from '@/components/study/limit-banner'
-import { SessionSummary } from '@/components/study/session-summary'
+import { AddedWords, SessionSummary } from '@/components/study/session-summary'
 import { StepProgress } from '@/components/study/step-progress'
 import { Button } from '@/components/ui/button'
 import { ButtonPair } from '@/components/ui/button-pair'
 import { Card } from '@/components/ui/card'
 import { IconButton } from '@/components/ui/icon-button'
-import { Busy, Notice } from '@/components/ui/notice'
+import { Busy } from '@/components/ui/notice'
 import { Row } from '@/components/ui/row'
 import { Screen } from '@/components/ui/screen'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { Section } from '@/components/ui/section'
+import { Caption } from '@/components/ui/text'
+import { Deck } from '@/components/word/deck'
 import { WordCard } from '@/components/word/word-card'
-import { previewCopy, studyCopy, summaryCopy } from '@/constants/copy/study'
+import { studyCopy, summaryCopy } from '@/constants/copy/study'
 import { ROUTES } from '@/constants/routes'
+import type { Session } from '@/controllers/stores/session.store'
+import { useAtLimit, useWordsLeftToday } from '@/hooks/use-daily-limit'
+import { useStudyCard } from '@/hooks/use-flash-card'
 import { useLevelOffer } from '@/hooks/use-level-offer'
-import { type StudySession, useStudySession } from '@/hooks/use-study-session'
+import type { Place } from '@/hooks/use-place'
+import { useSessionSummary } from '@/hooks/use-session-summary'
+import { cardActions, useStudySession } from '@/hooks/use-study-session'
+import type { CountedWord } from '@/services/study/coverage'
 import { goBack } from '@/utils/navigation.helpers'
 
-type Props = { session: StudySession }
-
-const frameOf = ({ title, progress, undo }: StudySession) => ({
+const frameOf = ({ title }: Place, { steps }: Session) => ({
   grouped: true,
   title,
   onBack: goBack,
@@ -30,79 +38,57 @@ const frameOf = ({ title, progress, undo }: StudySession) => ({
     <IconButton
       icon='rotate-ccw'
       label={studyCopy.undo}
-      disabled={progress.done === 0}
-      onPress={undo}
+      disabled={steps.length === 0}
+      onPress={cardActions.onUndo}
     />
   ),
 })
 
-function Cards({ session }: Props) {
-  const { shown, progress, atLimit, answer, stop } = session
-  return (
-    <Screen
-      {...frameOf(session)}
-      footer={
-        <ButtonPair
-          secondary={{
-            label: studyCopy.know,
-            onPress: () => answer('know'),
-          }}
-          primary={{
-            label: studyCopy.learn,
-            disabled: atLimit,
-            onPress: () => answer('learn'),
-          }}
-        />
-      }>
-      <StepProgress {...progress} />
-      {shown ? (
-        <ScrollBody key={shown.card.entry.lemma}>
-          {atLimit && <LimitBanner />}
-          {atLimit && progress.done > 0 && (
-            <Button label={studyCopy.finishEarly} onPress={stop} />
-          )}
-          <Card>
-            <WordCard {...shown} />
-          </Card>
-        </ScrollBody>
-      ) : (
-        <Busy />
-      )}
-    </Screen>
-  )
-}
+const WordsLeft = () => studyCopy.leftToday(useWordsLeftToday())
 
-function Summary({ session }: Props) {
-  const { summary, atLimit, studyOn, markReached, finish } = session
+type CardProps = { place: Place; word: CountedWord; atLimit: boolean }
+
+const StudyCard = memo(function StudyCard({ place, word, atLimit }: CardProps) {
+  const shown = useStudyCard(place, word)
+  if (!shown) return <Busy />
+  return (
+    <ScrollBody>
+      {atLimit && <LimitBanner />}
+      <Card>
+        <WordCard {...shown} />
+      </Card>
+    </ScrollBody>
+  )
+})
+
+function Summary({ place, session }: { place: Place; session: Session }) {
+  const { summary, atLimit, studyOn, sendOff, read, finish } =
+    useSessionSummary(session)
   const offer = useLevelOffer()
   const done = { label: summaryCopy.done, onPress: finish }
   return (
     <Screen
-      {...frameOf(session)}
+      {...frameOf(place, session)}
       footer={
-        studyOn ? (
-          <ButtonPair
-            secondary={done}
-            primary={{
-              label: summaryCopy.studyOn,
-              onPress: studyOn,
-            }}
-          />
-        ) : (
-          <Button {...done} />
-        )
+        <>
+          <Caption numberOfLines={3} className='text-gray-700'>
+            {sendOff}
+          </Caption>
+          {read ? (
+            <ButtonPair secondary={done} primary={read} />
+          ) : (
+            <Button {...done} />
+          )}
+        </>
       }>
       <ScrollBody>
         <SessionSummary {...summary} />
+        {offer && <LevelOffer {...offer} />}
         <Section>
-          {markReached && (
-            <Row
-              icon='bookmark'
-              {...summaryCopy.markReached(summary.unit)}
-              onPress={markReached}
-            />
+          {studyOn && (
+            <Row icon='plus' title={summaryCopy.studyOn} onPress={studyOn} />
           )}
-          {summary.added > 0 && (
+          {summary.added.length > 0 && (
             <Row
               icon='repeat'
               title={summaryCopy.review}
@@ -110,24 +96,31 @@ function Summary({ session }: Props) {
             />
           )}
         </Section>
+        <AddedWords words={summary.added} />
         {atLimit && <LimitBanner />}
-        {offer && <LevelOffer {...offer} />}
       </ScrollBody>
     </Screen>
   )
 }
 
 export default function StudyScreen() {
-  const session = useStudySession()
-  if (session.empty)
-    return (
-      <Screen title={session.title} onBack={goBack}>
-        <Notice icon='check' title={previewCopy.nothingToStudy} />
-      </Screen>
-    )
-  return session.finished ? (
-    <Summary session={session} />
-  ) : (
-    <Cards session={session} />
+  const { place, session, card, nextCard } = useStudySession()
+  const atLimit = useAtLimit()
+  const { bookId, chapterIndex } = place.source
+  if (!session) return <Redirect href={ROUTES.preview(bookId, chapterIndex)} />
+  if (!card) return <Summary place={place} session={session} />
+  return (
+    <Screen
+      {...frameOf(place, session)}
+      footer={<AnswerButtons atLimit={atLimit} {...cardActions} />}>
+      <StepProgress
+        done={session.steps.length}
+        total={session.cards.length}
+        note={<WordsLeft />}
+      />
+      <Deck card={card} next={nextCard}>
+        {(word) => <StudyCard place={place} word={word} atLimit={atLimit} />}
+      </Deck>
+    </Screen>
   )
 }
