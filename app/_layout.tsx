@@ -10,10 +10,11 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Busy } from '@/components/ui/notice'
 import { Toaster } from '@/components/ui/toaster'
 import { commonCopy, troubleCopy } from '@/constants/copy/common'
-import { useLaunch } from '@/hooks/use-launch'
+import { useCrashLog, useLaunch } from '@/hooks/use-launch'
 import { goToLibrary } from '@/utils/navigation.helpers'
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useCrashLog(error)
   const onPress = () => retry().then(goToLibrary)
   return (
     <TroubleScreen

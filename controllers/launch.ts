@@ -9,7 +9,7 @@ import { STORAGE_FORMAT } from '@/services/storage/records'
 
 import { finishArrivals } from './arrivals'
 import { forgetContent } from './content'
-import { attachStorage, failureOf } from './storage'
+import { attachStorage, failureOf, save } from './storage'
 import { clockActions } from './stores/clock.store'
 import { loadProfile } from './stores/profile.store'
 import { loadShelf } from './stores/shelf.store'
@@ -19,6 +19,8 @@ export type LaunchState = {
   status: 'opening' | 'ready' | 'newer-format' | 'cannot-open' | 'unexpected'
   /** Records set aside since the reader was last told. */
   damagedRecords: number
+  /** Whether damage has taken the latest changes, and the reader is yet to be told. */
+  lostChanges?: true
 }
 
 export const launchStore = createStore<LaunchState>(() => ({
@@ -40,12 +42,17 @@ const noteDamage = () =>
     damagedRecords: damagedRecords + 1,
   }))
 
+const noteLoss = () => launchStore.setState({ lostChanges: true })
+
 export const launchActions = {
-  async open(openDisk: () => Promise<Disk>, newId: () => string) {
+  async open(
+    openDisk: (onLoss: () => void) => Promise<Disk>,
+    newId: () => string,
+  ) {
     launchStore.setState({ status: 'opening', damagedRecords: 0 })
     forgetContent()
     try {
-      const database = openDatabase(await openDisk(), noteDamage)
+      const database = openDatabase(await openDisk(noteLoss), noteDamage)
       if (((await readFormat(database)) ?? 0) > STORAGE_FORMAT)
         return launchStore.setState({ status: 'newer-format' })
       await database.rollBack()
@@ -65,5 +72,12 @@ export const launchActions = {
     )
   },
 
+  /** For when the app goes to the background, from where it may never return. */
+  async secure() {
+    if (launchStore.getState().status === 'ready')
+      await save(({ disk }) => disk.secure())
+  },
+
   dismissDamage: () => launchStore.setState({ damagedRecords: 0 }),
+  dismissLoss: () => launchStore.setState({ lostChanges: undefined }),
 }

@@ -8,7 +8,7 @@ test('a damaged record is reported, and the app opens', async ({ app }) => {
 })
 
 test('data from a newer app asks for an update', async ({ app }) => {
-  await app.start({}, { 'profile/format': 2 })
+  await app.start({}, { 'profile/format': 99 })
   await expect(app.text('アプリの更新が必要です')).toBeVisible()
 })
 

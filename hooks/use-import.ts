@@ -5,10 +5,12 @@ import { importActions } from '@/controllers/import'
 import { importStore } from '@/controllers/stores/import.store'
 
 import { useShelvedBook } from './use-open-book'
+import { useStayingAwake } from './use-staying-awake'
 
 export function useImport() {
   const state = useStore(importStore)
   const book = useShelvedBook('bookId' in state ? state.bookId : undefined)
+  useStayingAwake(state.phase === 'working')
   // Leaving the screen by any way cancels the import.
   useEffect(() => importActions.close, [])
   return { state, book }

@@ -18,11 +18,12 @@ async function turnOff() {
   if (saved.ok) await cancelReminder()
 }
 
-async function schedule(time: string, ask: boolean) {
-  const scheduled = await scheduleReminder(time, ask)
+async function schedule(time: string, isTapped: boolean) {
+  const scheduled = await scheduleReminder(time, isTapped)
   if (scheduled.ok) return true
   announce(settingsCopy.reminderFailures[scheduled.failure])
-  await turnOff()
+  // A passing fault at launch must not cost the reader their setting.
+  if (isTapped || scheduled.failure !== 'failed') await turnOff()
   return false
 }
 

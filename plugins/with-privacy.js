@@ -3,7 +3,9 @@ const { dirname, join } = require('node:path')
 
 const {
   AndroidConfig,
+  CodeGenerator,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withPlugins,
@@ -48,6 +50,33 @@ const withBackupRules = (config) =>
     return mod
   })
 
+/** Runs at each launch, before any JavaScript. Expo has no call that sets this flag. */
+const SKIP_ICLOUD = `    do {
+      var onDevice = FileManager.default
+        .urls(for: .documentDirectory, in: .userDomainMask)[0]
+        .appendingPathComponent("on-device", isDirectory: true)
+      try FileManager.default.createDirectory(at: onDevice, withIntermediateDirectories: true)
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try onDevice.setResourceValues(values)
+    } catch {
+      NSLog("Could not keep books out of the backup: %@", error.localizedDescription)
+    }`
+
+/** Prebuild fails if the template has lost the anchor. */
+const withFolderOutOfICloud = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: SKIP_ICLOUD,
+      tag: 'with-privacy',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents
+    return mod
+  })
+
 /** Mods run last to first, so app.json lists this plugin before expo-notifications. */
 const withoutPush = (config) =>
   withEntitlementsPlist(config, (mod) => {
@@ -56,4 +85,9 @@ const withoutPush = (config) =>
   })
 
 module.exports = (config) =>
-  withPlugins(config, [withAndroidFiles, withBackupRules, withoutPush])
+  withPlugins(config, [
+    withAndroidFiles,
+    withBackupRules,
+    withFolderOutOfICloud,
+    withoutPush,
+  ])

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 
@@ -12,13 +12,48 @@ import { offerFile } from '../support/picker'
 afterEach(() => jest.restoreAllMocks())
 
 describe('the picker', () => {
-  it('gives the bytes with their hash, and removes its copy of the book', async () => {
+  it('gives the bytes with their hash, and removes the copy that iOS made', async () => {
     const copy = offerFile('本.txt', 'abc')
     const { value } = await pickBookFile()
     expect(value.name).toBe('本.txt')
     expect([...value.bytes]).toEqual([97, 98, 99])
     expect(value.fingerprint).toMatch(/^ba7816bf8f01cfea[\da-f]{48}$/)
     expect(copy.exists).toBe(false)
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false)
+  })
+
+  describe('on Android', () => {
+    beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'))
+    afterEach(() =>
+      expect(new Directory(Paths.cache, 'DocumentPicker').exists).toBe(false),
+    )
+
+    it("never holds a large file whole on the Java heap, and leaves the reader's file", async () => {
+      const content = Buffer.alloc(9_000_001, 'abcdefg')
+      const own = offerFile('big.pdf', new Uint8Array(content))
+      jest
+        .spyOn(File.prototype, 'bytes')
+        .mockRejectedValue(new Error('java.lang.OutOfMemoryError'))
+      const { value } = await pickBookFile()
+      expect(content.equals(value.bytes)).toBe(true)
+      expect(own.exists).toBe(true)
+    })
+
+    it('reads a file that comes through a pipe, whose copy is empty', async () => {
+      offerFile('cloud.txt', 'abc', null)
+      jest
+        .spyOn(File.prototype, 'copy')
+        .mockImplementation(async (target) => target.create())
+      expect([...(await pickBookFile()).value.bytes]).toEqual([97, 98, 99])
+    })
+
+    it('refuses a huge file whose size was not given', async () => {
+      offerFile('film.pdf', 'abc', null)
+      jest.spyOn(File.prototype, 'copy').mockImplementation(async (target) => {
+        Object.defineProperty(target, 'size', { value: 2 ** 31 })
+      })
+      expect((await pickBookFile()).failure).toBe('file-too-large')
+    })
   })
 
   it.each([

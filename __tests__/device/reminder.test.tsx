@@ -51,7 +51,7 @@ it("makes Android's channel before it asks", async () => {
 })
 
 it('neither asks nor schedules at launch, once the permission is gone', async () => {
-  getPermissionsAsync.mockResolvedValue({ granted: false })
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false })
   expect((await scheduleReminder('20:00', false)).failure).toBe('denied')
   expect(requestPermissionsAsync).not.toHaveBeenCalled()
   expect(scheduleNotificationAsync).not.toHaveBeenCalled()

@@ -42,6 +42,10 @@ const xmlOf = (path) =>
   }).parse(textOf(path))
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml'
+const APP_DELEGATE = 'ios/app/AppDelegate.swift'
+
+const linked = (command, platform = 'android') =>
+  JSON.parse(expo('autolinking', command, '--platform', platform, '--json'))
 
 beforeAll(() => {
   project = mkdtempSync(join(tmpdir(), 'prebuild-'))
@@ -75,8 +79,6 @@ it("backs up only MMKV's own folder on Android, before and after Android 12", ()
 })
 
 it("leaves Android's release only the permissions in use, the libraries' included", () => {
-  const linked = (command) =>
-    JSON.parse(expo('autolinking', command, '--platform', 'android', '--json'))
   const libraries = [
     ...linked('resolve').modules.flatMap(({ projects = [] }) => projects),
     ...Object.values(linked('react-native-config').dependencies).map(
@@ -105,6 +107,27 @@ it('gives iOS no entitlement, usage prompt, background mode or file sharing', ()
   expect(textOf('ios/app/Info.plist')).not.toMatch(
     /UsageDescription|UIBackgroundModes|UIFileSharingEnabled/,
   )
+})
+
+it('gives iOS a scene, without which an app built with Xcode 27 does not start', () => {
+  expect(textOf('ios/app/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
+  )
+  expect(textOf(APP_DELEGATE)).toContain('ExpoReactNativeFactoryProvider')
+})
+
+it('flags the folder of books against iCloud before React Native starts', () => {
+  expect(textOf(APP_DELEGATE)).toMatch(
+    /didFinishLaunchingWithOptions[^]*"on-device"[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*ExpoReactNativeFactory\(/,
+  )
+})
+
+it('links no pod to Photos, for which the App Store wants a purpose string', () => {
+  const podspecs = Object.values(
+    linked('react-native-config', 'ios').dependencies,
+  ).map(({ platforms }) => platforms.ios.podspecPath)
+  expect(podspecs.length).toBeGreaterThan(5)
+  expect(podspecs.filter((path) => /Photos/.test(textOf(path)))).toEqual([])
 })
 
 it('names the app in Japanese on both platforms', () => {

@@ -19,7 +19,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }))
-jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn() }))
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }))

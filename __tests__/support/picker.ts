@@ -1,14 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
 
-/** Makes the next pick give this file, copied into the cache as the real picker does. */
+/** Makes the next pick give this file: on iOS the system's copy, on Android the reader's own. */
 export function offerFile(name, content, size = content.length) {
-  const copy = new File(Paths.cache, 'DocumentPicker', 'copy')
-  copy.create({ intermediates: true })
-  copy.write(content)
+  const picked = new File(Paths.document, 'picked', 'file')
+  picked.create({ intermediates: true, overwrite: true })
+  picked.write(content)
   getDocumentAsync.mockResolvedValueOnce({
     canceled: false,
-    assets: [{ name, size, uri: copy.uri }],
+    assets: [{ name, size, uri: picked.uri }],
   })
-  return copy
+  return picked
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand'
 
 import { save } from '@/controllers/storage'
+import { logError } from '@/services/error-log'
 import type { Change, Database } from '@/services/storage/database'
 import type { StoreName } from '@/services/storage/disk'
 import { type Profile, type Word, WordSchema } from '@/services/storage/records'
@@ -70,5 +71,10 @@ export const wordActions = {
   reset: (lemma: string) => revise(lemma, asReset),
   markKnown: (lemma: string) => revise(lemma, asKnown),
   remove: (lemma: string) =>
-    save((database) => commitWord(database, lemma, undefined)),
+    save(async (database) => {
+      await commitWord(database, lemma, undefined)
+      await database.disk
+        .eraseRemoved()
+        .catch((error: unknown) => logError('erase a kept sentence', error))
+    }),
 }

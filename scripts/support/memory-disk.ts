@@ -24,6 +24,8 @@ export function createMemoryDisk() {
       else stores.delete(store)
     },
     clear: async (store) => removeStores(store),
+    async eraseRemoved() {},
+    async secure() {},
     readSource: async (bookId) => sources.get(bookId),
     async writeSource(bookId, bytes) {
       faults.beforeWrite(bytes === undefined)

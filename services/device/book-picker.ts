@@ -1,5 +1,8 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
-import { getDocumentAsync } from 'expo-document-picker'
+import {
+  type DocumentPickerAsset,
+  getDocumentAsync,
+} from 'expo-document-picker'
 import { Platform } from 'react-native'
 
 import { logError } from '@/services/error-log'
@@ -7,7 +10,7 @@ import { MAX_FILE_BYTES } from '@/services/formats/limits'
 import type { BookFile } from '@/services/import/book-file'
 import { fail, type Outcome, succeed } from '@/services/outcome'
 
-import { clearPickedFiles, readPickedFile } from './files'
+import { readPickedFile, removeCopyOf } from './files'
 
 const BOOK_TYPES = ['text/plain', 'application/epub+zip', 'application/pdf']
 /** Many of Android's file providers give an EPUB no better type. */
@@ -18,13 +21,22 @@ const toHex = (hash: ArrayBuffer) =>
     byte.toString(16).padStart(2, '0'),
   ).join('')
 
+function tryToRemoveCopy(asset: DocumentPickerAsset) {
+  try {
+    removeCopyOf(asset)
+  } catch (error) {
+    logError("remove the picker's copy", error)
+  }
+}
+
 export async function pickBookFile(): Promise<
   Outcome<BookFile, 'cancelled' | 'file-too-large' | 'cannot-open'>
 > {
   try {
     const picked = await getDocumentAsync({
       type: Platform.OS === 'android' ? [...BOOK_TYPES, UNTYPED] : BOOK_TYPES,
-      copyToCacheDirectory: true,
+      // The picker would copy on the UI thread.
+      copyToCacheDirectory: false,
       base64: false,
     })
     if (picked.canceled) return fail('cancelled')
@@ -32,12 +44,13 @@ export async function pickBookFile(): Promise<
     try {
       if ((asset.size ?? 0) > MAX_FILE_BYTES) return fail('file-too-large')
       const bytes = await readPickedFile(asset)
+      if (!bytes) return fail('file-too-large')
       const fingerprint = toHex(
         await digest(CryptoDigestAlgorithm.SHA256, bytes),
       )
       return succeed({ name: asset.name, bytes, fingerprint })
     } finally {
-      clearPickedFiles()
+      tryToRemoveCopy(asset)
     }
   } catch (error) {
     logError('open the picked file', error)

@@ -36,6 +36,9 @@ export async function openDisk(): Promise<Disk> {
       }),
     write: (store, key, value) => put(`${store}/${key}`, value),
     clear: removeUnder,
+    // IndexedDB's files are the browser's to look after.
+    async eraseRemoved() {},
+    async secure() {},
     readSource: (bookId) => get<Uint8Array>(sourceKey(bookId), table),
     writeSource: (bookId, bytes) => put(sourceKey(bookId), bytes),
     removeBook: (bookId) => removeUnder(`content/${bookId}`),

@@ -1,5 +1,7 @@
 import { File, Paths } from 'expo-file-system'
 
+import { logError } from '@/services/error-log'
+
 const MOST_CHARACTERS = 50_000
 
 /** Neither phone backs up its cache folder. */
@@ -16,6 +18,14 @@ export function keepError(entry: string) {
     // The fault being logged may be a full disk.
     console.warn(error)
   }
+}
+
+export function logUncaughtErrors() {
+  const crash = ErrorUtils.getGlobalHandler()
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    logError('go on', error)
+    crash(error, isFatal)
+  })
 }
 
 export function clearErrors() {

@@ -1,3 +1,4 @@
 export const keepError = (entry: string) => console.warn(entry)
 
-export function clearErrors() {}
+// The browser's console shows these by itself.
+export function logUncaughtErrors() {}

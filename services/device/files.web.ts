@@ -9,7 +9,8 @@ export async function readPickedFile({ file, uri }: DocumentPickerAsset) {
 }
 
 // A browser leaves no copies behind.
-export function clearPickedFiles() {}
+export function removeCopyOf() {}
+export function clearLeftoverCopies() {}
 export function clearCachedFiles() {}
 
 export async function shareFile({ name, text, mimeType }: SharedFile) {

@@ -17,10 +17,22 @@ Notifications.setNotificationHandler({
   }),
 })
 
-/** Replaces the daily reminder. `time` is HH:mm. Only the reader's own tap may `ask`. */
+/**
+ * A phone that was restored from a backup has never been asked. Android 13 calls
+ * that 'denied' too, so only `canAskAgain` tells the two apart.
+ */
+async function isPermitted(isTapped: boolean) {
+  if (!isTapped) {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+    if (granted || !canAskAgain) return granted
+  }
+  return (await Notifications.requestPermissionsAsync()).granted
+}
+
+/** Replaces the daily reminder, at the reader's tap or at launch. `time` is HH:mm. */
 export async function scheduleReminder(
   time: string,
-  ask: boolean,
+  isTapped: boolean,
 ): Promise<Outcome<void, 'denied' | 'needs-phone' | 'failed'>> {
   try {
     // Android 13 shows no permission prompt until a channel exists.
@@ -29,10 +41,7 @@ export async function scheduleReminder(
         name: settingsCopy.reminder,
         importance: Notifications.AndroidImportance.DEFAULT,
       })
-    const permission = await (ask
-      ? Notifications.requestPermissionsAsync()
-      : Notifications.getPermissionsAsync())
-    if (!permission.granted) return fail('denied')
+    if (!(await isPermitted(isTapped))) return fail('denied')
 
     const [hour, minute] = time.split(':').map(Number)
     await Notifications.scheduleNotificationAsync({

@@ -3,7 +3,7 @@ import * as v from 'valibot'
 import { logError } from '@/services/error-log'
 
 import type { Change, Database } from './database'
-import { BACKED_UP_STORES, PRIVATE_STORES } from './disk'
+import { BACKED_UP_STORES, type Disk, PRIVATE_STORES } from './disk'
 
 /** A removal takes many writes, so it is noted first and finished after a cut. */
 const CleanUpSchema = v.variant('remove', [
@@ -26,6 +26,13 @@ export const dropCleanUp = (task: CleanUp): Change => ({
   value: undefined,
 })
 
+async function removeBook(disk: Disk, bookId: string) {
+  await disk.removeBook(bookId)
+  for (const [key] of await disk.readAll('damaged-books'))
+    if (key.includes(bookId)) await disk.write('damaged-books', key, undefined)
+  await disk.eraseRemoved()
+}
+
 export async function runCleanUp(database: Database, task: CleanUp) {
   const { disk } = database
   if (task.remove === 'everything') {
@@ -35,7 +42,7 @@ export async function runCleanUp(database: Database, task: CleanUp) {
     return disk.clear('clean-ups')
   }
   await (task.remove === 'book'
-    ? disk.removeBook(task.bookId)
+    ? removeBook(disk, task.bookId)
     : disk.writeSource(task.bookId, undefined))
   await database.put(dropCleanUp(task))
 }

@@ -32,11 +32,16 @@ export type Disk = {
   readAll(store: StoreName): Promise<[key: string, value: string][]>
   /** Undefined removes the key. */
   write(store: StoreName, key: string, value: string | undefined): Promise<void>
+  /** Empties a store and overwrites what it held. */
   clear(store: StoreName): Promise<void>
+  /** Overwrites what was removed from the private stores. */
+  eraseRemoved(): Promise<void>
+  /** Makes the writes so far outlast damage to a file. Too slow to follow each one. */
+  secure(): Promise<void>
   /** The copy of an imported file that Retry reads. */
   readSource(bookId: string): Promise<Uint8Array | undefined>
   writeSource(bookId: string, bytes: Uint8Array | undefined): Promise<void>
-  /** Removes a book's stores and source. */
+  /** Removes a book's stores and source. Its id is never used again. */
   removeBook(bookId: string): Promise<void>
   removeAllBooks(): Promise<void>
 }
