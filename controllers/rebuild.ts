@@ -34,6 +34,7 @@ async function recount(
   checkpoint: Checkpoint,
 ): Promise<BookContent | undefined> {
   await checkpoint(0)
+  if (findBook(bookId)?.status !== 'ready') return undefined
   const { database } = storage()
   const list = await readChapterList(database, bookId)
   if (!list) return undefined

@@ -11,6 +11,7 @@ import { goTo } from '@/utils/navigation.helpers'
 
 import { previewShortcuts } from './chapter-actions'
 import { useLoaded } from './use-loaded'
+import { useRebuildPercent } from './use-open-book'
 import { useReader } from './use-reader'
 
 export function useBookCard(book: Book, onDelete: () => void) {
@@ -40,5 +41,12 @@ export function useBookCard(book: Book, onDelete: () => void) {
     failed: [remove, retry],
     damaged: [remove],
   }[status]
-  return { status, coverage, shortcuts, onOpen: () => goTo(ROUTES.book(id)) }
+  const rebuildPercent = useRebuildPercent(id)
+  return {
+    status,
+    coverage,
+    rebuildPercent,
+    shortcuts,
+    onOpen: () => goTo(ROUTES.book(id)),
+  }
 }

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { exportCopy } from '@/constants/copy/settings'
 import { exportWords } from '@/controllers/export'
 import { shareFile } from '@/services/device/files'
+import { logError } from '@/services/error-log'
 import { EXPORT_FORMATS, type ExportFormat } from '@/services/export/word-table'
 import { announce } from '@/utils/toast.helpers'
 
@@ -23,7 +24,8 @@ export function useExport() {
         name: `words-${today}.${format}`,
         text: await exportWords(words, format),
       })
-    } catch {
+    } catch (error) {
+      logError('export the words', error)
       announce(exportCopy.failed)
     }
     setBusy(false)

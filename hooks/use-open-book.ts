@@ -3,6 +3,7 @@ import { createContext, use, useCallback, useMemo } from 'react'
 import { useStore } from 'zustand'
 
 import { loadContent } from '@/controllers/content'
+import { rebuildStore } from '@/controllers/rebuild'
 import { shelfStore } from '@/controllers/stores/shelf.store'
 import type { BookContent } from '@/services/storage/book-content'
 import type { Book } from '@/services/storage/records'
@@ -15,6 +16,13 @@ export const OpenBookContext = createContext<OpenBook | undefined>(undefined)
 
 export const useShelvedBook = (bookId: string | undefined) =>
   useStore(shelfStore, ({ books }) => books.find(({ id }) => id === bookId))
+
+/** Undefined unless the book's words are being counted again. */
+export const useRebuildPercent = (bookId: string) =>
+  useStore(
+    rebuildStore,
+    ({ [bookId]: share }) => share && Math.floor(share * 100),
+  )
 
 /** Loads the route's book, once for all of its screens. */
 export function useBookLoader() {

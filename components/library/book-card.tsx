@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { RebuildProgress } from '@/components/book/rebuild-progress'
 import { Button, type ButtonProps } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ProgressBar } from '@/components/ui/progress-bar'
@@ -18,11 +19,13 @@ type Props = {
   status: keyof typeof libraryCopy.status
   /** Absent while it is being measured. */
   coverage?: Coverage
+  rebuildPercent?: number
   shortcuts: ButtonProps[]
   onOpen: () => void
 }
 
-export function BookCard({ book, status, coverage, shortcuts, onOpen }: Props) {
+export function BookCard(props: Props) {
+  const { book, status, coverage, rebuildPercent, shortcuts, onOpen } = props
   const ready = status === 'ready'
   const broken = status === 'failed' || status === 'damaged'
   const state = `${book.format.toUpperCase()}・${libraryCopy.status[status]}`
@@ -55,7 +58,10 @@ export function BookCard({ book, status, coverage, shortcuts, onOpen }: Props) {
           </View>
           {ready && <Chevron />}
         </View>
-        {ready && (
+        {rebuildPercent !== undefined && (
+          <RebuildProgress percent={rebuildPercent} />
+        )}
+        {ready && rebuildPercent === undefined && (
           <View className='gap-1.5'>
             <View className='flex-row flex-wrap items-baseline justify-between gap-x-2'>
               <Label className='font-semibold'>{percent}</Label>

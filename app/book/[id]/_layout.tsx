@@ -1,15 +1,20 @@
 import { Stack, useLocalSearchParams } from 'expo-router'
+import { View } from 'react-native'
 
+import { RebuildProgress } from '@/components/book/rebuild-progress'
 import { TroubleScreen } from '@/components/trouble-screen'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Busy, Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
+import { Caption } from '@/components/ui/text'
 import { bookCopy } from '@/constants/copy/book'
 import { commonCopy, troubleCopy } from '@/constants/copy/common'
+import { storageCopy } from '@/constants/copy/storage'
 import { useBookDeletion } from '@/hooks/use-book-deletion'
 import {
   OpenBookContext,
   useBookLoader,
+  useRebuildPercent,
   useShelvedBook,
 } from '@/hooks/use-open-book'
 import { goBack, goToLibrary } from '@/utils/navigation.helpers'
@@ -29,16 +34,27 @@ function DamagedBook() {
   )
 }
 
+function LoadingBook() {
+  const percent = useRebuildPercent(useLocalSearchParams<{ id: string }>().id)
+  return (
+    <Screen grouped title={commonCopy.loading} onBack={goBack}>
+      {percent === undefined ? (
+        <Busy />
+      ) : (
+        <View className='flex-1 justify-center gap-3 p-6'>
+          <RebuildProgress percent={percent} />
+          <Caption>{storageCopy.rebuildingHint}</Caption>
+        </View>
+      )}
+    </Screen>
+  )
+}
+
 export default function BookLayout() {
   const open = useBookLoader()
   if (open === 'missing') return <TroubleScreen {...troubleCopy.notFound} />
   if (open === 'damaged') return <DamagedBook />
-  if (open === 'loading')
-    return (
-      <Screen grouped title={commonCopy.loading} onBack={goBack}>
-        <Busy />
-      </Screen>
-    )
+  if (open === 'loading') return <LoadingBook />
   return (
     <OpenBookContext value={open}>
       <Stack screenOptions={{ headerShown: false }} />

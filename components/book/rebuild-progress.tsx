@@ -1,0 +1,21 @@
+import { View } from 'react-native'
+
+import { ProgressBar } from '@/components/ui/progress-bar'
+import { Caption, Label } from '@/components/ui/text'
+import { storageCopy } from '@/constants/copy/storage'
+
+export function RebuildProgress({ percent }: { percent: number }) {
+  return (
+    <View className='gap-1.5'>
+      <View className='flex-row flex-wrap items-baseline justify-between gap-x-2'>
+        <Label>{storageCopy.rebuilding}</Label>
+        <Caption>{percent}%</Caption>
+      </View>
+      <ProgressBar
+        label={storageCopy.rebuilding}
+        share={percent / 100}
+        className='h-1.5 rounded-full'
+      />
+    </View>
+  )
+}
