@@ -7,6 +7,9 @@ import {
 import { packReading } from '@/services/dictionary/packed-readings'
 
 import type { WrittenEntry } from './entries'
+import { packCues } from '@/scripts/cues/cue-file'
+import { kindOf } from './kinds'
+import { readNounClasses } from './noun-classes'
 import { orderByRank } from './ranks'
 import { collectReadings } from './readings'
 import type { Sources } from './sources'
@@ -19,6 +22,7 @@ function boundsOf(parts: { length: number }[]) {
 export function buildAsset(
   entries: WrittenEntry[],
   sources: Sources,
+  cues: string,
 ): DictionaryAsset {
   const readings = collectReadings(entries, sources)
   const ranked = orderByRank(entries, readings, sources)
@@ -31,13 +35,17 @@ export function buildAsset(
   const formLists = [...forms.values()].map((own) => [...own])
   const lemmas = ranked.map(({ lemma }) => lemma)
   const ranks = new Map(lemmas.map((lemma, index) => [lemma, index + 1]))
-  const packed = [...lemmas, ...formLists.flat()].map((spelling) =>
+  const spellings = [...lemmas, ...formLists.flat()]
+  const places = new Map([...spellings.map((spelling, index) => [spelling, index + 1] as const), ...ranks])
+  const nounClasses = readNounClasses()
+  const packed = spellings.map((spelling) =>
     (readings.get(spelling) ?? [])
       .map(({ lemma, role, uses, preference }) =>
         packReading({
           rank: ranks.get(lemma) ?? 0,
           role,
-          weight: Math.log(uses * preference),
+          weight: Math.log(uses),
+handicap: -Math.log(preference),
         }),
       )
       .join(''),
@@ -56,6 +64,9 @@ export function buildAsset(
       .join(''),
     readings: packed.join(''),
     readingBounds: boundsOf(packed),
+kinds: spellings.map((spelling) => String.fromCharCode(kindOf(spelling, readings.get(spelling) ?? []))).join(''),
+nounClasses: ranked.map(({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0),
+cues: packCues(cues, places),
   }
   const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')
   return { hash, ...asset }

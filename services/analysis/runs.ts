@@ -69,7 +69,7 @@ function addForm(stream: WordStream, word: WordSpan) {
       readings !== undefined ||
       foreign ||
       namePart,
-    cues: undefined,
+    usage: undefined,
   })
 }
 

@@ -1,7 +1,8 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
 
-import type { Cues } from './cues'
+import type { Usage } from '@/services/grammar/usage'
+
 import type { LemmaTable } from './lemma-table'
 import type { WordSpan } from './words'
 
@@ -33,7 +34,7 @@ export type Form = Omit<WordSpan, 'offset'> & {
   /** Whether any rule looks at its uses one by one. */
   isDoubtful: boolean
   /** Filled when first needed. */
-  cues: Cues | undefined
+  usage: Usage | undefined
 }
 
 /** A text with each of its words decided. Names and numbers keep a position. */

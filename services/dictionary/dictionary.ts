@@ -1,3 +1,4 @@
+import { type CueTable, unpackCues } from './cue-table'
 import {
   type DictionaryAsset,
   type DictionaryEntry,
@@ -24,8 +25,14 @@ export type Dictionary = {
   lookUp(spelling: string): number | undefined
   /** Defined only for a spelling that several lemmas share. */
   readingsOf(spelling: string): Reading[] | undefined
-  /** Every way to read a spelling, the likeliest first; none if it is unlisted. */
-  allReadingsOf(spelling: string): Reading[]
+  /** A listed spelling's number, and otherwise 0. */
+  placeOf(spelling: string): number
+  /** Every way to read the spelling, the likeliest first. */
+  readingsAt(place: number): Reading[]
+  kindAt(place: number): number
+  /** Bits in the order of NOUN_CLASSES. */
+  nounClassesAt(rank: number): number
+  cueTable(): CueTable
 }
 
 export function openDictionary(asset: DictionaryAsset): Dictionary {
@@ -33,6 +40,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   const lemmas = asset.lemmas.split(' ')
   const forms = asset.forms.split(' ')
   const size = lemmas.length
+  let cueTable: CueTable | undefined
 
   // A headword's place is its rank. The other spellings follow the last rank.
   const places = new Map<string, number>()
@@ -56,7 +64,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     const all: Reading[] = []
     const end = readingBounds[place]
     for (let at = readingBounds[place - 1]; at < end; at += READING_LENGTH)
-      all.push(unpackReading(readings, at, lemmas))
+      all.push(unpackReading(readings, at))
     return all
   }
 
@@ -101,9 +109,10 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
       const place = places.get(spelling)
       return place && isShared(place) ? readingsAt(place) : undefined
     },
-    allReadingsOf(spelling) {
-      const place = places.get(spelling)
-      return place ? readingsAt(place) : []
-    },
+    placeOf: (spelling) => places.get(spelling) ?? 0,
+    readingsAt,
+    kindAt: (place) => asset.kinds.charCodeAt(place - 1),
+    nounClassesAt: (rank) => asset.nounClasses[rank - 1] ?? 0,
+    cueTable: () => (cueTable ??= unpackCues(asset.cues)),
   }
 }

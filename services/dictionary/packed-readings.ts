@@ -1,27 +1,25 @@
 import { type Reading, ROLES } from './entry'
 
-/** A reading is three characters: its rank, its role and its weight in tenths. */
-export const READING_LENGTH = 3
-const FIRST_PRINTABLE = 0x23
-const LEAST_WEIGHT = -16
+/** A reading is four characters: its rank, role, weight and handicap. */
+export const READING_LENGTH = 4
+/** The character of 0. Weights are in tenths. */
+const ZERO = 0x100
 
-export const packReading = ({ rank, role, weight }: Omit<Reading, 'lemma'>) =>
+export const packReading = (reading: Omit<Reading, 'roleIndex'>) =>
   String.fromCharCode(
-    rank,
-    FIRST_PRINTABLE + ROLES.indexOf(role),
-    Math.round((Math.max(weight, LEAST_WEIGHT) - LEAST_WEIGHT) * 10),
+    reading.rank,
+    ZERO + ROLES.indexOf(reading.role),
+    ZERO + Math.round(reading.weight * 10),
+    ZERO + Math.round(reading.handicap * 10),
   )
 
-export function unpackReading(
-  packed: string,
-  at: number,
-  lemmas: string[],
-): Reading {
-  const rank = packed.charCodeAt(at)
+export function unpackReading(packed: string, at: number): Reading {
+  const roleIndex = packed.charCodeAt(at + 1) - ZERO
   return {
-    rank,
-    lemma: lemmas[rank - 1],
-    role: ROLES[packed.charCodeAt(at + 1) - FIRST_PRINTABLE],
-    weight: packed.charCodeAt(at + 2) / 10 + LEAST_WEIGHT,
+    rank: packed.charCodeAt(at),
+    role: ROLES[roleIndex],
+    roleIndex,
+    weight: (packed.charCodeAt(at + 2) - ZERO) / 10,
+    handicap: (packed.charCodeAt(at + 3) - ZERO) / 10,
   }
 }

@@ -1,0 +1,77 @@
+import type { WordStream } from '@/services/analysis/word-stream'
+import type { Reading } from '@/services/dictionary/entry'
+
+import { CUE_SLOTS, findFarCues, findNearCues, NEAR_CUES } from './cues'
+import { readingsAt } from './usage'
+
+/** A lead, as a natural log of odds, that farther cues hardly ever overturn. */
+const CLEAR_LEAD = 4
+
+const keys = CUE_SLOTS.map(() => 0)
+/** The last word's scores, by reading. Reused, since a book has many thousands. */
+const scores: number[] = []
+
+function addCues(
+  { dictionary }: WordStream,
+  readings: Reading[],
+  from: number,
+  to: number,
+) {
+  const { rows, weights } = dictionary.cueTable()
+  const { length } = readings
+  const ownKeys = keys
+  const ownScores = scores
+  for (let slot = from; slot < to; slot++) {
+    const row = rows.get(ownKeys[slot])
+    if (row !== undefined)
+      for (let i = 0; i < length; i++)
+        ownScores[i] += weights[row + readings[i].roleIndex]
+  }
+}
+
+/** The best reading's index, or -1 if another role comes within `lead` of it. */
+function leader(readings: Reading[], lead: number) {
+  let best = 0
+  for (let i = 1; i < readings.length; i++)
+    if (scores[i] > scores[best]) best = i
+  const { roleIndex } = readings[best]
+  const least = scores[best] - lead
+  for (let i = 0; i < readings.length; i++)
+    if (scores[i] > least && readings[i].roleIndex !== roleIndex) return -1
+  return best
+}
+
+/**
+ * The reading that the neighbours speak for. For counting, a headword that only
+ * repeats its base (burning) gives way to that base.
+ */
+export function chooseReading(
+  stream: WordStream,
+  position: number,
+  isForCounting = false,
+) {
+  const readings = readingsAt(stream, position)
+  if (readings.length === 1) return readings[0]
+  for (let i = 0; i < readings.length; i++)
+    scores[i] = readings[i].weight - (isForCounting ? readings[i].handicap : 0)
+  findNearCues(stream, position, keys)
+  addCues(stream, readings, 0, NEAR_CUES)
+  const clear = leader(readings, CLEAR_LEAD)
+  if (clear >= 0) return readings[clear]
+  findFarCues(stream, position, keys)
+  addCues(stream, readings, NEAR_CUES, CUE_SLOTS.length)
+  return readings[leader(readings, 0)]
+}
+
+export const roleAt = (stream: WordStream, position: number) =>
+  chooseReading(stream, position).role
+
+/** Each reading of a word with its chance, given the neighbours. */
+export function weighReadings(stream: WordStream, position: number) {
+  const readings = readingsAt(stream, position)
+  if (readings.length === 1) return [{ reading: readings[0], chance: 1 }]
+  chooseReading(stream, position)
+  const odds = readings.map((_, index) => Math.exp(scores[index]))
+  const total = odds.reduce((sum, own) => sum + own)
+  return readings.map((reading, i) => ({ reading, chance: odds[i] / total }))
+}
