@@ -3,10 +3,10 @@ import { CUE_SLOTS, NEAR_CUES } from '@/services/grammar/cues'
 
 import type { Example } from './examples'
 
-const PASSES = 6
-const STEP = 0.15
+const PASSES = 4
+const STEP = 0.25
 /** Pulls each weight to zero until the examples' sum of evidence passes this. */
-const LEAST_EVIDENCE = Number(process.env.L1 ?? 4)
+const LEAST_EVIDENCE = 20
 const LEAST_WEIGHT = 0.15
 /** The near cues are also fitted alone, since they often decide alone. */
 const STAGES = [

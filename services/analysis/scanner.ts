@@ -105,7 +105,7 @@ export function startChapter(
   charactersAfter: number,
 ) {
   const { stream, count } = scanner
-  const most = count + ((text.length + 1) >> 1)
+  const most = count + ((text.length + 1) >> 1) + 1
   if (most > stream.gaps.length)
     resize(scanner, most + Math.ceil(charactersAfter / CHARACTERS_PER_WORD))
   stream.chapterStarts.push(count)
@@ -118,7 +118,9 @@ export function finishScan({ stream, count }: Scanner) {
   stream.formIds = stream.formIds.subarray(0, count)
   stream.offsets = stream.offsets.subarray(0, count)
   stream.lemmaIds = stream.lemmaIds.subarray(0, count)
-  stream.gaps = stream.gaps.subarray(0, count)
+  // One more, so that the last word has a gap after it too.
+  stream.gaps = stream.gaps.subarray(0, count + 1)
+  stream.gaps[count] = PARAGRAPH
 }
 
 /** The first bare word to want a slot keeps it. All other runs use the Map. */

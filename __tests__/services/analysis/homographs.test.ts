@@ -34,6 +34,18 @@ describe('the neighbours decide', () =>
     ['The [building] was old.', 'building'],
   ]))
 
+describe('a rare reading wins where only it fits', () =>
+  reads([
+    ['I fear thou [art] lost.', 'be'],
+    ['She studied [art] in Rome.', 'art'],
+    ['Thou [wilt] repent it.', 'will'],
+    ['Roses [wilt] in the heat.', 'wilt'],
+    ['She bought a [felt] cap.', 'felt'],
+    ['She [felt] cold.', 'feel'],
+    ['Ducks [lay] eggs.', 'lay'],
+    ['Bones [lay] everywhere.', 'lie'],
+  ]))
+
 describe('an adverb does not hide the word before it', () =>
   reads([
     ['She slowly [wound] wool.', 'wind'],
