@@ -18,7 +18,8 @@ const ENTRIES = [
 const sources = readSources()
 const asset = buildAsset(ENTRIES, sources, '')
 const dictionary = openDictionary(asset)
-const likeliest = (spelling: string) => dictionary.lemmaAt(dictionary.readingsOf(spelling)[0].rank)
+const likeliest = (spelling: string) =>
+  dictionary.lemmaAt(dictionary.readingsOf(spelling)[0].rank)
 
 it('gives the same asset each time', () => {
   expect(buildAsset(ENTRIES, sources, '')).toEqual(asset)

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 
+import { packCues } from '@/scripts/cues/cue-file'
 import {
   type DictionaryAsset,
   PARTS_OF_SPEECH,
@@ -7,7 +8,6 @@ import {
 import { packReading } from '@/services/dictionary/packed-readings'
 
 import type { WrittenEntry } from './entries'
-import { packCues } from '@/scripts/cues/cue-file'
 import { kindOf } from './kinds'
 import { readNounClasses } from './noun-classes'
 import { orderByRank } from './ranks'
@@ -36,7 +36,10 @@ export function buildAsset(
   const lemmas = ranked.map(({ lemma }) => lemma)
   const ranks = new Map(lemmas.map((lemma, index) => [lemma, index + 1]))
   const spellings = [...lemmas, ...formLists.flat()]
-  const places = new Map([...spellings.map((spelling, index) => [spelling, index + 1] as const), ...ranks])
+  const places = new Map([
+    ...spellings.map((spelling, index) => [spelling, index + 1] as const),
+    ...ranks,
+  ])
   const nounClasses = readNounClasses()
   const packed = spellings.map((spelling) =>
     (readings.get(spelling) ?? [])
@@ -45,7 +48,7 @@ export function buildAsset(
           rank: ranks.get(lemma) ?? 0,
           role,
           weight: Math.log(uses),
-handicap: -Math.log(preference),
+          handicap: -Math.log(preference),
         }),
       )
       .join(''),
@@ -64,9 +67,15 @@ handicap: -Math.log(preference),
       .join(''),
     readings: packed.join(''),
     readingBounds: boundsOf(packed),
-kinds: spellings.map((spelling) => String.fromCharCode(kindOf(spelling, readings.get(spelling) ?? []))).join(''),
-nounClasses: ranked.map(({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0),
-cues: packCues(cues, places),
+    kinds: spellings
+      .map((spelling) =>
+        String.fromCharCode(kindOf(spelling, readings.get(spelling) ?? [])),
+      )
+      .join(''),
+    nounClasses: ranked.map(
+      ({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0,
+    ),
+    cues: packCues(cues, (spelling) => places.get(spelling) ?? 0),
   }
   const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')
   return { hash, ...asset }

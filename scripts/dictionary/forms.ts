@@ -33,6 +33,8 @@ const SHARES: Partial<Record<Role, number>> = {
 }
 const COMPARISON_SHARE = 0.04
 const OTHER_FORM_SHARE = 0.05
+/** Of a form that now spells another word: thou art. */
+const OLD_FORM_SHARE = 0.0003
 const BEGINNER_LEVEL = 2
 
 function formsAs(
@@ -152,7 +154,7 @@ export function formsOf(
       spelling,
       pos: entry.pos[0],
       role: entry.pos.includes('v') ? 'third' : baseRole(entry.pos[0]),
-      share: OTHER_FORM_SHARE,
+      share: headwords.has(spelling) ? OLD_FORM_SHARE : OTHER_FORM_SHARE,
       generated: false,
     }))
   // SCOWL has every true form of a beginner's word, and no furnitures.

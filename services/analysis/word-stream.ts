@@ -1,6 +1,5 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
-
 import type { Usage } from '@/services/grammar/usage'
 
 import type { LemmaTable } from './lemma-table'

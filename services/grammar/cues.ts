@@ -19,7 +19,7 @@ import {
 
 /**
  * A cue names two things about a word's place, such as the kinds before and
- * after it. dictionary/cues.txt says how far each speaks for each role.
+ * after it. dictionary/cues says how far each speaks for each role.
  */
 export const CUE_SLOTS = [
   'word',

@@ -99,5 +99,11 @@ export function readingsAt(stream: WordStream, position: number) {
   const usage = form.usage ?? describeUsage(form, stream.dictionary)
   return (usage.readings ??= usage.place
     ? stream.dictionary.readingsAt(usage.place)
-    : (guessRoles(form) ?? ['noun']).map((role) => ({rank: form.rank ?? 0, role, roleIndex: ROLES.indexOf(role), weight: 0, handicap: 0})))
+    : (guessRoles(form) ?? ['noun']).map((role) => ({
+        rank: form.rank ?? 0,
+        role,
+        roleIndex: ROLES.indexOf(role),
+        weight: 0,
+        handicap: 0,
+      })))
 }
