@@ -1,10 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 
 import { dictionary } from '@/services/dictionary/bundled'
-import { unpackCues } from '@/services/dictionary/cue-table'
 
-import { FITTED_CUES, formatCue, packCues, WRITTEN_CUES } from './cue-file'
-import { type Example, examplesIn } from './examples'
+import { FITTED_CUES, formatCue } from './cue-file'
+import { examplesIn } from './examples'
 import { fitWeights } from './regression'
 
 /** Or the commonest words would take all the time and teach nothing new. */
@@ -14,23 +13,6 @@ const [path] = process.argv.slice(2)
 if (!path) {
   console.error('Usage: cues TAGGED.jsonl (see docs/meanings.md)')
   process.exit(2)
-}
-
-const written = unpackCues(
-  packCues(readFileSync(WRITTEN_CUES, 'utf8'), dictionary.placeOf),
-)
-
-/** The fitted cues are what must be added to the written ones. */
-function withWrittenCues(example: Example): Example {
-  const rows = example.keys.flatMap((key) => written.rows.get(key) ?? [])
-  const readings = example.readings.map((reading) => ({
-    ...reading,
-    weight: rows.reduce(
-      (sum, row) => sum + written.weights[row + reading.roleIndex],
-      reading.weight,
-    ),
-  }))
-  return { ...example, readings }
 }
 
 const seen = new Map<string, number>()
@@ -49,7 +31,7 @@ for (const spelling of seen.keys())
 // The unlisted spellings share one place, and so have no cues of their own.
 spellings[0] = '?'
 
-const lines = fitWeights(examples.map(withWrittenCues))
+const lines = fitWeights(examples)
   .map(({ key, weights }) => formatCue(key, weights, spellings))
   .filter((line) => !line.startsWith('word=?'))
 writeFileSync(FITTED_CUES, `${lines.sort().join('\n')}\n`)

@@ -23,8 +23,8 @@ const PLAUSIBLE_SHARE = 0.03
 /** Or no neighbour could outweigh be, as in a human being. */
 const MOST_USES = 1500
 
-const MOST_TRUST_IN_WORDNET = 0.5
-const HALF_TRUST_AT = 10
+const MOST_TRUST_IN_WORDNET = 0.9
+const HALF_TRUST_AT = 40
 
 const AMERICAN_SPELLINGS: [RegExp, string][] = [
   [/our/, 'or'],

@@ -28,7 +28,9 @@ const isJapanese = (query: string) => /[\u3000-\u9fff]/.test(query)
 const lemmasOf = (query: string, dictionary: Dictionary) =>
   findWords(query, dictionary).flatMap(
     ({ spelling, rank }) =>
-      dictionary.readingsOf(spelling)?.map(({ rank }) => dictionary.lemmaAt(rank)) ??
+      dictionary
+        .readingsOf(spelling)
+        ?.map(({ rank }) => dictionary.lemmaAt(rank)) ??
       (rank === undefined ? spelling : dictionary.lemmaAt(rank)),
   )
 
