@@ -1,4 +1,3 @@
-verifyDepsBeforeRun: install
 ignoredBuiltDependencies:
   - '@swc/core'
   - esbuild
@@ -6,3 +5,6 @@ ignoredBuiltDependencies:
 # pdf.js draws pages with this; only text is read here.
 ignoredOptionalDependencies:
   - '@napi-rs/canvas'
+patchedDependencies:
+  pdfjs-dist: patches/pdfjs-dist.patch
+verifyDepsBeforeRun: install

@@ -1,6 +1,10 @@
 import { logError } from '@/services/error-log'
 import type { BookFile } from '@/services/import/book-file'
-import { listChapters, prepareBook } from '@/services/import/prepare-book'
+import {
+  contentOf,
+  measuresOf,
+  prepareBook,
+} from '@/services/import/prepare-book'
 import {
   Cancelled,
   type Checkpoint,
@@ -85,19 +89,11 @@ async function finishBook(
   if (!prepared.ok) return refused(prepared.failure)
 
   const { database, newId } = storage()
-  const {
-    text: { chapters, ...about },
-    analysis,
-  } = prepared.value
-  const content = {
-    chapters: listChapters(prepared.value, newId),
-    texts: chapters.map(({ text }) => text),
-    analysis,
-  }
+  const { text } = prepared.value
   await writeBookContent(
     database,
     draft.id,
-    content,
+    contentOf(prepared.value, newId),
     stage(checkpoint, PREPARING_SHARE, 1),
   )
   forgetContent(draft.id)
@@ -105,15 +101,17 @@ async function finishBook(
 
   const book: Book = {
     ...draft,
-    ...about,
+    ...measuresOf(prepared.value),
+    title: text.title,
+    author: text.author,
     status: 'ready',
-    totalTokens: analysis.totalTokens,
-    chapterCount: chapters.length,
   }
   const saved = await save(() =>
     commitBook(database, book.id, book, planArrival(book.id)),
   )
-  return saved.ok ? { phase: 'done', bookId: book.id } : refused(saved.failure)
+  return saved.ok
+    ? { phase: 'done', bookId: book.id, read: text, putBack: [] }
+    : refused(saved.failure)
 }
 
 const afterError = (error: unknown): ImportState =>

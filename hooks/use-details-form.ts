@@ -18,6 +18,7 @@ const tidy = (typed: BookDetails) => ({
 
 export function useDetailsForm(book: Book, onSaved: () => void) {
   const { id, title, author } = book
+  const [firstTitle] = useState(title)
   const [typed, setTyped] = useState<BookDetails>({ title, author })
   const [lookingUp, setLookingUp] = useState(false)
   /** The details on screen; a lookup's answer applies only to those it was asked for. */
@@ -37,7 +38,8 @@ export function useDetailsForm(book: Book, onSaved: () => void) {
   function edit(fields: Partial<BookDetails>) {
     const edited = { ...typed, ...fields }
     setTyped(edited)
-    if (edited.title.trim() !== '') void store(edited)
+    // Erasing a title letter by letter must not leave its first letter stored.
+    void store({ ...edited, title: edited.title.trim() || firstTitle })
   }
 
   return {

@@ -2,10 +2,15 @@ import { useEffect } from 'react'
 import { useStore } from 'zustand'
 
 import { importActions } from '@/controllers/import'
-import { importStore } from '@/controllers/stores/import.store'
+import {
+  type ImportState,
+  importStore,
+} from '@/controllers/stores/import.store'
 
 import { useShelvedBook } from './use-open-book'
 import { useStayingAwake } from './use-staying-awake'
+
+export type FinishedImport = Extract<ImportState, { phase: 'done' }>
 
 export function useImport() {
   const state = useStore(importStore)

@@ -24,6 +24,13 @@ function summarise(report: Report, target: number) {
     report.title,
     `${report.chapters.length} chapters, ${report.totalTokens} tokens`,
     `Coverage ${report.coverage.toFixed(1)}%, ${report.wordsToTarget} more words to ${target}%`,
+    ...report.sections.map(
+      ({ title, characters, isStory, reason }) =>
+        `${isStory ? 'story ' : 'matter'} ${`${characters}`.padStart(7)}  ${title || '(no heading)'}: ${reason}`,
+    ),
+    ...report.leftOut.map(
+      ({ title, words }) => `Left out: ${title}, ${words} words`,
+    ),
     ...report.keyWords
       .slice(0, KEY_WORDS_SHOWN)
       .map(

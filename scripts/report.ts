@@ -26,6 +26,7 @@ const REFUSALS = {
   drm: unreadable('drm'),
   password: unreadable('drm'),
   'no-text': unreadable('no-text'),
+  empty: unreadable('no-text'),
   'no-english': unreadable('no-text'),
   'too-many-words': TOO_LARGE,
   'file-too-large': TOO_LARGE,
@@ -92,6 +93,12 @@ export async function reportOn(
       tokenCount,
       text: text.chapters[index].text,
     })),
+    sections: text.layout.sections.map(({ title, size }, i) => ({
+      title,
+      characters: size,
+      ...text.layout.verdicts[i],
+    })),
+    leftOut: text.leftOut,
     lemmas: analysis.lemmas.map(({ lemma, countTotal }) => ({
       lemma,
       countTotal,

@@ -2,7 +2,9 @@ import { Redirect, router } from 'expo-router'
 
 import { ImportProgress } from '@/components/import/import-progress'
 import { ImportReport } from '@/components/import/import-report'
+import { LeftOutPieces } from '@/components/import/left-out-pieces'
 import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
@@ -11,7 +13,8 @@ import { importCopy } from '@/constants/copy/import'
 import { ROUTES } from '@/constants/routes'
 import { useBookPicker } from '@/hooks/use-book-picker'
 import { useDetailsForm } from '@/hooks/use-details-form'
-import { useImport } from '@/hooks/use-import'
+import { type FinishedImport, useImport } from '@/hooks/use-import'
+import { useImportReport } from '@/hooks/use-import-report'
 import type { Book } from '@/services/storage/records'
 import { goBack } from '@/utils/navigation.helpers'
 
@@ -19,7 +22,9 @@ const FRAME = { title: importCopy.title, onBack: goBack }
 
 const openBook = ({ id }: Book) => router.replace(ROUTES.book(id))
 
-function ImportedBook({ book }: { book: Book }) {
+function ImportedBook({ book, done }: { book: Book; done: FinishedImport }) {
+  const { read, putBack, moving } = done
+  const { namesake, move } = useImportReport(book)
   const form = useDetailsForm(book, () => openBook(book))
   return (
     <Screen
@@ -28,27 +33,38 @@ function ImportedBook({ book }: { book: Book }) {
       footer={
         <Button
           label={importCopy.save}
-          disabled={!form.valid}
+          disabled={!form.valid || moving !== undefined}
           onPress={form.save}
         />
       }>
-      <ImportReport book={book}>
-        <TextField
-          label={importCopy.titleField}
-          value={form.typed.title}
-          error={form.valid ? undefined : importCopy.titleMissing}
-          onChange={(title) => form.edit({ title })}
-        />
-        <TextField
-          label={importCopy.authorField}
-          value={form.typed.author ?? ''}
-          onChange={(author) => form.edit({ author })}
-        />
-        <Button
-          label={form.lookingUp ? importCopy.lookingUp : importCopy.lookUp}
-          tone='tinted'
-          disabled={!form.valid || form.lookingUp}
-          onPress={form.lookUp}
+      <ImportReport
+        book={book}
+        namesake={namesake}
+        pagesWithoutText={read.pagesWithoutText}>
+        <Card className='gap-4'>
+          <TextField
+            label={importCopy.titleField}
+            value={form.typed.title}
+            error={form.valid ? undefined : importCopy.titleMissing}
+            onChange={(title) => form.edit({ title })}
+          />
+          <TextField
+            label={importCopy.authorField}
+            value={form.typed.author ?? ''}
+            onChange={(author) => form.edit({ author })}
+          />
+          <Button
+            label={form.lookingUp ? importCopy.lookingUp : importCopy.lookUp}
+            tone='tinted'
+            disabled={!form.valid || form.lookingUp}
+            onPress={form.lookUp}
+          />
+        </Card>
+        <LeftOutPieces
+          pieces={read.leftOut}
+          putBack={putBack}
+          moving={moving}
+          onMove={move}
         />
       </ImportReport>
     </Screen>
@@ -77,7 +93,7 @@ export default function ImportScreen() {
       </Screen>
     )
   if (!book) return <Redirect href={ROUTES.library} />
-  if (state.phase === 'done') return <ImportedBook book={book} />
+  if (state.phase === 'done') return <ImportedBook book={book} done={state} />
   return (
     <Screen
       {...FRAME}

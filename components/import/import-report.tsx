@@ -4,16 +4,35 @@ import { View } from 'react-native'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { Body, Caption, SectionTitle, Title } from '@/components/ui/text'
+import { Caption, Label, Title } from '@/components/ui/text'
 import { bookCopy, unitOf } from '@/constants/copy/book'
 import { importCopy } from '@/constants/copy/import'
+import type { BookText } from '@/services/formats/book-text'
 import type { Book } from '@/services/storage/records'
 
-/** What was read and what was left out, around the form for the book's details. */
+type Props = PropsWithChildren<{
+  book: Book
+  /** A book on the shelf with the same title and author. */
+  namesake?: Book
+  pagesWithoutText: BookText['pagesWithoutText']
+}>
+
+function Warning({ title, body }: { title: string; body: string }) {
+  return (
+    <Card className='gap-1 bg-amber-100'>
+      <Label className='text-amber-900'>{title}</Label>
+      <Caption className='text-amber-900'>{body}</Caption>
+    </Card>
+  )
+}
+
+/** What was read and what to know about it, above the cards that follow. */
 export function ImportReport({
   book,
+  namesake,
+  pagesWithoutText,
   children,
-}: PropsWithChildren<{ book: Book }>) {
+}: Props) {
   return (
     <ScrollBody>
       <Card>
@@ -32,16 +51,22 @@ export function ImportReport({
         </View>
         {book.division === 'parts' && <Caption>{bookCopy.partsNote}</Caption>}
       </Card>
-      <Card className='gap-4'>{children}</Card>
-      {book.leftOut.length > 0 && (
-        <Card className='gap-2'>
-          <SectionTitle>{importCopy.leftOut}</SectionTitle>
-          <Body className='text-gray-900'>
-            {book.leftOut.map((label) => `・${label}`).join('\n')}
-          </Body>
-          <Caption>{importCopy.leftOutReason}</Caption>
-        </Card>
+      {namesake && (
+        <Warning
+          title={importCopy.namesake}
+          body={importCopy.namesakeBody(namesake.fileName)}
+        />
       )}
+      {pagesWithoutText && (
+        <Warning
+          title={importCopy.pagesWithoutText}
+          body={importCopy.pagesWithoutTextBody(
+            pagesWithoutText.count,
+            pagesWithoutText.of,
+          )}
+        />
+      )}
+      {children}
     </ScrollBody>
   )
 }

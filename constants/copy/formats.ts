@@ -3,8 +3,11 @@ export const formatsCopy = {
   frontMatter: '扉・前付け',
   backMatter: '巻末の案内',
   contents: '目次',
-  notes: '注',
-  gutenberg: 'Project Gutenberg の案内・ライセンス',
+  asides: {
+    note: '注',
+    japanese: '日本語の部分',
+    gutenberg: 'Project Gutenberg の案内・ライセンス',
+  },
   opening: '冒頭',
   untitledAt: (percent: number) => `見出しなし（${percent}%〜）`,
   partByPages: (part: number, first: number, last: number) =>

@@ -1,4 +1,5 @@
 import type { ImportFailure } from '@/controllers/stores/import.store'
+import type { LeftOutPiece } from '@/services/formats/book-text'
 import { MAX_FILE_BYTES, MAX_WORDS } from '@/services/formats/limits'
 import { formatCount } from '@/utils/format.helpers'
 
@@ -25,6 +26,10 @@ export const importCopy = {
     password: {
       title: UNREADABLE,
       body: 'パスワードで保護されています。パスワードなしで開けるファイルを選んでください。',
+    },
+    empty: {
+      title: UNREADABLE,
+      body: 'ファイルの中身が空です。本文が保存されているか確かめてから、選び直してください。',
     },
     'no-text': {
       title: UNREADABLE,
@@ -72,6 +77,26 @@ export const importCopy = {
   },
   leftOut: '本文から除いた部分',
   leftOutReason:
-    '目次や解説などは、ネタバレを避けるため単語にも例文にも使いません。',
+    '目次や解説などは、ネタバレを避けるため単語にも例文にも使いません。物語の一部が入っていたら、この画面で本文に戻せます。',
+  pieceLength: ({ words, japaneseCharacters }: LeftOutPiece) =>
+    words > 0
+      ? `${formatCount(words)}語`
+      : `${formatCount(japaneseCharacters)}字`,
+  putBack: '本文に戻す',
+  takeOut: '除く',
+  isPutBack: '本文に戻しました',
+  moving: '処理中…',
+  moveFailed: '変更できませんでした',
+  moveFailures: {
+    'write-failed': '端末の空き容量を確かめてください。',
+    'too-many-words': '取り込める語数の上限を超えます。',
+    'no-english': '英語でない部分が多くなりすぎます。',
+  } as Partial<Record<ImportFailure, string>>,
+  pagesWithoutText: '読み取れないページがあります',
+  pagesWithoutTextBody: (count: number, of: number) =>
+    `全${formatCount(of)}ページのうち${formatCount(count)}ページには、文字のデータがありません。画像になっている文章は、単語にも例文にも入りません。`,
+  namesake: '同じ題名の本が本棚にあります',
+  namesakeBody: (fileName: string) =>
+    `先に「${fileName}」から取り込まれています。今回の本は別の1冊として加えました。要らないほうは、本の画面から削除できます。`,
   save: '保存して開く',
 }

@@ -1,5 +1,9 @@
 import { dictionary } from '@/services/dictionary/bundled'
-import { listChapters, type PreparedBook } from '@/services/import/prepare-book'
+import {
+  contentOf,
+  measuresOf,
+  type PreparedBook,
+} from '@/services/import/prepare-book'
 import { uninterrupted } from '@/services/pacing'
 import { writeBookContent } from '@/services/storage/book-content'
 import { openDatabase } from '@/services/storage/database'
@@ -32,27 +36,20 @@ export async function fillLibrary(
   const put = <Value>(store: StoreName, key: string, value: Value) =>
     database.put({ store, key, value })
   const hoursAgo = (hours: number) => new Date(Date.now() - hours * HOUR_MS)
-  const { chapters, ...about } = prepared.text
 
   for (let i = 0; i < size.books; i++) {
     const id = `book-${i}`
-    const content = {
-      chapters: listChapters(prepared, () => `${Math.random()}`),
-      texts: chapters.map(({ text }) => text),
-      analysis: prepared.analysis,
-    }
+    const content = contentOf(prepared, () => `${Math.random()}`)
     await writeBookContent(database, id, content, uninterrupted)
     await put<Book>('books', id, {
-      ...about,
+      ...measuresOf(prepared),
       id,
-      title: `${about.title} ${i + 1}`,
+      title: `${prepared.text.title} ${i + 1}`,
       importedAt: hoursAgo(i).toISOString(),
       status: 'ready',
-      totalTokens: prepared.analysis.totalTokens,
       currentChapterIndex: 0,
       fileName: id,
       fingerprint: `${i}`,
-      chapterCount: chapters.length,
       names: [],
     })
   }

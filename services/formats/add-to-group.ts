@@ -8,3 +8,10 @@ export function addToGroup<Key, Item>(
   if (group) group.push(item)
   else groups.set(key, [item])
 }
+
+/** The items that share each key, in the order of the keys' first use. */
+export function groupBy<Item>(items: Item[], keyOf: (item: Item) => unknown) {
+  const groups = new Map<unknown, Item[]>()
+  for (const item of items) addToGroup(groups, keyOf(item), item)
+  return [...groups.values()]
+}

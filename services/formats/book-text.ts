@@ -1,3 +1,6 @@
+import type { Draft } from '@/services/formats/draft'
+import type { BookLayout } from '@/services/formats/structure/assemble-book'
+
 export type BookFormat = 'txt' | 'epub' | 'pdf'
 
 export type ChapterText = {
@@ -8,6 +11,17 @@ export type ChapterText = {
    * composed accents, and no ligatures, invisible characters or _emphasis_ marks.
    */
   text: string
+  /** Start and end offsets, in turn, of what the markup gives another language. */
+  foreignSpans?: number[]
+}
+
+/** Text that is not in the chapters. The reader can put it back, by its title. */
+export type LeftOutPiece = {
+  title: string
+  /** The English words that putting it back would add. */
+  words: number
+  japaneseCharacters: number
+  opening: string
 }
 
 /** The one shape that every format is read into. */
@@ -18,8 +32,10 @@ export type BookText = {
   chapters: ChapterText[]
   /** 'parts' when the book has no usable chapters and we cut it ourselves. */
   division: 'chapters' | 'parts'
-  /** Short labels of the front and back matter that was left out. */
-  leftOut: string[]
+  leftOut: LeftOutPiece[]
+  pagesWithoutText?: Draft['pagesWithoutText']
+  /** Each section and its verdict, from which the chapters can be bound again. */
+  layout: BookLayout
 }
 
 export type ReadFailure =
@@ -27,6 +43,7 @@ export type ReadFailure =
   | 'corrupt'
   | 'drm'
   | 'password'
+  | 'empty'
   | 'no-text'
   | 'no-english'
   | 'too-many-words'

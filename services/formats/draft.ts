@@ -1,8 +1,12 @@
 import type { Checkpoint } from '@/services/pacing'
 
+/** Text that is known to be no story wherever it stands. */
+export type Aside = 'note' | 'japanese' | 'gutenberg'
+
 /** A paragraph or a heading, as one tidy line. */
 export type Block = {
   text: string
+  aside?: Aside
   /** 1 to 6 where markup or type size says that this is a heading. */
   headingLevel?: number
   /** TXT: the blank lines above it. */
@@ -11,6 +15,8 @@ export type Block = {
   opensFile?: boolean
   /** EPUB: the markup calls this front or back matter. */
   isMatter?: boolean
+  /** EPUB: the phrases that the markup gives another language, in order. */
+  foreign?: string[]
   /** PDF: the page that it starts on. */
   page?: number
 }
@@ -25,8 +31,8 @@ export type Draft = {
   blocks: Block[]
   /** The file's own contents or bookmarks, in reading order. */
   outline: OutlineEntry[]
-  /** Whether the reader has taken footnotes out. */
-  hadNotes: boolean
+  /** PDF: given when many pages are pictures or blank. */
+  pagesWithoutText?: { count: number; of: number }
 }
 
 export type DraftReader = (

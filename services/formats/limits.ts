@@ -11,6 +11,9 @@ export const MAX_TEXT_BYTES = 48 * MB
 /** An EPUB's package and contents files, which are parsed in one step. */
 export const MAX_XML_BYTES = 4 * MB
 
+/** A larger style sheet is not read. */
+export const MAX_STYLE_BYTES = MB / 2
+
 export const MAX_ZIP_ENTRIES = 50_000
 
 /** Open elements in an EPUB's markup. Tags left unclosed count too. */
@@ -28,6 +31,9 @@ export const MAX_LINES = 2_000_000
 export const MAX_HEADINGS = 20_000
 
 export const MAX_PDF_PAGES = 10_000
+
+/** One page's contents or one font, inflated. Pictures are never inflated. */
+export const MAX_PDF_STREAM_BYTES = 32 * MB
 
 /** Runs of text on one page. A page that sets each letter alone has 5,000. */
 export const MAX_PAGE_PIECES = 50_000

@@ -21,6 +21,9 @@ export async function failureOf(file: File, name = 'book.txt') {
 export const titlesOf = ({ chapters }: BookText) =>
   chapters.map(({ title }) => title)
 
+export const leftOutOf = ({ leftOut }: BookText) =>
+  leftOut.map(({ title }) => title)
+
 export const textsOf = ({ chapters }: BookText) =>
   chapters.map(({ text }) => text)
 

@@ -59,8 +59,8 @@ it.each([
   ],
   ['empty.epub', 'corrupt', ''],
   ['error-message.pdf', 'corrupt', 'Not found'],
-  ['empty.txt', 'no-text', ''],
-  ['blank.txt', 'no-text', ' \r\n\r\n* * *\r\n'],
+  ['empty.txt', 'empty', ''],
+  ['blank.txt', 'empty', ' \r\n\r\n* * *\r\n'],
   [
     'comic.epub',
     'no-text',

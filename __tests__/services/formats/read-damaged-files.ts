@@ -89,7 +89,7 @@ async function checkDamage() {
   )
 }
 
-/** `readBook` reports its own bugs as 'corrupt', so sound files must never be refused. */
+/** Sound files are never refused, whatever their headings. */
 async function checkJumbledHeadings() {
   const heading = fc.constantFrom(
     ...'Chapter 1|Chapter 2|CHAPTER III. The Sea|Part One|Part Two|I|II|1. The Mill|2|The Mill|The Ford|Contents|Introduction|Copyright|Notes|Prologue|Epilogue|THE END'.split(

@@ -1,4 +1,5 @@
 import {
+  leftOutOf,
   paragraphs,
   prose,
   read,
@@ -133,11 +134,8 @@ describe.each([
       titled.map((title, i) => `${title} . . . . ${i + 1}0`).join('\n'),
     ],
   ])('leaves out a contents list %s', async (_, list) => {
-    const { leftOut } = await expectChapters(
-      paragraphs(list, bookOf(titled)),
-      titled,
-    )
-    expect(leftOut).toEqual([expect.stringMatching(/^(contents|目次)$/i)])
+    const book = await expectChapters(paragraphs(list, bookOf(titled)), titled)
+    expect(book.layout.verdicts[0].isStory).toBe(false)
   })
 
   it('leaves out a contents list that ends with "Chapter the Last"', () => {
@@ -170,7 +168,7 @@ describe.each([
 
   it('leaves out front and back matter, and lists it', async () => {
     const essay = prose('murderer', length)
-    const { leftOut } = await expectChapters(
+    const book = await expectChapters(
       paragraphs(
         'THE MILL',
         'by Ann Pell',
@@ -187,7 +185,7 @@ describe.each([
       ),
       titled,
     )
-    expect(leftOut).toEqual([
+    expect(leftOutOf(book)).toEqual([
       '扉・前付け',
       'Introduction',
       'PREFACE TO THE SECOND EDITION',
@@ -222,7 +220,7 @@ describe.each([
     expect(book).toMatchObject({
       title: 'The Mill',
       author: 'Ann Pell',
-      leftOut: ['Project Gutenberg の案内・ライセンス'],
+      leftOut: [{ title: 'Project Gutenberg の案内・ライセンス' }],
     })
   })
 })
@@ -461,7 +459,7 @@ describe('without headings', () => {
   })
 
   it('makes one part of a short text, under the name of its file', async () => {
-    expect(await read(sentence('miller'), 'The Mill.TXT')).toEqual({
+    expect(await read(sentence('miller'), 'The Mill.TXT')).toMatchObject({
       format: 'txt',
       title: 'The Mill',
       division: 'parts',

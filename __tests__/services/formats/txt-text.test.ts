@@ -106,7 +106,7 @@ it.each([
 ])('leaves out the note in %j', async (text) => {
   expect(await read(text)).toMatchObject({
     chapters: [{ text: 'He said adieu.' }],
-    leftOut: ['注'],
+    leftOut: [{ title: '注', opening: expect.stringContaining('Goodbye.') }],
   })
 })
 

@@ -6,7 +6,7 @@ import {
   type ZipEntry,
 } from '@/services/formats/epub/zip-directory'
 import { MAX_XML_BYTES } from '@/services/formats/limits'
-import { Refusal } from '@/services/formats/refusal'
+import { parsing, Refusal } from '@/services/formats/refusal'
 import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
 /** Finds an entry by its path, or by a link to it from the file at `base`. */
@@ -15,7 +15,7 @@ export type Archive = (href: string, base?: string) => ZipEntry | undefined
 const PACKED_BYTES_PER_STEP = 32 * 1024
 
 export function openArchive(bytes: Uint8Array): Archive {
-  const entries = readZipDirectory(bytes)
+  const entries = parsing(() => readZipDirectory(bytes))
   const exact = new Map(entries.map((entry) => [entry.name, entry]))
   const loose = new Map(entries.map((entry) => [loosely(entry.name), entry]))
   // Zipping a book's folder puts everything one level down.
@@ -71,7 +71,7 @@ export function readXmlEntry(entry: ZipEntry, checkpoint: Checkpoint) {
 async function inflate({ packed, size }: ZipEntry, checkpoint: Checkpoint) {
   // The limits rely on the declared size, so an entry may not outgrow it.
   if (packed.length <= PACKED_BYTES_PER_STEP)
-    return inflateSync(packed, { out: new Uint8Array(size + 1) })
+    return parsing(() => inflateSync(packed, { out: new Uint8Array(size + 1) }))
   const bytes = new Uint8Array(size)
   let length = 0
   const inflater = new Inflate((chunk) => {
@@ -80,7 +80,9 @@ async function inflate({ packed, size }: ZipEntry, checkpoint: Checkpoint) {
     length += chunk.length
   })
   await inSlices(packed.length, PACKED_BYTES_PER_STEP, checkpoint, (from, to) =>
-    inflater.push(packed.subarray(from, to), to === packed.length),
+    parsing(() =>
+      inflater.push(packed.subarray(from, to), to === packed.length),
+    ),
   )
   return bytes.subarray(0, length)
 }

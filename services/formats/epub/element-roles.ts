@@ -1,11 +1,13 @@
+import { hidesText } from '@/services/formats/epub/style-sheet'
 import { remembered } from '@/services/formats/remembered'
 
 /** What an element means for the text inside it. */
 export type Role =
   /** Not part of the book's text: styles, ruby, page numbers, captions. */
   | 'skipped'
-  /** A note, which is skipped and reported. */
   | 'note'
+  /** A note by its class name alone, which converters also give to story. */
+  | 'note-like'
   /** A heading's companion, such as a subtitle. */
   | 'heading'
   | 'matter'
@@ -49,7 +51,7 @@ const CLASSES: [Role, RegExp][] = [
       '(?:x-ebookmaker-)?page-?(?:num|no|number) lnum line-?(?:num|number) fnanchor noteref footnote-?(?:ref|link) caption sidenote',
     ),
   ],
-  ['note', anyWord('footnotes? tnote transnote')],
+  ['note-like', anyWord('footnotes? tnote transnote')],
 ]
 
 const lookUpIn = (table: [Role, RegExp][]) =>
@@ -64,7 +66,7 @@ export function roleOf(
   if (SKIPPED_TAGS.has(tag) || attributes.hidden !== undefined) return 'skipped'
   if (tag === 'hgroup') return 'heading'
   const { style, class: className } = attributes
-  if (style && /display:\s*none/.test(style)) return 'skipped'
+  if (style && hidesText(style)) return 'skipped'
   const type = attributes['epub:type'] ?? attributes.role
   return (
     (type ? typeRole(type) : undefined) ??

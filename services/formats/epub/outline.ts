@@ -13,9 +13,12 @@ import type { EpubPackage } from '@/services/formats/epub/package'
 import type { ZipEntry } from '@/services/formats/epub/zip-directory'
 import { inSteps } from '@/services/formats/in-steps'
 import { MAX_HEADINGS } from '@/services/formats/limits'
+import { inReadingOrder } from '@/services/formats/reading-order'
 import { Refusal } from '@/services/formats/refusal'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
-import { inReadingOrder } from '@/services/formats/structure/reading-order'
+import {
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 import { tidy } from '@/services/formats/text/tidy'
 import type { Checkpoint } from '@/services/pacing'
 
@@ -51,7 +54,8 @@ export async function readOutline(
       const entry = path ? archive(path, file.name) : file
       const label = tidy(title)
       if (GENERATED_LABEL.test(label)) return
-      if (!entry && parseNumberedHeading(label)) missingChapters++
+      if (!entry && isPlainlyNumbered(parseNumberedHeading(label)))
+        missingChapters++
       const place = entry && places.get(entry)
       if (!place) return
       const anchor =

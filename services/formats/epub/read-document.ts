@@ -1,21 +1,30 @@
 import { Parser } from 'htmlparser2'
 
 import type { BlockList } from '@/services/formats/block-list'
+import type { Block } from '@/services/formats/draft'
 import {
   BLOCK_TAGS,
   type Role,
   roleOf,
 } from '@/services/formats/epub/element-roles'
+import {
+  isHiddenBy,
+  type StyleSheet,
+} from '@/services/formats/epub/style-sheet'
 import { MAX_MARKUP_DEPTH } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
 import { namesHeading } from '@/services/formats/structure/named-heading'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import {
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 import {
   cutLongParagraph,
   MAX_PARAGRAPH_LENGTH,
 } from '@/services/formats/text/long-paragraph'
 import {
   endsSentence,
+  hasWords,
   isInitial,
   startsLowerCase,
 } from '@/services/formats/text/shape'
@@ -25,7 +34,11 @@ import { type Checkpoint, inSlices } from '@/services/pacing'
 /** What holds for the text inside an element. */
 type Scope = {
   isSkipped?: boolean
+  isInnerNote?: boolean
+  note?: 'note' | 'note-like'
   isMatter?: boolean
+  /** Set where an element's language is not English. */
+  isForeign?: boolean
   isPreformatted?: boolean
   headingLevel?: number
 }
@@ -39,15 +52,20 @@ const BLANK_LINE = /\n[ \t\r]*\n/
 export async function readDocument(
   markup: string,
   { blocks, add }: BlockList,
+  sheet: StyleSheet,
   checkpoint: Checkpoint,
 ) {
   const anchors = new Map<string, number>()
-  let hadNotes = false
+  const noteLike: Block[] = []
+  let noteMarks = 0
   const outer: Scope[] = []
   let scope: Scope = {}
   let text = ''
   /** Where the open superscript or link began, in case it is a note mark. */
   let markStart = -1
+  /** The text of a note that stands inside the open paragraph. */
+  let innerNote = ''
+  let foreign: string[] = []
   let dropCap = ''
   let drawnHeading = ''
 
@@ -56,11 +74,14 @@ export async function readDocument(
     text = drawnHeading = ''
     markStart = -1
     if (raw !== '') addBlock(raw)
+    if (innerNote !== '') add({ text: tidy(innerNote), aside: 'note' })
+    innerNote = ''
+    foreign = []
   }
 
   function addBlock(raw: string) {
     const line = tidy(raw)
-    const { headingLevel, isMatter } = scope
+    const { headingLevel, isMatter, note } = scope
     const previous = blocks[blocks.length - 1]
     // A drop cap in a box of its own leaves the paragraph starting mid-word.
     if (
@@ -71,13 +92,18 @@ export async function readDocument(
       startsLowerCase(line)
     )
       previous.text += line
-    else
-      add({
+    else {
+      const block: Block = {
         text:
           dropCap && /^(?:[a-z]|[A-Z]+\b)/.test(line) ? dropCap + line : line,
+        aside: note && 'note',
         headingLevel,
         isMatter,
-      })
+      }
+      if (foreign.length > 0) block.foreign = foreign.map(tidy).filter(hasWords)
+      if (note === 'note-like') noteLike.push(block)
+      add(block)
+    }
     dropCap = ''
   }
 
@@ -87,10 +113,18 @@ export async function readDocument(
     else if (isInitial(alt)) dropCap = alt
   }
 
+  /** A page mark may hold the space between two words, and a pictured initial its letter. */
+  function keepOfSkipped(piece: string) {
+    if (text.trim() === '' && isInitial(piece)) dropCap = piece
+    else if (/^\s|\s$/.test(piece)) text += ' '
+  }
+
   function enter(tag: string, role: Role | undefined): Scope {
-    if (role === 'note') hadNotes = true
-    if (role === 'skipped' || role === 'note')
-      return { ...scope, isSkipped: true }
+    if (role === 'skipped') return { ...scope, isSkipped: true }
+    if (role === 'note' || role === 'note-like')
+      return BLOCK_TAGS.has(tag)
+        ? { ...scope, note: role }
+        : { ...scope, isInnerNote: true }
     if (role === 'matter' || role === 'story')
       return BLOCK_TAGS.has(tag)
         ? { ...scope, isMatter: role === 'matter' }
@@ -122,10 +156,24 @@ export async function readDocument(
 
         const id = attributes.id ?? attributes.name
         if (id !== undefined && !anchors.has(id)) anchors.set(id, blocks.length)
-        if (!scope.isSkipped) scope = enter(tag, roleOf(tag, attributes))
+        if (scope.isSkipped) return
+        if (
+          tag === 'a' &&
+          /noteref|fnanchor/.test(Object.values(attributes).join())
+        )
+          noteMarks++
+        // A heading may be hidden only to show a picture of it.
+        const isHidden =
+          !/^h\d$/.test(tag) && isHiddenBy(sheet, tag, attributes)
+        scope = enter(tag, isHidden ? 'skipped' : roleOf(tag, attributes))
+        const language = attributes['xml:lang'] ?? attributes.lang
+        if (language && tag !== 'html' && tag !== 'body')
+          scope = { ...scope, isForeign: !/^en/i.test(language) }
       },
       ontext(piece) {
-        if (scope.isSkipped) return
+        if (scope.isSkipped) return keepOfSkipped(piece)
+        if (scope.isInnerNote) return void (innerNote += piece)
+        if (scope.isForeign) foreign.push(piece)
         if (!scope.isPreformatted) text += piece
         else
           piece.split(BLANK_LINE).forEach((paragraph, i) => {
@@ -147,8 +195,10 @@ export async function readDocument(
             before.trim() !== '' &&
             !scope.headingLevel &&
             NOTE_MARK.test(text.slice(markStart))
-          )
-            text = before
+          ) {
+            text = before + (/\s/.test(text.slice(markStart)) ? ' ' : '')
+            noteMarks++
+          }
           markStart = -1
         }
         scope = outer.pop() ?? {}
@@ -166,11 +216,11 @@ export async function readDocument(
   )
   parser.end()
   endBlock()
-  return { anchors, hadNotes }
+  return { anchors, noteLike, noteMarks }
 }
 
 /** Some books have no paragraphs but line breaks; verse has them mid-sentence. */
 function breaksParagraph(text: string): boolean {
   const line = text.trim()
-  return endsSentence(line) || parseNumberedHeading(line) !== undefined
+  return endsSentence(line) || isPlainlyNumbered(parseNumberedHeading(line))
 }

@@ -4,13 +4,19 @@ import { openArchive, readEntry } from '@/services/formats/epub/archive'
 import { refuseEncrypted, refuseScrambled } from '@/services/formats/epub/drm'
 import { type Place, readOutline } from '@/services/formats/epub/outline'
 import { readPackage } from '@/services/formats/epub/package'
+import { joinPrintedLines } from '@/services/formats/epub/printed-lines'
 import { readDocument } from '@/services/formats/epub/read-document'
+import { createSheetReader } from '@/services/formats/epub/style-sheet'
 import type { ZipEntry } from '@/services/formats/epub/zip-directory'
 import { MAX_TEXT_BYTES } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { sum } from '@/services/formats/structure/measure'
+import { sizeOf, sum } from '@/services/formats/structure/measure'
 import { startsLowerCase } from '@/services/formats/text/shape'
 import { stage } from '@/services/pacing'
+
+const PARAGRAPHS_PER_NOTE = 3
+/** A transcriber's few remarks need no mark. */
+const UNREFERENCED_NOTES = 3
 
 /** A book made from a scan has a file for each page, and pages start mid-sentence. */
 const arePages = (firstBlocks: Block[]) =>
@@ -24,11 +30,13 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
   const totalBytes = sum(epub.spine.map(({ entry }) => entry.size))
   if (totalBytes > MAX_TEXT_BYTES) throw new Refusal('file-too-large')
 
+  const styleSheetsOf = createSheetReader(archive)
   const list = createBlockList()
   const { blocks } = list
   const places = new Map<ZipEntry, Place>()
   const firstBlocks: Block[] = []
-  let hadNotes = false
+  const noteLike: Block[][] = []
+  let noteMarks = 0
   let bytesRead = 0
   for (const { entry, isAside } of epub.spine) {
     if (places.has(entry)) continue
@@ -42,23 +50,48 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
     const document = await readDocument(
       markup,
       list,
+      await styleSheetsOf(
+        markup,
+        entry,
+        stage(checkpoint, share(0.5), share(0.5)),
+      ),
       stage(checkpoint, share(0.5), share(1)),
     )
     bytesRead += entry.size
 
     places.set(entry, { start, anchors: document.anchors })
-    hadNotes ||= document.hadNotes
+    noteLike.push(document.noteLike)
+    noteMarks += document.noteMarks
     if (blocks[start]) firstBlocks.push(blocks[start])
     if (isAside) for (const block of blocks.slice(start)) block.isMatter = true
   }
   if (!arePages(firstBlocks))
     for (const block of firstBlocks) block.opensFile = true
 
-  return {
-    title: epub.title,
-    author: epub.author,
-    blocks,
-    outline: await readOutline(archive, epub, places, stage(checkpoint, 1, 1)),
-    hadNotes,
-  }
+  keepUnreferenced(noteLike.flat(), noteMarks)
+  ignoreWrongLanguage(blocks)
+
+  const done = stage(checkpoint, 1, 1)
+  const outline = await readOutline(archive, epub, places, done)
+  return joinPrintedLines(
+    { title: epub.title, author: epub.author, blocks, outline },
+    done,
+  )
+}
+
+/** Far more note-like text than marks that could refer to it is story, such as stage directions. */
+function keepUnreferenced(noteLike: Block[], noteMarks: number) {
+  const unmarked = noteLike.filter(({ text }) => !/^\d|transcriber/i.test(text))
+  if (unmarked.length > noteMarks * PARAGRAPHS_PER_NOTE + UNREFERENCED_NOTES)
+    for (const block of unmarked) block.aside = undefined
+}
+
+/** Converters give the whole text the language of the computer that they ran on. */
+function ignoreWrongLanguage(blocks: Block[]) {
+  const marked = blocks.filter(({ foreign }) => foreign)
+  if (
+    sum(marked.map(({ foreign = [] }) => foreign.join('').length)) >
+    sizeOf(blocks) / 2
+  )
+    for (const block of marked) block.foreign = undefined
 }

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser'
 
 import { MAX_OUTLINE_DEPTH } from '@/services/formats/limits'
+import { parsing } from '@/services/formats/refusal'
 
 /** Children are arrays under their tag name; attributes start with "@". */
 export type XmlNode = { [key: string]: XmlNode[] | string | undefined }
@@ -17,7 +18,8 @@ const parser = new XMLParser({
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 })
 
-export const parseXml = (xml: string): XmlNode => parser.parse(xml)
+export const parseXml = (xml: string): XmlNode =>
+  parsing(() => parser.parse(xml))
 
 export function childrenOf(node: XmlNode | undefined, tag: string): XmlNode[] {
   const children = node?.[tag]

@@ -1,9 +1,10 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist'
 
+import { logError } from '@/services/error-log'
 import type { Block } from '@/services/formats/draft'
 import { MAX_HEADINGS, MAX_OUTLINE_DEPTH } from '@/services/formats/limits'
 import type { Line } from '@/services/formats/pdf/lines'
-import { Refusal } from '@/services/formats/refusal'
+import { Refusal, refuseAsDamaged } from '@/services/formats/refusal'
 import {
   isChapterHeading,
   parseNumberedHeading,
@@ -39,13 +40,15 @@ export async function readBookmarks(
         throw new Refusal('file-too-large')
       await checkpoint(0)
       // A dangling bookmark costs a chapter break, not the book.
-      const target = await locate(document, dest).catch(() => undefined)
+      const target = await locate(document, dest).catch((error: unknown) =>
+        logError('follow a bookmark', error),
+      )
       if (target && !NOT_A_HEADING.test(title.trim()))
         bookmarks.push({ title: tidy(title), depth, ...target })
       await visit(items, depth + 1)
     }
   }
-  await visit((await document.getOutline()) ?? [], 0)
+  await visit((await document.getOutline().catch(refuseAsDamaged)) ?? [], 0)
   return bookmarks
 }
 

@@ -1,15 +1,24 @@
 import type { Line } from '@/services/formats/pdf/lines'
 import { isSmallType, type Typography } from '@/services/formats/pdf/typography'
 
-const NOTE_OPENING =
-  /^(?:\d{1,3}(?!st|nd|rd|th)\.?|[*†‡]{1,2}) ?['"‘“(]?[A-Za-z]/
+const NOTE_OPENING = /^(\d{1,3}(?!st|nd|rd|th)|[*†‡]{1,2})\.? ?['"‘“(]?[A-Za-z]/
+/** A mark that is not raised, as in "home.1" or "home[1]". */
+const MARK_IN_TEXT = /[a-z][.,;:!?'"’”]*[[(]?(\d{1,3}|[*†‡]{1,2})/g
 
-/** Cuts off small type that ends a page and opens with a note's mark. */
-export function withoutFootnotes(page: Line[], body: Typography): Line[] {
-  let start = page.length
-  while (start > 0 && isSmallType(page[start - 1], body)) start--
-  const mark = page.findIndex(
-    ({ text }, i) => i >= start && NOTE_OPENING.test(text),
+const marksOf = ({ text, marks = [] }: Line) => [
+  ...marks,
+  ...Array.from(text.matchAll(MARK_IN_TEXT), ([, mark]) => mark),
+]
+
+/** Where a page's notes begin: small type at its end that a mark above refers to. */
+export function startOfFootnotes(page: Line[], body: Typography): number {
+  let small = page.length
+  while (small > 0 && isSmallType(page[small - 1], body)) small--
+  if (small === page.length) return small
+  const marks = page.slice(0, small).flatMap(marksOf)
+  const start = page.findIndex(
+    ({ text }, i) =>
+      i >= small && marks.includes(NOTE_OPENING.exec(text)?.[1] ?? '-'),
   )
-  return start > 0 && mark > 0 ? page.slice(0, mark) : page
+  return start < 0 ? page.length : start
 }

@@ -12,6 +12,8 @@ export type Line = {
   page: number
   /** A large initial printed beside this line. */
   dropCap?: string
+  /** The raised marks that refer from this line to notes. */
+  marks?: string[]
 }
 
 const NOTE_MARK = /^[\d*†‡,]{1,5}$/
@@ -55,9 +57,11 @@ export function toLines(items: TextItem[], page: number): Line[] {
         y - line.y > line.size * SUPERSCRIPT_RISE &&
         NOTE_MARK.test(str)
       // Bold is sometimes faked by printing the same text twice.
-      const isOverprint =
-        left < line.right - size / 2 && line.text.endsWith(str)
-      if (!isNoteMark && !isOverprint) {
+      const repeated =
+        left < line.right - size / 4 ? overlapOf(line.text, str) : 0
+      if (isNoteMark) line.marks = [...(line.marks ?? []), ...str.split(',')]
+      else if (repeated > 0) line.text += str.slice(repeated)
+      else {
         const isApart = pendingSpace || left - line.right > size * WORD_GAP
         if (str.length > line.text.length) Object.assign(line, { size, y })
         line.text += isApart ? ` ${str}` : str
@@ -67,6 +71,13 @@ export function toLines(items: TextItem[], page: number): Line[] {
     pendingSpace = false
   }
   return lines
+}
+
+/** How many of `next`'s first characters `text` ends with. */
+function overlapOf(text: string, next: string): number {
+  let length = Math.min(text.length, next.length)
+  while (length > 0 && !text.endsWith(next.slice(0, length))) length--
+  return length
 }
 
 const isDropCap = (initial: Line, next: Line) =>

@@ -1,8 +1,10 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist'
 
+import { MAX_PDF_STREAM_BYTES } from '@/services/formats/limits'
+import { BundledCharacterMaps } from '@/services/formats/pdf/character-maps'
 import { createInProcessPort } from '@/services/formats/pdf/in-process-port'
 import { loadPdfjs } from '@/services/formats/pdf/load-pdfjs'
-import { Refusal } from '@/services/formats/refusal'
+import { Refusal, refuseAsDamaged } from '@/services/formats/refusal'
 
 export async function withPdf<Result>(
   bytes: Uint8Array,
@@ -24,9 +26,19 @@ export async function withPdf<Result>(
     disableFontFace: true,
     useSystemFonts: false,
     useWorkerFetch: false,
+    CMapReaderFactory: BundledCharacterMaps,
+  })
+  // pdf.js skips a stream that fails, so the refusal has to go round it.
+  const tooLarge = new Promise<never>((_, refuse) => {
+    worker.WorkerMessageHandler.onInflate = (length) => {
+      if (length <= MAX_PDF_STREAM_BYTES) return
+      const refusal = new Refusal('file-too-large')
+      refuse(refusal)
+      throw refusal
+    }
   })
   try {
-    return await read(await task.promise.catch(refuseLocked))
+    return await Promise.race([tooLarge, task.promise.then(read, refuseLocked)])
   } finally {
     await task.destroy()
   }
@@ -34,6 +46,9 @@ export async function withPdf<Result>(
 
 function refuseLocked(error: Error): never {
   if (error.name !== 'PasswordException' && !/encrypt/i.test(error.message))
-    throw error
-  throw new Refusal(error.name === 'PasswordException' ? 'password' : 'drm')
+    refuseAsDamaged(error)
+  throw new Refusal(
+    error.name === 'PasswordException' ? 'password' : 'drm',
+    error,
+  )
 }

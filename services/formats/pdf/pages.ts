@@ -7,7 +7,7 @@ import {
   MAX_PDF_PAGES,
 } from '@/services/formats/limits'
 import { type Line, toLines } from '@/services/formats/pdf/lines'
-import { Refusal } from '@/services/formats/refusal'
+import { Refusal, refuseAsDamaged } from '@/services/formats/refusal'
 import type { Checkpoint } from '@/services/pacing'
 
 /** Each page's lines. The text is streamed, so that a dense page can be cancelled too. */
@@ -19,13 +19,13 @@ export async function readPages(
   const pages: Line[][] = []
   let characters = 0
   for (let number = 1; number <= document.numPages; number++) {
-    const page = await document.getPage(number)
+    const page = await document.getPage(number).catch(refuseAsDamaged)
     const stream: ReadableStream<TextContent> = page.streamTextContent()
     const reader = stream.getReader()
     const items: TextItem[] = []
     for (;;) {
       await checkpoint((number - 1) / document.numPages)
-      const { value } = await reader.read()
+      const { value } = await reader.read().catch(refuseAsDamaged)
       if (!value) break
       for (const item of value.items) {
         if (!('str' in item) || item.str === '') continue

@@ -5,9 +5,13 @@ import {
   type Typography,
 } from '@/services/formats/pdf/typography'
 import { namesHeading } from '@/services/formats/structure/named-heading'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import {
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 import {
   endsSentence,
+  endsWithAbbreviation,
   hasWords,
   isProse,
   looksLikeTitle,
@@ -35,12 +39,15 @@ const PARAGRAPH_GAP = 1.3
 const FULL_PAGE_LINES = 12
 const SHORT_LINE_ROOM = 12
 const MAX_PARAGRAPH_LINES = 300
-const ABBREVIATION = /\b(?:Mrs?|Ms|Dr|St|[A-HJ-Z])\.$/
 const CONTENTS_ENTRY = /\. ?\. ?\. ?\d+$/
 
-/** Joins lines into paragraphs, across pages. Each of `breaks` starts a block. */
+/**
+ * Joins lines into paragraphs, across pages. Each of `breaks` starts a block,
+ * and a page's notes follow the paragraph that is open at its foot.
+ */
 export async function toParagraphs(
   pages: Line[][],
+  footnotes: Line[][],
   breaks: Set<Line | undefined>,
   typography: Typography,
   joinLines: LineJoiner,
@@ -49,11 +56,14 @@ export async function toParagraphs(
   const { blocks, add } = createBlockList()
   const blockAt = new Map<Line | undefined, number>()
   let open: Placed[] = []
+  let notes: Line[] = []
   const close = () => {
     if (open.length === 0) return
     const { page, headingLevel } = open[0]
     add({ text: tidy(joinLines(open)), page, headingLevel })
+    add({ text: tidy(joinLines(notes)), page, aside: 'note' })
     open = []
+    notes = []
   }
 
   for (const [index, page] of pages.entries()) {
@@ -71,6 +81,7 @@ export async function toParagraphs(
       if (isBreak) blockAt.set(page[i], blocks.length)
       open.push(line)
     })
+    notes.push(...footnotes[index])
   }
   close()
   return { blocks, blockAt }
@@ -129,7 +140,7 @@ function startsParagraph(
       Math.abs(line.size - previous.size) < 1 &&
       drop > 0 &&
       drop < line.size * 1.6 &&
-      !parseNumberedHeading(line.text)
+      !isPlainlyNumbered(parseNumberedHeading(line.text))
     return !isSameHeading
   }
   if (line.dropCap) return true
@@ -138,10 +149,7 @@ function startsParagraph(
     return (
       isApart && endsSentence(previous.text) && previous.room > SHORT_LINE_ROOM
     )
-  if (
-    endsSentence(previous.text) &&
-    !ABBREVIATION.test(previous.text.slice(-5))
-  ) {
+  if (endsSentence(previous.text) && !endsWithAbbreviation(previous.text)) {
     const firstWord = line.text.split(' ', 1)[0]
     if (isApart || line.isIndented || previous.room > firstWord.length + 4)
       return true

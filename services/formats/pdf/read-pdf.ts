@@ -7,19 +7,21 @@ import {
   readBookmarks,
   withNumber,
 } from '@/services/formats/pdf/bookmarks'
-import { withoutFootnotes } from '@/services/formats/pdf/footnotes'
+import { startOfFootnotes } from '@/services/formats/pdf/footnotes'
 import { withPdf } from '@/services/formats/pdf/open-pdf'
 import { findFurniture } from '@/services/formats/pdf/page-furniture'
 import { readPages } from '@/services/formats/pdf/pages'
 import { toParagraphs } from '@/services/formats/pdf/paragraphs'
 import { measureTypography } from '@/services/formats/pdf/typography'
-import { Refusal } from '@/services/formats/refusal'
-import { inReadingOrder } from '@/services/formats/structure/reading-order'
+import { inReadingOrder } from '@/services/formats/reading-order'
+import { Refusal, refuseAsDamaged } from '@/services/formats/refusal'
 import { learnSpelling } from '@/services/formats/text/word-breaks'
 import { stage } from '@/services/pacing'
 
 /** A scan may still have text on its title page or in a stamp. */
 const MIN_SHARE_OF_PAGES_WITH_TEXT = 0.15
+/** Covers, plates and blank pages leave more than this. */
+const USUAL_SHARE_OF_PAGES_WITH_TEXT = 0.8
 
 export const readPdf: DraftReader = async (bytes, checkpoint) => {
   const { printed, bookmarks, metadata } = await withPdf(
@@ -40,11 +42,11 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
   const withNotes = printed.map((page) =>
     page.filter((line) => !furniture.has(line)),
   )
-  const pages = withNotes.map((page) => withoutFootnotes(page, typography))
-  if (
-    pages.filter((page) => page.length > 0).length <
-    pages.length * MIN_SHARE_OF_PAGES_WITH_TEXT
+  const pages = withNotes.map((page) =>
+    page.slice(0, startOfFootnotes(page, typography)),
   )
+  const withText = pages.filter((page) => page.length > 0).length
+  if (withText < pages.length * MIN_SHARE_OF_PAGES_WITH_TEXT)
     throw new Refusal('no-text')
 
   const joinLines = await learnSpelling(
@@ -54,6 +56,7 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
   const targets = bookmarks.map((bookmark) => lineAt(bookmark, pages))
   const { blocks, blockAt } = await toParagraphs(
     pages,
+    withNotes.map((page, i) => page.slice(pages[i].length)),
     new Set(targets),
     typography,
     joinLines,
@@ -69,13 +72,15 @@ export const readPdf: DraftReader = async (bytes, checkpoint) => {
     ...metadata,
     blocks,
     outline: inReadingOrder(outline),
-    hadNotes: pages.some((page, i) => page !== withNotes[i]),
+    ...(withText < pages.length * USUAL_SHARE_OF_PAGES_WITH_TEXT && {
+      pagesWithoutText: { count: pages.length - withText, of: pages.length },
+    }),
   }
 }
 
 async function readMetadata(document: PDFDocumentProxy) {
   const info: { Title?: unknown; Author?: unknown } = (
-    await document.getMetadata()
+    await document.getMetadata().catch(refuseAsDamaged)
   ).info
   return { title: statedValue(info.Title), author: statedValue(info.Author) }
 }

@@ -1,66 +1,176 @@
-import { formatsCopy } from '@/constants/copy/formats'
-import type { BookFormat, BookText } from '@/services/formats/book-text'
+import { groupBy } from '@/services/formats/add-to-group'
+import type {
+  BookText,
+  ChapterText,
+  LeftOutPiece,
+} from '@/services/formats/book-text'
 import type { Draft } from '@/services/formats/draft'
+import { inSteps } from '@/services/formats/in-steps'
+import { MAX_WORDS } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { gatherChapters } from '@/services/formats/structure/chapters'
-import { chooseOutline } from '@/services/formats/structure/choose-outline'
-import { findStory } from '@/services/formats/structure/find-story'
-import { withoutGutenbergWrapper } from '@/services/formats/structure/gutenberg'
-import { measureBlocks } from '@/services/formats/structure/measure'
-import { cutIntoParts } from '@/services/formats/structure/parts'
 import {
-  refuseOtherScripts,
-  refuseTooLong,
-} from '@/services/formats/structure/refuse-unfit'
-import { cutSections } from '@/services/formats/structure/sections'
+  type Chapter,
+  gatherChapters,
+  type Passage,
+} from '@/services/formats/structure/chapters'
+import { setGutenbergAside } from '@/services/formats/structure/gutenberg'
+import { findHeadings } from '@/services/formats/structure/headings'
+import { survey } from '@/services/formats/structure/lines'
+import { sizeOf, sum } from '@/services/formats/structure/measure'
+import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import { paragraphsOf } from '@/services/formats/structure/paragraphs'
+import { cutIntoParts } from '@/services/formats/structure/parts'
+import { filePieces, type LeftOutIn } from '@/services/formats/structure/pieces'
+import {
+  cutSections,
+  type Section,
+} from '@/services/formats/structure/sections'
+import {
+  judgeSections,
+  type Verdict,
+} from '@/services/formats/structure/verdicts'
+import { englishOf, hasJapanese } from '@/services/formats/text/japanese'
+import { countWords } from '@/services/formats/text/shape'
 import { type Checkpoint, stage } from '@/services/pacing'
 
-/** Works out the story and its chapters, the same way for every format. */
-export async function assembleBook(
-  extracted: Draft,
-  format: BookFormat,
+export type BookLayout = Pick<BookText, 'title' | 'division'> & {
+  sections: Section[]
+  /** One for each section. */
+  verdicts: Verdict[]
+  leftOutIn: LeftOutIn
+}
+
+const OPENING_LENGTH = 120
+
+/** Finds the headings, judges each section and files what is left out, for any format. */
+export async function layOut(
+  draft: Draft,
+  trustsText: boolean,
   checkpoint: Checkpoint,
-): Promise<BookText> {
-  const draft = withoutGutenbergWrapper(extracted)
-  const { title = '', author, blocks } = draft
-  refuseOtherScripts(blocks)
-  const measure = measureBlocks(blocks)
-  const { headings, source } = await chooseOutline(
-    draft,
-    measure,
-    stage(checkpoint, 0, 0.4),
+): Promise<BookLayout> {
+  if (draft.blocks.length === 0) throw new Refusal('no-text')
+  setGutenbergAside(draft)
+  await inSteps(draft.blocks, stage(checkpoint, 0, 0.2), (block) => {
+    if (!hasJapanese(block.text)) return
+    const english = parseNumberedHeading(block.text)?.word
+      ? ''
+      : englishOf(block.text)
+    if (english) block.text = english
+    else block.aside ??= 'japanese'
+  })
+  const { title = '' } = draft
+  const book = await survey(draft.blocks, stage(checkpoint, 0.2, 0.7))
+  const headings = findHeadings(draft.outline, book)
+  await checkpoint(0.8)
+  const sections = cutSections(headings, book, title)
+  await checkpoint(0.8)
+  const verdicts = judgeSections(sections, draft)
+  await checkpoint(0.9)
+  const headed = sections.filter(
+    ({ source, size }, i) =>
+      verdicts[i].isStory &&
+      size > 0 &&
+      (source === 'listed' || (source === 'series' && trustsText)),
   )
-  await checkpoint(0.4)
-  const sections = cutSections(blocks, headings, measure)
-  await checkpoint(0.4)
-  const { story, leftOut } = findStory(sections, title)
-  if (draft !== extracted) leftOut.push(formatsCopy.gutenberg)
-  if (draft.hadNotes) leftOut.push(formatsCopy.notes)
-  const ownChapters = await gatherChapters(
-    story,
-    title,
-    stage(checkpoint, 0.4, 0.7),
-  )
-
-  const paragraphs = ownChapters.flatMap((chapter) => chapter.blocks)
-  if (paragraphs.length === 0) throw new Refusal('no-text')
-  await refuseTooLong(paragraphs, stage(checkpoint, 0.7, 0.8))
-
-  // A PDF's headings are a guess from its layout, so only bookmarks give chapters.
-  const hasChapters =
-    source === 'listed' || (source === 'inferred' && format !== 'pdf')
-  const chapters = hasChapters
-    ? ownChapters
-    : await cutIntoParts(paragraphs, stage(checkpoint, 0.8, 1))
   return {
-    format,
     title,
-    ...(author && { author }),
-    chapters: chapters.map((chapter) => ({
-      title: chapter.title,
-      text: chapter.blocks.map(({ text }) => text).join('\n'),
-    })),
-    division: hasChapters ? 'chapters' : 'parts',
-    leftOut: [...new Set(leftOut)],
+    sections,
+    verdicts,
+    leftOutIn: filePieces(sections, verdicts, title),
+    division: headed.length > 1 || headed[0]?.numbered ? 'chapters' : 'parts',
+  }
+}
+
+/** The pieces that have anything to read, in the order of the book. */
+export function listPieces({
+  sections,
+  leftOutIn,
+}: BookLayout): LeftOutPiece[] {
+  const titles = new Map(
+    sections.map(({ blocks, title }) => [blocks[0], title]),
+  )
+  return groupBy([...leftOutIn], ([, title]) => title).flatMap((entries) => {
+    const blocks = entries.map(([block]) => block)
+    const body = blocks.filter(
+      (block) =>
+        block.text !== entries[0][1] && block.text !== titles.get(block),
+    )
+    const english = paragraphsOf(entries[0][1], body)
+    const japanese = body.filter(({ aside }) => aside === 'japanese')
+    if (english.length + japanese.length === 0) return []
+    return {
+      title: entries[0][1],
+      words: sum(english.map(({ text }) => countWords(text))),
+      japaneseCharacters: sum(japanese.map(({ text }) => text.length)),
+      opening: (english[0] ?? japanese[0]).text.slice(0, OPENING_LENGTH),
+    }
+  })
+}
+
+/** The story's chapters, with the pieces named in `putBack` in their places. */
+export async function bindChapters(
+  { title, sections, verdicts, leftOutIn, division }: BookLayout,
+  putBack: string[],
+  checkpoint: Checkpoint,
+): Promise<ChapterText[]> {
+  const passages: Passage[] = []
+  await inSteps(
+    sections,
+    stage(checkpoint, 0, 0.6),
+    (section, i) => {
+      const kept = section.blocks.filter((block) => {
+        const piece = leftOutIn.get(block)
+        return piece === undefined || putBack.includes(piece)
+      })
+      const isPutBack = !verdicts[i].isStory
+      if (!isPutBack || kept.length > 0)
+        passages.push({
+          section,
+          isPutBack,
+          blocks: paragraphsOf(section.title, kept),
+        })
+    },
+    ({ blocks }) => blocks.length,
+  )
+  const chapters = gatherChapters(passages, title)
+  const paragraphs = chapters.flatMap(({ blocks }) => blocks)
+  if (paragraphs.length === 0)
+    throw new Refusal(
+      [...leftOutIn.keys()].some(({ aside }) => aside === 'japanese')
+        ? 'no-english'
+        : 'no-text',
+    )
+  // A word and its space take two characters, so most books need no count.
+  if (sizeOf(paragraphs) + paragraphs.length > MAX_WORDS * 2) {
+    let words = 0
+    await inSteps(paragraphs, stage(checkpoint, 0.6, 0.7), ({ text }) => {
+      if ((words += countWords(text)) > MAX_WORDS)
+        throw new Refusal('too-many-words')
+    })
+  }
+  return (
+    division === 'chapters'
+      ? chapters
+      : await cutIntoParts(paragraphs, stage(checkpoint, 0.7, 1))
+  ).map(toText)
+}
+
+function toText({ title, blocks }: Chapter): ChapterText {
+  const foreignSpans: number[] = []
+  let offset = 0
+  for (const { text, foreign = [] } of blocks) {
+    let from = 0
+    for (const phrase of foreign) {
+      const start = text.indexOf(phrase, from)
+      if (start < 0) continue
+      from = start + phrase.length
+      foreignSpans.push(offset + start, offset + from)
+    }
+    offset += text.length + 1
+  }
+  return {
+    title,
+    text: blocks.map(({ text }) => text).join('\n'),
+    ...(foreignSpans.length > 0 && { foreignSpans }),
   }
 }

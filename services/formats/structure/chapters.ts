@@ -1,99 +1,139 @@
+import { formatsCopy } from '@/constants/copy/formats'
 import type { Block } from '@/services/formats/draft'
-import {
-  labelChapters,
-  type Unlabelled,
-} from '@/services/formats/structure/labels'
-import { LONG_PROSE, sizeOf } from '@/services/formats/structure/measure'
+import { LONG_PROSE, sizeOf, sum } from '@/services/formats/structure/measure'
+import { isMatterName } from '@/services/formats/structure/named-heading'
 import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
-import {
-  isBareTitle,
-  type Section,
-} from '@/services/formats/structure/sections'
-import { storyBlocks } from '@/services/formats/structure/story-blocks'
+import type { Section } from '@/services/formats/structure/sections'
 import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
-import type { Checkpoint } from '@/services/pacing'
 
 export type Chapter = { title: string; blocks: Block[] }
 
-/** Folds sub-sections into their chapter and groups into their chapters' labels. */
-export async function gatherChapters(
-  story: Section[],
+/** A section's paragraphs that are part of the book. */
+export type Passage = { section: Section; blocks: Block[]; isPutBack: boolean }
+
+/** A story this long is read by its sections. About 18,000 words. */
+const MAX_FOLDED_SIZE = 100_000
+
+/** Step 4: folds sub-sections into their chapter, and groups into its label. */
+export function gatherChapters(
+  passages: Passage[],
   bookTitle: string,
-  checkpoint: Checkpoint,
-): Promise<Chapter[]> {
-  const chapters: Unlabelled[] = []
-  const folded = new Set<Section>()
-  const inStory = new Set(story)
-  const roots = story.filter(({ parent }) => !parent)
+): Chapter[] {
+  const story = new Set(passages.map(({ section }) => section))
+  const kept = (sections: Section[]) =>
+    sections.filter((section) => story.has(section) && !section.name)
+  const roots = kept([...story].filter(({ parent }) => !parent))
+  const hasFewParents = remembering((parent?: Section) => {
+    const peers = parent ? kept(parent.children) : roots
+    return (
+      peers.filter((peer) => kept(peer.children).length === 0).length >
+      peers.length / 2
+    )
+  })
+
+  /** Whether a section's children are its sub-sections rather than chapters. */
+  function isOneChapter(section: Section, ownText: Block[]) {
+    const { numbered, parent } = section
+    const children = kept(section.children)
+    if (isChapterHeading(numbered)) return true
+    if (
+      isGroupHeading(numbered) ||
+      children.some((child) => isChapterHeading(child.numbered)) ||
+      comparable(section.title) === comparable(bookTitle) ||
+      sum(children.map(({ size }) => size)) > MAX_FOLDED_SIZE ||
+      (parent ? parent.children : roots).length < 2
+    )
+      return false
+    return (
+      (hasFewParents(parent) &&
+        !children.some(({ numbered }) => numbered?.rest)) ||
+      (sizeOf(ownText) > LONG_PROSE / 4 &&
+        !children.some(({ blocks }) => blocks[0]?.opensFile))
+    )
+  }
+
+  const chapters: Passage[] = []
+  const folded = new Set<Section | undefined>()
   let carried: Block[] = []
-  for (const [i, section] of story.entries()) {
-    await checkpoint(i / story.length)
-    const blocks = storyBlocks(section)
-    const { parent } = section
+  for (const passage of passages) {
+    const { section, blocks, isPutBack } = passage
     const current = chapters[chapters.length - 1]
-    if (parent && folded.has(parent) && section.kind !== 'story') {
+    const isGroup = kept(section.children).length > 0
+    // A line such as "Dedication" that was not dropped only looked like a heading.
+    const runsOn =
+      section.source === 'named' && isMatterName(section.name) && !isPutBack
+    if (current && (runsOn || (folded.has(section.parent) && !section.name))) {
       folded.add(section)
-      for (const block of blocks) current.blocks.push(block)
+      current.blocks = current.blocks.concat(blocks)
       continue
     }
-    const hasChildren = section.children.some((child) => inStory.has(child))
-    if (hasChildren && isOneChapter(section, roots, bookTitle))
-      folded.add(section)
-    else if (isOnlyTitlePage(section, blocks)) continue
+    if (isGroup && isOneChapter(section, blocks)) folded.add(section)
     else if (
-      hasChildren
-        ? sizeOf(blocks) < LONG_PROSE
-        : isBareTitle(section) && story[i + 1]?.numbered?.number === 1
+      !isPutBack &&
+      sizeOf(blocks) < LONG_PROSE &&
+      (isGroup || blocks.every(({ text }) => looksLikeTitle(text)))
     ) {
       // A part's epigraph is read just before its first chapter.
       carried = carried.concat(blocks)
       continue
     }
-    chapters.push({ section, blocks: carried.concat(blocks) })
+    chapters.push({ ...passage, blocks: carried.concat(blocks) })
     carried = []
   }
-  for (const block of carried) chapters[chapters.length - 1]?.blocks.push(block)
-  return labelChapters(
+  if (carried.length > 0)
+    (chapters[chapters.length - 1] ??= {
+      ...passages[0],
+      blocks: [],
+    }).blocks.push(...carried)
+  return labelled(
     chapters.filter(({ blocks }) => blocks.length > 0),
     bookTitle,
   )
 }
 
-/** A volume's title page, between the chapters of an omnibus. */
-const isOnlyTitlePage = ({ numbered, kind }: Section, blocks: Block[]) =>
-  !numbered &&
-  !kind &&
-  blocks.every(({ text }) => looksLikeTitle(text)) &&
-  sizeOf(blocks) < LONG_PROSE / 4
+function remembering<Key, Result>(compute: (key: Key) => Result) {
+  const results = new Map<Key, Result>()
+  return (key: Key) => {
+    if (!results.has(key)) results.set(key, compute(key))
+    return results.get(key)
+  }
+}
 
-/** Whether a section's children are its sub-sections rather than chapters. */
-function isOneChapter(section: Section, roots: Section[], bookTitle: string) {
-  const { numbered, children, parent, title, size } = section
-  if (
-    isGroupHeading(numbered) ||
-    children.some((child) => isChapterHeading(child.numbered))
-  )
-    return false
-  if (
-    isChapterHeading(numbered) ||
-    (children.length === 1 && !children[0].numbered && section.kind === 'story')
-  )
-    return true
-  if (comparable(title) === comparable(bookTitle)) return false
-  const peers = (parent?.children ?? roots).filter(({ kind }) => !kind)
-  if (peers.length < 2) return false
-  if (numbered?.word) return true
-  if (children.some((child) => child.numbered))
-    return (
-      children.every((child) => !child.numbered?.rest) &&
-      peers.filter(
-        (peer) => peer.children.length === 0 && peer.size > LONG_PROSE,
-      ).length >
-        peers.length / 2
+const ancestorsOf = ({ parent }: Section): Section[] =>
+  parent ? [...ancestorsOf(parent), parent] : []
+
+/** Names each chapter by its heading, and by its groups' where headings repeat. */
+function labelled(chapters: Passage[], bookTitle: string): Chapter[] {
+  const keys = chapters
+    .map(({ section: { numbered, title } }) =>
+      numbered ? `${numbered.word} ${numbered.number}` : title,
     )
-  // A part has next to no text before its first chapter.
-  return size > (numbered ? LONG_PROSE / 4 : LONG_PROSE / 2)
+    .filter((key) => key !== '')
+  const repeats = new Set(keys).size < keys.length
+  const isTelling = (group: Section) =>
+    !isMatterName(group.name) &&
+    comparable(group.title) !== comparable(bookTitle) &&
+    ![chapters[0], chapters[chapters.length - 1]].every(({ section }) =>
+      ancestorsOf(section).includes(group),
+    )
+
+  const total = sum(chapters.map(({ blocks }) => sizeOf(blocks)))
+  let offset = 0
+  return chapters.map(({ section, blocks }) => {
+    const own =
+      section.title ||
+      (offset === 0
+        ? formatsCopy.opening
+        : formatsCopy.untitledAt(Math.floor((offset * 100) / total)))
+    offset += sizeOf(blocks)
+    const groups =
+      repeats && !section.name ? ancestorsOf(section).filter(isTelling) : []
+    return {
+      title: [...groups.map(({ title }) => title), own].join(' / '),
+      blocks,
+    }
+  })
 }

@@ -22,11 +22,8 @@ const field = (header: Block[], name: string) => {
   return header.map(({ text }) => pattern.exec(text)?.[1]).find(Boolean)
 }
 
-/**
- * Removes Project Gutenberg's header, credits and licence, in any format.
- * A draft that has none is returned as it is.
- */
-export function withoutGutenbergWrapper(draft: Draft): Draft {
+/** Sets aside Project Gutenberg's header, credits and licence, and reads its fields. */
+export function setGutenbergAside(draft: Draft) {
   const { blocks } = draft
   const tail = Math.max(0, blocks.length - FOOTER_BLOCKS)
   let end = blocks.findIndex(({ text }, i) => i >= tail && END.test(text))
@@ -36,26 +33,22 @@ export function withoutGutenbergWrapper(draft: Draft): Draft {
   blocks.slice(0, Math.min(end - 1, HEADER_BLOCKS)).forEach(({ text }, i) => {
     if (text.length < MAX_CREDIT_LENGTH && START.test(text)) start = i + 1
   })
-  if (start === 0 && end === blocks.length) return draft
+  if (start === 0 && end === blocks.length) return
 
   const header = blocks.slice(0, start)
-  blocks.slice(start, start + CREDIT_BLOCKS).forEach((block) => {
-    if (block.text.length < MAX_CREDIT_LENGTH && CREDIT.test(block.text))
-      block.text = ''
-  })
+  const credits = blocks
+    .slice(start, start + CREDIT_BLOCKS)
+    .filter(({ text }) => text.length < MAX_CREDIT_LENGTH && CREDIT.test(text))
+  for (const block of [...header, ...credits, ...blocks.slice(end)])
+    block.aside = 'gutenberg'
+  draft.outline = draft.outline.filter(({ at }) => at >= start && at < end)
+
   // The "Title" field runs on into the subtitle; the first line does not.
   const [, title, author] = BANNER.exec(header[0]?.text ?? '') ?? []
-  return {
-    title:
-      BANNER.exec(draft.title ?? '')?.[1] ??
-      draft.title ??
-      title ??
-      field(header, 'Title'),
-    author: draft.author ?? field(header, 'Author') ?? author,
-    blocks: blocks.slice(start, end),
-    outline: draft.outline
-      .filter(({ at }) => at >= start && at < end)
-      .map((entry) => ({ ...entry, at: entry.at - start })),
-    hadNotes: draft.hadNotes,
-  }
+  draft.title =
+    BANNER.exec(draft.title ?? '')?.[1] ??
+    draft.title ??
+    title ??
+    field(header, 'Title')
+  draft.author ??= field(header, 'Author') ?? author
 }

@@ -9,10 +9,17 @@ export const MAX_PAGE = 4 * LONG_PROSE
 /** Without `to` it measures to the end of the book, and without `from` all of it. */
 export type Measure = (from?: number, to?: number) => number
 
-/** Gives the length of any run of blocks in constant time. */
-export function measureBlocks(blocks: Block[]): Measure {
+const lengthOf = ({ text, aside }: Block) => (aside ? 0 : text.length)
+
+/** Gives the length of the blocks that count, for any run, in constant time. */
+export function measureBlocks(
+  blocks: Block[],
+  counts: (block: Block, at: number) => boolean = () => true,
+): Measure {
   const offsets = [0]
-  blocks.forEach(({ text }, i) => offsets.push(offsets[i] + text.length))
+  blocks.forEach((block, at) =>
+    offsets.push(offsets[at] + (counts(block, at) ? lengthOf(block) : 0)),
+  )
   return (from = 0, to = blocks.length) =>
     offsets[to] - offsets[Math.min(from, to)]
 }
@@ -21,10 +28,16 @@ export function measureBlocks(blocks: Block[]): Measure {
 export const sizesUnder = (headings: { at: number }[], measure: Measure) =>
   headings.map(({ at }, i) => measure(at, headings[i + 1]?.at))
 
+/** The share of the book in the longest stretch that these headings leave whole. */
+export const largestShare = (headings: { at: number }[], measure: Measure) =>
+  sizesUnder([{ at: 0 }, ...headings], measure).reduce((a, b) =>
+    Math.max(a, b),
+  ) / measure()
+
 export const sum = (sizes: number[]) => sizes.reduce((a, b) => a + b, 0)
 
 export const sizeOf = (blocks: Block[]) =>
-  blocks.reduce((size, { text }) => size + text.length, 0)
+  blocks.reduce((size, block) => size + lengthOf(block), 0)
 
 export const median = (values: number[]) =>
   [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0

@@ -1,92 +1,81 @@
 import { remembered } from '@/services/formats/remembered'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import {
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 
 /**
- * - story: a prologue or an epilogue
- * - essay: prose about the book, which may be long and have sections
- * - notes: the same, but it may also stand between chapters
- * - list: contents or illustrations
- * - page: a page or so, such as a dedication
+ * What a heading's words announce.
+ * - story: a prologue, an epilogue or an extra chapter
  * - end: the words that close the story
+ * - page: a page or so that no novel has as a chapter, such as the contents
+ * - apparatus: the same at any length, such as a preface or an answer key
+ * - essay: usually about the book, such as "Introduction" or "Notes"
+ * - phrase: as likely a chapter's title, such as "A Note on…"
  */
-export type HeadingKind = 'story' | 'essay' | 'notes' | 'list' | 'page' | 'end'
+export type HeadingName =
+  'story' | 'end' | 'page' | 'apparatus' | 'essay' | 'phrase'
 
 const OWNER =
-  "(?:(?:a|an|the) )?(?:(?:author|translator|editor|publisher|transcriber|illustrator|reader|series editor)(?:'?s|s')? |(?:general|original|critical|historical|biographical|bibliographical|editorial|explanatory|textual|introductory|prefatory|preliminary|select|selected|special|brief|new) )?"
+  "(?:(?:an?|the) )?(?:(?:author|translator|editor|publisher|(?:original )?transcriber|illustrator|reader|teacher)(?:'?s|s')? |(?:general|original|critical|historical|biographical|editorial|explanatory|textual|introductory|prefatory|selected) )"
 /** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
 const TAIL =
-  '(?:(?: (?:to|by|on|of|for|from|about|and)\\b| ?[:.,(–—-]| [a-z\\d]\\b| [ivx]+\\b).*)?'
-const READ_ON = '(?:read on|keep reading|turn the page|continue reading) for'
-const INVITATION = new RegExp(
-  `${READ_ON} .*(?:excerpt|extract|preview|peek|first chapter)`,
-  'i',
-)
+  '(?:(?: (?:to|by|on|of|for|from|about|and)\\b| ?[:.,(–—-]| [a-z]\\b| \\d| [ivx]+\\b).*)?'
+const THE_BOOK =
+  '(?:the|this) (?:authors?|translat\\w+|editors?|illustrator|publisher|e?-?book|(?:\\w+ )?edition|series|text|type)'
 
 const whole = (...patterns: string[]) =>
   new RegExp(`^(?:${patterns.join('|')})$`)
 
-const KINDS: [HeadingKind, RegExp][] = [
+const NAMES: [HeadingName, RegExp][] = [
   [
     'story',
     whole(
-      '(?:the |bonus |extended )?(?:pro|epi)log(?:ue)?\\b.*',
-      `(?:the )?(?:prelude|interlude|finale|coda)${TAIL}`,
-      'conclusion',
-      'プロローグ|エピローグ',
+      '(?:the |bonus |extended )?(?:(?:pro|epi)log(?:ue)?|prelude|interlude|finale|coda)\\b.*',
+      '(?:side|bonus|extra|special|final) (?:story|chapter)\\b.*',
+      'conclusion|プロローグ|エピローグ|[序終]章.*|番外編.*',
     ),
   ],
   ['end', whole('the end|finis')],
   [
-    'list',
+    'page',
     whole(
-      '(?:table of |detailed )?contents?(?: of .*)?',
-      '(?:(?:a )?list of (?:the )?)?(?:illustrations|plates|figures|tables|maps)',
-      'toc|目次',
+      '(?:table of )?contents?(?: of .*)?|toc|(?:(?:a )?list of (?:the )?)?illustrations',
+      '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|frontispiece|front ?matter|back ?matter',
+      '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|dedication|epigraph',
+      'also (?:by|available)\\b.*|by the same author.*|(?:advance |more )?praise for .*|(?:content|trigger) warnings?',
+      '(?:previous|prev|next) (?:chapter|page)\\b.*|back to (?:top|contents)',
+      '表紙|奥付|扉|目次|もくじ',
     ),
   ],
   [
-    'notes',
+    'apparatus',
     whole(
-      `${OWNER}(?:foot ?|end ?)notes?${TAIL}`,
-      `${OWNER}notes`,
-      "(?:original )?transcriber'?s?'? notes?.*",
-      '注|注釈',
+      `${OWNER}?(?:preface|foreword|bibliography|glossary|acknowledge?ments?|foot ?notes?|end ?notes?)${TAIL}`,
+      `${OWNER}(?:notes?|introduction|afterword)${TAIL}`,
+      `(?:.* )?(?:about|on|to|from|with|meet|of) ${THE_BOOK}`,
+      "(?:an? )?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|comprehension|teacher's) (?:guide|questions|notes|check).*",
+      '.*(?:read on|keep reading|turn the page|continue reading) for .*(?:excerpt|extract|preview|peek|first chapter).*|.*\\b(?:teaser|sneak peek)\\b.*',
+      `(?:activities|exercises?|answer keys?|(?:before|while|after) (?:reading|you read)|key ?words|new words|vocabulary|word ?list|(?:suggested )?further reading)${TAIL}`,
+      '.{0,8}(?:まえがき|あとがき|はじめに|解説|あらすじ|使い方|ワードリスト|単語|語注|語句|注釈|訳注|[和対全語]訳|問題|解答).{0,8}|注',
     ),
   ],
   [
     'essay',
     whole(
-      `${OWNER}(?:introduction|introductory|preface|foreword|afterword|appendix|appendices|bibliography|glossary|chronology|acknowledge?ments?)${TAIL}`,
-      // A bare "Note" often closes a story in a character's voice.
-      `(?!note$)${OWNER}notes?(?: (?:to|on|from|about|by) .*)?`,
-      `${OWNER}(?:sketch|notice) of the author.*`,
-      'biographical (?:sketch|notice).*|(?:the )?life of the author',
-      '(?:index|references|extracts|etymology|vocabulary|word list|commentary|synopsis|(?:plot )?summary|errata|advertisements?)(?: \\(.*)?',
-      `${OWNER}to the readers?|dear readers?|(?:a )?(?:letter|word|message) (?:from the author|to (?:the |my )?readers?)`,
-      'dedicatory (?:letter|epistle)|(?:letter|epistle) (?:dedicatory|of dedication)',
-      '(?:the story )?behind the book|pronunciation guide',
-      '(?:suggestions for |suggested )?further reading',
-      "(?:an? (?:\\w+ )?)?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|teacher's) (?:guide|questions|notes).*",
-      '(?:topics (?:and|&) )?questions (?:(?:and|&) topics )?for (?:discussion|study).*',
-      '(?:an? )?(?:conversation|interview|q ?& ?a) with .*',
-      '(?:an? |read an |exclusive |bonus |special |sneak )*(?:excerpt|preview|sneak peek|teaser|sample chapters?)(?: (?:from|of|at)\\b.*|:.*)?',
-      '(?!(?:the|an?) \\w+$).+ (?:excerpt|teaser|sneak peek)|coming soon.*',
-      `${READ_ON} .*|.*${INVITATION.source}.*`,
-      'まえがき|あとがき|はじめに|解説|訳者あとがき',
+      `(?:an? |the )?(?:introduction|introductory|afterword|appendix|appendices|chronology)${TAIL}`,
+      'notes|index|references|commentary|synopsis|(?:plot )?summary|errata|advertisements?|answers|questions|quiz|activity(?: \\d.*)?',
+      '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?: (?:from|of)\\b.*|:.*)?',
+      'credits|permissions|disclaimer|licen[cs]e|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters|people in (?:the|this) story',
+      '(?:the \\w+ )?to the readers?|(?:letter|epistle) dedicatory|dedicatory (?:letter|epistle)',
     ),
   ],
   [
-    'page',
+    'phrase',
     whole(
-      '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|title|frontispiece|front ?matter|back ?matter',
-      '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|credits|permissions|disclaimer|licen[cs]e|legal notices?',
-      'dedication|epigraph|maps?|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters',
-      '(?:content|trigger) warnings?|playlist|meet the author',
-      'about|about (?:the |this )?(?:authors?|translators?|editors?|illustrator|publisher|book|e-?book|edition|series|type).*',
-      '(?:also|other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|by the same author.*|also (?:by|available.*)',
-      '(?:advance |more )?praise(?: for .*)?|newsletter.*|sign up .*|more info(?:rmation)?|thank you for (?:reading|buying).*',
-      '.*project gutenberg.*',
-      '表紙|奥付|扉',
+      '(?:an? )?(?:notes?|conversation|interview|q ?& ?a|letter|word|message) (?:to|on|from|about|by|with) .*',
+      '(?:other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|more info(?:rmation)?',
+      'about(?: .*)?|dear readers?|maps?|title|praise|extracts?|questions for .*|coming soon.*|newsletter.*|sign up .*|thank you for .*',
     ),
   ],
 ]
@@ -94,25 +83,20 @@ const KINDS: [HeadingKind, RegExp][] = [
 const MAX_LENGTH = 160
 
 /** What a heading such as "Epilogue" or "About the Author" announces. */
-export const kindOfHeading = (title: string) =>
-  title.length > MAX_LENGTH ? undefined : kindOfTitle(title)
+export const nameOf = (title: string) =>
+  title.length > MAX_LENGTH ? undefined : lookUp(title)
 
-const kindOfTitle = remembered((title) => {
-  const name = title
+const lookUp = remembered((title) => {
+  const words = title
     .toLowerCase()
     .replace(/’/g, "'")
-    .replace(/^[#=[(\s]+|[.:=\])\s]+$/g, '')
-  return KINDS.find(([, pattern]) => pattern.test(name))?.[0]
+    .replace(/^[^a-z\d\u3040-\u9fff]+|[^a-z\dæ\u3040-\u9fff]+$/g, '')
+  return NAMES.find(([, pattern]) => pattern.test(words))?.[0]
 })
 
 /** "Chapter 3" or "Preface", but not a title that could be any phrase. */
 export const namesHeading = (text: string) =>
-  (parseNumberedHeading(text) ?? kindOfHeading(text)) !== undefined
+  isPlainlyNumbered(parseNumberedHeading(text)) || nameOf(text) !== undefined
 
-/** A sentence that heads the preview of another book. */
-export const invitesToPreview = (text: string) => INVITATION.test(text)
-
-export function isMatterTitle(title: string): boolean {
-  const kind = kindOfHeading(title)
-  return kind !== undefined && kind !== 'story'
-}
+export const isMatterName = (name?: HeadingName) =>
+  name !== undefined && name !== 'story'

@@ -1,108 +1,90 @@
 import { remembered } from '@/services/formats/remembered'
 import {
+  KANJI_NUMERAL,
   type Notation,
   notationOf,
   NUMERAL,
   ORDINAL,
   valueOf,
-} from '@/services/formats/structure/numerals'
+  valueOfKanji,
+} from '@/services/formats/text/numerals'
 import {
   couldBeTitle,
+  isDate,
   looksLikeTitle,
   startsLowerCase,
 } from '@/services/formats/text/shape'
 
 export type NumberedHeading = {
-  /** 'chapter', 'book' and so on; '' for a number alone or before a title. */
+  /** 'chapter', 'book', 'letter' or any other; '' for a number alone or before a title. */
   word: string
   number: number
   notation: Notation
   /** The title after the number, or ''. */
   rest: string
+  /** Other words stand before "Chapter N". */
+  hasLead?: boolean
 }
 
 /** Words that group chapters, outermost first. */
-export const GROUP_WORDS = [
-  'volume',
-  'vol',
-  'book',
-  'part',
-  'phase',
-  'epoch',
-  'period',
-  'narrative',
-  'act',
-  'epilogue',
-]
-/** Words that always head a chapter. */
-const CHAPTER_WORDS = ['chapter', 'chap', 'ch', 'stave', 'canto']
-/** Words that head a chapter where they are numbered in order. */
-const OTHER_WORDS = [
-  'letter',
-  'scene',
-  'adventure',
-  'story',
-  'tale',
-  'section',
-  'episode',
-  'lecture',
-  'lesson',
-  'unit',
-  'day',
-  'night',
-  'fit',
-  'case',
-  'essay',
-]
-
-/** The number given to "Chapter the Last". */
-export const THE_LAST = 999
+export const GROUP_WORDS = ['volume', 'vol', 'book', 'part', 'act', '部']
+/** Words that head a chapter even once. Any other word has to be counted on. */
+const CHAPTER_WORDS = ['chapter', 'chap', 'ch', '章', '話']
+/** Counted through a book, but never its chapters. */
+const OTHER_COUNTS =
+  /^(?:the|page|fig|figure|plate|table|map|(?:foot|end)?note|question|exercise|activity|answer|appendix|track)$/i
 
 export const MAX_HEADING_LENGTH = 320
-const WORD = `(${[...GROUP_WORDS, ...CHAPTER_WORDS, ...OTHER_WORDS].join('|')})`
-const REST = '(\\s*[.:)\\]–—-]*\\s*)(.*)$'
-const WORD_FIRST = new RegExp(
-  `^${WORD}[.:]? ?(?:the )?(${NUMERAL})${REST}`,
-  'i',
-)
-const ORDINAL_FIRST = new RegExp(
-  `^(?:the )?(${ORDINAL}) ${WORD}\\b${REST}`,
-  'i',
-)
-const NUMBER_FIRST = new RegExp(`^(${NUMERAL})${REST}`, 'i')
-const LAST_CHAPTER = /^chapter the last\b\W*(.*)$/i
-const JAPANESE = /^第(\d{1,4})章\s*(.*)$/
-const LEADING_ORNAMENT = '[#=~[(–—•·\\s-]'
-const ORNAMENT = new RegExp(`^${LEADING_ORNAMENT}+|[#=~•·\\s]+$`, 'g')
-/** Turns most lines away at their first word. */
-const HEADING_START = new RegExp(
-  `^${LEADING_ORNAMENT}*(?:the )?(?:${WORD}|${NUMERAL}|第)`,
-  'i',
-)
+const MAX_LEAD_LENGTH = 80
+const THE_LAST = 999
 
-/** Reads "CHAPTER XII. Title", "The Second Book", "3. Title" or "IV". */
+const FIXED_WORD = [...GROUP_WORDS, ...CHAPTER_WORDS].join('|')
+const REST = '(\\s*[.:)\\]】–—-]*\\s*)(.*)$'
+const pattern = (source: string) => new RegExp(source + REST, 'i')
+const CHAPTER_ANYWHERE = pattern(
+  `^(.{0,${MAX_LEAD_LENGTH}}?)\\bchapter[.:]? ?(?:#|no\\. ?|the )?(${NUMERAL}|last\\b)`,
+)
+const WORD_FIRST = pattern(
+  `^(?:(${FIXED_WORD})(?![a-z])[.:]? ?|([a-z]{3,12}):? )#?(?:the )?(${NUMERAL})`,
+)
+const ORDINAL_FIRST = pattern(`^(?:the )?(${ORDINAL}) ([a-z]{3,12})\\b`)
+const NUMBER_FIRST = pattern(`^(${NUMERAL})`)
+const JAPANESE = pattern(`^第 ?(\\d{1,4}|${KANJI_NUMERAL}) ?([章話部])`)
+const ORNAMENT = /^[^A-Za-z\d第'"‘“]+|[#=~•·■-◿★☆\s]+$/g
+/** "End of Chapter 3" and "See Chapter 3" only mention one. */
+const MENTION = /\b(?:of|to|for|in|on|from|see|next|previous|end)[: ]+$/i
+
+/** Reads "CHAPTER XII. Title", "The Second Book", "Letter 4", "3. Title" or "IV". */
 export const parseNumberedHeading = (line: string) =>
-  line.length <= MAX_HEADING_LENGTH && HEADING_START.test(line)
-    ? parse(line)
-    : undefined
+  line.length <= MAX_HEADING_LENGTH ? parse(line) : undefined
 
 const parse = remembered((line): NumberedHeading | undefined => {
   const text = line.replace(ORNAMENT, '')
-
-  let match = WORD_FIRST.exec(text)
-  // "Parti" and "Chill" are words, not a word and a numeral.
-  if (match && /[^a-z]/i.test(text[match[1].length]))
-    return withWord(match[1], match[2], match[3], match[4])
+  let match = CHAPTER_ANYWHERE.exec(text)
+  if (match && (match[1] === '' || isLead(match[1]))) {
+    const read = withWord('Chapter', match[2], match[3], match[4])
+    return read && { ...read, hasLead: match[1] !== '' }
+  }
+  if ((match = JAPANESE.exec(text)))
+    return {
+      word: match[2],
+      number: Number(match[1]) || valueOfKanji(match[1]),
+      notation: 'digits',
+      rest: match[4],
+    }
+  if (isDate(text)) return undefined
   if ((match = ORDINAL_FIRST.exec(text)))
     return withWord(match[2], match[1], match[3], match[4])
-  if ((match = LAST_CHAPTER.exec(text)) && looksLikeTitle(text))
-    return heading('chapter', String(THE_LAST), match[1])
-  if ((match = JAPANESE.exec(text)))
-    return heading('chapter', match[1], match[2])
   if ((match = NUMBER_FIRST.exec(text)))
     return withoutWord(match[1], match[2], match[3])
+  if ((match = WORD_FIRST.exec(text)))
+    return withWord(match[1] ?? match[2], match[3], match[4], match[5])
   return undefined
 })
+
+/** A volume's number or the book's title may stand before "Chapter N". */
+const isLead = (lead: string) =>
+  looksLikeTitle(lead.replace(/[,\s]+$/, '')) && !MENTION.test(lead)
 
 function withWord(word: string, numeral: string, gap: string, rest: string) {
   // "Chapter 3 of the manual…" and "Part two, she said" are prose.
@@ -110,8 +92,16 @@ function withWord(word: string, numeral: string, gap: string, rest: string) {
     rest !== '' &&
     gap.trim() === '' &&
     (startsLowerCase(rest) || (/^[,;!?]/.test(rest) && !looksLikeTitle(rest)))
-  if (isSentence || (startsLowerCase(word) && rest !== '')) return undefined
-  return heading(word.toLowerCase(), numeral, rest)
+  if (isSentence || startsLowerCase(word) || OTHER_COUNTS.test(word))
+    return undefined
+  const read = heading(word.toLowerCase(), numeral, rest)
+  // So are "What I Heard" and "Containing Two Days".
+  const isPhrase =
+    gap === ' ' &&
+    !isPlainlyNumbered(read) &&
+    (numeral === 'I' || read.notation === 'words')
+  // "ACT I ACT II" is a contents list on one line.
+  return isPhrase || rest.startsWith(`${word} `) ? undefined : read
 }
 
 function withoutWord(numeral: string, gap: string, rest: string) {
@@ -129,7 +119,7 @@ function withoutWord(numeral: string, gap: string, rest: string) {
 
 const heading = (word: string, numeral: string, rest: string) => ({
   word,
-  number: valueOf(numeral),
+  number: /^last$/i.test(numeral) ? THE_LAST : valueOf(numeral),
   notation: notationOf(numeral),
   rest,
 })
@@ -140,5 +130,13 @@ export const isGroupHeading = (heading?: NumberedHeading) =>
 export const isChapterHeading = (heading?: NumberedHeading) =>
   heading !== undefined && CHAPTER_WORDS.includes(heading.word)
 
+/** Whether the line needs no series to be read as a heading, unlike "Room 101". */
+export const isPlainlyNumbered = (heading?: NumberedHeading) =>
+  heading?.word === '' || isChapterHeading(heading) || isGroupHeading(heading)
+
 export const opensCount = (heading?: NumberedHeading) =>
   heading?.number === 1 && !isGroupHeading(heading)
+
+export const countsOn = (before?: NumberedHeading, after?: NumberedHeading) =>
+  before !== undefined &&
+  (after?.number === before.number + 1 || after?.number === THE_LAST)

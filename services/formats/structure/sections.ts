@@ -1,62 +1,145 @@
+import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
 import { MAX_OUTLINE_DEPTH } from '@/services/formats/limits'
-import type { Heading } from '@/services/formats/structure/choose-outline'
-import { LONG_PROSE, type Measure } from '@/services/formats/structure/measure'
+import type { Heading } from '@/services/formats/structure/headings'
+import type { Survey } from '@/services/formats/structure/lines'
 import {
-  type HeadingKind,
-  kindOfHeading,
+  LONG_PROSE,
+  MAX_PAGE,
+  sizeOf,
+  sizesUnder,
+  typicalSize,
+} from '@/services/formats/structure/measure'
+import {
+  type HeadingName,
+  isMatterName,
+  nameOf,
 } from '@/services/formats/structure/named-heading'
 import {
   GROUP_WORDS,
   isChapterHeading,
   isGroupHeading,
+  isPlainlyNumbered,
   type NumberedHeading,
   opensCount,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import {
+  comparable,
+  isNotice,
+  isRunningProse,
+} from '@/services/formats/text/shape'
 
 /** The blocks from one heading to the next. */
-export type Section = {
-  /** '' where the book gives none. */
-  title: string
+export type Section = Omit<Heading, 'source'> & {
+  /** `break` where no heading but the layout shows a new start. */
+  source: Heading['source'] | 'break'
   blocks: Block[]
   size: number
-  depth: number
-  inferred: boolean
+  numbered?: NumberedHeading
+  name?: HeadingName
   parent?: Section
   children: Section[]
-  numbered?: NumberedHeading
-  kind?: HeadingKind
 }
 
+type Start = Omit<Section, 'blocks' | 'size' | 'children'>
+
+/** Cuts the book at its headings, and nests the sections. */
 export function cutSections(
-  blocks: Block[],
   headings: Heading[],
-  measure: Measure,
+  book: Survey,
+  bookTitle: string,
 ): Section[] {
-  const opening: Heading = { title: '', at: 0, depth: Infinity }
-  const starts = headings[0]?.at === 0 ? headings : [opening, ...headings]
-  const numbers = starts.map(({ title }) => parseNumberedHeading(title))
-  const restarts = numbers.filter(opensCount).length > 1
-  const holds = (outer: Section, inner: Section) =>
-    contains(outer, inner) || (restarts && isTitleOver(outer, inner))
+  const opening: Start = { title: '', at: 0, depth: Infinity, source: 'break' }
+  const starts = read(headings[0]?.at === 0 ? headings : [opening, ...headings])
+  const sectionOf = (start: Start, end = book.blocks.length): Section => ({
+    ...start,
+    blocks: book.blocks.slice(start.at, end),
+    size: book.size(start.at, end),
+    children: [],
+  })
+  const sections = starts.map((start, i) => sectionOf(start, starts[i + 1]?.at))
+  nest(sections, typicalSize(sizesUnder(starts, book.size)))
+
+  const titles = new Map(book.lines.map(({ at, text }) => [at, text]))
+  // A text file states no title, but usually opens with it.
+  const titleKey = comparable(bookTitle || (titles.get(0) ?? ''))
+  return sections.flatMap((section, i) => {
+    const end = section.at + section.blocks.length
+    const breaks = [
+      ...freshStarts(section, book, titles, titleKey),
+      ...(i === sections.length - 1 ? closingImprint(section) : []),
+    ]
+    const cuts = [
+      ...new Set([
+        ...proseAfterPage(section, breaks[0] ?? end, book),
+        ...breaks,
+      ]),
+    ].sort((a, b) => a - b)
+    const { blocks, size } = sectionOf(section, cuts[0] ?? end)
+    const rest = cuts.map((at, n) => {
+      const title = titles.get(at) ?? ''
+      const { depth, parent } = section
+      return sectionOf(
+        { title, at, depth, parent, name: nameOf(title), source: 'break' },
+        cuts[n + 1] ?? end,
+      )
+    })
+    return [Object.assign(section, { blocks, size }), ...rest]
+  })
+}
+
+/** A title is numbered only beside its fellows: "1984" and "Room 101" are not. */
+function read(starts: Start[]): Start[] {
+  const all = starts.map((start) => ({
+    ...start,
+    numbered: parseNumberedHeading(start.title),
+  }))
+  for (const same of groupBy(all, ({ numbered }) => numbered?.word))
+    if (
+      same.length === 1 &&
+      !(same[0].numbered?.word && isPlainlyNumbered(same[0].numbered))
+    )
+      same[0].numbered = undefined
+  for (const start of all) if (!start.numbered) start.name = nameOf(start.title)
+  return all
+}
+
+function nest(sections: Section[], chapterSize: number) {
+  const restarts =
+    sections.filter(({ numbered }) => opensCount(numbered)).length > 1
+  /** Titles with next to no text, just above a count that starts again. */
+  const overCounts = new Set(
+    sections.filter(
+      ({ title, name, numbered, size }, i) =>
+        restarts &&
+        title !== '' &&
+        !name &&
+        (!isPlainlyNumbered(numbered) || isGroupHeading(numbered)) &&
+        size < chapterSize / 3 &&
+        opensCount(sections[i + 1]?.numbered),
+    ),
+  )
+
+  // Listed depths are often wrong or flat, so what the headings say counts too.
+  function holds(outer: Section, inner: Section): boolean {
+    const [outside, inside] = [outer.numbered, inner.numbered]
+    if (outside?.word && outside.word === inside?.word) return false
+    if (isChapterHeading(outside) && isGroupHeading(inside)) return false
+    if (outer.depth < inner.depth) return true
+    if (inner.name || outer.depth > inner.depth) return false
+    if (isGroupHeading(inside))
+      return isGroupHeading(outside) && rankOf(outside) < rankOf(inside)
+    if (overCounts.has(inner))
+      return (
+        (isGroupHeading(outside) || overCounts.has(outer)) &&
+        outer.children.length === 0
+      )
+    return isGroupHeading(outside) || (overCounts.has(outer) && Boolean(inside))
+  }
+
   const open: Section[] = []
-  return starts.map(({ title, at, depth, inferred = false }, i) => {
-    const end = starts[i + 1]?.at ?? blocks.length
-    const numbered = numbers[i]
-    const section: Section = {
-      title,
-      blocks: blocks.slice(at, end),
-      size: measure(at, end),
-      depth,
-      inferred,
-      children: [],
-      numbered,
-      kind: numbered ? undefined : kindOfHeading(title),
-    }
-    // Notes that we found in the text neither hold nor end a listed section.
-    const isInterruption = inferred && section.kind && section.kind !== 'story'
-    if (isInterruption) return section
+  for (const section of sections) {
     while (
       open.length > 0 &&
       (open.length >= MAX_OUTLINE_DEPTH ||
@@ -66,46 +149,62 @@ export function cutSections(
     section.parent = open[open.length - 1]
     section.parent?.children.push(section)
     open.push(section)
-    return section
+  }
+}
+
+const rankOf = (heading?: NumberedHeading) =>
+  GROUP_WORDS.indexOf(heading?.word ?? '')
+
+/** Matter must not take along story that follows it: it ends where the layout starts afresh. */
+function freshStarts(
+  { at, blocks, name, title }: Section,
+  { isSetApart }: Survey,
+  titles: Map<number, string>,
+  titleKey: string,
+): number[] {
+  const [head] = blocks
+  const standsLikeHead = ({ headingLevel, gapAbove = 0 }: Block) =>
+    headingLevel
+      ? headingLevel <= (head.headingLevel ?? Infinity)
+      : gapAbove >= (head.gapAbove ?? Infinity)
+  let latest = 0
+  return blocks.flatMap((block, i) => {
+    if (i === 0) return []
+    const isFresh =
+      Boolean(block.isMatter) !== Boolean(blocks[i - 1].isMatter)
+        ? block.isMatter || isSetApart(block)
+        : (block.opensFile && (name === 'page' || title === '')) ||
+          (isMatterName(name) &&
+            i > latest + 1 &&
+            titles.has(at + i) &&
+            ((isSetApart(block) && standsLikeHead(block)) ||
+              comparable(block.text) === titleKey))
+    if (isFresh) latest = i
+    return isFresh ? [at + i] : []
   })
 }
 
-/** Listed depths are often wrong, so what the headings say comes first. */
-function contains(outer: Section, inner: Section): boolean {
-  const [outside, inside] = [outer.numbered, inner.numbered]
-  if (outside?.word && outside.word === inside?.word) return false
-  if (isChapterHeading(outside) && isGroupHeading(inside)) return false
-  if (outer.depth < inner.depth) return true
-  // A flat list may have "Part One" beside its own chapters.
-  if (
-    !outside ||
-    !inside ||
-    !isGroupHeading(outside) ||
-    outer.size > LONG_PROSE
+/** A contents list or a copyright notice ends where long prose begins. */
+function proseAfterPage(
+  { at, blocks, name, source }: Section,
+  end: number,
+  { prose }: Survey,
+) {
+  if (name !== 'page') return []
+  const start = blocks.findIndex(
+    ({ text }, i) => i > 0 && isRunningProse(text) && !isNotice(text),
   )
-    return false
-  return (
-    !isGroupHeading(inside) ||
-    (inside.word !== 'epilogue' &&
-      GROUP_WORDS.indexOf(inside.word) > GROUP_WORDS.indexOf(outside.word))
-  )
+  const least = source === 'listed' ? MAX_PAGE : LONG_PROSE
+  return start > 0 && prose(at + start, end) > least ? [at + start] : []
 }
 
-/** In a flat list, a title just before a first chapter groups that count. */
-function isTitleOver(outer: Section, { numbered }: Section): boolean {
-  if (!numbered || isGroupHeading(numbered) || !isBareTitle(outer)) return false
-  const [firstChild] = outer.children
-  return firstChild
-    ? opensCount(firstChild.numbered) && !opensCount(numbered)
-    : opensCount(numbered)
-}
-
-/** An unnumbered title with at most an epigraph under it. */
-export const isBareTitle = ({ title, numbered, kind, size }: Section) =>
-  title !== '' && !numbered && !kind && size < LONG_PROSE / 4
-
-export const sizeWithChildren = (section: Section): number =>
-  section.children.reduce(
-    (size, child) => size + sizeWithChildren(child),
-    section.size,
+/** A publisher's page that an EPUB's contents omit is not the end of its last chapter. */
+const closingImprint = ({ at, blocks }: Section) =>
+  blocks.flatMap(({ opensFile }, i) =>
+    i > 0 &&
+    opensFile &&
+    sizeOf(blocks.slice(i)) < LONG_PROSE &&
+    blocks.slice(i).some(({ text }) => isNotice(text))
+      ? [at + i]
+      : [],
   )

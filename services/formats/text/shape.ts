@@ -8,6 +8,9 @@ export const countWords = (line: string) => line.split(' ').length
 
 export const endsSentence = (text: string) => SENTENCE_END.test(text.slice(-5))
 
+export const endsWithAbbreviation = (text: string) =>
+  /\b(?:Mrs?|Ms|Dr|St|[A-HJ-Z])\.$/.test(text.slice(-5))
+
 export const startsLowerCase = (text: string) => /^[a-zà-ÿ]/.test(text)
 
 export const opensWithQuote = (text: string) => '“‘"\''.includes(text[0])
@@ -53,3 +56,27 @@ export const isRunningProse = (text: string) =>
 /** For comparing a heading with its copy in a contents list or a bookmark. */
 export const comparable = (text: string) =>
   text.toLowerCase().replace(/[^a-z\d\u3040-\ud7ff]+/g, '')
+
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\.?'
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?'
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day'
+const DATE = new RegExp(
+  `^(?:${WEEKDAY},? )?(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}|\\d{1,4}[/.-]\\d{1,2}[/.-]\\d{1,4}|${WEEKDAY})(?:,? \\d{4})?(?:[,(: ]+${WEEKDAY}\\)?)?[.:]?$`,
+  'i',
+)
+
+/** A date alone, as heads a diary's entry. */
+export const isDate = (text: string) => DATE.test(text)
+
+const NOTICE =
+  /all rights reserved|\bISBN\b|©|\bcopyright,? (?:\(c\)|\d{4}|by)|first published (?:in|by)|library of congress|is a work of fiction|public domain|https?:\/\/|\bwww\./i
+
+/** A publisher's notice. */
+export const isNotice = (text: string) => NOTICE.test(text)
+
+const ITEM =
+  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[\d|[□■•・●○-] ?[A-Za-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]) )/
+
+/** A numbered question, a note, or a word with its meaning. */
+export const isListItem = (text: string) => ITEM.test(text)

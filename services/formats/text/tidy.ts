@@ -32,6 +32,12 @@ const plainForm = remembered((run) => ({
   hasLooseAccent: /[\u0300-\u036f\u3099\u309a]/.test(run),
 }))
 
+/** The space before a mark stays if a word follows the mark directly. */
+const withoutMark = (mark: string, at: number, text: string) =>
+  mark[0] === ' ' && /[^\s.,;:!?)’”]/.test(text.charAt(at + mark.length))
+    ? ' '
+    : ''
+
 /**
  * Turns a paragraph's raw text into the one line that `ChapterText` asks for.
  * Hermes pays dearly for each pass of a regex, so most paragraphs get only one.
@@ -54,7 +60,7 @@ export function tidy(raw: string): string {
       ? '’'
       : plain.text
   })
-  if (mayHaveMark) text = text.replace(BRACKETED_MARK, '')
+  if (mayHaveMark) text = text.replace(BRACKETED_MARK, withoutMark)
   if (hasLooseAccent) text = text.normalize('NFC')
   while (text.includes('  ')) text = text.split('  ').join(' ')
   return text.trim()

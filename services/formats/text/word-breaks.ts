@@ -10,6 +10,9 @@ export type LineJoiner = (lines: PrintedLine[]) => string
 const WORD = /[a-zà-ÿ]+(?:-[a-zà-ÿ]+)*/g
 const HEAD = /([A-Za-zÀ-ÿ]+)[-\u2010]$/
 const TAIL = /^[A-Za-zÀ-ÿ]+/
+const LETTER_SPACED =
+  /(^|[ “‘"(])([A-Za-z](?: [A-Za-z]){2,}(?![A-Za-z'’])(?: [.,;:!?])?)/g
+const MAX_INITIALS = 3
 const LONGEST_WORD = 30
 const MIN_BREAKS_TO_JUDGE = 10
 
@@ -72,9 +75,36 @@ export async function learnSpelling(
     return initial + (isOwnWord ? ' ' : '') + text
   }
 
+  /** "T H E E N D" is the fewest words that its letters spell. */
+  function closeUp(spaced: string): string {
+    const [, run, punctuation] = /^(.*?)( [.,;:!?])?$/.exec(spaced) ?? []
+    const letters = run.replace(/ /g, '')
+    const best: (string[] | undefined)[] = [[]]
+    for (let end = 1; end <= letters.length; end++)
+      for (let start = Math.max(0, end - LONGEST_WORD); start < end; start++) {
+        const word = letters.slice(start, end)
+        const before = best[start]
+        const fits = word.length > 1 ? isWord(word) : 'aAI'.includes(word)
+        if (
+          before &&
+          fits &&
+          before.length + 1 < (best[end]?.length ?? Infinity)
+        )
+          best[end] = [...before, word]
+      }
+    const words =
+      best[letters.length] ??
+      (letters.length > MAX_INITIALS ? [letters] : [run])
+    return words.join(' ') + (punctuation?.trim() ?? '')
+  }
+
   return (paragraph) =>
     paragraph
-      .map(({ text, dropCap }, i) => {
+      .map(({ text: printed, dropCap }, i) => {
+        const text = printed.replace(
+          LETTER_SPACED,
+          (_, lead: string, run: string) => lead + closeUp(run),
+        )
         const whole = dropCap ? withDropCap(dropCap, text) : text
         return i + 1 < paragraph.length
           ? withEnding(whole, paragraph[i + 1].text)

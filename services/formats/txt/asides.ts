@@ -29,33 +29,36 @@ function takeAside(text: string, following: Stanza[]) {
   return { inside: text, after: '' }
 }
 
-/** Removes "[Illustration: …]", "[Footnote 1: …]" and their kin. Says if there was a note. */
-export function removeAsides(paragraphs: Stanza[], index: number): boolean {
+/** Takes out "[Illustration: …]", "[Footnote 1: …]" and their kin. Returns the notes. */
+export function takeAsides(paragraphs: Stanza[], index: number): string[] {
   const paragraph = paragraphs[index]
-  if (!paragraph.lines.some((line) => line.includes('['))) return false
+  const isStarred = isStarredNote(paragraph, paragraphs[index - 1])
+  if (!isStarred && !paragraph.lines.some((line) => line.includes('[')))
+    return []
   let rest = paragraph.lines.join('\n')
-  if (NUMBERED_NOTE.test(rest)) {
-    paragraph.lines = []
-    return true
+  if (isStarred || NUMBERED_NOTE.test(rest)) {
+    paragraph.isNote = true
+    return []
   }
   const following = paragraphs.slice(index + 1, index + MAX_ASIDE_PARAGRAPHS)
+  const notes: string[] = []
   let kept = ''
-  let hadNote = false
   for (let match; (match = OPENING.exec(rest));) {
     const { inside, after } = takeAside(rest.slice(match.index), following)
     // A chapter's heading can be part of the picture above it.
     kept += rest.slice(0, match.index) + (CHAPTER_LINE.exec(inside)?.[0] ?? '')
     rest = after
-    hadNote ||= /note/i.test(match[1])
+    if (/note|transcriber|editor/i.test(match[1]))
+      notes.push(inside.replace(/^\[(?:[^:]{0,30}:)?/, ''))
   }
   paragraph.lines = (kept + rest)
     .split('\n')
     .filter((line) => line.trim() !== '')
-  return hadNote
+  return notes
 }
 
 /** "* Translation." under a paragraph that has the same mark in it. */
-export const isStarredNote = (stanza: Stanza, above: Stanza | undefined) =>
+const isStarredNote = (stanza: Stanza, above: Stanza | undefined) =>
   /^\s*\*(?: ?\(\d\))? ?[^\s*]/.test(stanza.lines[0] ?? '') &&
   stanza.lines.join('').split('*').length === 2 &&
   above !== undefined &&

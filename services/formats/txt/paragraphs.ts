@@ -1,8 +1,12 @@
 import { inSteps } from '@/services/formats/in-steps'
 import { MAX_PARAGRAPHS } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { kindOfHeading } from '@/services/formats/structure/named-heading'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import { nameOf } from '@/services/formats/structure/named-heading'
+import {
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
+import { hasJapanese } from '@/services/formats/text/japanese'
 import { MAX_PARAGRAPH_LENGTH } from '@/services/formats/text/long-paragraph'
 import {
   couldBeTitle,
@@ -24,6 +28,8 @@ const MAX_PARAGRAPH_LINES = 60
 const MAX_HEADING_LINES = 3
 const BYLINE = /^by [A-Z]/
 const CHAPTER = /^\s*chapter/i
+/** "And I" is also a word and a numeral. */
+const PRONOUN = /^[A-Z][a-z]+ I\b(?!\.)/
 
 export async function splitParagraphs(
   stanzas: Stanza[],
@@ -47,15 +53,21 @@ export async function splitParagraphs(
   return paragraphs
 }
 
+/** The row of = or - under a title, as in Markdown. */
+export const underlineOf = (lines: string[]) =>
+  lines.length === 2 ? /^\s*([=-])\1{2,}\s*$/.exec(lines[1])?.[1] : undefined
+
 /** Most stanzas are full lines of prose, and need no closer look. */
 const isOneParagraph = (lines: string[]) =>
   lines.length === 1 ||
+  underlineOf(lines) !== undefined ||
   (lines.length <= MAX_PARAGRAPH_LINES &&
     lines.every((line, i) =>
       line.length < SHORT_LINE
         ? i === lines.length - 1 && !CHAPTER.test(line)
         : line.length <= MAX_WRAP,
     ) &&
+    !lines.some(hasJapanese) &&
     !(lines[0].length < USUAL_WRAP && isHeadingLine(lines[0])))
 
 /** Groups wrapped lines, but not headings, list entries or whole paragraphs. */
@@ -114,6 +126,8 @@ function groupLines(lines: string[]): string[][] {
       (afterHeading || mayPrecedeHeading(lines[i - 1].trim(), line))
     if (
       isHeading ||
+      hasJapanese(line) ||
+      hasJapanese(lines[i - 1]) ||
       (afterHeading ? !continuesHeading(i) : opensParagraph(i, length))
     ) {
       paragraphs.push([])
@@ -132,7 +146,7 @@ function isHeadingLine(raw: string): boolean {
   if (raw.length > MAX_WRAP) return false
   const line = raw.trim()
   const numbered = parseNumberedHeading(line)
-  if (numbered) {
+  if (numbered && (isPlainlyNumbered(numbered) || !PRONOUN.test(line))) {
     const { rest } = numbered
     return (
       rest === '' ||
@@ -143,6 +157,6 @@ function isHeadingLine(raw: string): boolean {
   return (
     line.length < SHORT_LINE &&
     looksLikeTitle(line) &&
-    kindOfHeading(line) !== undefined
+    nameOf(line) !== undefined
   )
 }

@@ -1,5 +1,8 @@
 import { inSteps } from '@/services/formats/in-steps'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import {
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
 import { looksLikeTitle, startsLowerCase } from '@/services/formats/text/shape'
 import { MAX_STANZA_LINES, type Stanza } from '@/services/formats/txt/stanzas'
 import type { Checkpoint } from '@/services/pacing'
@@ -14,7 +17,12 @@ const MIN_PAGE_BREAKS = 3
 function headOf({ lines }: Stanza) {
   const text = lines.length === 1 ? lines[0].trim() : ''
   if (text === '' || !looksLikeTitle(text)) return undefined
-  const heading = parseNumberedHeading(text)
+  const parsed = parseNumberedHeading(text)
+  // In "Emma 12" the number is the page's.
+  const heading =
+    parsed?.notation !== 'digits' || isPlainlyNumbered(parsed)
+      ? parsed
+      : undefined
   const name =
     heading?.word && heading.rest === ''
       ? text

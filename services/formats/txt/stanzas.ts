@@ -7,7 +7,13 @@ import {
 import type { Checkpoint } from '@/services/pacing'
 
 /** Lines with no blank line between them. */
-export type Stanza = { lines: string[]; gapAbove: number }
+export type Stanza = {
+  lines: string[]
+  gapAbove: number
+  /** A form feed stands above it. */
+  opensPage?: boolean
+  isNote?: boolean
+}
 
 /** Bounds the work of one step in a file that has no blank lines. */
 export const MAX_STANZA_LINES = 2_000
@@ -19,6 +25,7 @@ export async function splitStanzas(pieces: string[], checkpoint: Checkpoint) {
   const stanzas: Stanza[] = []
   let open: Stanza | undefined
   let gapAbove = 0
+  let opensPage = false
   let linesSeen = 0
   let characters = 0
   function add(line: string) {
@@ -27,14 +34,16 @@ export async function splitStanzas(pieces: string[], checkpoint: Checkpoint) {
     if (characters > MAX_CHARACTERS) throw new Refusal('too-many-words')
     if (++linesSeen > MAX_LINES) throw new Refusal('file-too-large')
     if (length === 0) {
+      opensPage ||= line === '\f'
       gapAbove++
       open = undefined
       return
     }
     if (!open || open.lines.length >= MAX_STANZA_LINES)
-      stanzas.push((open = { lines: [], gapAbove }))
+      stanzas.push((open = { lines: [], gapAbove, opensPage }))
     open.lines.push(line)
     gapAbove = 0
+    opensPage = false
   }
 
   let unfinished = ''
@@ -46,7 +55,7 @@ export async function splitStanzas(pieces: string[], checkpoint: Checkpoint) {
     if (heldBack) text = text.slice(0, -1)
     if (text.includes('\r'))
       text = text.split('\r\n').join('\n').split('\r').join('\n')
-    const lines = text.split('\f').join('\n').split('\n')
+    const lines = text.split('\f').join('\n\f\n').split('\n')
     const last = cutLongParagraph(lines.pop() ?? '')
     unfinished = last.pop() + heldBack
     lines.forEach((line) =>

@@ -1,9 +1,10 @@
 import type { Block } from '@/services/formats/draft'
 import {
+  isPlainlyNumbered,
   MAX_HEADING_LENGTH,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
-import type { Section } from '@/services/formats/structure/sections'
+import { englishOf, hasJapanese } from '@/services/formats/text/japanese'
 import { MAX_PARAGRAPH_LENGTH } from '@/services/formats/text/long-paragraph'
 import {
   comparable,
@@ -19,71 +20,65 @@ const MAX_SUB_HEADING = 60
 const MIN_WRAPPED_LINE = 45
 const MAX_VERSE_LINE = 70
 
-/** A section's paragraphs, without its heading and sub-headings. */
-export function storyBlocks(section: Section): Block[] {
+/** The English paragraphs under a title, without its heading lines and sub-headings. */
+export function paragraphsOf(title: string, blocks: Block[]): Block[] {
   const kept: Block[] = []
-  const { blocks } = section
   let lastLine = ''
-  for (let i = headingLength(section); i < blocks.length; i++) {
-    const block = blocks[i]
-    if (block.text === '' || isSubHeading(block)) continue
+  for (const block of blocks.slice(headingLength(title, blocks))) {
+    const text =
+      block.aside && hasJapanese(block.text)
+        ? englishOf(block.text)
+        : block.text
+    if (text === '' || isSubHeading(block)) continue
     const previous = kept[kept.length - 1]
     if (
       previous &&
       previous.text.length < MAX_PARAGRAPH_LENGTH &&
-      isCutMidSentence(lastLine, block.text)
+      isCutMidSentence(lastLine, text)
     )
       kept[kept.length - 1] = {
         ...previous,
-        text: `${previous.text} ${block.text}`,
+        text: `${previous.text} ${text}`,
+        foreign: [...(previous.foreign ?? []), ...(block.foreign ?? [])],
       }
-    else kept.push(block)
-    lastLine = block.text
+    else kept.push(text === block.text ? block : { ...block, text })
+    lastLine = text
   }
   return kept
 }
 
-/** How many blocks at the section's start repeat its title, or are a title page. */
-function headingLength({ title, blocks }: Section): number {
-  if (title === '') {
-    const length = blocks.findIndex(
-      ({ text }) =>
-        !(
-          text === '' ||
-          (/^by\b/i.test(text) && !isProse(text)) ||
-          (looksLikeTitle(text) && !/[!?]/.test(text))
-        ),
-    )
-    return Math.max(0, length)
-  }
+/** How many blocks at the start repeat the title, or are a title page. */
+function headingLength(title: string, blocks: Block[]): number {
   let unmatched = comparable(title)
-  const length = blocks.findIndex(({ text, headingLevel }) => {
+  const length = blocks.findIndex(({ text }) => {
     if (text.length > MAX_HEADING_LENGTH) return true
+    if (title === '')
+      return /^by\b/i.test(text)
+        ? isProse(text)
+        : !looksLikeTitle(text) || /[!?]/.test(text)
     const key = comparable(text)
     // A contents entry may quote the first words of a chapter that has no title.
-    if (
-      unmatched.includes(key) &&
-      (unmatched.startsWith(key) || !isProse(text))
-    ) {
-      unmatched = unmatched.replace(key, '')
-      return false
-    }
-    return !headingLevel && !(parseNumberedHeading(text) && !isProse(text))
+    const repeatsTitle =
+      unmatched.startsWith(key) || (unmatched.includes(key) && !isProse(text))
+    if (repeatsTitle) unmatched = unmatched.replace(key, '')
+    return (
+      !repeatsTitle &&
+      !(isPlainlyNumbered(parseNumberedHeading(text)) && !isProse(text))
+    )
   })
   return length < 0 ? blocks.length : length
 }
 
 function isSubHeading({ text, headingLevel }: Block): boolean {
-  if (headingLevel) return text.length <= MAX_HEADING_LENGTH
+  if (headingLevel)
+    return !isProse(text) || parseNumberedHeading(text) !== undefined
   if (text.length > MAX_SUB_HEADING || opensWithQuote(text)) return false
   if (isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text)) return true
   const numbered = parseNumberedHeading(text)
-  return (
-    numbered !== undefined &&
-    (numbered.word === '' && numbered.notation === 'words'
-      ? !endsSentence(text)
-      : numbered.rest === '' || isUpperCase(text))
-  )
+  if (!numbered || !isPlainlyNumbered(numbered)) return false
+  return numbered.word === '' && numbered.notation === 'words'
+    ? !endsSentence(text)
+    : numbered.rest === '' || isUpperCase(text)
 }
 
 /** A picture, a page break, double spacing or a line of verse can end mid-sentence. */

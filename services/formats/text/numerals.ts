@@ -60,3 +60,20 @@ export function valueOf(numeral: string): number {
         )
   }
 }
+
+const KANJI_DIGITS = '〇一二三四五六七八九'
+const KANJI_POWERS: Record<string, number | undefined> = { 十: 10, 百: 100 }
+
+export const KANJI_NUMERAL = `[${KANJI_DIGITS}十百]{1,6}`
+
+/** Reads both 二十一 and 二一. */
+export function valueOfKanji(numeral: string): number {
+  let total = 0
+  let digits = 0
+  for (const sign of numeral) {
+    const power = KANJI_POWERS[sign]
+    if (power) total += (digits || 1) * power
+    digits = power ? 0 : digits * 10 + KANJI_DIGITS.indexOf(sign)
+  }
+  return total + digits
+}

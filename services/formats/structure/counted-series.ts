@@ -1,0 +1,186 @@
+import { groupBy } from '@/services/formats/add-to-group'
+import { inReadingOrder } from '@/services/formats/reading-order'
+import {
+  isNumbered,
+  type NumberedLine,
+  type Survey,
+} from '@/services/formats/structure/lines'
+import {
+  largestShare,
+  median,
+  sizesUnder,
+  typicalSize,
+} from '@/services/formats/structure/measure'
+import { nameOf } from '@/services/formats/structure/named-heading'
+import {
+  countsOn,
+  isChapterHeading,
+  isGroupHeading,
+} from '@/services/formats/structure/numbered-heading'
+import { startsLowerCase } from '@/services/formats/text/shape'
+
+/** A contents entry may be followed by a summary of its chapter. */
+const MAX_SUMMARY = 1_200
+const CHAPTER_TO_SUMMARY = 8
+/** Numbers that leave this much of a book whole divide only one of its stories. */
+const MAX_UNDIVIDED_SHARE = 0.9
+
+export type Counts = {
+  /** The book's chapters, if it numbers them. */
+  chapters: NumberedLine[]
+  /** Parts and volumes, and series such as the letters that open a novel. */
+  others: NumberedLine[]
+  /** Contents, questions and other numbered lists. */
+  lists: NumberedLine[][]
+}
+
+const formOf = ({ numbered }: NumberedLine) =>
+  numbered.word || `${numbered.notation}${numbered.rest ? ' titled' : ''}`
+
+/** Sorts the numbered lines into series by their form, and picks the chapters. */
+export function findCounts(book: Survey): Counts {
+  const numbered = book.lines.filter(isNumbered)
+  const forms = groupBy(numbered, formOf)
+  const lists = forms.flatMap((form) => listsIn(form, book))
+  const listed = new Set(lists.flat())
+  const series = forms
+    .map((form) => counted(form.filter((line) => !listed.has(line))))
+    .filter((members) => members.length > 0 && !arePageNumbers(members, book))
+
+  const called = calledChapters(series.flat())
+  const unlisted = numbered.filter((line) => !listed.has(line))
+  // The outermost series opens first: "I. A Title" comes before its "I".
+  const [outermost] = series
+    .filter(([first]) => !isGroupHeading(first.numbered))
+    .filter((members) => !groupsAnother(members, series, book))
+    .map((members) => withStrays(members, unlisted))
+    .filter(
+      (members) =>
+        book.size(members[0].at) > book.size() / 2 &&
+        largestShare(members, book.size) < MAX_UNDIVIDED_SHARE,
+    )
+    .sort((a, b) => a[0].at - b[0].at)
+  const main =
+    outermost && called.length < 2 ? outermost : withStrays(called, unlisted)
+
+  const taken = new Set(main)
+  const others = series.filter(
+    (members) =>
+      members[0].numbered.word !== '' &&
+      !taken.has(members[0]) &&
+      (isGroupHeading(members[0].numbered) ||
+        members[0].at < main[0]?.at ||
+        groupsAnother(members, [main], book)),
+  )
+  return { chapters: main, others: others.flat(), lists }
+}
+
+/** "Volume 1, Chapter 3" is a heading where that is the book's way, else a reference. */
+function calledChapters(lines: NumberedLine[]) {
+  const called = inReadingOrder(
+    lines.filter(({ numbered }) => isChapterHeading(numbered)),
+  )
+  const plain = called.filter(({ numbered }) => !numbered.hasLead)
+  return plain.length > called.length * 0.75 ? plain : called
+}
+
+/** A list counts up with next to no prose between its lines. */
+function listsIn(form: NumberedLine[], { prose }: Survey): NumberedLine[][] {
+  const under = sizesUnder(form, prose)
+  const thin = Math.min(MAX_SUMMARY, typicalSize(under) / CHAPTER_TO_SUMMARY)
+  const lists: NumberedLine[][] = []
+  let latest: NumberedLine | undefined
+  const follows = (before: NumberedLine | undefined, i: number) =>
+    countsOn(before?.numbered, form[i]?.numbered)
+  /** The chapter that is due, though it also continues a list just above it. */
+  const resumes = (i: number) =>
+    follows(latest, i) && under[i] > thin && !follows(latest, i + 1)
+
+  for (let from = 0, to = 1; from < form.length; from = to++) {
+    while (under[to - 1] <= thin && follows(form[to - 1], to) && !resumes(to))
+      to++
+    const isBare = prose(form[from].at, form[to - 1].at) === 0
+    const isShortChapters =
+      follows(latest, from) ||
+      (follows(form[to - 1], to) && !follows(latest, to))
+    if (to - from > (isBare ? 1 : 2) && !isShortChapters)
+      lists.push(form.slice(from, to))
+    else latest = form[to - 1]
+  }
+  return lists
+}
+
+/** Keeps the lines that count on from a neighbour, allowing one missing or misprinted. */
+function counted(form: NumberedLine[]): NumberedLine[] {
+  if (isChapterHeading(form[0]?.numbered))
+    return form.filter((line, i) => !repeats(line, form[i - 1]))
+  const numbers = form.map(({ numbered }) => numbered.number)
+  const steps = (from: number, to: number) =>
+    [1, 2].includes(numbers[to] - numbers[from])
+  const kept = form.filter(
+    (_, i) =>
+      numbers[i + 1] - numbers[i - 1] === 2 ||
+      [1, 2].some((reach) => steps(i - reach, i) || steps(i, i + reach)),
+  )
+  return kept.some(({ numbered }) => numbered.word || numbered.number <= 2)
+    ? kept
+    : []
+}
+
+/** A running head, or "Chapter 3 Exercises" after chapter 3. */
+const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
+  numbered.number === before?.numbered.number &&
+  numbered.rest !== '' &&
+  (text === before.text || nameOf(numbered.rest) !== undefined)
+
+/** Page numbers count up too, but many of them interrupt a sentence. */
+const arePageNumbers = (members: NumberedLine[], { blocks }: Survey) =>
+  members[0].numbered.word === '' &&
+  members.filter(({ at }) => startsLowerCase(blocks[at + 1]?.text ?? ''))
+    .length >
+    members.length / 4
+
+/** Whether a series, whatever its word, heads stretches of a longer one as parts do. */
+function groupsAnother(
+  members: NumberedLine[],
+  series: NumberedLine[][],
+  { prose }: Survey,
+) {
+  const { numbered } = members[0]
+  if (numbered.word === '' || isChapterHeading(numbered)) return false
+  return series.some((inner) => {
+    if (inner.length <= members.length) return false
+    const reach = median(sizesUnder(inner, prose)) / CHAPTER_TO_SUMMARY
+    const opening = members.filter(({ at }) => {
+      const first = inner.find((line) => line.at > at)
+      return first && prose(at, first.at) <= reach
+    })
+    return opening.length >= members.length / 2
+  })
+}
+
+/** Adds the headings in another form that carry the count on. */
+function withStrays(members: NumberedLine[], all: NumberedLine[]) {
+  const chosen: NumberedLine[] = []
+  let next = 0
+  /** The last number of a count inside the current chapter, such as its sections. */
+  let inner: NumberedLine | undefined
+  for (const line of all) {
+    const latest = chosen[chosen.length - 1]?.numbered
+    const { word, number, notation } = line.numbered
+    const isStray =
+      word === '' &&
+      countsOn(latest, line.numbered) &&
+      notation === latest.notation &&
+      number !== members[next]?.numbered.number &&
+      !countsOn(inner?.numbered, line.numbered)
+    if (line === members[next]) next++
+    else if (!isStray) {
+      inner = line
+      continue
+    }
+    chosen.push(line)
+    inner = undefined
+  }
+  return chosen
+}

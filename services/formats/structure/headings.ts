@@ -1,0 +1,113 @@
+import type { OutlineEntry } from '@/services/formats/draft'
+import { inReadingOrder } from '@/services/formats/reading-order'
+import type { Survey } from '@/services/formats/structure/lines'
+import {
+  isMatterName,
+  nameOf,
+} from '@/services/formats/structure/named-heading'
+import {
+  isChapterHeading,
+  isGroupHeading,
+  isPlainlyNumbered,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
+import { findTextHeadings } from '@/services/formats/structure/text-headings'
+import { comparable } from '@/services/formats/text/shape'
+
+/** `listed` by the file's contents, in a `series` in the text, or `named` there. */
+export type Heading = OutlineEntry & { source: 'listed' | 'series' | 'named' }
+
+/** One entry with this much of the book is a link to its start, not a chapter. */
+const START_LINK_SHARE = 0.7
+/** A heading this near an entry's start is that entry's own. */
+const OWN_HEADING_REACH = 100
+
+/** Step 1: the file's own contents, completed with the headings in the text. */
+export function findHeadings(outline: OutlineEntry[], book: Survey): Heading[] {
+  const { chapters, named, entries } = findTextHeadings(book)
+  // Converters also list the lines of a book's printed contents.
+  const lastUse = new Map(outline.map((entry) => [entry.title, entry]))
+  const listed = joinSplitHeadings(
+    outline.filter(
+      (entry) => lastUse.get(entry.title) === entry || !entries.has(entry.at),
+    ),
+    book,
+  )
+
+  const headings = listed.map((entry): Heading => ({
+    ...entry,
+    source: 'listed',
+  }))
+  const opening = { title: '', at: 0, depth: (listed[0]?.depth ?? 0) - 1 }
+  for (const [i, host] of [opening, ...listed].entries()) {
+    const end = listed[i]?.at ?? book.blocks.length
+    const isInside = ({ at }: OutlineEntry) => at >= host.at && at < end
+    const inside = chapters
+      .filter(isInside)
+      .filter((entry) => !isSameHeading(entry, host))
+    for (const entry of unlistedChapters(host, end, inside, book))
+      headings.push({ ...entry, source: 'series' })
+    for (const entry of named.filter(isInside))
+      if (host === opening || book.size(host.at, entry.at) > OWN_HEADING_REACH)
+        headings.push({ ...entry, depth: Infinity, source: 'named' })
+  }
+  return inReadingOrder(headings)
+}
+
+/** "Chapter I" and "The Cyclone", listed with nothing between, are one heading. */
+function joinSplitHeadings(outline: OutlineEntry[], { size }: Survey) {
+  const isEmpty = (i: number) =>
+    size(outline[i].at, outline[i + 1]?.at) <= outline[i].title.length * 2
+  const joined: OutlineEntry[] = []
+  for (let i = 0; i < outline.length; i++) {
+    const [entry, next] = [outline[i], outline[i + 1]]
+    const numbered = parseNumberedHeading(entry.title)
+    const isSplit =
+      next &&
+      numbered?.rest === '' &&
+      isEmpty(i) &&
+      !isPlainlyNumbered(parseNumberedHeading(next.title)) &&
+      // A part's first chapter also follows it directly.
+      (!isGroupHeading(numbered) || isEmpty(i + 1))
+    joined.push(
+      isSplit ? { ...entry, title: `${entry.title} ${next.title}` } : entry,
+    )
+    if (isSplit) i++
+  }
+  return joined
+}
+
+function isSameHeading(found: OutlineEntry, listed: OutlineEntry) {
+  const [a, b] = [found, listed].map(({ title }) => parseNumberedHeading(title))
+  return a && b
+    ? a.number === b.number && isGroupHeading(a) === isGroupHeading(b)
+    : found.title === ''
+      ? found.at === listed.at && listed.title !== ''
+      : comparable(listed.title).includes(comparable(found.title))
+}
+
+/** Of the chapters found inside a listed entry, those that the contents left out. */
+function unlistedChapters(
+  host: OutlineEntry,
+  end: number,
+  inside: OutlineEntry[],
+  { size, prose }: Survey,
+): OutlineEntry[] {
+  const numbered = parseNumberedHeading(host.title)
+  const called = inside.filter(({ title }) =>
+    isChapterHeading(parseNumberedHeading(title)),
+  )
+  if (isChapterHeading(numbered))
+    return called.map((entry) => ({ ...entry, depth: host.depth }))
+
+  const isPart =
+    host.title === '' ||
+    isGroupHeading(numbered) ||
+    size(host.at, end) > size() * START_LINK_SHARE ||
+    (inside.length > 1 &&
+      !isMatterName(nameOf(host.title)) &&
+      (called.length > 1 || prose(host.at, inside[0].at) === 0))
+  return isPart
+    ? inside.map((entry) => ({ ...entry, depth: host.depth + 1 + entry.depth }))
+    : []
+}

@@ -1,0 +1,165 @@
+import type { Block } from '@/services/formats/draft'
+import { inSteps } from '@/services/formats/in-steps'
+import { MAX_HEADINGS } from '@/services/formats/limits'
+import { Refusal } from '@/services/formats/refusal'
+import {
+  type Measure,
+  measureBlocks,
+  median,
+} from '@/services/formats/structure/measure'
+import {
+  type HeadingName,
+  nameOf,
+} from '@/services/formats/structure/named-heading'
+import {
+  isChapterHeading,
+  MAX_HEADING_LENGTH,
+  type NumberedHeading,
+  parseNumberedHeading,
+} from '@/services/formats/structure/numbered-heading'
+import {
+  comparable,
+  couldBeTitle,
+  isDate,
+  isProse,
+  isRunningProse,
+  looksLikeTitle,
+  opensWithQuote,
+  startsLowerCase,
+} from '@/services/formats/text/shape'
+import type { Checkpoint } from '@/services/pacing'
+
+/** A block that could be a heading. Its fellows decide whether it is one. */
+export type Line = Block & {
+  at: number
+  numbered?: NumberedHeading
+  name?: HeadingName
+  /** An `entry` of the printed contents, or a line further on that they `announce`. */
+  inContents?: 'entry' | 'announced'
+}
+
+export type NumberedLine = Line & { numbered: NumberedHeading }
+
+/** A book as the search for headings sees it. */
+export type Survey = {
+  blocks: Block[]
+  lines: Line[]
+  size: Measure
+  /** Counts sentences only, so a contents list measures nothing. */
+  prose: Measure
+  /** Whether markup, a new file or extra blank lines make a block stand out. */
+  isSetApart: (block: Block) => boolean
+}
+
+const MAX_NUMBERED_SENTENCE = 80
+const MAX_CONTENTS_BLOCKS = 400
+const MAX_HEADING_LINES = 3
+const MIN_TITLE_LENGTH = 4
+
+export const CONTENTS = /^\W*(?:(?:table of )?contents|目次)/i
+
+export const isNumbered = (line: Line): line is NumberedLine =>
+  line.numbered !== undefined
+
+export async function survey(
+  blocks: Block[],
+  checkpoint: Checkpoint,
+): Promise<Survey> {
+  const lines: Line[] = []
+  const isSentence: boolean[] = []
+  let numberedCount = 0
+  await inSteps(blocks, checkpoint, (block, at) => {
+    const line = lineOf(block, at)
+    isSentence.push(!line && isProse(block.text))
+    if (line) lines.push(line)
+    if (line?.numbered && ++numberedCount > MAX_HEADINGS)
+      throw new Refusal('file-too-large')
+  })
+  numberLeadingI(lines)
+  matchContents(lines, blocks)
+  const usualGap = median(
+    blocks
+      .filter((_, at) => isSentence[at])
+      .map(({ gapAbove = 0 }) => gapAbove),
+  )
+  return {
+    blocks,
+    lines,
+    size: measureBlocks(blocks),
+    prose: measureBlocks(blocks, (_, at) => isSentence[at]),
+    isSetApart: ({ headingLevel, opensFile, gapAbove = 0 }) =>
+      Boolean(headingLevel || opensFile) || gapAbove > usualGap,
+  }
+}
+
+function lineOf(block: Block, at: number): Line | undefined {
+  const { text, aside, headingLevel, opensFile } = block
+  if (text.length > MAX_HEADING_LENGTH || (aside && aside !== 'japanese'))
+    return undefined
+  // Dialogue makes up most short paragraphs.
+  if (
+    opensWithQuote(text) &&
+    !headingLevel &&
+    !looksLikeTitle(text.replace(/^.|['"’”]$/g, ''))
+  )
+    return undefined
+  const numbered = parseNumberedHeading(text)
+  if (
+    numbered &&
+    (headingLevel ||
+      isChapterHeading(numbered) ||
+      numbered.rest.length <= MAX_NUMBERED_SENTENCE ||
+      !isProse(numbered.rest))
+  )
+    return { ...block, at, numbered }
+  const isTitle =
+    headingLevel ||
+    opensWithQuote(text) ||
+    looksLikeTitle(text) ||
+    (couldBeTitle(text) && !isProse(text) && !startsLowerCase(text)) ||
+    isDate(text)
+  const name = isTitle || opensFile ? nameOf(text) : undefined
+  return name || (isTitle && !aside) ? { ...block, at, name } : undefined
+}
+
+/** Pairs the unnumbered entries under "Contents" with the headings that they name. */
+function matchContents(lines: Line[], blocks: Block[]) {
+  const heading = lines.find(({ text, name }) => name && CONTENTS.test(text))
+  if (!heading) return
+  const list = blocks.slice(heading.at + 1, heading.at + MAX_CONTENTS_BLOCKS)
+  const end = list.findIndex(({ text }) => isRunningProse(text))
+  const keys = list
+    .slice(0, Math.max(0, end))
+    .map(({ text }) => comparable(text))
+  const whole = keys.join('')
+  const first = new Map<string, Line>()
+  for (const line of lines) {
+    const key = comparable(line.text)
+    const place = line.at - heading.at - 1
+    if (place < 0 || line.numbered || key.length < MIN_TITLE_LENGTH) continue
+    const above = place < keys.length ? keys.slice(0, place).join('') : whole
+    const entry = first.get(key)
+    if (entry && entry.at <= heading.at + keys.length)
+      entry.inContents ??= 'entry'
+    if (
+      above.includes(key) &&
+      (entry ||
+        (place >= keys.length - MAX_HEADING_LINES &&
+          !opensWithQuote(line.text))) &&
+      entry?.inContents !== 'announced'
+    )
+      line.inContents = 'announced'
+    if (!entry || line.inContents) first.set(key, line)
+  }
+}
+
+/** "I THE MILL" is numbered only if "II THE FORD" comes next. */
+function numberLeadingI(lines: Line[]) {
+  let first: Line | undefined
+  for (const line of lines) {
+    if (first && line.text.startsWith('II '))
+      first.numbered = parseNumberedHeading(`I. ${first.text.slice(2)}`)
+    if (line.numbered) first = undefined
+    else if (line.text.startsWith('I ')) first ??= line
+  }
+}

@@ -1,0 +1,145 @@
+import { groupBy } from '@/services/formats/add-to-group'
+import type { Block, OutlineEntry } from '@/services/formats/draft'
+import type { Line, Survey } from '@/services/formats/structure/lines'
+import {
+  largestShare,
+  LONG_PROSE,
+  median,
+  sizesUnder,
+} from '@/services/formats/structure/measure'
+import { isMatterName } from '@/services/formats/structure/named-heading'
+import {
+  isDate,
+  isUpperCase,
+  opensWithQuote,
+  startsLowerCase,
+} from '@/services/formats/text/shape'
+
+const HEADING_LEVELS = [1, 2, 3, 4]
+const MAX_SHARE_UNDER_MARKUP = 0.8
+/** Plain lines need more proof: signs, speakers and signatures look like titles. */
+const MIN_PLAIN_TITLES = 3
+const MAX_SHARE_UNDER_PLAIN = 0.5
+const MAX_SHARE_BEFORE_PLAIN = 0.25
+const MIN_PLAIN_CHAPTER = 600
+/** The mean chapter against the median one. */
+const MAX_UNEVENNESS = 10
+/** Where nothing but their evenness speaks for the lines. */
+const MAX_LONGEST_TO_MEDIAN = 8
+const MAX_SHARE_OF_ONE_TEXT = 2 / 3
+/** Converters split a long file by size; such pieces are not chapters. */
+const SPLIT_BY_SIZE = 100_000
+
+const caseOf = (text: string) =>
+  isDate(text) ? 'date' : isUpperCase(text) ? 'capitals' : 'mixed'
+
+/** Lines with the same look are set alike. */
+export const lookOf = ({ text, headingLevel, gapAbove, opensFile }: Block) =>
+  headingLevel
+    ? `h${headingLevel}`
+    : `${caseOf(text)} ${opensFile ? 'file' : gapAbove}`
+
+/** Unnumbered chapters: marked headings, else lines set alike, else an EPUB's files. */
+export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
+  const titles = markedSeries(lines, book) ?? plainSeries(lines, book)
+  if (!titles) return files(lines, book)
+  // A title that the printed contents name is one of them, however it is set.
+  const members = new Set(titles)
+  const depth = median(titles.map(({ headingLevel = 0 }) => headingLevel))
+  return lines
+    .filter(
+      (line) =>
+        members.has(line) || (line.inContents === 'announced' && !line.name),
+    )
+    .map(({ text, at, headingLevel = depth }) => ({
+      title: text,
+      at,
+      depth: headingLevel,
+    }))
+}
+
+/** Unlike a signature after a comma, a sign after a colon, or a line of dialogue. */
+export function standsAsTitle(line: Line, { blocks, isSetApart }: Survey) {
+  const { text, at, headingLevel, inContents } = line
+  if (headingLevel || inContents) return true
+  if (/^\d+$|:$/.test(text)) return false
+  if (/[,:]$/.test(blocks[at - 1]?.text.slice(-1) ?? '') || text.includes('['))
+    return false
+  if (startsLowerCase(blocks[at + 1]?.text ?? '')) return false
+  return (
+    isSetApart(line) ||
+    isDate(text) ||
+    (!opensWithQuote(text) && (isUpperCase(text) || /[A-Za-z\d]$/.test(text)))
+  )
+}
+
+function markedSeries(lines: Line[], { size }: Survey) {
+  const upTo = (level: number) =>
+    lines.filter(({ headingLevel = Infinity }) => headingLevel <= level)
+  const level = HEADING_LEVELS.find((level) => {
+    const titles = upTo(level).filter(({ name }) => !isMatterName(name))
+    return (
+      titles.length > 1 && largestShare(titles, size) < MAX_SHARE_UNDER_MARKUP
+    )
+  })
+  // The next level too, since these may be parts.
+  return level ? upTo(level + 1) : undefined
+}
+
+function plainSeries(lines: Line[], book: Survey) {
+  const { size, prose, isSetApart } = book
+  const free = lines.filter((line) => standsAsTitle(line, book))
+  const heads = (line: Line, i: number, alike: Line[]) =>
+    prose(line.at, alike[i + 1]?.at) > 0
+  /** A wider gap will do, and the first title has nothing to stand apart from. */
+  const isLike = (model: Line) => (line: Line) =>
+    caseOf(line.text) === caseOf(model.text) &&
+    (prose(0, line.at) === 0 ||
+      (model.opensFile
+        ? line.opensFile
+        : (line.gapAbove ?? 0) >= (model.gapAbove ?? 0)))
+  const looks = groupBy(free, lookOf)
+    .map((alike) => alike.filter(heads))
+    .filter((alike) => alike.length > 1)
+    .sort(
+      (a, b) =>
+        Number(isSetApart(b[0])) - Number(isSetApart(a[0])) ||
+        b.length - a.length,
+    )
+    .map(([model]) => free.filter(isLike(model)).filter(heads))
+  const announced = (series: Line[]) =>
+    series.filter(({ inContents }) => inContents === 'announced')
+  const isConvincing = (series: Line[]) =>
+    (series.length > 1 && isSetApart(series[1])) ||
+    announced(series).length > series.length / 2
+  const isEven = (series: Line[]) =>
+    size(0, series[0]?.at) < Math.max(LONG_PROSE, size() / 20) &&
+    largestShare(series, size) * size() <
+      median(sizesUnder(series, size)) * MAX_LONGEST_TO_MEDIAN
+  return [
+    ...looks.filter(isConvincing),
+    announced(free),
+    ...looks.filter(isEven),
+  ].find((series) => dividesTheBook(series, book))
+}
+
+const dividesTheBook = (titles: Line[], { size }: Survey) =>
+  titles.length >= MIN_PLAIN_TITLES &&
+  size(0, titles[0].at) < size() * MAX_SHARE_BEFORE_PLAIN &&
+  largestShare(titles, size) < MAX_SHARE_UNDER_PLAIN &&
+  median(sizesUnder(titles, size)) >
+    Math.max(MIN_PLAIN_CHAPTER, size() / titles.length / MAX_UNEVENNESS) &&
+  groupBy(titles, ({ text }) => text).every(
+    (same) => same.length < titles.length * MAX_SHARE_OF_ONE_TEXT,
+  )
+
+function files(lines: Line[], { blocks, size }: Survey): OutlineEntry[] {
+  const titles = new Map(lines.map(({ at, text }) => [at, text]))
+  const starts = blocks.flatMap(({ opensFile, aside }, at) =>
+    opensFile && !aside ? [{ title: titles.get(at) ?? '', at, depth: 0 }] : [],
+  )
+  return largestShare(starts, size) < MAX_SHARE_UNDER_MARKUP &&
+    median(sizesUnder(starts, size)) < SPLIT_BY_SIZE
+    ? starts
+    : []
+}

@@ -1,0 +1,93 @@
+import { inSteps } from '@/services/formats/in-steps'
+import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
+import {
+  lineCount,
+  MAX_STANZA_LINES,
+  type Stanza,
+} from '@/services/formats/txt/stanzas'
+import type { Checkpoint } from '@/services/pacing'
+
+const PAGE_COUNT = /^(?:\S+\s+)?(?:page )?\d{1,4} ?(?:\/| of ) ?\d{1,4}$/i
+/** A browser prints the date and the title above, and the address and the page below. */
+const MARGIN_LINES = 3
+/** Form feeds further apart than this divide chapters, not pages. */
+const MAX_PAGE_LINES = 150
+const MAX_MARGIN_LENGTH = 300
+
+const RUNNING_TEXT = /^[a-z]+ |[a-z][-,.!?]['"’”]?$/
+
+const keyOf = (line: string) =>
+  line.trim().replace(/\d+/g, '#').replace(/\s+/g, ' ')
+
+/** Removes the lines that recur beside most page breaks of text saved from print. */
+export async function withoutPageMargins(
+  stanzas: Stanza[],
+  checkpoint: Checkpoint,
+) {
+  const lines: string[] = []
+  const formFeeds: number[] = []
+  const pageCounts: number[] = []
+  await inSteps(
+    stanzas,
+    checkpoint,
+    (stanza) => {
+      if (stanza.opensPage) formFeeds.push(lines.length)
+      for (const line of stanza.lines) lines.push(line)
+      if (
+        PAGE_COUNT.test(
+          lines[lines.length - 1].slice(0, MAX_MARGIN_LENGTH).trim(),
+        )
+      )
+        pageCounts.push(lines.length)
+    },
+    lineCount,
+  )
+  const breaks =
+    formFeeds.length > 0 ? [...formFeeds, lines.length] : pageCounts
+  if (breaks.length < 2 || lines.length > breaks.length * MAX_PAGE_LINES)
+    return stanzas
+
+  const beside = new Map<number, string>()
+  const counts = new Map<string, number>()
+  await inSteps(
+    [0, ...breaks],
+    () => checkpoint(1),
+    (at) => {
+      const keys = new Set<string>()
+      for (
+        let i = Math.max(0, at - MARGIN_LINES);
+        i < Math.min(lines.length, at + MARGIN_LINES);
+        i++
+      )
+        if (!parseNumberedHeading(lines[i].trim())?.word) {
+          beside.set(i, keyOf(lines[i]))
+          keys.add(keyOf(lines[i]))
+        }
+      for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1)
+    },
+  )
+  const isMargin = (i: number) =>
+    (counts.get(beside.get(i) ?? '') ?? 0) > Math.max(1, breaks.length / 2) &&
+    !RUNNING_TEXT.test(lines[i].trim())
+
+  const kept: Stanza[] = []
+  let next = 0
+  let isAfterMargin = false
+  for (const stanza of stanzas) {
+    const opensWithText = !isMargin(next)
+    const own = stanza.lines.filter(() => !isMargin(next++))
+    const above = kept[kept.length - 1]?.lines
+    isAfterMargin ||= !opensWithText
+    if (own.length === 0) continue
+    if (
+      isAfterMargin &&
+      above?.length < MAX_STANZA_LINES &&
+      !/[.!?…]['"’”]?\s*$/.test(above[above.length - 1].slice(-4))
+    )
+      above.push(...own)
+    else
+      kept.push({ lines: own, gapAbove: isAfterMargin ? 1 : stanza.gapAbove })
+    isAfterMargin = isMargin(next - 1)
+  }
+  return kept
+}
