@@ -39,6 +39,8 @@ function findLayoutFaults() {
 }
 
 test('axe finds nothing serious on any screen', async ({ app, page }) => {
+  // Axe checks only what is in view, and misreads a row that a footer cuts in two.
+  await page.setViewportSize({ width: 390, height: 1400 })
   await tour({ app, page }, async (screen) => {
     const { violations } = await new AxeBuilder({ page }).analyze()
     const serious = violations

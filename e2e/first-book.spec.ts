@@ -7,7 +7,7 @@ test('acceptance 1: after the level check, the Library is empty and offers an im
   await app.onboard(5000)
   await expect(app.text('本を取り込んでください')).toBeVisible()
   await expect(app.button('本を取り込む')).toBeVisible()
-  expect(await app.stored('profile')).toMatchObject([1, { levelRank: 5000 }])
+  expect(await app.profile()).toMatchObject({ levelRank: 5000 })
 })
 
 test('guessing lowers the level, and the reader may choose another', async ({

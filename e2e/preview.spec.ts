@@ -47,7 +47,7 @@ test('a list has three orders, which are remembered and which its session follow
         .join(' '),
     )
   await expect.poll(fromTheTop).toMatch(/^ember /)
-  await expect(app.button(/^gorse、 1回（本全体5回）/)).toBeVisible()
+  await expect(app.button(/^gorse、 1回・全体5回/)).toBeVisible()
   await app.choose('本全体で多い順')
   await expect.poll(fromTheTop).toBe('gorse ember wick shawl')
   await app.choose('出てくる順')
@@ -89,6 +89,15 @@ test('a session from search holds the words found, and a name is not blamed on i
   await app.tap('選んだ1語を学習')
   await expect(app.byId('headword')).toHaveText('hearth')
   await expect(app.text('1 / 1')).toBeVisible()
+})
+
+test('a card has the whole screen while the next is being prepared', async ({
+  app,
+  page,
+}) => {
+  await app.study()
+  await expect(page.getByTestId('headword')).toHaveCount(2)
+  await expect(app.byId('sentence').nth(2)).toBeInViewport({ ratio: 1 })
 })
 
 test('a word marked as a name leaves the reviews', async ({ app }) => {

@@ -114,5 +114,5 @@ test('deleting all data asks first, then returns to Onboarding', async ({
   await expect(app.text('読む前に、その本の単語を')).toBeVisible()
   for (const store of ['books', 'content', 'words'])
     expect(await app.stored(store)).toEqual([])
-  expect(await app.stored('profile')).toEqual([1])
+  expect(await app.profile()).toBeUndefined()
 })

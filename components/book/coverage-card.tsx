@@ -59,7 +59,7 @@ export function CoverageCard(props: Props) {
         </View>
       </View>
       <Projection coverage={coverage} />
-      <Caption>{bookCopy.coverageMeaning(coverage.percent, target)}</Caption>
+      <Caption>{bookCopy.coverageMeaning(coverage, target)}</Caption>
       {coverage.ceilingPercent !== undefined && (
         <Caption>{bookCopy.outOfReach(target)}</Caption>
       )}

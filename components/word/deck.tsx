@@ -21,12 +21,17 @@ export function Deck<Card extends { lemma: string }>(props: Props<Card>) {
     return () => clearTimeout(timer)
   }, [next])
 
-  return (next && next === prepared ? [card, next] : [card]).map((own) => (
-    <View
-      key={own.lemma}
-      className='flex-1'
-      style={own === card ? undefined : HIDDEN}>
-      {children(own)}
+  const cards = next && next === prepared ? [card, next] : [card]
+  return (
+    <View className='flex-1'>
+      {cards.map((own) => (
+        <View
+          key={own.lemma}
+          className='absolute inset-0'
+          style={own === card ? undefined : HIDDEN}>
+          {children(own)}
+        </View>
+      ))}
     </View>
-  ))
+  )
 }

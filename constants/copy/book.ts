@@ -29,14 +29,18 @@ export const bookCopy = {
   coverageOf: (percent: number) => `カバー率 ${formatPercent(percent)}`,
   known: (percent: number) => `${formatPercent(percent)} をカバー`,
   unknownRate,
-  coverageMeaning: (percent: number, target: number) =>
-    `カバー率は、本文のうち知っている単語の割合です。いま${unknownRate(percent)}、目標の${target}%なら${oneIn(target)}です。`,
+  coverageMeaning({ percent, toEasyReading }: Coverage, target: number) {
+    const goal = toEasyReading
+      ? `楽に読める${EASY_READING_COVERAGE}%なら${oneIn(EASY_READING_COVERAGE)}`
+      : `目標の${target}%なら${oneIn(target)}`
+    return `カバー率は、本文のうち知っている単語の割合です。いま${unknownRate(percent)}、${goal}です。`
+  },
   targetMet: '目標達成',
   wordsLeft,
   noneLeft: '学習できる単語は、すべて知っています',
   toEasyReading: (distance: Distance) =>
     distance.ceilingPercent === undefined
-      ? `楽に読める${EASY_READING_COVERAGE}%まで${wordsLeft(distance)}`
+      ? `${EASY_READING_COVERAGE}%まで${wordsLeft(distance)}`
       : `辞書にある語では${formatPercent(distance.ceilingPercent)}まで`,
   ofWhichLearning: ({ learningToTarget }: Coverage) =>
     learningToTarget > 0
@@ -61,7 +65,7 @@ export const bookCopy = {
   setCurrent: (unit: string) => `今の${unit}を設定`,
   setCurrentHint: (unit: string) =>
     `いま読んでいる${unit}を選んでください。例文は、その次の${unit}までから選びます。`,
-  editDetails: '書名と著者を編集',
+  editDetails: 'タイトルと著者を編集',
   saveDetails: '保存する',
   search: 'この本の単語を検索',
   unrecognised: '辞書にない語・名前',

@@ -28,10 +28,10 @@ export const previewCopy = {
     appearance: '出てくる順',
     'book-count': '本全体で多い順',
   }),
-  hint: `ここで「${KNOW}」にした単語は、今日の新出語に数えません。「${PICK}」を押すと、選んだ単語だけを学習します。`,
+  hint: `「${PICK}」を押した単語だけを学習できます。ここでの「${KNOW}」は、今日の新出語に数えません。`,
   times: (count: number, inBook?: number) =>
     commonCopy.times(count) +
-    (inBook === undefined ? '' : `（本全体${commonCopy.times(inBook)}）`),
+    (inBook === undefined ? '' : `・全体${commonCopy.times(inBook)}`),
   targetLine: (target: number) => `ここまで身につくと目標の${target}%`,
   piles: { know: KNOW, study: PICK },
   start: (count: number, marked: boolean) =>
@@ -89,7 +89,7 @@ export const studyCopy = {
   learn: '覚える',
   undo: 'ひとつ前のカードに戻る',
   limit: '今日の新出語は上限です',
-  limitHint: 'カードは見られます。追加は明日か、設定で上限を変えてから。',
+  limitHint: '続きは明日。上限は設定で変えられます。',
   skip: '次のカードを見る',
   stop: 'ここまでにする',
 }
@@ -110,7 +110,7 @@ export const summaryCopy = {
 
 export const readingCopy = {
   invitation: (title: string) =>
-    `つぎは、いつもの読書アプリで「${title}」を読みましょう。`,
+    `いつもの読書アプリで「${title}」を読みましょう。`,
   start: (unit: string) => `この${unit}を読み始める`,
   started: (unit: string, title: string) => ({
     title: `今の${unit}は「${title}」です`,

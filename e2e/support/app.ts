@@ -165,6 +165,8 @@ function driverOf(page) {
     },
 
     stored: (store) => stored(page, store),
+    profile: async () =>
+      (await stored(page, 'profile')).find((record) => record.activityDays),
   }
 }
 

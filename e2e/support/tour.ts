@@ -54,7 +54,7 @@ export async function tour({ app, page }, visit, book = SAMPLE_EPUB) {
   await app.tap('辞書にない語・名前')
   await at('unrecognised', page.getByRole('radio'))
   await app.tap('戻る')
-  await app.tap('書名と著者を編集')
+  await app.tap('タイトルと著者を編集')
   await at('details', app.button('保存する'))
   await app.tap('戻る')
   await app.tap('本を削除')

@@ -24,7 +24,7 @@ it.each([
 })
 
 it('says what a coverage means', () => {
-  expect(bookCopy.coverageMeaning(90, 95)).toMatch(
+  expect(bookCopy.coverageMeaning(measure({ the: 90, wick: 10 }), 95)).toMatch(
     /約10語に1語.*95%なら20語に1語/,
   )
   expect(bookCopy.unknownRate(100)).toBe('知らない単語はなし')
@@ -34,7 +34,7 @@ it.each([
   [{ the: 90, lantern: 6, wick: 4 }, '目標の95%まであと1語'],
   [
     { the: 96, lantern: 1, wick: 1, gorse: 1, ember: 1 },
-    '目標達成・楽に読める98%まであと2語',
+    '目標達成・98%まであと2語',
   ],
   [{ the: 96, lantern: 1, brillig: 3 }, '目標達成・辞書にある語では97.0%まで'],
   [{ the: 98, lantern: 2 }, '目標達成'],
