@@ -37,7 +37,8 @@ const BOOKS = {
   'book.epub': makeEpub({
     files: CHAPTERS.map(({ title, lines }) => ({
       title,
-      body: `<h1>${title}</h1><p>${lines.join('</p><p>')}</p>`,
+      head: '<style>.unseen { display: none }</style>',
+      body: `<h1>${title}</h1><p class="unseen">No.</p><p>${lines.join('</p><p>')}</p>`,
     })),
   }),
   'book.pdf': makePdf(PDF),

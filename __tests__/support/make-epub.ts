@@ -3,6 +3,8 @@ import { strToU8, zipSync } from 'fflate'
 export type EpubFile = {
   /** The markup inside `<body>`. */
   body: string
+  /** More markup for `<head>`. */
+  head?: string
   /** Lists the file in the contents, unless `contents` is given. */
   title?: string
   /** Beside the package file. The default is `c1.xhtml`, `c2.xhtml` and so on. */
@@ -33,8 +35,8 @@ const FIXED_TIME = new Date(2020, 0, 1)
 const escaped = (text: string) =>
   text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
 
-const xhtml = (body: string) =>
-  `${XML}<html xmlns="http://www.w3.org/1999/xhtml" xmlns:epub="http://www.idpf.org/2007/ops"><head><title>Page</title></head><body>${body}</body></html>`
+const xhtml = (body: string, head = '') =>
+  `${XML}<html xmlns="http://www.w3.org/1999/xhtml" xmlns:epub="http://www.idpf.org/2007/ops"><head><title>Page</title>${head}</head><body>${body}</body></html>`
 
 const navList = (links: EpubLink[]): string =>
   `<ol>${links
@@ -100,7 +102,7 @@ export function makeEpub({
     'OEBPS/book.opf': `${XML}<package xmlns="http://www.idpf.org/2007/opf" version="${version}.0">${metadata}<manifest>${items.join('')}</manifest><spine>${itemrefs.join('')}</spine></package>`,
     ...(toc && { [`OEBPS/${toc.path}`]: toc.text }),
     ...Object.fromEntries(
-      spine.map(({ path, body }) => [`OEBPS/${path}`, xhtml(body)]),
+      spine.map(({ path, body, head }) => [`OEBPS/${path}`, xhtml(body, head)]),
     ),
     ...entries,
   }

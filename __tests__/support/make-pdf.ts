@@ -2,6 +2,8 @@
 export type PdfLine = {
   text: string
   size?: number
+  /** Points added after each letter. */
+  spacing?: number
   x?: number
   /** Without it, the line follows the one above. */
   y?: number
@@ -25,6 +27,8 @@ export type PdfOptions = {
   bookmarks?: PdfBookmark[]
   /** Marks the file as encrypted, with a password or by a vendor's DRM. */
   lock?: 'password' | 'drm'
+  /** Sets the text in MS Mincho, which the file does not embed. */
+  mincho?: boolean
 }
 
 /** Lines are set in Courier, so 72 characters fill one. */
@@ -38,6 +42,12 @@ const WIN_ANSI: Record<string, string | undefined> = {
   '–': '\x96',
   '—': '\x97',
 }
+const COURIER =
+  '<< /Type /Font /Subtype /Type1 /BaseFont /Courier /Encoding /WinAnsiEncoding >>'
+const MINCHO = `<< /Type /Font /Subtype /Type0 /BaseFont /MS-Mincho /Encoding /90ms-RKSJ-H /DescendantFonts [<<
+  /Type /Font /Subtype /CIDFontType2 /BaseFont /MS-Mincho /DW 500
+  /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >>
+  /FontDescriptor << /Type /FontDescriptor /FontName /MS-Mincho /Flags 6 >> >>] >>`
 const KEY = `<${'ab'.repeat(32)}>`
 const LOCKS = {
   password: `/Filter /Standard /V 1 /R 2 /P -4 /O ${KEY} /U ${KEY}`,
@@ -54,10 +64,11 @@ function contentStream(lines: (string | PdfLine)[]): string {
       const {
         text,
         size = PDF_LAYOUT.size,
+        spacing = 0,
         x = PDF_LAYOUT.left,
         y = PDF_LAYOUT.top - PDF_LAYOUT.leading * row++,
       } = typeof line === 'string' ? { text: line } : line
-      return `BT /F1 ${size} Tf ${x} ${y} Td ${literal(text)} Tj ET`
+      return `BT /F1 ${size} Tf ${spacing} Tc ${x} ${y} Td ${literal(text)} Tj ET`
     })
     .join('\n')
   return `<< /Length ${drawn.length} >>\nstream\n${drawn}\nendstream`
@@ -70,6 +81,7 @@ export function makePdf({
   pages,
   bookmarks = [],
   lock,
+  mincho,
 }: PdfOptions): Uint8Array {
   const objects = new Map<string, string>()
   const add = (body = 'null') => {
@@ -78,9 +90,7 @@ export function makePdf({
     return reference
   }
 
-  const font = add(
-    '<< /Type /Font /Subtype /Type1 /BaseFont /Courier /Encoding /WinAnsiEncoding >>',
-  )
+  const font = add(mincho ? MINCHO : COURIER)
   const tree = add()
   const kids = pages.map((lines) =>
     add(

@@ -44,6 +44,11 @@ const items: Credit[] = [
     body: 'PDFの読み取り。Mozilla Foundation（Apache License 2.0）。',
     notice: notices.pdfjs,
   },
+  {
+    name: 'CMap Resources',
+    body: 'PDFの日本語フォントの文字コード表。Adobe Systems（BSDライセンス）。',
+    notice: notices.characterMaps,
+  },
 ]
 
 export const creditsCopy = { title: 'クレジット', items }

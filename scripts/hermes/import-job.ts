@@ -11,7 +11,8 @@ async function importFile(name: string, bytes: Uint8Array) {
     const [{ chapterIndex, offset }] = unpackRefs(sentenceRefs)
     return sentenceAround(text.chapters[chapterIndex].text, offset)
   })
-  return { text, analysis, firstSentences }
+  const { layout, ...book } = text
+  return { text: book, verdicts: layout.verdicts, analysis, firstSentences }
 }
 
 export type Imported = Record<string, Awaited<ReturnType<typeof importFile>>>

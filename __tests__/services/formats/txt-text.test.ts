@@ -42,12 +42,23 @@ describe('encodings', () => {
       ])
     })
 
-    it('reads a long book that is ASCII until its last line', async () => {
+    it('reads a book of over a megabyte that is ASCII until its last line', async () => {
       const text = await textOf(
-        encode(paragraphs(...times(80, () => prose('heron')), speech)),
+        encode(paragraphs(...times(300, () => prose('heron')), speech)),
       )
       expect(text.split('\n').pop()).toBe(speech)
     })
+  })
+
+  it.each([
+    ['didn\x92t', 'didn’t'],
+    ['caf\xe9s', 'cafés'],
+  ])('reads the one %j of a long Windows-1252 file', async (raw, word) => {
+    const file = paragraphs(
+      ...times(300, () => prose('heron')),
+      `He ${raw} go.`,
+    )
+    expect((await textOf(bytesOf(file, 'latin1'))).slice(-20)).toContain(word)
   })
 
   it('does not split a paragraph where one step of decoding ends', async () => {

@@ -5,7 +5,7 @@ import { chardet } from 'jschardet'
 
 import { Refusal } from '@/services/formats/refusal'
 import { decodeInSteps } from '@/services/formats/text/decode-in-steps'
-import type { Checkpoint } from '@/services/pacing'
+import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
 /** What English books come in, by jschardet's name and the WHATWG label. */
 const LABELS: Record<string, string | undefined> = {
@@ -19,8 +19,26 @@ const LABELS: Record<string, string | undefined> = {
   cp932: 'shift_jis',
 }
 
-/** A novel's first accent may come long after the 200 kB read by default. */
-const SAMPLE_BYTES = 1024 * 1024
+/** The detector cannot pause, so it gets a small sample. */
+const SAMPLE_BYTES = 8 * 1024
+const CONTEXT_BYTES = 32
+const BYTES_PER_STEP = 128 * 1024
+
+/** The file's start, and what follows each byte that is not plain ASCII, however late. */
+async function sampleOf(bytes: Uint8Array, checkpoint: Checkpoint) {
+  const sample: number[] = []
+  let keepUntil = SAMPLE_BYTES / 8
+  await inSlices(bytes.length, BYTES_PER_STEP, checkpoint, (from, to) => {
+    // One byte over the size tells the detector that the sample was cut.
+    for (let at = from; at < to && sample.length <= SAMPLE_BYTES; at++) {
+      const byte = bytes[at]
+      if (byte > 0x7f || byte === 0)
+        keepUntil = Math.max(keepUntil, at + CONTEXT_BYTES)
+      if (at < keepUntil) sample.push(byte)
+    }
+  })
+  return Uint8Array.from(sample)
+}
 
 const detect = (bytes: Uint8Array) =>
   chardet.detect(bytes, {
@@ -31,10 +49,15 @@ const detect = (bytes: Uint8Array) =>
     noMatchEncoding: 'cp932',
   }).encoding
 
-export function decodeText(bytes: Uint8Array, checkpoint: Checkpoint) {
-  const label = LABELS[detect(bytes) ?? '']
+export async function decodeText(bytes: Uint8Array, checkpoint: Checkpoint) {
+  const label =
+    LABELS[detect(await sampleOf(bytes, stage(checkpoint, 0, 0.3))) ?? '']
   if (!label) throw new Refusal('unsupported')
-  return decodeInSteps(bytes, getBOMEncoding(bytes) ?? label, checkpoint)
+  return decodeInSteps(
+    bytes,
+    getBOMEncoding(bytes) ?? label,
+    stage(checkpoint, 0.3, 1),
+  )
 }
 
 /** Any sample that needs the detector's statistical models loads them. */
