@@ -79,8 +79,8 @@ const shown = (sentences) =>
 
 async function holdsFor(chapters, steps) {
   const disk = await install({ dailyNewLimit: 100 })
-  const file = fileOf(textOf(chapters))
-  let bookId = await importBook(file)
+  const importPlot = () => importBook(fileOf(textOf(chapters)))
+  let bookId = await importPlot()
   let current = 0
   const { expressions } = await loadContent(bookId)
   const lemmas = Object.keys(FORMS).filter(
@@ -175,9 +175,11 @@ async function holdsFor(chapters, steps) {
       index.set('sentenceRefs', JSON.stringify(refs)).set('stamp', '"0/0"')
       await launch(disk)
     },
-    async reimport() {
+    async reimport(_, index) {
       await deleteBook()
-      bookId = await importBook(file)
+      // In the same book, a chapter carried over would show only the kept sentence.
+      if (index !== undefined) chapters = [...chapters].reverse()
+      bookId = await importPlot()
       current = 0
       for (const own of answeredIn.keys()) answeredIn.set(own, undefined)
     },
@@ -201,6 +203,6 @@ it('shows the earliest allowed sentences and no others, whatever the reader does
       fc.array(step, { minLength: 4, maxLength: 12 }),
       holdsFor,
     ),
-    { seed: 20270109, numRuns: 150 },
+    { seed: 20270109, numRuns: 250 },
   )
 })
