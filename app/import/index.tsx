@@ -1,5 +1,6 @@
 import { Redirect, router } from 'expo-router'
 
+import { DetailsFields } from '@/components/import/details-fields'
 import { ImportProgress } from '@/components/import/import-progress'
 import { ImportReport } from '@/components/import/import-report'
 import { LeftOutPieces } from '@/components/import/left-out-pieces'
@@ -7,7 +8,6 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
-import { TextField } from '@/components/ui/text-field'
 import { commonCopy } from '@/constants/copy/common'
 import { importCopy } from '@/constants/copy/import'
 import { ROUTES } from '@/constants/routes'
@@ -42,17 +42,7 @@ function ImportedBook({ book, done }: { book: Book; done: FinishedImport }) {
         namesake={namesake}
         pagesWithoutText={read.pagesWithoutText}>
         <Card className='gap-4'>
-          <TextField
-            label={importCopy.titleField}
-            value={form.typed.title}
-            error={form.valid ? undefined : importCopy.titleMissing}
-            onChange={(title) => form.edit({ title })}
-          />
-          <TextField
-            label={importCopy.authorField}
-            value={form.typed.author ?? ''}
-            onChange={(author) => form.edit({ author })}
-          />
+          <DetailsFields {...form} />
           <Button
             label={form.lookingUp ? importCopy.lookingUp : importCopy.lookUp}
             tone='tinted'

@@ -1,9 +1,8 @@
+import { DetailsFields } from '@/components/import/details-fields'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { TextField } from '@/components/ui/text-field'
 import { bookCopy } from '@/constants/copy/book'
-import { importCopy } from '@/constants/copy/import'
 import { useDetailsForm } from '@/hooks/use-details-form'
 import { useOpenBook } from '@/hooks/use-open-book'
 import { goBack } from '@/utils/navigation.helpers'
@@ -23,17 +22,7 @@ export default function BookDetailsScreen() {
         />
       }>
       <ScrollBody>
-        <TextField
-          label={importCopy.titleField}
-          value={form.typed.title}
-          error={form.valid ? undefined : importCopy.titleMissing}
-          onChange={(title) => form.edit({ title })}
-        />
-        <TextField
-          label={importCopy.authorField}
-          value={form.typed.author ?? ''}
-          onChange={(author) => form.edit({ author })}
-        />
+        <DetailsFields {...form} />
       </ScrollBody>
     </Screen>
   )
