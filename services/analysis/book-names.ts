@@ -38,9 +38,3 @@ export function verdictIn(names: BookNames, spelling: string) {
   }
   return index.get(spelling)
 }
-
-/** Whether the book uses this lower-case spelling as a name. */
-export function isNameIn(names: BookNames, spelling: string) {
-  const verdict = verdictIn(names, spelling)
-  return verdict === 'name' || verdict === 'mostlyName'
-}

@@ -115,6 +115,9 @@ function followsDeterminer(stream: WordStream, position: number) {
   return false
 }
 
+const isAllCapitals = ({ written }: Form) =>
+  written.length > 1 && written[1] < 'a' && written === written.toUpperCase()
+
 const isLocated = (stream: WordStream, position: number) =>
   stream.gaps[position - 1] === SPACE &&
   LOCATING.has(formAt(stream, position - 2).spelling)
@@ -157,7 +160,7 @@ export function surveyCapital(
   }
 
   // A word in capitals may only be stressed.
-  if (form.isAllCapitals && place !== TITLED) place = OPENING
+  if (place !== TITLED && isAllCapitals(form)) place = OPENING
   else capital.counts[place]++
   positions[index] = position
   places[index] = place

@@ -52,6 +52,9 @@ const OPENER = /(?:^|[“"—(-]|[,:;.!?][’'”"]? )['‘][A-Za-z]/g
 const CLOSER =
   /(?:[,:;.!?…—-]|[a-z](?<!in|\ban|\bo|\bwi|\bth))['’](?![A-Za-z])/g
 
+/** A capital after a pause opens a speech, which spares most marks the search. */
+const SETTLED = /^[,:.!?] .[A-Z]/
+
 const lastIndexOf = (pattern: RegExp, text: string) =>
   [...text.matchAll(pattern)].pop()?.index ?? -1
 
@@ -62,6 +65,7 @@ const lastIndexOf = (pattern: RegExp, text: string) =>
 export function isApostrophe(text: string, offset: number) {
   if (text[offset] === '’' && /^[ \n“]?$/.test(text.charAt(offset - 1)))
     return true
+  if (SETTLED.test(text.substring(offset - 2, offset + 2))) return false
   const before =
     text
       .substring(offset - REACH, offset)

@@ -104,7 +104,7 @@ function chooseLemmas(
 }
 
 function* inSteps(
-  { length }: number[],
+  length: number,
   [start, end]: [number, number],
   work: (from: number, to: number) => void,
 ) {
@@ -120,7 +120,7 @@ function* decideWords(
   { names: known, foreignSpans, isSentence }: Options,
 ) {
   const scanner = yield* scanTexts(texts, dictionary)
-  const { stream, doubts } = scanner
+  const { stream, doubtCount } = scanner
   foreignSpans?.forEach((spans = [], index) => markSpans(stream, index, spans))
 
   const survey: Survey = {
@@ -130,14 +130,14 @@ function* decideWords(
     places: [],
   }
   const contested: number[] = []
-  yield* inSteps(doubts, [SCANNED, SORTED], (from, to) =>
+  yield* inSteps(doubtCount, [SCANNED, SORTED], (from, to) =>
     sortDoubts(scanner, survey, contested, from, to),
   )
   const names = judgeCapitals(stream, survey, known, isSentence)
-  yield* inSteps(survey.positions, [SORTED, NAMED], (from, to) =>
+  yield* inSteps(survey.positions.length, [SORTED, NAMED], (from, to) =>
     markNames(stream, survey, from, to),
   )
-  yield* inSteps(contested, [NAMED, 1], (from, to) =>
+  yield* inSteps(contested.length, [NAMED, 1], (from, to) =>
     chooseLemmas(stream, contested, from, to),
   )
   return { stream, names }

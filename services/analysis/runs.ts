@@ -1,9 +1,5 @@
 import { isApostrophe, restoreWord } from './dropped-letters'
-import { mayBeForeign } from './foreign'
-import { contestedReadings } from './homographs'
-import { lemmaIdOf, NAME, NUMBER } from './lemma-table'
-import { mayBeNamePart } from './name-parts'
-import { unrecognisedLemma } from './unlisted-forms'
+import { addForm } from './forms'
 import {
   type Form,
   HYPHEN,
@@ -12,7 +8,7 @@ import {
   SPACE,
   type WordStream,
 } from './word-stream'
-import { findWords, type WordSpan } from './words'
+import { findWords, listedWord, type WordSpan } from './words'
 
 /** The words of a run of letters, digits, apostrophes and hyphens. */
 export type Run = {
@@ -30,56 +26,15 @@ function once(read: () => Run) {
   return () => (run ??= read())
 }
 
-function lemmaIdOfWord(
-  { lemmas, dictionary }: WordStream,
-  { spelling, rank }: WordSpan,
-) {
-  if (rank !== undefined) return lemmaIdOf(lemmas, rank, dictionary)
-  if (/\d/.test(spelling)) return NUMBER
-  if (spelling.length === 1) return NAME
-  return lemmaIdOf(lemmas, unrecognisedLemma(spelling, dictionary), dictionary)
-}
-
-function addForm(stream: WordStream, word: WordSpan) {
-  const { forms, lemmas, dictionary } = stream
-  const { written, spelling, capitalised } = word
-  const shared = dictionary.readingsOf(spelling)
-  const readings = shared && contestedReadings(shared)
-  const foreign = mayBeForeign(word)
-  const namePart = !capitalised && mayBeNamePart(spelling)
-  const id = forms.length
-  return (forms[id] = {
-    id,
-    length: word.length,
-    written,
-    spelling,
-    clitic: word.clitic,
-    rank: word.rank,
-    capitalised,
-    lemmaId: shared
-      ? lemmaIdOf(lemmas, shared[0].rank, dictionary)
-      : lemmaIdOfWord(stream, word),
-    readings,
-    isAllCapitals:
-      capitalised && written.length > 1 && !/[a-zß-ÿ]/.test(written),
-    mayBeForeign: foreign,
-    mayBeNamePart: namePart,
-    isDoubtful:
-      (capitalised && spelling !== 'i') ||
-      readings !== undefined ||
-      foreign ||
-      namePart,
-    usage: undefined,
-  })
-}
+const QUOTE_MARK = /['‘’]/
 
 /** One hyphen joins a compound; two, or one that hangs loose, are a dash. */
 function gapOf(marks: string, isBetweenWords: boolean) {
   if (marks === '') return SPACE
-  if (isBetweenWords && !marks.includes('--')) return HYPHEN
+  if (isBetweenWords && (marks === '-' || !marks.includes('--'))) return HYPHEN
   return (
     (marks.includes('-') ? PAUSE : SPACE) |
-    (/['‘’]/.test(marks) ? QUOTE : SPACE)
+    (QUOTE_MARK.test(marks) ? QUOTE : SPACE)
   )
 }
 
@@ -93,7 +48,8 @@ function toRun(stream: WordStream, text: string, spans: WordSpan[]): Run {
     const { offset, length, spelling, clitic } = span
     const gap = gapOf(text.slice(end, offset), index > 0)
     end = offset + length
-    if (clitic === "'s" || TAKES_APOSTROPHE.test(spelling))
+    const isMarked = end < text.length && text[end] !== '-'
+    if (isMarked && (clitic === "'s" || TAKES_APOSTROPHE.test(spelling)))
       end += OWN_APOSTROPHE.exec(text.slice(end, end + 3))?.[0].length ?? 0
     return { form: addForm(stream, span), offset, gap }
   })
@@ -125,11 +81,13 @@ export function readRun(
   text: string,
 ): Form | Run | OpenRun {
   const { dictionary } = stream
+  const listed = listedWord(text, dictionary)
+  if (listed !== undefined) return addForm(stream, listed)
   const spans = findWords(text, dictionary)
   if (spans.length === 1 && spans[0].length === text.length)
     return addForm(stream, spans[0])
 
-  const restored = restoredSpans(stream, text)
+  const restored = spans[0]?.offset === 0 ? undefined : restoredSpans(stream, text)
   if (restored === undefined) return toRun(stream, text, spans)
   // What spells no word cannot be a quoted one.
   if (!spans[0]?.rank && !spans[0]?.capitalised)

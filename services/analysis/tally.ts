@@ -22,6 +22,7 @@ type Tally = {
   lastRows: number[]
   /** The ids met in the chapter being counted. */
   met: number[]
+  metCount: number
   /** By id: chapterIndex, offset, length… with room for its first uses. */
   refs: Int32Array
   /** chapterIndex, count, where the id's next row is… No row is at 0. */
@@ -37,14 +38,16 @@ const RECORDS_PER_STEP = 250
 const COUNTING_SHARE = 0.7
 
 function count(
-  { totals, inChapter, met, refs }: Tally,
+  tally: Tally,
   { ids, offsets, lengthAt }: Uses,
   chapterIndex: number,
   from: number,
   to: number,
 ) {
+  const { totals, inChapter, met, refs } = tally
   const mostRefs = MAX_SENTENCE_REFS
-  let metCount = met.length
+  const width = WIDTH
+  let { metCount } = tally
   for (let use = from; use < to; use++) {
     const id = ids[use]
     const here = inChapter[id]++
@@ -52,24 +55,25 @@ function count(
     if (here === 0) met[metCount++] = id
     const earlier = totals[id] + here
     if (earlier >= mostRefs) continue
-    const ref = id * REFS_WIDTH + earlier * WIDTH
+    const ref = (id * mostRefs + earlier) * width
     refs[ref] = chapterIndex
     refs[ref + 1] = offsets[use]
     refs[ref + 2] = lengthAt(use)
   }
+  tally.metCount = metCount
 }
 
 /** Gives each id met in the chapter its row, and returns the chapter's count. */
 function closeChapter(tally: Tally, headwords: string[], chapterIndex: number) {
-  const { totals, inChapter, firstRows, lastRows, met } = tally
+  const { totals, inChapter, firstRows, lastRows, met, metCount } = tally
   let { rows, freeRow } = tally
-  const needed = freeRow + met.length * WIDTH
+  const needed = freeRow + metCount * WIDTH
   if (needed > rows.length) {
     rows = new Int32Array(needed * 2)
     rows.set(tally.rows)
   }
   let counted = 0
-  for (let i = 0, { length } = met; i < length; i++, freeRow += WIDTH) {
+  for (let i = 0; i < metCount; i++, freeRow += WIDTH) {
     const id = met[i]
     const here = inChapter[id]
     const last = lastRows[id]
@@ -82,7 +86,7 @@ function closeChapter(tally: Tally, headwords: string[], chapterIndex: number) {
     inChapter[id] = 0
     if (headwords[id] !== '') counted += here
   }
-  tally.met = []
+  tally.metCount = 0
   tally.rows = rows
   tally.freeRow = freeRow
   return counted
@@ -95,6 +99,19 @@ function toBookLemma(
   { totals, firstRows, refs, rows }: Tally,
   buffer: number[],
 ): BookLemma {
+  const countTotal = totals[id]
+  const firstRef = id * REFS_WIDTH
+  // Half of a book's lemmas are used once, and a literal costs least of all.
+  if (countTotal === 1) {
+    const chapterIndex = refs[firstRef]
+    return {
+      lemma,
+      countTotal,
+      countByChapter: [chapterIndex, 1],
+      sentenceRefs: [chapterIndex, refs[firstRef + 1], refs[firstRef + 2]],
+    }
+  }
+
   let length = 0
   for (let row = firstRows[id]; row !== 0; row = rows[row + 2]) {
     buffer[length++] = rows[row]
@@ -102,8 +119,6 @@ function toBookLemma(
   }
   const countByChapter = buffer.slice(0, length)
 
-  const countTotal = totals[id]
-  const firstRef = id * REFS_WIDTH
   length = Math.min(countTotal, MAX_SENTENCE_REFS) * WIDTH
   for (let i = 0; i < length; i++) buffer[i] = refs[firstRef + i]
   const sentenceRefs = buffer.slice(0, length)
@@ -119,7 +134,8 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
     inChapter: zeros(),
     firstRows: zeros(),
     lastRows: zeros(),
-    met: [],
+    met: zeros(),
+    metCount: 0,
     refs: new Int32Array(headwords.length * REFS_WIDTH),
     rows: new Int32Array(0),
     freeRow: WIDTH,

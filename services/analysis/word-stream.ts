@@ -27,7 +27,6 @@ export type Form = Omit<WordSpan, 'offset'> & {
   lemmaId: number
   /** Set if the neighbours choose its lemma. */
   readings: Reading[] | undefined
-  isAllCapitals: boolean
   mayBeForeign: boolean
   mayBeNamePart: boolean
   /** Whether any rule looks at its uses one by one. */

@@ -26,6 +26,7 @@ const WORD = new RegExp(
   `[0-9${LETTERS}]+(?:(?:['’]-|[${JOINERS}])[0-9${LETTERS}]+)*`,
   'g',
 )
+const LAST_APOSTROPHE = /['’]$/
 const PLAIN = /^[a-z'-]+$/
 const CLITICS = /(?:n't|'(?:s|d|ll|re|ve|m|t|st|em)){1,3}$/
 /** An ending that has come loose: it ’ll, the ——th regiment. */
@@ -51,7 +52,9 @@ const PREFIXES = new Set(
 )
 
 function normalise(word: string) {
-  const lower = word.toLowerCase().replace('’', "'")
+  let lower = word.toLowerCase()
+  if (PLAIN.test(lower)) return lower
+  lower = lower.replace('’', "'")
   if (PLAIN.test(lower)) return lower
   return lower
     .normalize('NFD')
@@ -77,16 +80,18 @@ const spanOf = (
   capitalised: word !== spelling && word[0] !== word[0].toLowerCase(),
 })
 
-/** The words in a text, names, initials and numbers among them. */
-export function findWords(text: string, dictionary: Dictionary): WordSpan[] {
-  // Most of a book's runs are one listed word, which needs no pattern.
+/** Most of a book's runs are one listed word, which needs no pattern. */
+export function listedWord(text: string, dictionary: Dictionary) {
   const lower = text.toLowerCase()
   const rank = lower.length > 1 ? dictionary.lookUp(lower) : undefined
-  if (rank !== undefined) return [spanOf(text, 0, lower, '', rank)]
+  return rank === undefined ? undefined : spanOf(text, 0, lower, '', rank)
+}
 
+/** The words in a text, names, initials and numbers among them. */
+export function findWords(text: string, dictionary: Dictionary): WordSpan[] {
   const spans: WordSpan[] = []
   WORD.lastIndex = 0
-  for (let match; (match = WORD.exec(text));)
+  for (let match; WORD.lastIndex < text.length && (match = WORD.exec(text));)
     addWord(match[0], match.index, dictionary, spans)
   return spans
 }
@@ -109,7 +114,7 @@ function addWord(
   }
   if (rank === undefined && spelling.includes('-')) {
     // Older books hyphenate what is now one word: to-day, up-stairs.
-    const joined = spelling.replace(/-/g, '')
+    const joined = spelling.split('-').join('')
     rank = dictionary.lookUp(joined)
     if (rank !== undefined) spelling = joined
     else {
@@ -134,7 +139,7 @@ function partsOf(compound: string, offset: number, dictionary: Dictionary) {
   const parts = compound.split('-')
   parts.forEach((part, index) => {
     if (index === parts.length - 1 || !PREFIXES.has(part.toLowerCase()))
-      addWord(part.replace(/['’]$/, ''), offset, dictionary, spans)
+      addWord(part.replace(LAST_APOSTROPHE, ''), offset, dictionary, spans)
     offset += part.length + 1
   })
   return spans
