@@ -2,7 +2,7 @@ import type { Dictionary } from '@/services/dictionary/dictionary'
 
 /** What is left of a word, where that spells another or leaves too little to go by. */
 const CLIPPED = new Map([
-  ...'a-bout a-cross a-long a-round a-way a-board a-head a-side a-sleep a-mid be-cause be-fore be-low be-side be-sides be-hind be-neath un-less in-deed in-stead ex-cuse e-specially e-scape re-member th-em th-at'
+  ...'a-bout a-cross a-long a-round a-way a-board a-head a-side a-sleep a-mid be-cause be-fore be-low be-side be-sides be-hind be-neath un-less in-deed in-stead ex-cuse ex-cept e-specially e-scape re-member th-em th-at'
     .split(' ')
     .map((word) => [word.split('-')[1], word.replace('-', '')] as const),
   ['till', 'until'],
@@ -46,36 +46,58 @@ export function restoreWord(remains: string, dictionary: Dictionary) {
 
 /** Characters searched for the other end of a quotation. */
 const REACH = 1000
-/** A mark before a letter, at a paragraph's start or after a pause or a quote. */
-const OPENER = /(?:^|[“"—(-]|[,:;.!?][’'”"]? )['‘][A-Za-z]/g
-/** A mark after a letter or a stop, unless it stands for a letter: goin’, o’. */
-const CLOSER =
-  /(?:[,:;.!?…—-]|[a-z](?<!in|\ban|\bo|\bwi|\bth))['’](?![A-Za-z])/g
+/** What stands before an opening quote: nothing, another quote, or a pause. */
+const BEFORE_OPENER = /(?:^|[\n“"—(-]|[,:;.!?][’'”"]? )$/
+/** And before a closing one: a stop, or a letter unless one is dropped, as in goin’ and o’. */
+const BEFORE_CLOSER = /(?:[,:;.!?…—-]|[a-z](?<!in|\ban|\bo|\bwi|\bth))$/
+const LETTER = /[A-Za-z]/
+const MARK_OR_BREAK = /['‘’\n]/g
 
-/** A capital after a pause opens a speech, which spares most marks the search. */
-const SETTLED = /^[,:.!?] .[A-Z]/
+type Mark = 'opener' | 'closer'
 
-const lastIndexOf = (pattern: RegExp, text: string) =>
-  [...text.matchAll(pattern)].pop()?.index ?? -1
+function markAt(text: string, offset: number): Mark | undefined {
+  const before = text.substring(offset - 4, offset)
+  if (LETTER.test(text.charAt(offset + 1)))
+    return text[offset] !== '’' && BEFORE_OPENER.test(before)
+      ? 'opener'
+      : undefined
+  return BEFORE_CLOSER.test(before) ? 'closer' : undefined
+}
+
+function isInSingleQuotes(text: string, offset: number) {
+  const first = Math.max(offset - REACH, 0)
+  for (let at = offset - 1; at >= first && text[at] !== '\n'; at--) {
+    const character = text[at]
+    if (character !== "'" && character !== '‘' && character !== '’') continue
+    const mark = markAt(text, at)
+    if (mark !== undefined) return mark === 'opener'
+  }
+  return false
+}
+
+function isClosedLater(text: string, offset: number) {
+  const after = text.slice(offset + 1, offset + REACH)
+  MARK_OR_BREAK.lastIndex = 0
+  for (let found; (found = MARK_OR_BREAK.exec(after)) && found[0] !== '\n';)
+    if (markAt(text, offset + 1 + found.index) === 'closer') return true
+  return false
+}
 
 /**
  * Whether the mark at `offset` stands for dropped letters. Plain text writes it
  * as it writes an opening quote, and so does a program that curls quotes.
  */
 export function isApostrophe(text: string, offset: number) {
-  if (text[offset] === '’' && /^[ \n“]?$/.test(text.charAt(offset - 1)))
-    return true
-  if (SETTLED.test(text.substring(offset - 2, offset + 2))) return false
-  const before =
-    text
-      .substring(offset - REACH, offset)
-      .split('\n')
-      .pop() ?? ''
-  const [after] = text.slice(offset + 1, offset + REACH).split('\n')
-  if (before === '' || /^[A-Za-z]+['’](?![A-Za-z])/.test(after)) return false
+  const before = text.substring(offset - 2, offset)
+  const after = text.slice(offset + 1, offset + 20)
+  if (/^em\b/.test(after)) return true
+  if (text[offset] === '’' && /(?:^|[ \n“])$/.test(before)) return true
+  if (/(?:^|\n)$/.test(before) || /^[A-Za-z]+['’](?![A-Za-z])/.test(after))
+    return false
   // Single quotes do not nest.
-  if (lastIndexOf(OPENER, before) > lastIndexOf(CLOSER, before)) return true
-  // A speech that runs on into the next paragraph is not closed.
-  if (/^["“]$|[,:;.!?—-] ?$/.test(before) && !/["“]./.test(before)) return false
-  return after.search(CLOSER) < 0
+  if (isInSingleQuotes(text, offset)) return true
+  // A speech that runs on into the next paragraph is never closed.
+  if (/^[,:] $/.test(before) && /^(?:and|as|at|is|it|all|our)\b/i.test(after))
+    return false
+  return !isClosedLater(text, offset)
 }

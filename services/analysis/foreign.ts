@@ -32,7 +32,9 @@ const BORROWED = new Set(
 )
 /** C’est, l’amour, qu’il. */
 const ELIDED = /^(?:[cjlns]|qu)'[aeiouh]./
-const LONGEST_LISTED = Math.max(...[...SURE, ...DOUBTFUL].map(({ length }) => length))
+const LONGEST_LISTED = Math.max(
+  ...[...SURE, ...DOUBTFUL].map(({ length }) => length),
+)
 const ACCENT = /[À-ɏ]/
 const LAST_PLAIN_RANK = 1000
 /** Words looked at on each side, which bounds the work in text with no stops. */

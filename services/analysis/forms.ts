@@ -37,7 +37,11 @@ export function addForm(stream: WordStream, word: WordSpan): Form {
     readings,
     mayBeForeign: foreign,
     mayBeNamePart: namePart,
-    isDoubtful: (capitalised && spelling !== 'i') || readings !== undefined || foreign || namePart,
+    isDoubtful:
+      (capitalised && spelling !== 'i') ||
+      readings !== undefined ||
+      foreign ||
+      namePart,
     usage: undefined,
   })
 }

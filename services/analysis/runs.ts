@@ -12,6 +12,8 @@ import { findWords, listedWord, type WordSpan } from './words'
 
 /** The words of a run of letters, digits, apostrophes and hyphens. */
 export type Run = {
+  /** Only a Form has one. Hermes is slow at the `in` operator. */
+  id?: undefined
   /** `offset` is within the run. */
   words: { form: Form; offset: number; gap: number }[]
   /** What the run's last marks add to the gap after it. */
@@ -19,7 +21,8 @@ export type Run = {
 }
 
 /** A run that is read one way or another, by the text around it. */
-export type OpenRun = (chapter: string, offset: number) => Run
+export type OpenRun = ((chapter: string, offset: number) => Run) &
+  Pick<Run, 'id'>
 
 function once(read: () => Run) {
   let run: Run | undefined
@@ -87,7 +90,8 @@ export function readRun(
   if (spans.length === 1 && spans[0].length === text.length)
     return addForm(stream, spans[0])
 
-  const restored = spans[0]?.offset === 0 ? undefined : restoredSpans(stream, text)
+  const restored =
+    spans[0]?.offset === 0 ? undefined : restoredSpans(stream, text)
   if (restored === undefined) return toRun(stream, text, spans)
   // What spells no word cannot be a quoted one.
   if (!spans[0]?.rank && !spans[0]?.capitalised)

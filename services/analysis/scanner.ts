@@ -24,7 +24,7 @@ export type Scanner = {
   offset: number
   gap: number
   numberBySlot: Float64Array
-  formBySlot: (Form | null)[]
+  formBySlot: Form[]
   byText: Map<string, Form | Run | OpenRun>
 }
 
@@ -35,6 +35,7 @@ export type Scanner = {
 const ALPHABET = "abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ'’-"
 /** Odd, so that every digit moves the low bits, which choose the slot. */
 const BASE = 57
+const LAST_EXACT = Number.MAX_SAFE_INTEGER
 const MOST_SLOTS = 0x10000
 const CHARACTERS_PER_SLOT = 8
 /** Prose has a word in every five or six characters. */
@@ -79,7 +80,7 @@ export function createScanner(
     offset: 0,
     gap: PARAGRAPH,
     numberBySlot: new Float64Array(slots),
-    formBySlot: new Array<Form | null>(slots).fill(null),
+    formBySlot: new Array<Form>(slots),
     byText: new Map(),
   }
 }
@@ -98,7 +99,10 @@ function resize(scanner: Scanner, room: number) {
     stream.lemmaIds,
     new Int32Array(buffer, room * 8, room),
   )
-  scanner.doubts = moved(scanner.doubts, new Int32Array(buffer, room * 12, room))
+  scanner.doubts = moved(
+    scanner.doubts,
+    new Int32Array(buffer, room * 12, room),
+  )
   stream.gaps = moved(stream.gaps, new Uint8Array(buffer, room * 16, room))
 }
 
@@ -128,12 +132,19 @@ export function finishScan({ stream, count }: Scanner) {
 }
 
 /** The first bare word to want a slot keeps it. All other runs use the Map. */
-function lookUp(scanner: Scanner, text: string, number: number, slot: number) {
+function addEntry(
+  scanner: Scanner,
+  text: string,
+  number: number,
+  slot: number,
+) {
   const { stream, numberBySlot, formBySlot, byText } = scanner
-  let run = byText.get(text)
-  if (run !== undefined) return run
-  run = readRun(stream, text)
-  if ('id' in run && numberBySlot[slot] === 0 && Number.isSafeInteger(number)) {
+  const run = readRun(stream, text)
+  if (
+    run.id !== undefined &&
+    numberBySlot[slot] === 0 &&
+    number <= LAST_EXACT
+  ) {
     numberBySlot[slot] = number
     formBySlot[slot] = run
   } else byText.set(text, run)
@@ -159,7 +170,7 @@ function addRun(scanner: Scanner, run: Run, start: number, gapBefore: number) {
 
 /** Reads on to the first separator from `until`. */
 export function scan(scanner: Scanner, text: string, until: number) {
-  const { numberBySlot, formBySlot, doubts } = scanner
+  const { numberBySlot, formBySlot, byText, doubts } = scanner
   const { formIds, offsets, lemmaIds, gaps } = scanner.stream
   // Hermes keeps only a function's own variables in registers.
   const digits = DIGITS
@@ -178,12 +189,14 @@ export function scan(scanner: Scanner, text: string, until: number) {
       let form = null
       if (numberBySlot[slot] === number) form = formBySlot[slot]
       else {
-        const run = lookUp(scanner, text.slice(start, end), number, slot)
-        if ('id' in run) form = run
+        const written = text.slice(start, end)
+        const run =
+          byText.get(written) ?? addEntry(scanner, written, number, slot)
+        if (run.id !== undefined) form = run
         else {
           scanner.count = count
           scanner.doubtCount = doubtCount
-          const read = 'words' in run ? run : run(text, start)
+          const read = typeof run === 'function' ? run(text, start) : run
           gap = addRun(scanner, read, start, gap)
           count = scanner.count
           doubtCount = scanner.doubtCount

@@ -52,7 +52,11 @@ it.each([
   ['goin’ home', SPACE],
   ['tell ’em', SPACE],
 ])('parts the words of %j by %i', (text, gap) => {
-  expect([...readSentence(text, dictionary).gaps]).toEqual([PARAGRAPH, gap, PARAGRAPH])
+  expect([...readSentence(text, dictionary).gaps]).toEqual([
+    PARAGRAPH,
+    gap,
+    PARAGRAPH,
+  ])
 })
 
 it('finds the chapter of a position, past empty ones', async () => {
