@@ -4,10 +4,12 @@ import { parseArgs } from 'node:util'
 
 import { dictionary } from '@/services/dictionary/bundled'
 
+import { explainUses } from './explain-uses'
 import { type Report, reportOn } from './report'
 
 const USAGE = `Usage: analyze FILE [--level 3000] [--target 95] [--current 0] [--chapter N] [--json]
-       analyze --dictionary [--json]`
+       analyze --dictionary [--json]
+       analyze --explain FILE [--json]`
 const KEY_WORDS_SHOWN = 20
 
 function wholeNumber(name: string, text: string, most = Infinity) {
@@ -16,6 +18,11 @@ function wholeNumber(name: string, text: string, most = Infinity) {
     `--${name} must be a whole number${most < Infinity ? ` up to ${most}` : ''}, not "${text}"`,
   )
 }
+
+const listFirst = (words: { lemma: string; count: number; gloss: string }[]) =>
+  words
+    .slice(0, KEY_WORDS_SHOWN)
+    .map(({ lemma, count, gloss }) => `${`${count}`.padStart(6)}  ${lemma.padEnd(16)} ${gloss}`)
 
 function summarise(report: Report, target: number) {
   if (report.outcome === 'too-large') return 'Refused: the book is too large'
@@ -31,12 +38,9 @@ function summarise(report: Report, target: number) {
     ...report.leftOut.map(
       ({ title, words }) => `Left out: ${title}, ${words} words`,
     ),
-    ...report.keyWords
-      .slice(0, KEY_WORDS_SHOWN)
-      .map(
-        ({ lemma, count, gloss }) =>
-          `${`${count}`.padStart(6)}  ${lemma.padEnd(16)} ${gloss}`,
-      ),
+    ...listFirst(report.keyWords),
+    `${report.expressions.length} expressions`,
+    ...listFirst(report.expressions),
   ].join('\n')
 }
 
@@ -50,6 +54,7 @@ async function main() {
       chapter: { type: 'string' },
       json: { type: 'boolean' },
       dictionary: { type: 'boolean' },
+      explain: { type: 'string' },
     },
   })
   if (values.dictionary) {
@@ -58,6 +63,14 @@ async function main() {
     )
     return console.log(
       values.json ? JSON.stringify(entries) : `${entries.length} entries`,
+    )
+  }
+  if (values.explain !== undefined) {
+    const found = explainUses(readFileSync(values.explain, 'utf8'))
+    return console.log(
+      values.json
+        ? JSON.stringify(found)
+        : found.map((one) => Object.values(one).join('\t')).join('\n'),
     )
   }
   if (positionals.length !== 1) throw new Error(USAGE)

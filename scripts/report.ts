@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import type { BookLemma } from '@/services/analysis/book-lemma'
 import { dictionary } from '@/services/dictionary/bundled'
 import type { ReadFailure } from '@/services/formats/book-text'
 import { listChapters, prepareBook } from '@/services/import/prepare-book'
@@ -58,28 +59,20 @@ export async function reportOn(
     words: new Map(),
     names: [],
   }
-  const measure = (chapter?: number) =>
-    measureCoverage(countsIn(analysis.lemmas, chapter), reader, options.target)
-  const book = measure()
+  const measure = (lemmas: BookLemma[], chapter?: number) =>
+    measureCoverage(countsIn(lemmas, chapter), reader, options.target)
+  const book = measure(analysis.lemmas)
 
-  const keyWords = []
-  for (const { lemma, count, rank } of measure(options.chapter).keyWords) {
-    const sentences = await allowedSentences(content, lemma, options.current, {
-      kind: 'study',
-      chapterIndex: options.chapter,
-    })
-    const examples = sentences.map(({ chapterIndex, text, start, end }) => ({
-      chapterIndex,
-      text,
-      start,
-      end,
-    }))
-    keyWords.push({
-      lemma,
-      gloss: dictionary.entryAt(rank).gloss,
-      count,
-      examples,
-    })
+  async function listUnknown(lemmas: BookLemma[]) {
+    const occasion = { kind: 'study', chapterIndex: options.chapter } as const
+    const list = []
+    for (const { lemma, count } of measure(lemmas, options.chapter).keyWords) {
+      const sentences = await allowedSentences(content, lemma, options.current, occasion)
+      const examples = sentences.map(({ chapterIndex, text, start, end }) => ({chapterIndex, text, start, end}))
+      const gloss = dictionary.find(lemma)?.gloss ?? ''
+      list.push({ lemma, gloss, count, examples })
+    }
+    return list
   }
 
   return {
@@ -104,7 +97,8 @@ export async function reportOn(
       countTotal,
       frequencyRank: dictionary.rankOf(lemma) ?? null,
     })),
-    keyWords,
+    keyWords: await listUnknown(analysis.lemmas),
+    expressions: await listUnknown(analysis.expressions),
     timings,
   } as const
 }

@@ -15,14 +15,15 @@ const ENTRIES = [
   'tired|1|adj 疲れた|I am tired.',
 ].map(parseEntry)
 
+const WRITTEN = { entries: ENTRIES, expressions: [], cues: '' }
 const sources = readSources()
-const asset = buildAsset(ENTRIES, sources, '')
+const asset = buildAsset(WRITTEN, sources)
 const dictionary = openDictionary(asset)
 const likeliest = (spelling: string) =>
   dictionary.lemmaAt(dictionary.readingsOf(spelling)[0].rank)
 
 it('gives the same asset each time', () => {
-  expect(buildAsset(ENTRIES, sources, '')).toEqual(asset)
+  expect(buildAsset(WRITTEN, sources)).toEqual(asset)
 })
 
 it('keeps an entry whole, under its rank', () => {

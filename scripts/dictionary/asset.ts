@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto'
 
+import type { WrittenExpression } from '@/scripts/expressions/entries'
+import { makeLexicon } from '@/scripts/expressions/lexicon'
+import { packExpressions } from '@/scripts/expressions/pack'
 import { packCues } from '@/scripts/cues/cue-file'
 import {
   type DictionaryAsset,
@@ -14,15 +17,21 @@ import { orderByRank } from './ranks'
 import { collectReadings } from './readings'
 import type { Sources } from './sources'
 
+/** The contents of the dictionary folder. */
+type Written = {
+entries: WrittenEntry[]
+expressions: WrittenExpression[]
+cues: string
+}
+
 function boundsOf(parts: { length: number }[]) {
   let end = 0
   return [0, ...parts.map(({ length }) => (end += length))]
 }
 
 export function buildAsset(
-  entries: WrittenEntry[],
+  { entries, expressions, cues }: Written,
   sources: Sources,
-  cues: string,
 ): DictionaryAsset {
   const readings = collectReadings(entries, sources)
   const ranked = orderByRank(entries, readings, sources)
@@ -76,7 +85,8 @@ export function buildAsset(
       ({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0,
     ),
     cues: packCues(cues, (spelling) => places.get(spelling) ?? 0),
-  }
+ expressions: packExpressions(expressions, makeLexicon(readings, ranks)),
+ }
   const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')
   return { hash, ...asset }
 }

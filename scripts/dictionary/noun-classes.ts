@@ -1,4 +1,4 @@
-import { NOUN_CLASSES, type NounClass } from '@/services/dictionary/sense-cues'
+import { classBit, type NounClass } from '@/services/dictionary/sense-cues'
 
 import { readPackageFile } from './sources'
 
@@ -85,7 +85,7 @@ export function readNounClasses() {
     if (nounClass)
       bits.set(
         lemma,
-        (bits.get(lemma) ?? 0) | (1 << NOUN_CLASSES.indexOf(nounClass)),
+        (bits.get(lemma) ?? 0) | classBit(nounClass),
       )
   }
   return bits

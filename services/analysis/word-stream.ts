@@ -49,7 +49,10 @@ export type WordStream = {
   offsets: Int32Array
   /** Indexes of `lemmas`, or NAME, FOREIGN or NUMBER. */
   lemmaIds: Int32Array
+  /** One more, which is the gap after the last word. */
   gaps: Uint8Array
+  /** Filled by `roleIndexAt`. */
+  roles?: Uint8Array
 }
 
 export const formAt = ({ forms, formIds }: WordStream, position: number) =>

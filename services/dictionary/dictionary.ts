@@ -1,7 +1,10 @@
+import { openPhrasebook, type Phrasebook } from '@/services/expressions/phrasebook'
+
 import { type CueTable, unpackCues } from './cue-table'
 import {
   type DictionaryAsset,
   type DictionaryEntry,
+  isExpression,
   type PartOfSpeech,
   PARTS_OF_SPEECH,
   type Reading,
@@ -12,7 +15,7 @@ import { describeSenses } from './senses'
 export type Dictionary = {
   hash: string
   size: number
-  /** Undefined for an unrecognised lemma. */
+  /** Undefined for an unrecognised lemma. An expression's is its level's last rank. */
   rankOf(lemma: string): number | undefined
   find(lemma: string): DictionaryEntry | undefined
   entryAt(rank: number): DictionaryEntry
@@ -33,6 +36,7 @@ export type Dictionary = {
   /** Bits in the order of NOUN_CLASSES. */
   nounClassesAt(rank: number): number
   cueTable(): CueTable
+  expressions: Phrasebook
 }
 
 export function openDictionary(asset: DictionaryAsset): Dictionary {
@@ -40,6 +44,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   const lemmas = asset.lemmas.split(' ')
   const forms = asset.forms.split(' ')
   const size = lemmas.length
+  const expressions = openPhrasebook(asset.expressions)
   let cueTable: CueTable | undefined
 
   // A headword's place is its rank. The other spellings follow the last rank.
@@ -57,7 +62,9 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
 
   function rankOf(lemma: string) {
     const place = places.get(lemma)
-    return place !== undefined && place <= size ? place : undefined
+    if (place !== undefined) return place <= size ? place : undefined
+    const index = isExpression(lemma) ? expressions.indexOf(lemma) : undefined
+    return index === undefined ? undefined : expressions.ranks[index]
   }
 
   function readingsAt(place: number) {
@@ -93,7 +100,12 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     hash: asset.hash,
     size,
     rankOf,
+    expressions,
     find(lemma) {
+      if (isExpression(lemma)) {
+const index = expressions.indexOf(lemma)
+return index === undefined ? undefined : expressions.entryAt(index)
+}
       const rank = rankOf(lemma)
       return rank === undefined ? undefined : entryAt(rank)
     },

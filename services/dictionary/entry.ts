@@ -1,3 +1,5 @@
+import type { PackedExpressions } from '@/services/expressions/pattern'
+
 import type { PackedCues } from './cue-table'
 
 export const PARTS_OF_SPEECH = [
@@ -111,4 +113,5 @@ export type DictionaryAsset = {
   /** By rank - 1: bits in the order of NOUN_CLASSES. */
   nounClasses: number[]
   cues: PackedCues
+  expressions: PackedExpressions
 }

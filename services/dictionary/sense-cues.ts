@@ -20,6 +20,9 @@ export const NOUN_CLASSES = [
 
 export type NounClass = (typeof NOUN_CLASSES)[number]
 
+export const classBit = (nounClass: NounClass) =>
+  1 << NOUN_CLASSES.indexOf(nounClass)
+
 /** The cues that are written after a plus sign; docs/dictionary.md explains each. */
 export const CONSTRUCTIONS = [
   'obj',

@@ -1,5 +1,6 @@
 import type { WordStream } from '@/services/analysis/word-stream'
-import type { Reading } from '@/services/dictionary/entry'
+import { NAME } from '@/services/analysis/lemma-table'
+import { type Reading, ROLES } from '@/services/dictionary/entry'
 
 import { CUE_SLOTS, findFarCues, findNearCues, NEAR_CUES } from './cues'
 import { readingsAt } from './usage'
@@ -63,8 +64,22 @@ export function chooseReading(
   return readings[leader(readings, 0)]
 }
 
+const NOUN = ROLES.indexOf('noun')
+
+/** In ROLES. Kept, since the rules for phrases ask about one word many times. */
+export function roleIndexAt(stream: WordStream, position: number) {
+  const roles = (stream.roles ??= new Uint8Array(stream.lemmaIds.length))
+  if (roles[position] === 0)
+    roles[position] =
+      1 +
+      (stream.lemmaIds[position] === NAME
+        ? NOUN
+        : chooseReading(stream, position).roleIndex)
+  return roles[position] - 1
+}
+
 export const roleAt = (stream: WordStream, position: number) =>
-  chooseReading(stream, position).role
+  ROLES[roleIndexAt(stream, position)]
 
 /** Each reading of a word with its chance, given the neighbours. */
 export function weighReadings(stream: WordStream, position: number) {

@@ -1,0 +1,59 @@
+import type { CountedReading } from '@/scripts/dictionary/readings'
+
+/** What compiling a pattern needs to know of the dictionary's words. */
+export type Lexicon = {
+  /** The ranks of every lemma that has this spelling. Throws if there is none. */
+  ranksOf(spelling: string): number[]
+  /** Its rank as a headword, or else that of its likeliest lemma. */
+  rankOf(spelling: string): number
+  /** The spelling, and those that are only another way to write it. */
+  variantsOf(spelling: string): string[]
+}
+
+const SAME_WORD = [
+  ['on', 'upon'],
+  ['round', 'around'],
+  ['till', 'until'],
+]
+/** Forms of one lemma and role that are no mere spellings: was and were. */
+const DISTINCT_FORMS = new Set(['be', 'have', 'do', 'will'])
+
+export function makeLexicon(
+  readings: Map<string, CountedReading[]>,
+  ranks: Map<string, number>,
+): Lexicon {
+  const signatureOf = (spelling: string) => {
+    const { lemma, role } = readings.get(spelling)?.[0] ?? {}
+    return `${lemma} ${role}`
+  }
+  const isComparison = (spelling: string) =>
+    /(adjective|adverb)$/.test(signatureOf(spelling))
+  const bySignature = new Map<string, string[]>()
+  for (const spelling of readings.keys()) {
+    const signature = signatureOf(spelling)
+    if (!bySignature.has(signature)) bySignature.set(signature, [])
+    bySignature.get(signature)?.push(spelling)
+  }
+
+  function ranksOf(spelling: string) {
+    const own = readings.get(spelling)
+    if (!own?.length) throw new Error(`"${spelling}" is not in the dictionary`)
+    return [...new Set(own.map(({ lemma }) => ranks.get(lemma) ?? 0))]
+  }
+
+  function variantsOf(spelling: string) {
+    const same = SAME_WORD.find((words) => words.includes(spelling))
+    const [lemma] = signatureOf(spelling).split(' ')
+    if (same || DISTINCT_FORMS.has(lemma)) return same ?? [spelling]
+    const degreeOf = (word: string) => /(e?r|e?st|worse)$/.exec(word)?.[0]
+    return (bySignature.get(signatureOf(spelling)) ?? [spelling]).filter(
+      (word) => !isComparison(word) || degreeOf(word) === degreeOf(spelling),
+    )
+  }
+
+  return {
+    ranksOf,
+    rankOf: (spelling) => ranks.get(spelling) ?? ranksOf(spelling)[0],
+    variantsOf,
+  }
+}

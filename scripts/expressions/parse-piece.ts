@@ -1,0 +1,104 @@
+import { POS_OF_ROLE, type Role, ROLES } from '@/services/dictionary/entry'
+import { classBit, NOUN_CLASSES } from '@/services/dictionary/sense-cues'
+import type { Heads, Piece } from '@/services/expressions/pattern'
+import * as kinds from '@/services/grammar/word-kinds'
+
+import type { Lexicon } from './lexicon'
+
+const bitsOf = (...roles: Role[]) =>
+  roles.reduce((bits, role) => bits | (1 << ROLES.indexOf(role)), 0)
+
+const rolesOfPos = (pos: string) =>
+  bitsOf(
+    ...ROLES.filter(
+      (role) => POS_OF_ROLE[role] === pos || (pos === 'v' && role === 'auxiliary'),
+    ),
+  )
+
+const TRAIT_NAMES: Record<string, number> = {
+  "one's": kinds.POSSESSIVE,
+  oneself: kinds.REFLEXIVE,
+  BE: kinds.BE,
+  HAVE: kinds.HAVE,
+  MODAL: kinds.MODAL,
+  NEG: kinds.NEGATIVE,
+  DET: kinds.DETERMINER,
+  POSS: kinds.POSSESSIVE,
+  PRON: kinds.PRONOUN,
+  PREP: kinds.PREPOSITION,
+  NUM: kinds.NUMERAL,
+}
+
+const ROLE_NAMES: Record<string, number> = {
+  NOUN: bitsOf('noun', 'plural'),
+  ADJ: bitsOf('adjective'),
+  ADV: bitsOf('adverb'),
+  VERB: bitsOf('verb'),
+  ING: bitsOf('gerund'),
+  PP: bitsOf('participle'),
+}
+
+const unique = <Item>(items: Item[]) => [...new Set(items)]
+
+function parseHeads(names: string[], lexicon: Lexicon): Heads {
+  const heads: Heads = {}
+  for (const name of names) {
+    const nounClass = NOUN_CLASSES.find((own) => `@${own}` === name)
+    if (nounClass) heads.classes = (heads.classes ?? 0) | classBit(nounClass)
+    else heads.ranks = [...(heads.ranks ?? []), ...lexicon.ranksOf(name)]
+  }
+  return heads
+}
+
+/** A part of speech holds for the words listed before it: get,grow/v. */
+function addChoices(piece: Piece, choices: string[], lexicon: Lexicon) {
+  const lastPos = /\/(\w+)$/.exec(choices[choices.length - 1] ?? '')?.[1]
+  for (const choice of choices) {
+    const [word, pos = lastPos] = choice.split('/')
+    if (Object.hasOwn(TRAIT_NAMES, word))
+      piece.traits = (piece.traits ?? 0) | TRAIT_NAMES[word]
+    else if (Object.hasOwn(ROLE_NAMES, word))
+      piece.roles = (piece.roles ?? 0) | ROLE_NAMES[word]
+    else if (word === 'START' || word === 'END') piece.edge = true
+    else if (word === 'CLAUSE') piece.clause = true
+    else if (word === 'OBJ') piece.phrase = {}
+    else if (pos === undefined) {
+      const spelling = word === 'I' ? 'i' : word
+      lexicon.ranksOf(spelling)
+      const variants = lexicon.variantsOf(spelling)
+      piece.spellings = unique([...(piece.spellings ?? []), ...variants])
+    } else {
+      if (!rolesOfPos(pos)) throw new Error(`Unknown part of speech "${pos}"`)
+      piece.ranks = unique([...(piece.ranks ?? []), lexicon.rankOf(word)])
+      piece.lemmaRoles = (piece.lemmaRoles ?? 0) | rolesOfPos(pos)
+    }
+  }
+}
+
+/** One piece of a pattern; docs/expressions.md gives the language. */
+export function parsePiece(text: string, lexicon: Lexicon): Piece {
+  if (text === '...') return { stretch: 'gap' }
+  if (text === 'MOD') return { stretch: 'modifiers' }
+  const parts = /^(\[!?)?([^[\]?!]+)(\]?)(\??)$/.exec(text)
+  if (!parts || !parts[1] !== !parts[3]) throw new Error(`Bad piece "${text}"`)
+  const [, opening, body, , optional] = parts
+  const piece: Piece = {}
+  if (opening) piece.isContext = true
+  if (opening === '[!') piece.isExcluded = true
+  if (optional) piece.isOptional = true
+
+  const [choices, heads] = body.split(/,?(?:OBJ|SUBJ):/)
+  if (heads) piece.phrase = parseHeads(heads.split(','), lexicon)
+  addChoices(piece, choices.split(',').filter(Boolean), lexicon)
+  return piece
+}
+
+const VERB_ROLE = bitsOf('verb')
+const VERB_TRAITS = kinds.AUXILIARY | kinds.NEGATIVE
+
+export const isVerb = ({ lemmaRoles = 0, traits = 0, spellings }: Piece) =>
+  (lemmaRoles & VERB_ROLE) !== 0 ||
+  (traits & VERB_TRAITS) !== 0 ||
+  spellings?.some(
+    (word) => kinds.TRAITS[kinds.kindOfListed(word) ?? 0] & kinds.AUXILIARY,
+  ) === true

@@ -1,0 +1,71 @@
+/** What may stand in one place of a pattern. Any one of its tests is enough. */
+export type Piece = {
+  spellings?: string[]
+  /** Lemmas in any inflection, if used in one of `lemmaRoles`. */
+  ranks?: number[]
+  /** These two are bits, in the order of ROLES. */
+  lemmaRoles?: number
+  roles?: number
+  traits?: number
+  /** Punctuation, or the edge of the sentence. */
+  edge?: true
+  clause?: true
+  /** A noun phrase: the one that starts here, or the subject of the verb. */
+  phrase?: Heads
+  /** Any number of modifiers, or of any words, in place of the tests above. */
+  stretch?: 'modifiers' | 'gap'
+
+  isOptional?: true
+  /** It must hold, but is no part of the expression. */
+  isContext?: true
+  /** Context that must not hold, and that takes no place. */
+  isExcluded?: true
+  /** Adverbs may part it from the piece nearer the lead, since the first of the two is a verb. */
+  mayFollowAside?: true
+}
+
+/** With neither, any head will do. */
+export type Heads = { classes?: number; ranks?: number[] }
+
+/** A pattern is matched outwards from its lead, which is its rarest word. */
+export type Pattern = {
+  expression: number
+  /** The nearest first. */
+  before: Piece[]
+  lead: Piece
+  after: Piece[]
+  /** Ranks of which one must be near, and of which none may be. */
+  near?: number[]
+  notNear?: number[]
+}
+
+/**
+ * The patterns that a lemma leads. Each but the `lone` is tried only if a
+ * partner, another of its words, stands within reach.
+ */
+export type Lead = {
+  lone: number[]
+  /** A partner's rank, negative if it stands before the lead, with its patterns. */
+  partners: [rank: number, patterns: number[]][]
+  reachBefore: number
+  reachAfter: number
+}
+
+/** Patterns and leads are JSON, parsed only when a book has their words. */
+export type PackedExpressions = {
+  /** These three are by expression. */
+  lemmas: string[]
+  ranks: number[]
+  /** `senses|example` as they are written. */
+  details: string[]
+  /** Where two overlap, the earlier wins. */
+  patterns: string[]
+  /** By rank: an index of `leads`, where 0 stands for none. */
+  leadByRank: number[]
+  leads: string[]
+}
+
+export const MOST_ASIDES = 2
+export const MOST_MODIFIERS = 3
+export const LONGEST_GAP = 12
+export const NEAR_REACH = 8

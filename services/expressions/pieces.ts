@@ -1,0 +1,117 @@
+import { FIRST_LEMMA_ID } from '@/services/analysis/lemma-table'
+import type { Form, WordStream } from '@/services/analysis/word-stream'
+import { nounClassesAt, rankAt } from '@/services/grammar/phrases'
+import { roleIndexAt } from '@/services/grammar/roles'
+import { readingsAt, traitsAt, usageAt } from '@/services/grammar/usage'
+import {
+  ASIDE,
+  BE,
+  FIRST_OPEN_KIND,
+  HAVE,
+  NEGATIVE,
+  POSSESSIVE,
+} from '@/services/grammar/word-kinds'
+
+import type { Heads, Piece } from './pattern'
+
+/** The words that a contraction can stand for. */
+export const CONTRACTED = new Map([
+  ["n't", ['not']],
+  ["'ll", ['will', 'shall']],
+  ["'d", ['had', 'would']],
+  ["'s", ['is', 'has']],
+  ["'m", ['am']],
+  ["'re", ['are']],
+  ["'ve", ['have']],
+])
+
+/** A contraction is matched as a word of its own, after the word that bears it. */
+export function contractionOf(stream: WordStream, position: number) {
+  const { clitic, spelling } = stream.forms[stream.formIds[position]]
+  if (clitic === '') return spelling === 'cannot' ? "n't" : undefined
+  return usageAt(stream, position).closingTraits & POSSESSIVE ||
+    !CONTRACTED.has(clitic)
+    ? undefined
+    : clitic
+}
+
+export function fitsContraction(
+  stream: WordStream,
+  position: number,
+  contraction: string,
+  { spellings, traits = 0, ranks }: Piece,
+) {
+  const own =
+    contraction === "n't"
+      ? NEGATIVE
+      : usageAt(stream, position).closingTraits |
+        (contraction === "'s" ? BE | HAVE : 0)
+  return (
+    (own & traits) !== 0 ||
+    (CONTRACTED.get(contraction) ?? []).some(
+      (word) =>
+        spellings?.includes(word) ||
+        ranks?.includes(stream.dictionary.lookUp(word) ?? 0),
+    )
+  )
+}
+
+const spellingOf = ({ spelling }: Form) =>
+  spelling === 'cannot' ? 'can' : spelling
+
+/** The neighbours are asked only if the lemma has a role outside `roles`. */
+function hasRoleIn(stream: WordStream, position: number, roles: number) {
+  const rank = rankAt(stream, position)
+  const readings = readingsAt(stream, position)
+  for (let i = 0; i < readings.length; i++)
+    if (readings[i].rank === rank && !((1 << readings[i].roleIndex) & roles))
+      return ((1 << roleIndexAt(stream, position)) & roles) !== 0
+  return true
+}
+
+export const FITS_NOT = 0
+export const FITS = 1
+/** It fits if `fitsRole` agrees, which costs more and so is asked last. */
+export const FITS_IN_ROLE = 2
+
+export function fitWord(stream: WordStream, position: number, piece: Piece) {
+  const { spellings, ranks, traits, roles } = piece
+  const id = stream.lemmaIds[position]
+  const form = stream.forms[stream.formIds[position]]
+  if (id >= FIRST_LEMMA_ID && spellings?.includes(spellingOf(form))) return FITS
+  if (traits !== undefined) {
+    const possessive = usageAt(stream, position).closingTraits & POSSESSIVE
+    if ((traitsAt(stream, position) | possessive) & traits) return FITS
+  }
+  return roles !== undefined || ranks?.includes(stream.lemmas.ranks[id])
+    ? FITS_IN_ROLE
+    : FITS_NOT
+}
+
+export function fitsRole(stream: WordStream, position: number, piece: Piece) {
+  const { ranks, lemmaRoles = 0, roles } = piece
+  return (
+    (ranks !== undefined &&
+      ranks.includes(rankAt(stream, position)) &&
+      hasRoleIn(stream, position, lemmaRoles)) ||
+    (roles !== undefined && ((1 << roleIndexAt(stream, position)) & roles) !== 0)
+  )
+}
+
+export const fitsHead = (
+  stream: WordStream,
+  head: number,
+  { classes, ranks }: Heads,
+) =>
+  (classes === undefined && ranks === undefined) ||
+  (nounClassesAt(stream, head) & (classes ?? 0)) !== 0 ||
+  ranks?.includes(rankAt(stream, head)) === true
+
+/** Not, never, quite and -ly adverbs, but no particle such as forth or aside. */
+export function isAsideAt(stream: WordStream, position: number) {
+  if (!(traitsAt(stream, position) & ASIDE)) return false
+  return (
+    usageAt(stream, position).kind < FIRST_OPEN_KIND ||
+    stream.forms[stream.formIds[position]].spelling.endsWith('ly')
+  )
+}

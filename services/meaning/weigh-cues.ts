@@ -1,0 +1,108 @@
+import { formAt, type WordStream } from '@/services/analysis/word-stream'
+import {
+  classBit,
+  type Construction,
+  type NounClass,
+} from '@/services/dictionary/sense-cues'
+import {
+  nounClassesAt,
+  NOWHERE,
+  runsOn,
+  subjectOf,
+} from '@/services/grammar/phrases'
+
+import {
+  CONSTRUCTION_CUES,
+  followersOf,
+  openerOf,
+  partnerOf,
+  type Use,
+} from './constructions'
+
+/** What each kind of cue adds to a sense's log-odds. */
+const WEIGHTS = {
+  partner: 3.2,
+  beside: 2.6,
+  classHolds: 1.7,
+  classFails: -0.6,
+}
+/** For a word elsewhere in the sentence: up to this many words away, this much. */
+const BY_DISTANCE = [
+  [3, 2.4],
+  [8, 1.7],
+  [20, 1],
+  [Infinity, 0.5],
+]
+/** Cues overlap, so each further one counts for less. */
+const FURTHER_CUE = 0.5
+
+const isWord = (stream: WordStream, position: number, word: string) =>
+  stream.lemmas.headwords[stream.lemmaIds[position]] === word ||
+  formAt(stream, position).spelling.replace(/^upon$/, 'on') === word
+
+function weighWord(use: Use, word: string) {
+  const { stream, first, last } = use
+  let nearest = Infinity
+  for (let at = 0; at < stream.lemmaIds.length; at++) {
+    if (at === first || at === last || !isWord(stream, at, word)) continue
+    if (at === partnerOf(use)) return WEIGHTS.partner
+    nearest = Math.min(nearest, Math.abs(at < first ? first - at : at - last))
+  }
+  return nearest === Infinity
+    ? 0
+    : (BY_DISTANCE.find(([reach]) => nearest <= reach)?.[1] ?? 0)
+}
+
+function standsBefore(use: Use, word: string) {
+  const { stream, first } = use
+  const opener = openerOf(use)
+  const from = opener === NOWHERE ? first : opener
+  for (let at = first; at >= from && runsOn(stream, at); at--)
+    if (isWord(stream, at - 1, word)) return true
+  return false
+}
+
+function weighCue(use: Use, cue: string) {
+  const word = cue.slice(1)
+  if (cue[0] === '+') {
+    const [holds, ifSo, ifNot] = CONSTRUCTION_CUES[word as Construction]
+    return holds(use) ? ifSo : ifNot
+  }
+  if (cue[0] !== '<' && cue[0] !== '>') return weighWord(use, cue)
+  const holds =
+    cue[0] === '<'
+      ? standsBefore(use, word)
+      : followersOf(use).some((at) => isWord(use.stream, at, word))
+  return holds ? WEIGHTS.beside : 0
+}
+
+/** A sense's classes for one noun are alternatives, so they are weighed as one cue. */
+function weighClasses(
+  { stream }: Use,
+  cues: string[],
+  prefix: string,
+  findNoun: () => number,
+) {
+  const wanted = cues
+    .filter((cue) => cue.startsWith(prefix))
+    .reduce((bits, cue) => bits | classBit(cue.slice(prefix.length) as NounClass), 0)
+  const noun = wanted === 0 ? NOWHERE : findNoun()
+  const classes = noun === NOWHERE ? 0 : nounClassesAt(stream, noun)
+  if (classes === 0) return 0
+  return classes & wanted ? WEIGHTS.classHolds : WEIGHTS.classFails
+}
+
+/** What the sentence adds to the log-odds of a sense with these cues. */
+export function weighCues(use: Use, cues: string[]) {
+  const weights = [
+    ...cues.filter((cue) => !cue.includes('@')).map((cue) => weighCue(use, cue)),
+    weighClasses(use, cues, '@', () => partnerOf(use)),
+    weighClasses(use, cues, '<@', () => subjectOf(use.stream, use.first)),
+  ].sort((a, b) => b - a)
+  const support = weights
+    .filter((weight) => weight > 0)
+    .reduce((sum, weight, index) => sum + weight * FURTHER_CUE ** index, 0)
+  // A sense's cues are alternatives too, so one that fails matters less beside one that holds.
+  const doubt = Math.min(0, ...weights)
+  return support + (support > 0 ? doubt * FURTHER_CUE : doubt)
+}
