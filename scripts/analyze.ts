@@ -22,7 +22,10 @@ function wholeNumber(name: string, text: string, most = Infinity) {
 const listFirst = (words: { lemma: string; count: number; gloss: string }[]) =>
   words
     .slice(0, KEY_WORDS_SHOWN)
-    .map(({ lemma, count, gloss }) => `${`${count}`.padStart(6)}  ${lemma.padEnd(16)} ${gloss}`)
+    .map(
+      ({ lemma, count, gloss }) =>
+        `${`${count}`.padStart(6)}  ${lemma.padEnd(16)} ${gloss}`,
+    )
 
 function summarise(report: Report, target: number) {
   if (report.outcome === 'too-large') return 'Refused: the book is too large'

@@ -67,8 +67,18 @@ export async function reportOn(
     const occasion = { kind: 'study', chapterIndex: options.chapter } as const
     const list = []
     for (const { lemma, count } of measure(lemmas, options.chapter).keyWords) {
-      const sentences = await allowedSentences(content, lemma, options.current, occasion)
-      const examples = sentences.map(({ chapterIndex, text, start, end }) => ({chapterIndex, text, start, end}))
+      const sentences = await allowedSentences(
+        content,
+        lemma,
+        options.current,
+        occasion,
+      )
+      const examples = sentences.map(({ chapterIndex, text, start, end }) => ({
+        chapterIndex,
+        text,
+        start,
+        end,
+      }))
       const gloss = dictionary.find(lemma)?.gloss ?? ''
       list.push({ lemma, gloss, count, examples })
     }

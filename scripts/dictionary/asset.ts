@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto'
 
+import { packCues } from '@/scripts/cues/cue-file'
 import type { WrittenExpression } from '@/scripts/expressions/entries'
 import { makeLexicon } from '@/scripts/expressions/lexicon'
 import { packExpressions } from '@/scripts/expressions/pack'
-import { packCues } from '@/scripts/cues/cue-file'
 import {
   type DictionaryAsset,
   PARTS_OF_SPEECH,
@@ -19,9 +19,9 @@ import type { Sources } from './sources'
 
 /** The contents of the dictionary folder. */
 type Written = {
-entries: WrittenEntry[]
-expressions: WrittenExpression[]
-cues: string
+  entries: WrittenEntry[]
+  expressions: WrittenExpression[]
+  cues: string
 }
 
 function boundsOf(parts: { length: number }[]) {
@@ -85,8 +85,8 @@ export function buildAsset(
       ({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0,
     ),
     cues: packCues(cues, (spelling) => places.get(spelling) ?? 0),
- expressions: packExpressions(expressions, makeLexicon(readings, ranks)),
- }
+    expressions: packExpressions(expressions, makeLexicon(readings, ranks)),
+  }
   const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')
   return { hash, ...asset }
 }

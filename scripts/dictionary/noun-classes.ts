@@ -82,11 +82,7 @@ export function readNounClasses() {
   for (const { lemma, synset, file, isFirst, uses } of senses) {
     if (!isFirst && uses <= (firstUses.get(lemma) ?? 0) * LEAST_SHARE) continue
     const nounClass = classUnder(synset) ?? BY_FILE[file]
-    if (nounClass)
-      bits.set(
-        lemma,
-        (bits.get(lemma) ?? 0) | classBit(nounClass),
-      )
+    if (nounClass) bits.set(lemma, (bits.get(lemma) ?? 0) | classBit(nounClass))
   }
   return bits
 }

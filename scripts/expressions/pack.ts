@@ -12,7 +12,10 @@ function parseAll(expressions: WrittenExpression[], lexicon: Lexicon) {
   const parsed = expressions.flatMap(({ lemma, patterns }, expression) =>
     patterns.flatMap((text) => {
       try {
-        return parsePattern(text, lexicon).map((own) => ({ ...own, expression }))
+        return parsePattern(text, lexicon).map((own) => ({
+          ...own,
+          expression,
+        }))
       } catch (error) {
         problems.push(`${lemma}: ${(error as Error).message}: ${text}`)
         return []

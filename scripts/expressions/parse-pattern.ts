@@ -21,8 +21,13 @@ export type ParsedPattern = {
   fullness: number
 }
 
-const CONTRACTION = /^(cannot|\w+n't|\w+'(?:ll|d|m|re|ve)|(?:it|that|what|there|here|he|she)'s)$/
-const SHORTENED: Record<string, string> = { ca: 'can', wo: 'will', sha: 'shall' }
+const CONTRACTION =
+  /^(cannot|\w+n't|\w+'(?:ll|d|m|re|ve)|(?:it|that|what|there|here|he|she)'s)$/
+const SHORTENED: Record<string, string> = {
+  ca: 'can',
+  wo: 'will',
+  sha: 'shall',
+}
 
 function spellOut(contraction: string) {
   if (contraction === 'cannot') return 'can not'
@@ -42,13 +47,20 @@ function withoutContractions(pieces: string[]): string[][] {
     throw new Error(`Write NEG or the full word in "${piece}"`)
   const choices = choicesOf(piece)
   const plain = choices.filter((choice) => !CONTRACTION.test(choice)).join()
-  return [plain, ...choices.filter((one) => CONTRACTION.test(one)).map(spellOut)]
+  return [
+    plain,
+    ...choices.filter((one) => CONTRACTION.test(one)).map(spellOut),
+  ]
     .filter(Boolean)
     .map((words) =>
       words.split(' ').map((own) => piece.replace(/[^[\]?]+/, own)),
     )
     .flatMap((own) =>
-      withoutContractions([...pieces.slice(0, at), ...own, ...pieces.slice(at + 1)]),
+      withoutContractions([
+        ...pieces.slice(0, at),
+        ...own,
+        ...pieces.slice(at + 1),
+      ]),
     )
 }
 
@@ -134,7 +146,13 @@ function markAsides(side: Piece[], lead: Piece, isForward: boolean) {
   return side
 }
 
-function fullnessOf({ isContext, isOptional, isExcluded, stretch, phrase }: Piece) {
+function fullnessOf({
+  isContext,
+  isOptional,
+  isExcluded,
+  stretch,
+  phrase,
+}: Piece) {
   if (isOptional || isExcluded || stretch) return 0
   return isContext || phrase ? 1 : 4
 }
@@ -150,7 +168,10 @@ export function parsePattern(text: string, lexicon: Lexicon): ParsedPattern[] {
   const notNear = ranksOf(
     nearWords.filter((word) => word[0] === '!').map((word) => word.slice(1)),
   )
-  const written = text.replace(/\{.*?\}/g, '').trim().split(/ +/)
+  const written = text
+    .replace(/\{.*?\}/g, '')
+    .trim()
+    .split(/ +/)
 
   return withoutContractions(written).map((texts) => {
     const pieces = texts.map((piece) => parsePiece(piece, lexicon))
@@ -164,7 +185,10 @@ export function parsePattern(text: string, lexicon: Lexicon): ParsedPattern[] {
       pattern: { before, lead, after, near, notNear },
       leadRanks: ranksIn(lead, lexicon),
       partner: findPartner(before, after, lexicon),
-      fullness: pieces.reduce((sum, own) => sum + fullnessOf(own), near ? 1 : 0),
+      fullness: pieces.reduce(
+        (sum, own) => sum + fullnessOf(own),
+        near ? 1 : 0,
+      ),
     }
   })
 }

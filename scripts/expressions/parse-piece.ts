@@ -11,7 +11,8 @@ const bitsOf = (...roles: Role[]) =>
 const rolesOfPos = (pos: string) =>
   bitsOf(
     ...ROLES.filter(
-      (role) => POS_OF_ROLE[role] === pos || (pos === 'v' && role === 'auxiliary'),
+      (role) =>
+        POS_OF_ROLE[role] === pos || (pos === 'v' && role === 'auxiliary'),
     ),
   )
 

@@ -52,7 +52,10 @@ export async function analyseBook(
     },
     stage(checkpoint, READ, COUNTED),
   )
-  const expressions = await countExpressions(stream, stage(checkpoint, COUNTED, 1))
+  const expressions = await countExpressions(
+    stream,
+    stage(checkpoint, COUNTED, 1),
+  )
   const totalTokens = tokenCounts.reduce((sum, count) => sum + count, 0)
   return { lemmas, expressions, names, tokenCounts, totalTokens }
 }

@@ -1,4 +1,7 @@
-import { openPhrasebook, type Phrasebook } from '@/services/expressions/phrasebook'
+import {
+  openPhrasebook,
+  type Phrasebook,
+} from '@/services/expressions/phrasebook'
 
 import { type CueTable, unpackCues } from './cue-table'
 import {
@@ -103,9 +106,9 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     expressions,
     find(lemma) {
       if (isExpression(lemma)) {
-const index = expressions.indexOf(lemma)
-return index === undefined ? undefined : expressions.entryAt(index)
-}
+        const index = expressions.indexOf(lemma)
+        return index === undefined ? undefined : expressions.entryAt(index)
+      }
       const rank = rankOf(lemma)
       return rank === undefined ? undefined : entryAt(rank)
     },

@@ -94,7 +94,8 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
     (ranks !== undefined &&
       ranks.includes(rankAt(stream, position)) &&
       hasRoleIn(stream, position, lemmaRoles)) ||
-    (roles !== undefined && ((1 << roleIndexAt(stream, position)) & roles) !== 0)
+    (roles !== undefined &&
+      ((1 << roleIndexAt(stream, position)) & roles) !== 0)
   )
 }
 

@@ -48,10 +48,10 @@ const isNounRole = (role: Role) => role === 'noun' || role === 'plural'
 
 export const isNounAt = (stream: WordStream, position: number) =>
   stream.lemmaIds[position] === NAME ||
-  (traitsAt(stream, position) &
+  ((traitsAt(stream, position) &
     (PRONOUN | DETERMINER | PREPOSITION | AUXILIARY | NUMERAL)) ===
     0 &&
-    isNounRole(roleAt(stream, position))
+    isNounRole(roleAt(stream, position)))
 
 /** Whether a word can stand before a noun in its phrase: no, very, slightest. */
 export function isModifierAt(stream: WordStream, position: number) {

@@ -1,5 +1,5 @@
-import type { WordStream } from '@/services/analysis/word-stream'
 import { NAME } from '@/services/analysis/lemma-table'
+import type { WordStream } from '@/services/analysis/word-stream'
 import { type Reading, ROLES } from '@/services/dictionary/entry'
 
 import { CUE_SLOTS, findFarCues, findNearCues, NEAR_CUES } from './cues'

@@ -61,7 +61,12 @@ function explainWord(
         POS_OF_ROLE[reading.role] === pos ? sum + chance : sum,
       0,
     )
-  const place = { stream, first: position, last: position, objectAfter: position }
+  const place = {
+    stream,
+    first: position,
+    last: position,
+    objectAfter: position,
+  }
   const { sense, sure } = chooseSense(entry.senses, place, chanceOf)
   const reading = chooseReading(stream, position)
   return {
@@ -84,7 +89,12 @@ function explainMatch(stream: WordStream, match: Match): Meaning {
     !members.includes(first + 1) &&
     first < last &&
     nounPhraseAfter(stream, first) !== NOWHERE
-  const place = { stream, first, last, objectAfter: hasObjectInside ? first : last }
+  const place = {
+    stream,
+    first,
+    last,
+    objectAfter: hasObjectInside ? first : last,
+  }
   // The grammar of single words says nothing of a phrase, so all its senses compete.
   const [{ pos }] = entry.senses
   const rivals = entry.senses.map((own) => ({ ...own, pos }))

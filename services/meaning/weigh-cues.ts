@@ -85,7 +85,10 @@ function weighClasses(
 ) {
   const wanted = cues
     .filter((cue) => cue.startsWith(prefix))
-    .reduce((bits, cue) => bits | classBit(cue.slice(prefix.length) as NounClass), 0)
+    .reduce(
+      (bits, cue) => bits | classBit(cue.slice(prefix.length) as NounClass),
+      0,
+    )
   const noun = wanted === 0 ? NOWHERE : findNoun()
   const classes = noun === NOWHERE ? 0 : nounClassesAt(stream, noun)
   if (classes === 0) return 0
@@ -95,7 +98,9 @@ function weighClasses(
 /** What the sentence adds to the log-odds of a sense with these cues. */
 export function weighCues(use: Use, cues: string[]) {
   const weights = [
-    ...cues.filter((cue) => !cue.includes('@')).map((cue) => weighCue(use, cue)),
+    ...cues
+      .filter((cue) => !cue.includes('@'))
+      .map((cue) => weighCue(use, cue)),
     weighClasses(use, cues, '@', () => partnerOf(use)),
     weighClasses(use, cues, '<@', () => subjectOf(use.stream, use.first)),
   ].sort((a, b) => b - a)
