@@ -122,8 +122,13 @@ export async function bindChapters(
         const piece = leftOutIn.get(block)
         return piece === undefined || putBack.includes(piece)
       })
-      const isPutBack = !verdicts[i].isStory
-      if (!isPutBack || kept.length > 0)
+      const isPutBack = !verdicts[i].isStory && kept.length > 0
+      // A title with no text of its own still heads its sub-sections.
+      if (
+        verdicts[i].isStory ||
+        isPutBack ||
+        (!section.name && section.children.length > 0)
+      )
         passages.push({
           section,
           isPutBack,

@@ -45,7 +45,7 @@ export function findCounts(book: Survey): Counts {
   const listed = new Set(lists.flat())
   const series = forms
     .map((form) => counted(form.filter((line) => !listed.has(line))))
-    .filter((members) => members.length > 0 && !arePageNumbers(members, book))
+    .filter((members) => members.length > 0 && !areNoHeadings(members, book))
 
   const called = calledChapters(series.flat())
   const unlisted = numbered.filter((line) => !listed.has(line))
@@ -133,12 +133,13 @@ const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
   numbered.rest !== '' &&
   (text === before.text || nameOf(numbered.rest) !== undefined)
 
-/** Page numbers count up too, but many of them interrupt a sentence. */
-const arePageNumbers = (members: NumberedLine[], { blocks }: Survey) =>
+/** Page numbers and questions count up too. Many of the first interrupt a sentence. */
+const areNoHeadings = (members: NumberedLine[], { blocks }: Survey) =>
   members[0].numbered.word === '' &&
-  members.filter(({ at }) => startsLowerCase(blocks[at + 1]?.text ?? ''))
-    .length >
-    members.length / 4
+  (members.every(({ text }) => text.endsWith('?')) ||
+    members.filter(({ at }) => startsLowerCase(blocks[at + 1]?.text ?? ''))
+      .length >
+      members.length / 4)
 
 /** Whether a series, whatever its word, heads stretches of a longer one as parts do. */
 function groupsAnother(

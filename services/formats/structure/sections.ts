@@ -27,6 +27,7 @@ import {
 import {
   comparable,
   isNotice,
+  isProse,
   isRunningProse,
 } from '@/services/formats/text/shape'
 
@@ -61,7 +62,11 @@ export function cutSections(
   const sections = starts.map((start, i) => sectionOf(start, starts[i + 1]?.at))
   nest(sections, typicalSize(sizesUnder(starts, book.size)))
 
-  const titles = new Map(book.lines.map(({ at, text }) => [at, text]))
+  const titles = new Map(
+    book.lines
+      .filter(({ text }) => !isProse(text))
+      .map(({ at, text }) => [at, text]),
+  )
   // A text file states no title, but usually opens with it.
   const titleKey = comparable(bookTitle || (titles.get(0) ?? ''))
   return sections.flatMap((section, i) => {
@@ -191,8 +196,11 @@ function proseAfterPage(
   { prose }: Survey,
 ) {
   if (name !== 'page') return []
+  const lastEntry = blocks
+    .map(({ text }) => isChapterHeading(parseNumberedHeading(text)))
+    .lastIndexOf(true)
   const start = blocks.findIndex(
-    ({ text }, i) => i > 0 && isRunningProse(text) && !isNotice(text),
+    ({ text }, i) => i > lastEntry && isRunningProse(text) && !isNotice(text),
   )
   const least = source === 'listed' ? MAX_PAGE : LONG_PROSE
   return start > 0 && prose(at + start, end) > least ? [at + start] : []

@@ -132,9 +132,10 @@ function titlesThatRule(
     largestShare(chapters, size) < EVEN_SHARE
   )
     return []
-  const titles = findTitles(free, book).filter(
-    ({ at }) => !others.some((part) => part.at === at),
-  )
+  const titles = findTitles(
+    free.filter(({ text, numbered }) => !(numbered && isProse(text))),
+    book,
+  ).filter(({ at }) => !others.some((part) => part.at === at))
   const opened = others.filter(({ at }) => {
     const next = titles.find((title) => title.at > at)
     return next && prose(at, next.at) < LONG_PROSE
@@ -184,7 +185,14 @@ function extraHeadings(
   book: Survey,
 ): OutlineEntry[] {
   const { blocks, size, isSetApart } = book
-  const titles = free.filter((line) => !line.name && standsAsTitle(line, book))
+  const named = placesOf(free.filter(({ name }) => name))
+  const titles = free.filter(
+    (line) =>
+      !line.name &&
+      !line.numbered &&
+      !named.has(line.at - 1) &&
+      standsAsTitle(line, book),
+  )
   const firsts = placesOf(
     numbered.filter(({ numbered }) => opensCount(numbered)),
   )

@@ -62,12 +62,13 @@ export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
 export function standsAsTitle(line: Line, { blocks, isSetApart }: Survey) {
   const { text, at, headingLevel, inContents } = line
   if (headingLevel || inContents) return true
-  if (/^\d+$|:$/.test(text)) return false
+  if (line.numbered?.rest === '' || text.endsWith(':')) return false
   if (/[,:]$/.test(blocks[at - 1]?.text.slice(-1) ?? '') || text.includes('['))
     return false
   if (startsLowerCase(blocks[at + 1]?.text ?? '')) return false
   return (
     isSetApart(line) ||
+    at === 0 ||
     isDate(text) ||
     (!opensWithQuote(text) && (isUpperCase(text) || /[A-Za-z\d]$/.test(text)))
   )

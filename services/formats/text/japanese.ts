@@ -8,6 +8,8 @@ const GLOSS = new RegExp(
   ` ?[(\\[【《〔][^()[\\]【《〔A-Za-z]*[${SIGNS}][^()[\\]【《〔]{0,60}?[)\\]】》〕]`,
   'g',
 )
+const NAME_AFTER_SENTENCE = /([.!?]['"’”]?)(?: [A-Z][a-z]*){1,2}$/
+const PART_OF_SPEECH = /(?:\b(?:n|v|adj|adv)\.|[:—-])$/
 /** With fewer words and no full stop, English beside Japanese is a headword or a name. */
 const MIN_CLAUSE_WORDS = 6
 
@@ -15,26 +17,22 @@ export const hasJapanese = (text: string) => JAPANESE.test(text)
 
 /** The English sentences of a line that has Japanese in it, or '' if it has none. */
 export function englishOf(text: string): string {
+  // An English sentence may quote a Japanese word; a translation has English names in it.
+  const isTranslated = text.includes('。')
   const stretches = text
     .replace(GLOSS, '')
     .split(RUN)
     .map((stretch) => stretch.trim())
+    .map((stretch) =>
+      isTranslated ? stretch.replace(NAME_AFTER_SENTENCE, '$1') : stretch,
+    )
     .filter((stretch) => /[A-Za-z]/.test(stretch))
-  const hasSentence = stretches.some(
-    (stretch) =>
-      countWords(stretch) >= MIN_CLAUSE_WORDS ||
-      (/[.!?]['"’”]?$/.test(stretch) && !/\b(?:n|v|adj|adv)\.$/.test(stretch)),
+  const sentences = stretches.filter(isSentence)
+  return (isTranslated || sentences.length === 0 ? sentences : stretches).join(
+    ' ',
   )
-  // An English sentence may quote a Japanese word; a translation quotes English names.
-  const isTranslated = text.includes('。')
-  return hasSentence
-    ? stretches
-        .filter(
-          (stretch) =>
-            !isTranslated ||
-            endsSentence(stretch) ||
-            countWords(stretch) >= MIN_CLAUSE_WORDS,
-        )
-        .join(' ')
-    : ''
 }
+
+const isSentence = (text: string) =>
+  countWords(text) >= MIN_CLAUSE_WORDS ||
+  (endsSentence(text) && !PART_OF_SPEECH.test(text))

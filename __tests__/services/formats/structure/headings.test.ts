@@ -1,0 +1,630 @@
+import { read, textOf, times, titlesOf } from '../helpers'
+import { epub, gives, listed, txt } from './books'
+
+const QUESTIONS = '1. Who came?|2. Why did he go?|3. Where is it?'
+
+describe('"Chapter N"', () => {
+  it.each([
+    'Volume 1 Chapter N: The Gate',
+    'The Ferry Town - Chapter N',
+    'Book One, Chapter N',
+    '■ Chapter N The Gate',
+    '【Chapter N】',
+    '★Chapter N★',
+    'Chapter #N',
+    'chapter N: the gate',
+    'chapter.00N The Road',
+    'Ch. N',
+    '第N話 The Gate',
+    'Chapter N 門',
+    'Stave N',
+    'Day N: Rain',
+  ])('heads a chapter as "%s"', async (pattern) => {
+    const headings = times(3, (n) => pattern.replace('N', `${n}`))
+    const book = await read(txt(headings.map((line) => `${line}|a`).join('|')))
+    expect(titlesOf(book)).toEqual(headings)
+  })
+
+  it.each([
+    [
+      'in kanji',
+      txt('第十九章|a|第二十章|b|第二一章|c'),
+      '第十九章=a|第二十章=b|第二一章=c',
+    ],
+    ['once', txt('Chapter 1|a'), 'Chapter 1=a'],
+    [
+      'at a chapter’s end',
+      txt('Chapter 1|a|End of Chapter 1|b|Chapter 2|c'),
+      'Chapter 1=ab|Chapter 2=c',
+    ],
+    [
+      'in a sentence',
+      txt('Chapter 1|a|He read Chapter 7|b|Chapter 2|c'),
+      'Chapter 1=ab|Chapter 2=c',
+    ],
+    [
+      'as a reference among plain headings',
+      txt(
+        'Chapter 1|a|Chapter 2|b|Genesis, Chapter 9|c|Chapter 3|d|Chapter 4|e',
+      ),
+      'Chapter 1=a|Chapter 2=bc|Chapter 3=d|Chapter 4=e',
+    ],
+    [
+      'as the one reference in a book of numerals',
+      txt('I|a|II|b|Genesis, Chapter 9|c|III|d'),
+      'I=a|II=bc|III=d',
+    ],
+    [
+      'again, over its exercises',
+      txt(`Chapter 1|a|Chapter 1 Exercises|${QUESTIONS}|Chapter 2|b`),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'again, as a running head',
+      txt('Chapter 1 Rain|a|Chapter 1 Rain|b|Chapter 2 Sun|c'),
+      'Chapter 1 Rain=ab|Chapter 2 Sun=c',
+    ],
+    [
+      'again, by a misprint',
+      txt('Chapter 1 Rain|a|Chapter 1 Sun|b'),
+      'Chapter 1 Rain=a|Chapter 1 Sun=b',
+    ],
+    [
+      'again, in the next part',
+      txt('Part 1|Chapter 1|a|Part 2|Chapter 1|b'),
+      'Part 1 / Chapter 1=a|Part 2 / Chapter 1=b',
+    ],
+    [
+      'with a sentence for a title',
+      txt(
+        `Chapter 1. In which ${'the miller goes out and '.repeat(4)}is lost.|a|Chapter 2|b`,
+      ),
+      `Chapter 1. In which ${'the miller goes out and '.repeat(4)}is lost.=a|Chapter 2=b`,
+    ],
+  ])('%s', gives)
+})
+
+describe('a count', () => {
+  it.each([
+    [
+      'is not hidden by questions',
+      txt(`1. Rain|a|${QUESTIONS}|2. Sun|b|${QUESTIONS}|3. Fog|c|${QUESTIONS}`),
+      '1. Rain=a|2. Sun=b|3. Fog=c',
+    ],
+    [
+      'goes on after a list that ends one short',
+      txt('1. Rain|a|2. Sun|b|1. Eggs|2. Milk|3. Fog|c|4. Hail|d'),
+      '1. Rain=a|2. Sun=b|3. Fog=c|4. Hail=d',
+    ],
+    [
+      'goes on after a list with prose under it',
+      txt('1. Rain|a|2. Sun|b|1. Eggs|2. Milk|3. Tea|c|3. Fog|d'),
+      '1. Rain=a|2. Sun=bc|3. Fog=d',
+    ],
+    [
+      'goes on after a list that ends at its own number',
+      txt('1. Rain|a|2. Sun|b|1. Eggs|2. Milk|c|3. Fog|d'),
+      '1. Rain=a|2. Sun=bc|3. Fog=d',
+    ],
+    [
+      'keeps short chapters at its start',
+      txt('1|a/12|2|b/12|3|c*2|4|d*2'),
+      '1=a|2=b|3=c|4=d',
+    ],
+    [
+      'keeps short chapters at its end',
+      txt('1|a*2|2|b*2|3|c/12|4|d/12|5|e/12'),
+      '1=a|2=b|3=c|4=d|5=e',
+    ],
+    ['survives a missing number', txt('I|a|III|b|V|c'), 'I=a|III=b|V=c'],
+    [
+      'takes in a heading of another form',
+      txt('I|a|II. The Ford|b|III|c'),
+      'I=a|II. The Ford=b|III=c',
+    ],
+    [
+      'takes in no section’s number',
+      txt('I. Rain|I|a|II|b|II. Sun|c|I|d|II|e|III|f'),
+      'I. Rain=ab|II. Sun=cdef',
+    ],
+    [
+      'takes in no number of another kind',
+      txt('I|a|II|b|3|c|Room III|d'),
+      'I=a|II=bcd',
+    ],
+    ['does not start high', txt('a/6|5. Hair|b/6|6. Shoes|c/6'), 'part=abc'],
+    [
+      'starts high after a word',
+      txt('Letter 5|a|Letter 6|b'),
+      'Letter 5=a|Letter 6=b',
+    ],
+    [
+      'is not questions with long answers',
+      txt('1. Who came?|a/2|2. Why?|b/2'),
+      'part=ab',
+    ],
+    ['is not the pages', txt('Page 1|a/6|Page 2|b/6|Page 3|c/6'), 'part=abc'],
+    [
+      'is not page numbers that cut sentences',
+      epub('a/3|He went|1|on.|b/3|He went|2|on.|c/3|3|d/3'),
+      'part=abcd',
+    ],
+    ['is not the sections of the last story', txt('a*3|I|b|II|c'), 'part=abc'],
+    ['is not the sections of a short opening', txt('I|a/6|II|b*4'), 'part=ab'],
+    [
+      'is not a pronoun',
+      txt('What I Saw|a|Then II Came|b|Why I Left|c'),
+      'What I Saw=a|Then II Came=b|Why I Left=c',
+    ],
+    [
+      'is not two titles that count',
+      txt('Rain|a|Only One Way|b|Only Two Ways|c|Fog|d'),
+      'Rain=a|Only One Way=b|Only Two Ways=c|Fog=d',
+    ],
+    [
+      'opens with letters',
+      txt('Letter 1|a|Letter 2|b|Chapter 1|c|Chapter 2|d'),
+      'Letter 1=a|Letter 2=b|Chapter 1=c|Chapter 2=d',
+    ],
+    [
+      'keeps letters inside its chapters',
+      txt('Chapter 1|a|Letter 1|b|Letter 2|c|Chapter 2|d|Chapter 3|e'),
+      'Chapter 1=abc|Chapter 2=d|Chapter 3=e',
+    ],
+    [
+      'keeps a prologue’s sections in it',
+      txt('Prologue|I|a|II|b|Chapter 1|c|Chapter 2|d'),
+      'Prologue=ab|Chapter 1=c|Chapter 2=d',
+    ],
+  ])('%s', gives)
+})
+
+describe('groups', () => {
+  it.each([
+    [
+      'of any word',
+      txt('Phase the First|I|a|II|b|Phase the Second|I|c|II|d'),
+      'Phase the First / I=a|Phase the First / II=b|Phase the Second / I=c|Phase the Second / II=d',
+    ],
+    [
+      'of another word after the parts',
+      txt(
+        'Book 1|Chapter 1|a|Book 2|Chapter 1|b|First Epilogue|Chapter 1|c|Second Epilogue|Chapter 1|d',
+      ),
+      'Book 1 / Chapter 1=a|Book 2 / Chapter 1=b|First Epilogue / Chapter 1=c|Second Epilogue / Chapter 1=d',
+    ],
+    [
+      'inside groups',
+      txt(
+        'Volume 1|Part 1|Chapter 1|a|Part 2|Chapter 1|b|Volume 2|Part 1|Chapter 1|c|Part 2|Chapter 1|d',
+      ),
+      'Volume 1 / Part 1 / Chapter 1=a|Volume 1 / Part 2 / Chapter 1=b|Volume 2 / Part 1 / Chapter 1=c|Volume 2 / Part 2 / Chapter 1=d',
+    ],
+    [
+      'with a title',
+      txt('Part 1|The River|I|a|II|b|Part 2|The Sea|I|c|II|d'),
+      'Part 1 The River / I=a|Part 1 The River / II=b|Part 2 The Sea / I=c|Part 2 The Sea / II=d',
+    ],
+    [
+      'that are titles alone',
+      txt('^The River|I|a|II|b|^The Sea|I|c|II|d'),
+      'The River / I=a|The River / II=b|The Sea / I=c|The Sea / II=d',
+    ],
+    [
+      'that are not a closing signature',
+      txt('I|a|II|b|Yours,|Ann Pell|I|c|II|d'),
+      'I=a|II=b|I=c|II=d',
+    ],
+    [
+      'of titled chapters',
+      txt('Part 1|^Rain|a|^Sun|b|Part 2|^Fog|c|^Hail|d'),
+      'Rain=a|Sun=b|Fog=c|Hail=d',
+    ],
+    [
+      'with signs in them and no chapters',
+      txt('Part 1|a|^Rain|b|^Sun|c|Part 2|d|^Fog|e|^Hail|f'),
+      'Part 1=abc|Part 2=def',
+    ],
+    [
+      'with a title each and no chapters',
+      txt('Part 1|^Rain|a|Part 2|^Sun|b|Part 3|^Fog|c'),
+      'Part 1 Rain=a|Part 2 Sun=b|Part 3 Fog=c',
+    ],
+    [
+      'with an epigraph',
+      listed('Part 1:e/12|>Rain:a|>Sun:b|Part 2|>Fog:c'),
+      'Rain=ea|Sun=b|Fog=c',
+    ],
+    [
+      'with a long opening',
+      listed('Part 1:e|>Rain:a|Part 2|>Fog:c'),
+      'Part 1=e|Rain=a|Fog=c',
+    ],
+    [
+      'that are unnumbered and have text',
+      listed('Before:e/4|>Mira:a|>Tom:b|After:f/4|>Mira:c'),
+      'Before / Mira=ea|Before / Tom=b|After / Mira=fc',
+    ],
+    [
+      'that the contents put inside a chapter',
+      listed('Part 1|Chapter 1:a|>Part 2|>Chapter 1:b'),
+      'Part 1 / Chapter 1=a|Part 2 / Chapter 1=b',
+    ],
+    [
+      'that the contents nest like stairs',
+      listed('Chapter 1:a|>Chapter 2:b|>>Chapter 3:c'),
+      'Chapter 1=a|Chapter 2=b|Chapter 3=c',
+    ],
+    [
+      'with a title listed apart',
+      listed('Part 1|The River|Chapter 1:a|Part 2|The Sea|Chapter 1:b'),
+      'Part 1 The River / Chapter 1=a|Part 2 The Sea / Chapter 1=b',
+    ],
+    [
+      'under one heading for all',
+      listed('Works|>Part 1|>>Rain:a|>Part 2|>>Rain:b'),
+      'Part 1 / Rain=a|Part 2 / Rain=b',
+    ],
+    [
+      'are not the book’s own title',
+      listed('The Mill|>Rain:a|>Rain:b|Sun:c|Fog:d'),
+      'Rain=a|Rain=b|Sun=c|Fog=d',
+    ],
+  ])('%s', gives)
+})
+
+describe('sub-sections', () => {
+  it.each([
+    [
+      'of one story among plain ones',
+      listed('Rain|>I:a|>II:b|Sun:c|Fog:d'),
+      'Rain=ab|Sun=c|Fog=d',
+    ],
+    [
+      'of a numbered story',
+      listed('I. Rain|>I:a|>II:b|II. Sun:c|III. Fog:d'),
+      'I. Rain=ab|II. Sun=c|III. Fog=d',
+    ],
+    [
+      'under text in the same file',
+      epub('# Rain|a|## Noon|b|@# Sun|c|## Dusk|d'),
+      'Rain=ab|Sun=cd',
+    ],
+    [
+      'are not called chapters',
+      listed('Rain|>Chapter 1:a|>Chapter 2:b|Sun:c|Fog:d'),
+      'Chapter 1=a|Chapter 2=b|Sun=c|Fog=d',
+    ],
+    [
+      'are not numbered titles',
+      listed('Rain|>1. Noon:a|>2. Dusk:b|Sun:c|Fog:d'),
+      '1. Noon=a|2. Dusk=b|Sun=c|Fog=d',
+    ],
+    [
+      'are not a novella’s chapters',
+      listed('Rain|>I:a*15|>II:b*15|Sun:c|Fog:d'),
+      'I=a|II=b|Sun=c|Fog=d',
+    ],
+    [
+      'are not all that the book has',
+      epub('# Rain|a|## Noon|b|## Dusk|c', 'Rain=1'),
+      'Rain=a|Noon=b|Dusk=c',
+    ],
+    [
+      'are not an epilogue',
+      listed('Chapter 1:a|Chapter 2:b|>Epilogue:c'),
+      'Chapter 1=a|Chapter 2=b|Epilogue=c',
+    ],
+  ])('%s', gives)
+})
+
+describe('titles alone', () => {
+  const RAIN = 'Rain=a|Sun=b|Fog=c'
+  it.each([
+    ['in capitals', txt('RAIN|a|SUN|b|FOG|c'), 'RAIN=a|SUN=b|FOG=c'],
+    [
+      'in a sentence’s case',
+      txt('The wet day|a|A long night|b|Going home|c'),
+      'The wet day=a|A long night=b|Going home=c',
+    ],
+    ['underlined', txt('Rain\n====|a|Sun\n====|b'), 'Rain=a|Sun=b'],
+    [
+      'as dates',
+      txt('1 June|a|2 June|b|9 June|c|March 3rd, 1901.|d'),
+      '1 June=a|2 June=b|9 June=c|March 3rd, 1901.=d',
+    ],
+    [
+      'as names that recur',
+      txt('Mira|a|Tom|b|Mira|c|Tom|d'),
+      'Mira=a|Tom=b|Mira=c|Tom=d',
+    ],
+    [
+      'set apart from signs',
+      txt('Rain|a|No Entry|x|Exit|y|Way Out|z|^Sun|b*3|^^Fog|c*3|^Hail|d*3'),
+      'Rain=axyz|Sun=b|Fog=c|Hail=d',
+    ],
+    [
+      'set apart, with a stop or quotation marks',
+      txt('^Rain.|a|^“Sun! Sun!”|b|^Fog?|c'),
+      'Rain.=a|“Sun! Sun!”=b|Fog?=c',
+    ],
+    [
+      'set apart, after a long opening',
+      txt('z|^Rain|a*2|^Sun|b*2|^Fog|c*2'),
+      `冒頭=z|${RAIN}`,
+    ],
+    [
+      'set alike in one case',
+      txt('RAIN|a|Exit|x/4|SUN|b|FOG|c'),
+      'RAIN=ax|SUN=b|FOG=c',
+    ],
+    ['under the book’s title', txt('The Mill|Rain|a|Sun|b|Fog|c'), RAIN],
+    [
+      'misspelt in the contents',
+      txt('Contents|Rain|Sunn|Foggy|RAIN|a|SUNNY DAY|b|FOGGY|c'),
+      'RAIN=a|SUNNY DAY=b|FOGGY=c',
+    ],
+    [
+      'named by the contents, however they are set',
+      txt(
+        'Contents|Rain|Sunshine|Foggy|Rain|a|Exit|x|Stop|y|SUNSHINE|b|Halt|z|Way Out|w|Foggy|c*2',
+      ),
+      'Rain=axy|SUNSHINE=bzw|Foggy=c',
+    ],
+    [
+      'that a converter failed to mark',
+      epub('Contents|Rain|Sunshine|Foggy|@## Rain|a|SUNSHINE|b|@## Foggy|c'),
+      'Rain=a|SUNSHINE=b|Foggy=c',
+    ],
+    [
+      'as the first lines of files',
+      epub('Rain|a|Exit|x|@Sun|b|@Fog|c'),
+      'Rain=ax|Sun=b|Fog=c',
+    ],
+    [
+      'one level under the book’s title',
+      epub('# The Mill|# by Ann Pell|#### Rain|a|#### Sun|b|#### Fog|c'),
+      RAIN,
+    ],
+    [
+      'over a story with numbered sections',
+      txt('^Rain|a|^Sun|b|^Fog|I|c|II|d|III|e|^Hail|f|^Snow|g*3|^Wind|h*3'),
+      'Rain=a|Sun=b|Fog=cde|Hail=f|Snow=g|Wind=h',
+    ],
+    ['are not two', txt('RAIN|a/2|SUN|b/2'), 'part=ab'],
+    ['are not a refrain', txt('BANG|a/2|BANG|b/2|BANG|c/2'), 'part=abc'],
+    [
+      'are not speakers',
+      txt(
+        times(9, (n) => `${['ANN.', 'TOM.', 'MIRA.'][n % 3]}|a/12`).join('|'),
+      ),
+      'part=a',
+    ],
+    [
+      'are not signatures',
+      txt('a/6|Yours,|^Ann|b/2|Yours,|^Tom|c/2|Yours,|^Mira|d/2'),
+      'part=abcd',
+    ],
+    ['are not shouts', txt('“STOP!”|a/2|“HELP!”|b/2|“FIRE!”|c/2'), 'part=abc'],
+    [
+      'are not short sentences',
+      txt('Oh, Tom!|a/2|Poor Ann.|b/2|No!|c/2'),
+      'part=abc',
+    ],
+    [
+      'are not directions or labels',
+      txt('^[Exit]|a/2|^ANN:|b/2|^[Rain]|c/2|^TOM:|d/2|^[Fog]|e/2|^MIRA:|f/2'),
+      'part=abcdef',
+    ],
+    [
+      'are not lines of a sentence',
+      txt('^Rain|and so on.|a/2|^Sun|and so on.|b/2|^Fog|and so on.|c/2'),
+      'part=abc',
+    ],
+    [
+      'are not signs in one chapter',
+      txt('^Rain|a/2|^Sun|b/2|^Fog|c*3'),
+      'part=abc',
+    ],
+    [
+      'are not signs that begin late',
+      txt('a*2|^Rain|b|^Sun|c|^Fog|d'),
+      'part=abcd',
+    ],
+    [
+      'are not plain signs after the opening',
+      txt('a/2|RAIN|b|SUN|c|FOG|d'),
+      'part=abcd',
+    ],
+    [
+      'are not plain signs at odd distances',
+      txt('ONE WAY|a/4|EXIT|b/4|STOP|c/4|SLOW|d/4|HALT|e*3|WAIT|f*3'),
+      'part=abcdef',
+    ],
+  ])('%s', gives)
+})
+
+describe('beside numbered chapters', () => {
+  const THREE = '^Chapter 1|a|^Chapter 2|b|^Chapter 3|c'
+  const SAME = 'Chapter 1=a|Chapter 2=b|Chapter 3=c'
+  const WIDE = THREE.replace(/\^/g, '^^^^')
+  it.each([
+    [
+      'a title set like them is a chapter',
+      txt(`${THREE}|^Ten Years On|d`),
+      `${SAME}|Ten Years On=d`,
+    ],
+    [
+      'so is a side story, however it is set',
+      txt(`${THREE}|Side Story: The Baker|d`),
+      `${SAME}|Side Story: The Baker=d`,
+    ],
+    [
+      'so is text after a gap like theirs',
+      txt(`${WIDE}|^^^^d`),
+      `${SAME}|見出しなし（75%〜）=d`,
+    ],
+    ['but not after a scene break', txt(`${THREE}|^d`), `${SAME}d`],
+    ['nor after another gap', txt(`${WIDE}|^^^^^d`), `${SAME}d`],
+    [
+      'nor before the last chapter',
+      txt(`^^^^Chapter 1|a|^^^^b|^^^^Chapter 2|c`),
+      'Chapter 1=ab|Chapter 2=c',
+    ],
+    ['nor a title set otherwise', txt(`${THREE}|^THE DIARY|d`), `${SAME}d`],
+    [
+      'nor one where nothing stands out',
+      txt('Chapter 1|a|The Diary|b|Chapter 2|c'),
+      'Chapter 1=ab|Chapter 2=c',
+    ],
+    ['nor one over a few lines', txt(`${THREE}|^The Bill|d/6`), `${SAME}d`],
+    [
+      'nor one just after a chapter opens',
+      txt('^Chapter 1|a/6|^The Diary|b|^Chapter 2|c|^Chapter 3|d'),
+      'Chapter 1=ab|Chapter 2=c|Chapter 3=d',
+    ],
+    [
+      'nor the sections that every chapter has',
+      txt('^Chapter 1|a|^Noon|b|^Dusk|c|^Chapter 2|d|^Dawn|e'),
+      'Chapter 1=abc|Chapter 2=de',
+    ],
+    [
+      'a section’s number is no title',
+      txt('Chapter 1|I|a|II|b|Chapter 2|I|c'),
+      'Chapter 1=ab|Chapter 2=c',
+    ],
+    [
+      'a titled heading takes no second title',
+      txt('Chapter 1: Rain|London|a|Chapter 2: Sun|b'),
+      'Chapter 1: Rain=a|Chapter 2: Sun=b',
+    ],
+    [
+      'a marked line is a title in any case',
+      epub('## Chapter 1|### the wet day|a|## Chapter 2|b'),
+      'Chapter 1 the wet day=a|Chapter 2=b',
+    ],
+    [
+      'a quoted title counts among plain ones',
+      txt('Chapter 1|Rain|a|Chapter 2|“Fire!”|b|Chapter 3|c|Chapter 4|d'),
+      'Chapter 1 Rain=a|Chapter 2 “Fire!”=b|Chapter 3=c|Chapter 4=d',
+    ],
+    [
+      'titles may repeat',
+      txt('Chapter 1|Mira|a|Chapter 2|Mira|b'),
+      'Chapter 1 Mira=a|Chapter 2 Mira=b',
+    ],
+  ])('%s', gives)
+})
+
+describe('the file’s contents are completed with', () => {
+  it.each([
+    [
+      'the titled chapters of listed parts',
+      epub(
+        '# Part 1|## Rain|a|## Sun|b|@# Part 2|## Fog|c',
+        'Part 1=1|Part 2=2',
+      ),
+      'Rain=a|Sun=b|Fog=c',
+    ],
+    [
+      'those of unnumbered parts',
+      epub(
+        '# Before|## Rain|a|## Sun|b|@# After|## Fog|c|## Hail|d',
+        'Before=1|After=2',
+      ),
+      'Rain=a|Sun=b|Fog=c|Hail=d',
+    ],
+    [
+      'the chapters of listed works',
+      epub('# Rain|a|Chapter 1|b|Chapter 2|c|@# Sun|d*2', 'Rain=1|Sun=2'),
+      'Rain=a|Chapter 1=b|Chapter 2=c|Sun=d',
+    ],
+    [
+      'chapters before the first entry',
+      epub('Chapter 1|a|@Chapter 2|b|@Chapter 3|c', 'Chapter 2=2|Chapter 3=3'),
+      'Chapter 1=a|Chapter 2=b|Chapter 3=c',
+    ],
+    [
+      'a part’s first chapter in the same place',
+      epub('Chapter 1|a|Chapter 2|b|@Chapter 3|c', 'Part 1=1|Part 2=2'),
+      'Chapter 1=a|Chapter 2=b|Chapter 3=c',
+    ],
+    [
+      'the files of listed parts',
+      epub('# Part 1|@a|@b|@# Part 2|@c', 'Part 1=1|Part 2=4'),
+      '冒頭=a|見出しなし（33%〜）=b|見出しなし（66%〜）=c',
+    ],
+    [
+      'a prologue',
+      epub(
+        '# The Mill|by Ann Pell|@# Prologue|a|@# Rain|b|@# Sun|c',
+        'Rain=3|Sun=4',
+      ),
+      'Prologue=a|Rain=b|Sun=c',
+    ],
+    [
+      'no sub-headings',
+      epub('# Rain|a|## Noon|b|## Dusk|c|@# Sun|d*2', 'Rain=1|Sun=2'),
+      'Rain=abc|Sun=d',
+    ],
+    [
+      'no second copy of a heading',
+      epub('# Chapter 1|a|@# Epilogue|b', 'Chapter 1=1|Epilogue: Home=2'),
+      'Chapter 1=a|Epilogue: Home=b',
+    ],
+    [
+      'no second copy of a part',
+      epub('# PART I|a|@# PART II|b', 'Part 1=1|Part 2=2'),
+      'Part 1=a|Part 2=b',
+    ],
+    [
+      'no chapters of the notes',
+      epub(
+        '# Rain|a*2|@# Sun|b*2|@# Notes|## Rain|x/6|## Sun|y/6',
+        'Rain=1|Sun=2|Notes=3',
+      ),
+      'Rain=a|Sun=b',
+    ],
+  ])('%s', gives)
+})
+
+describe('a contents list', () => {
+  const STORY = 'Chapter 1|a*2|Chapter 2|b*2|Chapter 3|c*2'
+  const SAME = 'Chapter 1=a|Chapter 2=b|Chapter 3=c'
+  const SUMMARIES = times(6, (n) => `Chapter ${n}|x/12`).join('|')
+  it.each([
+    ['may have summaries', txt(`${SUMMARIES}|${STORY}`), SAME],
+    [
+      'does not take the story after it',
+      txt(`Chapter 1|Chapter 2|Chapter 3|z|${STORY}`),
+      `冒頭=z|${SAME}`,
+    ],
+    ['nor when it is unnumbered', txt('Contents|Rain|Sun|a|b'), 'part=ab'],
+    [
+      'may stand on one line',
+      txt('ACT I ACT II|Preface|x|ACT I|a*2|ACT II|b*2'),
+      'ACT I=a|ACT II=b',
+    ],
+    [
+      'may name a prologue',
+      txt(
+        `Contents|Prologue|Home again.|Chapter 1|Chapter 2|Chapter 3|Prologue|z|${STORY}`,
+      ),
+      `Prologue=z|${SAME}`,
+    ],
+    [
+      'is not a list in the prologue',
+      txt(`Prologue|y|1. Eggs|2. Milk|z|${STORY}`),
+      `Prologue=yz|${SAME}`,
+    ],
+  ])('%s', gives)
+})
+
+it('keeps a sentence that is set as a heading, and drops sub-headings', async () => {
+  const file = epub(
+    '# Chapter 1|## Now this is the tale.|He came.|### Noon|THE INN|II|She left.|Room 101|Two.',
+  )
+  expect(await textOf(file)).toBe(
+    'Now this is the tale.\nHe came.\nShe left.\nRoom 101\nTwo.',
+  )
+})

@@ -1,0 +1,491 @@
+import { leftOutOf, read, textOf, textsOf, times } from '../helpers'
+import { epub, gives, listed, txt } from './books'
+
+const QUESTIONS = '1. Who was x-man?|2. Why did he go?|3. Where is it?'
+const JAPANESE = '渡し守は雨が降り出す前に、濡れた箱を北の門のそばへ運んだ。'
+const NUMBERED = 'Chapter 1:a|Chapter 2:b|Chapter 3:c'
+const CHAPTERS = 'Chapter 1=a|Chapter 2=b|Chapter 3=c'
+const TITLED = 'Rain:a|Sun:b|Fog:c'
+const TITLES = 'Rain=a|Sun=b|Fog=c'
+const TEXT = '^Chapter 1|a|^Chapter 2|b|^Chapter 3|c'
+
+it.each([
+  ['written in Japanese', false, listed(`${NUMBERED}|Extra:${JAPANESE}`)],
+  ['holds most of the book', true, listed(`${TITLED}|Extra:z*4`)],
+  [
+    'belongs to the matter above it',
+    false,
+    listed(`${TITLED}|Appendix A:x/6|>Extra:z/2`),
+  ],
+  [
+    'marked as front or back matter',
+    false,
+    epub(
+      '# Rain|a|@# Sun|b|@<section epub:type="backmatter">|# Extra|z|</section>',
+    ),
+  ],
+  [
+    'its heading and place outweigh its size',
+    false,
+    listed(`${NUMBERED}|Afterword:z`),
+  ],
+  [
+    'a title page or a notice, with little prose',
+    false,
+    listed(`${NUMBERED}|Extra:See www.example.com for more.:z/6`),
+  ],
+  [
+    'a prologue, an epilogue or an extra chapter',
+    true,
+    listed(`${NUMBERED}|Epilogue:He left.`),
+  ],
+  ['numbered in a series', true, listed(`${NUMBERED}|Chapter 4:He left.`)],
+  ['prose with too little against it', true, listed(`${NUMBERED}|Extra:z`)],
+  ['the file has nothing else', true, txt('Preface|z')],
+])('says that a last section is "%s"', async (reason, isStory, file) => {
+  const { layout } = await read(file)
+  expect(layout.verdicts.at(-1)).toEqual({ isStory, reason })
+})
+
+describe('story is kept:', () => {
+  it.each([
+    ['a few lines between chapters', listed('Rain:a|Sun:b/12|Fog:c'), TITLES],
+    [
+      'a last chapter that sounds like matter',
+      listed(`${TITLED}|A Conversation with My Father:d`),
+      `${TITLES}|A Conversation with My Father=d`,
+    ],
+    [
+      'the same after numbered ones',
+      listed(`${NUMBERED}|A Note on the Door:d`),
+      `${CHAPTERS}|A Note on the Door=d`,
+    ],
+    [
+      'a first chapter that does',
+      listed(`About the Book I Stole:z|${TITLED}`),
+      `About the Book I Stole=z|${TITLES}`,
+    ],
+    [
+      'a short one between others',
+      listed('Rain:a|A Note from Home:b/6|Fog:c'),
+      'Rain=a|A Note from Home=b|Fog=c',
+    ],
+    [
+      '"Notes" of a chapter’s size',
+      listed(`${TITLED}|Notes:d`),
+      `${TITLES}|Notes=d`,
+    ],
+    [
+      'a long last chapter among far longer ones',
+      listed('Rain:a*9|Sun:b*9|About Time:c*2'),
+      'Rain=a|Sun=b|About Time=c',
+    ],
+    [
+      'the text under a preface that has no end',
+      txt('Preface|a*2|^Copyright|All rights reserved.|b/12'),
+      'part=a',
+    ],
+    [
+      'the story after an introduction, at a title set like it',
+      txt(`^Introduction|x|^THE FERRY|z|${TEXT}`),
+      `THE FERRY=z|${CHAPTERS}`,
+    ],
+    [
+      'the same at the book’s title',
+      txt(`The Ferry|Introduction|x|The Ferry|z|${TEXT}`),
+      `The Ferry=z|${CHAPTERS}`,
+    ],
+    [
+      'the same at a heading of its level',
+      epub(
+        '## Introduction|x|## The Ferry|z|@## 1|a|@## 2|b|@## 3|c',
+        'Introduction=1|1=2|2=3|3=4',
+      ),
+      'The Ferry=z|1=a|2=b|3=c',
+    ],
+    [
+      'an unlisted file after a title page',
+      epub('The Mill|@z|@# Rain|a|@# Sun|b', 'Title Page=1|Rain=3|Sun=4'),
+      '冒頭=z|Rain=a|Sun=b',
+    ],
+    [
+      'an unlisted file after marked matter',
+      epub(
+        '<div epub:type="preface">|x|</div>|@z|@# Rain|a|@# Sun|b',
+        'Preface=1|Rain=3|Sun=4',
+      ),
+      '冒頭=z|Rain=a|Sun=b',
+    ],
+    [
+      'long prose under a listed copyright page',
+      listed(`Copyright:All rights reserved.:z*2|${TITLED}`),
+      `冒頭=z|${TITLES}`,
+    ],
+    [
+      'a chapter that the markup calls matter',
+      epub('<div epub:type="frontmatter">|# Chapter 1|a|</div>|@# Chapter 2|b'),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'chapters nested under an introduction',
+      listed(`Introduction:x/6|>Rain:a|>Sun:b|>Fog:c`),
+      TITLES,
+    ],
+    [
+      'a prologue nested there',
+      listed(`Introduction:x/6|>Prologue:z|${TITLED}`),
+      `Prologue=z|${TITLES}`,
+    ],
+    [
+      'a chapter nested under the contents',
+      listed(`Contents|>Hail:z|${TITLED}`),
+      `Hail=z|${TITLES}`,
+    ],
+    [
+      'titled chapters before a page of matter',
+      listed('Hail:y/2|Snow:z/2|Epigraph:x/12|Rain:a*3|Sun:b*3|Fog:c*3'),
+      `Hail=y|Snow=z|${TITLES}`,
+    ],
+    [
+      'an anthology’s short last story',
+      listed(
+        'Rain:a|About the Author:x/12|Sun:b|About the Author:x/12|Fog:c|About the Author:x/12|Hail:d/2',
+      ),
+      `${TITLES}|Hail=d`,
+    ],
+    [
+      'a chapter after notes that counts on',
+      listed('1:a*3|2:b*3|Notes:x/12|3:c/2|4:d/2'),
+      '1=a|2=b|3=c|4=d',
+    ],
+    [
+      'a last part after notes',
+      listed('Part 1|1:a*3|2:b*3|Notes:x/12|Part 2|1:c/2'),
+      'Part 1 / 1=a|Part 1 / 2=b|Part 2 / 1=c',
+    ],
+    [
+      'a new count after notes in mid-book',
+      listed('1:a|2:b|Notes:x/12|1:c|2:d'),
+      '1=a|2=b|1=c|2=d',
+    ],
+    [
+      'an epilogue after the acknowledgments',
+      listed('1:a*3|2:b*3|Acknowledgments:x/12|Epilogue:c/2'),
+      '1=a|2=b|Epilogue=c',
+    ],
+    [
+      'the only count, under an empty preface',
+      txt('Preface|I|a/2|Interlude|b|II|c*2'),
+      'I=a|Interlude=b|II=c',
+    ],
+    [
+      'a long count there',
+      txt('Preface|I|a|II|b|I|c|II|d'),
+      'I=a|II=b|I=c|II=d',
+    ],
+    [
+      'a count after a preface’s own text',
+      txt('Preface|x/6|I|a/2|II|b/2|I|c*3|II|d*3'),
+      'I=a|II=b|I=c|II=d',
+    ],
+    [
+      'verse under its title',
+      listed(
+        `${TITLED}|Song:${times(30, () => 'The d-man of the river').join(':')}`,
+      ),
+      `${TITLES}|Song=d`,
+    ],
+  ])('%s', gives)
+})
+
+describe('matter is left out:', () => {
+  const LONG = 'Rain:a*4|Sun:b*4|Fog:c*4'
+  it.each([
+    [
+      'a short piece with a doubtful title',
+      listed(`${TITLED}|A Note on the Door:x/6`),
+      TITLES,
+    ],
+    [
+      'a longer one outside the numbering',
+      listed(`${NUMBERED}|A Note on the Door:x/2`),
+      CHAPTERS,
+    ],
+    [
+      'one that names the author',
+      listed(`${NUMBERED}|A Conversation with Ann Pell:x`),
+      CHAPTERS,
+    ],
+    [
+      'an introduction of a chapter’s size in a long book',
+      listed(
+        `Introduction:x|${times(11, (n) => `Song ${'ABDEFGHJKMN'[n - 1]}:a`).join('|')}`,
+      ),
+      times(11, (n) => `Song ${'ABDEFGHJKMN'[n - 1]}=a`).join('|'),
+    ],
+    [
+      'an introduction’s sub-headings',
+      txt(
+        `The Mill|^^Introduction|x|^Early Years|y|${TEXT.replace(/\^/g, '^^')}`,
+      ),
+      CHAPTERS,
+    ],
+    [
+      'the same in markup',
+      epub('# Introduction|x|### Early Years|y|@# 1|a|@# 2|b|@# 3|c'),
+      '1=a|2=b|3=c',
+    ],
+    [
+      'a preface’s own subtitle',
+      txt(`^Preface|^A Life by Water|x|${TEXT}`),
+      CHAPTERS,
+    ],
+    [
+      'a preface’s second file',
+      epub('# Preface|x|@y|@# 1|a*2|@# 2|b*2', 'Preface=1|1=3|2=4'),
+      '1=a|2=b',
+    ],
+    [
+      'a preface under a part’s heading',
+      txt('Part 1|Preface|x|Chapter 1|a|Part 2|Chapter 2|b'),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'a contents list under a title that is set like the chapters’',
+      txt('^THE MILL|Contents|x/4|^RAIN|a*2|^SUN|b*2|^FOG|c*2'),
+      'RAIN=a|SUN=b|FOG=c',
+    ],
+    [
+      'a blurb before a dedication',
+      listed(`Who Did It?:x/3|Dedication:For Tom.|${TITLED}`),
+      TITLES,
+    ],
+    [
+      'a few lines under the book’s title',
+      listed(`The Mill:x/4|${TITLED}`),
+      TITLES,
+    ],
+    [
+      'the same under the author’s name',
+      listed(`Ann Pell:x/4|${TITLED}`),
+      TITLES,
+    ],
+    [
+      'the same under any title before chapter 1',
+      listed(`For Tom:x/4|${NUMBERED}`),
+      CHAPTERS,
+    ],
+    [
+      'the same with no title',
+      epub('x/4|@# Rain|a|@# Sun|b', 'Rain=2|Sun=3'),
+      'Rain=a|Sun=b',
+    ],
+    [
+      'questions under any title',
+      listed(
+        `${NUMBERED}|Think Again:${times(20, () => QUESTIONS.replace(/\|/g, ':')).join(':')}`,
+      ),
+      CHAPTERS,
+    ],
+    [
+      'exercises between chapters',
+      listed(
+        `Chapter 1:a|Exercises:${QUESTIONS.replace(/\|/g, ':')}|Chapter 2:b`,
+      ),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'an answer key by chapter',
+      txt(
+        `${TEXT}|^Answer Key|Chapter 1|1. The x-man did.|Chapter 2|1. The x-man did.`,
+      ),
+      CHAPTERS,
+    ],
+    [
+      'notes under the chapters’ titles',
+      listed(`${LONG}|Notes:x/12|Sun:y*2`),
+      TITLES,
+    ],
+    [
+      'long notes under the chapters’ numbers',
+      listed(`${NUMBERED}|Endnotes|>Chapter 1:x/2|>Chapter 2:y/2`),
+      CHAPTERS,
+    ],
+    [
+      'a translation between chapters',
+      txt(`Chapter 1|a|第1章|${JAPANESE}|Chapter 2|b|第2章|${JAPANESE}`),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'a word list with English examples',
+      txt(`${TEXT}|^ワードリスト|ferry 渡し船|The x-man took a ferry.`),
+      CHAPTERS,
+    ],
+    ['advertisements after "THE END"', txt(`${TEXT}|^THE END|x/2`), CHAPTERS],
+    ['the same under a title', txt(`${TEXT}|THE END|New Books|x/2`), CHAPTERS],
+    [
+      'the same set like a chapter',
+      txt(`${TEXT}|^THE END|^New Books|x/2`),
+      CHAPTERS,
+    ],
+    ['an afterword that stands out', txt(`${TEXT}|^Afterword|x`), CHAPTERS],
+    ['acknowledgments that do not', txt(`${TEXT}|Acknowledgments|x`), CHAPTERS],
+    [
+      'an unlisted file of notes between chapters',
+      epub('# Rain|a|@Footnotes|x/6|@# Sun|b', 'Rain=1|Sun=3'),
+      'Rain=a|Sun=b',
+    ],
+    [
+      'a copyright page that opens a book with no chapters',
+      txt('Copyright|x/12|^a').replace('x-man', 'ISBN x-man'),
+      'part=a',
+    ],
+  ])('%s', gives)
+})
+
+describe('a label inside a chapter', () => {
+  const inEach = (box: string) =>
+    txt(`Chapter 1|${box}|a|Chapter 2|${box}|b|Chapter 3|${box}|c`)
+  it.each([
+    ['"Notes:" at the top of each', inEach('Notes:|Thank you all.'), CHAPTERS],
+    [
+      'links at the top of each',
+      inEach('Previous Chapter|Table of Contents|Next Chapter'),
+      CHAPTERS,
+    ],
+    [
+      'a note at the top of the last alone',
+      txt('Chapter 1|a|Chapter 2: Sun|Author’s Note|b'),
+      'Chapter 1=a|Chapter 2: Sun=b',
+    ],
+    [
+      'a box in the middle of each',
+      txt('Chapter 1|a|^Vocabulary|b|Chapter 2|c|^Vocabulary|d'),
+      'Chapter 1=ab|Chapter 2=cd',
+    ],
+    [
+      'a box under a lesser heading',
+      epub('## Chapter 1|a|## Chapter 2|b|### Vocabulary|c'),
+      'Chapter 1=a|Chapter 2=bc',
+    ],
+    ['"NOTES" in the last', txt(`${TEXT}|NOTES|d/2`), `${CHAPTERS}d`],
+    ['"THE END" in the last', txt(`${TEXT}|THE END|d/2`), `${CHAPTERS}d`],
+    [
+      '"Preface" in the first',
+      txt('Chapter 1|a|^Preface|b/6|Chapter 2|c'),
+      'Chapter 1=ab|Chapter 2=c',
+    ],
+    [
+      '"Dedication" in a book with no chapters',
+      txt('a|Dedication|b/4'),
+      'part=ab',
+    ],
+    [
+      '"Notes" over a long stretch of the last',
+      txt('^Rain|a|^Sun|b|^Fog|c/2|^NOTES|d'),
+      `${TITLES}d`,
+    ],
+  ])('takes no story: %s', gives)
+
+  it.each([
+    ['Vocabulary', 'ferry: a boat|gate (n) - a door'],
+    [
+      'Activities',
+      `Answer the questions.|${QUESTIONS}|Choose one.|a) the miller`,
+    ],
+    ['Chapter 1 Exercises', QUESTIONS],
+    ['【語注】', 'ferry：渡し船|gate：門'],
+  ])('takes the list under %s', async (label, list) => {
+    const book = await read(
+      txt(`Chapter 1|He came.|${label}|${list}|She left.|Chapter 2|It rained.`),
+    )
+    expect(textsOf(book)).toEqual(['He came.\nShe left.', 'It rained.'])
+    expect(leftOutOf(book)).not.toEqual([])
+  })
+
+  it.each(['“Come in.”', 'It rained.|It snowed.|It froze.', 'a/12'])(
+    'takes no list beyond %s',
+    async (story) => {
+      const text = await textOf(
+        txt(
+          `Chapter 1|He came.|Notes|${story}|1. Buy milk.|Chapter 2|It rained.`,
+        ),
+      )
+      expect(text).toContain('1. Buy milk.')
+    },
+  )
+
+  it.each([
+    '“Notes”',
+    'About time.',
+    'A Note from Home',
+    'Notes on a scandal lay there.',
+  ])('is not %s', async (line) => {
+    expect(
+      await textOf(txt(`Chapter 1|He came.|${line}|1. Buy milk.|Chapter 2|a`)),
+    ).toContain('1. Buy milk.')
+  })
+})
+
+describe('Japanese', () => {
+  it.each([
+    ['after a tab', `He came home.\t${JAPANESE}`, 'He came home.'],
+    [
+      'on the next line',
+      `He came home.\n${JAPANESE}\nShe left.`,
+      'He came home.\nShe left.',
+    ],
+    ['before the English', `${JAPANESE} He came home.`, 'He came home.'],
+    ['with a name in it', 'He came home. Tomは帰った。', 'He came home.'],
+    [
+      'as a gloss',
+      'He lit a lantern（ランタン） and left.',
+      'He lit a lantern and left.',
+    ],
+    ['as a quoted word', 'The sign 心 means heart.', 'The sign means heart.'],
+    [
+      'beside a headword',
+      'He came.\n\nlook after ～の世話をする\n\nferry n. 渡し船',
+      'He came.',
+    ],
+  ])('is never in the text: %s', async (_, file, text) => {
+    expect(await textOf(file)).toBe(text)
+  })
+})
+
+it('lists each piece with its length and its opening', async () => {
+  const { leftOut } = await read(
+    listed(
+      `The Mill:For Tom, who waited.|${NUMBERED}|Endnote 1:He dies.|Endnote 2:She does too.|全訳:${JAPANESE}|Also by Ann Pell`,
+    ),
+  )
+  expect(leftOut).toEqual([
+    {
+      title: '扉・前付け',
+      words: 4,
+      japaneseCharacters: 0,
+      opening: 'For Tom, who waited.',
+    },
+    { title: 'Endnote', words: 5, japaneseCharacters: 0, opening: 'He dies.' },
+    {
+      title: '全訳',
+      words: 0,
+      japaneseCharacters: JAPANESE.length,
+      opening: JAPANESE,
+    },
+  ])
+})
+
+it('lists matter and its sub-sections as one piece, and the rest by their own titles', async () => {
+  const book = await read(
+    listed(
+      `Contents:Rain and more.|>A Life:x/3|Preface:x/6|>Early Years:x/3|${NUMBERED}|For Sale:ISBN 1.`,
+    ),
+  )
+  expect(leftOutOf(book)).toEqual([
+    'Contents',
+    'A Life',
+    'Preface',
+    '巻末の案内',
+  ])
+})
