@@ -94,10 +94,12 @@ export function isApostrophe(text: string, offset: number) {
   if (text[offset] === '’' && /(?:^|[ \n“])$/.test(before)) return true
   if (/(?:^|\n)$/.test(before) || /^[A-Za-z]+['’](?![A-Za-z])/.test(after))
     return false
-  // Single quotes do not nest.
-  if (isInSingleQuotes(text, offset)) return true
-  // A speech that runs on into the next paragraph is never closed.
-  if (/^[,:] $/.test(before) && /^(?:and|as|at|is|it|all|our)\b/i.test(after))
+  // These open far more speeches than hand, hit or hour do.
+  if (
+    /[,:;.!?] $|["“—]$/.test(before) &&
+    /^(?:and|as|at|it|all|are|our)\b/i.test(after)
+  )
     return false
-  return !isClosedLater(text, offset)
+  // Single quotes do not nest.
+  return isInSingleQuotes(text, offset) || !isClosedLater(text, offset)
 }
