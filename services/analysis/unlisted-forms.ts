@@ -1,13 +1,18 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
 const ENDING = /^(..+?)(in|ings|i?eth|i?est|'st|'d|ed)$/
-const PLURAL = /..[^s]s$/
+const LAST_LETTERS = 'nshtd'
+const PLURAL = /[^s]s$/
+const IES = /ies$/
+const ES = /([sxzho])es$/
+const SHORTEST_PLURAL = 4
 
 /**
  * The rank of a form that no list holds. Goin’, speaketh, lov’d, growed and
  * whisperings have the stem of the verb's -ing form, doubled consonant and all.
  */
 export function lookUpUnlisted(spelling: string, dictionary: Dictionary) {
+  if (!LAST_LETTERS.includes(spelling[spelling.length - 1])) return undefined
   const match = ENDING.exec(spelling)
   if (match === null) return lookUpPlural(spelling, dictionary)
   const [, stem, ending] = match
@@ -27,13 +32,14 @@ const isNounOrVerb = (rank: number | undefined, { mainPosAt }: Dictionary) =>
 
 /** Any noun or verb takes -s, though no list has met it so. */
 function lookUpPlural(spelling: string, dictionary: Dictionary) {
-  if (!PLURAL.test(spelling)) return undefined
-  return [
-    spelling.slice(0, -1),
-    spelling.replace(/([sxzho])es$/, '$1').replace(/ies$/, 'y'),
-  ]
-    .map(dictionary.rankOf)
-    .find((rank) => isNounOrVerb(rank, dictionary))
+  if (spelling.length < SHORTEST_PLURAL || !PLURAL.test(spelling))
+    return undefined
+  const rank =
+    dictionary.rankOf(spelling.slice(0, -1)) ??
+    (spelling.endsWith('es')
+      ? dictionary.rankOf(spelling.replace(IES, 'y').replace(ES, '$1'))
+      : undefined)
+  return isNounOrVerb(rank, dictionary) ? rank : undefined
 }
 
 /** Any noun or verb takes -ed: bonneted, kind-hearted, quick-witted. */

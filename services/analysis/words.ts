@@ -1,6 +1,7 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
 import { lookUpUnlisted } from './unlisted-forms'
+import { wordSet } from './word-lists'
 
 /** A word as it stands in a text. */
 export type WordSpan = {
@@ -30,7 +31,7 @@ const LAST_APOSTROPHE = /['’]$/
 const PLAIN = /^[a-z'-]+$/
 const CLITICS = /(?:n't|'(?:s|d|ll|re|ve|m|t|st|em)){1,3}$/
 /** An ending that has come loose: it ’ll, the ——th regiment. */
-const NO_WORD = /^(?:ll|ve|re|st|nd|rd|th)$/
+const LOOSE_ENDINGS = wordSet('ll ve re st nd rd th')
 const LONGEST_SYLLABLE = 3
 
 /** What is left of a verb that n't has changed. */
@@ -47,9 +48,7 @@ const NEGATED = new Map([
 ])
 
 /** Not words on their own: re-enter counts as enter unless it is listed. */
-const PREFIXES = new Set(
-  'anti co de dis ex mid mis non pre re semi un'.split(' '),
-)
+const PREFIXES = wordSet('anti co de dis ex mid mis non pre re semi un')
 
 function normalise(word: string) {
   let lower = word.toLowerCase()
@@ -77,14 +76,14 @@ const spanOf = (
   spelling,
   clitic,
   rank,
-  capitalised: word !== spelling && word[0] !== word[0].toLowerCase(),
+  capitalised: word[0] !== spelling[0] && word[0] !== word[0].toLowerCase(),
 })
 
 /** Most of a book's runs are one listed word, which needs no pattern. */
-export function listedWord(text: string, dictionary: Dictionary) {
+export function listedWord(text: string, dictionary: Dictionary, offset = 0) {
   const lower = text.toLowerCase()
   const rank = lower.length > 1 ? dictionary.lookUp(lower) : undefined
-  return rank === undefined ? undefined : spanOf(text, 0, lower, '', rank)
+  return rank === undefined ? undefined : spanOf(text, offset, lower, '', rank)
 }
 
 /** The words in a text, names, initials and numbers among them. */
@@ -128,7 +127,7 @@ function addWord(
       spans.push(spanOf(word, offset, spelling, clitic, undefined))
     return
   }
-  if (rank === undefined && word !== 'St' && NO_WORD.test(spelling)) return
+  if (rank === undefined && word !== 'St' && LOOSE_ENDINGS.has(spelling)) return
 
   rank ??= lookUpUnlisted(spelling + clitic, dictionary)
   spans.push(spanOf(word, offset, spelling, clitic, rank))
@@ -137,11 +136,15 @@ function addWord(
 function partsOf(compound: string, offset: number, dictionary: Dictionary) {
   const spans: WordSpan[] = []
   const parts = compound.split('-')
-  parts.forEach((part, index) => {
-    if (index === parts.length - 1 || !PREFIXES.has(part.toLowerCase()))
-      addWord(part.replace(LAST_APOSTROPHE, ''), offset, dictionary, spans)
+  for (let i = 0, last = parts.length - 1; i <= last; i++) {
+    const part = parts[i]
+    const word = listedWord(part, dictionary, offset)
+    if (i === last || !PREFIXES.has(word?.spelling ?? part.toLowerCase())) {
+      if (word) spans.push(word)
+      else addWord(part.replace(LAST_APOSTROPHE, ''), offset, dictionary, spans)
+    }
     offset += part.length + 1
-  })
+  }
   return spans
 }
 

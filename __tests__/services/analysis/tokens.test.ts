@@ -123,6 +123,10 @@ describe('unlisted forms', () =>
   gives([
     ['goin’ runnin’ nothin’', 'go run nothing'],
     ['speaketh criest lov’d', 'speak cry love'],
+    [
+      'two coxswains, abbeys and apothecaries',
+      'two coxswain abbey and apothecary',
+    ],
     ['growed whisperings', 'grow whisper'],
     ['a big-chimneyed house', 'a big chimney house'],
   ]))
