@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 import Papa from 'papaparse'
 
-import { loadContent } from '@/controllers/content'
 import { deletionActions } from '@/controllers/deletion'
 import { exportWords } from '@/controllers/export'
 import { recallCard, studyCard } from '@/controllers/flash-cards'
@@ -30,9 +29,10 @@ const WORDS = {
 }
 const EXPRESSIONS = { 'put up with': 'put up with' }
 const FORMS = { ...WORDS, ...EXPRESSIONS }
+const LEMMAS = Object.keys(FORMS)
 const FILLER = 'It was late, and they all went home to bed. '.repeat(6)
 
-const lemma = fc.constantFrom(...Object.keys(FORMS))
+const lemma = fc.constantFrom(...LEMMAS)
 /** Chapters, each a list of sentences, each the one word or expression that it uses. */
 const plot = fc.array(fc.array(lemma, { maxLength: 14, size: 'max' }), {
   minLength: 2,
@@ -82,10 +82,6 @@ async function holdsFor(chapters, steps) {
   const importPlot = () => importBook(fileOf(textOf(chapters)))
   let bookId = await importPlot()
   let current = 0
-  const { expressions } = await loadContent(bookId)
-  const lemmas = Object.keys(FORMS).filter(
-    (own) => own in WORDS || expressions.some((found) => found.lemma === own),
-  )
   /** For each stored word, the chapter on whose card it was answered. */
   const answeredIn = new Map()
   /** What each word showed when a book of its was last deleted. */
@@ -110,7 +106,7 @@ async function holdsFor(chapters, steps) {
   }
 
   async function checkStudy() {
-    for (const own of lemmas) {
+    for (const own of LEMMAS) {
       expect(shown((await studyCard({ bookId }, own)).sentences)).toEqual(
         earliest(own, current + 1, 3),
       )
@@ -186,7 +182,7 @@ async function holdsFor(chapters, steps) {
   }
   for (const { kind, lemma: own, chapter: index } of steps) {
     await actions[kind](
-      lemmas.includes(own) ? own : lemmas[0],
+      own,
       index === undefined ? index : index % chapters.length,
     )
     await checkStudy()

@@ -49,6 +49,9 @@ it('opens format 2 whole, and changes nothing', async () => {
   expect(content.chapters[1].foreignSpans).toEqual([42, 49])
   expect(content.findLemma('pain')).toBeUndefined()
   expect(content.findLemma('lantern').countByChapter).toEqual([0, 1, 1, 1])
+  expect(await recalled('put up with')).toEqual([
+    'He put up with the smoke of the lantern.',
+  ])
   expect(await recalled('ember')).toEqual(['One ember was left on her shawl.'])
   expect(await recalled('shawl')).toEqual(['The old woman wore a grey shawl.'])
   expect(launchStore.getState().damagedRecords).toBe(0)
