@@ -1,7 +1,14 @@
 import type { Href } from 'expo-router'
 
-const withChapter = (path: string, chapterIndex?: number) =>
-  chapterIndex === undefined ? path : `${path}?chapter=${chapterIndex}`
+import type { ListKind } from '@/services/study/lists'
+
+function withQuery(path: string, params: Record<string, unknown>) {
+  const query = Object.entries(params)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${value}`)
+    .join('&')
+  return query === '' ? path : `${path}?${query}`
+}
 
 export const ROUTES = {
   library: '/',
@@ -16,8 +23,8 @@ export const ROUTES = {
   search: (id: string) => `/book/${id}/search`,
   unrecognised: (id: string) => `/book/${id}/unrecognised`,
   /** With no chapter, these two are for the whole book. */
-  preview: (id: string, chapterIndex?: number) =>
-    withChapter(`/book/${id}/preview`, chapterIndex),
-  study: (id: string, chapterIndex?: number) =>
-    withChapter(`/book/${id}/study`, chapterIndex),
+  preview: (id: string, chapter?: number, list?: ListKind) =>
+    withQuery(`/book/${id}/preview`, { chapter, list }),
+  study: (id: string, chapter?: number) =>
+    withQuery(`/book/${id}/study`, { chapter }),
 } satisfies Record<string, Href | ((id: string) => Href)>

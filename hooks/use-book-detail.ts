@@ -7,10 +7,13 @@ import { goTo } from '@/utils/navigation.helpers'
 
 import { previewShortcuts } from './chapter-actions'
 import { useConfirmation } from './use-confirmation'
+import { useKeyExpressions } from './use-key-expressions'
 import { useScope } from './use-scope'
 
 export function useBookDetail() {
-  const { book, content, reader, profile, coverage, target } = useScope()
+  const scope = useScope()
+  const { book, content, reader, profile, coverage, target } = scope
+  const expressions = useKeyExpressions(scope)
   const { question, ask } = useConfirmation()
   const chapters = useMemo(
     () =>
@@ -24,6 +27,7 @@ export function useBookDetail() {
   return {
     book,
     chapters,
+    unknownExpressions: expressions.length,
     outlook: { coverage, target, dailyNewLimit: profile.dailyNewLimit },
     mainAction:
       shortcuts.find(({ tone }) => tone === 'primary') ?? shortcuts[0],

@@ -16,14 +16,18 @@ export function useBookSearch() {
   const [typed, setTyped] = useState('')
   const query = useDeferredValue(typed.trim())
 
+  const records = useMemo(
+    () => content.lemmas.concat(content.expressions),
+    [content],
+  )
   const words = useMemo(
     () =>
-      (query === '' ? [] : searchWords(content.lemmas, query, dictionary))
+      (query === '' ? [] : searchWords(records, query, dictionary))
         .filter(
           ({ lemma }) => dictionary.rankOf(lemma) && !names.includes(lemma),
         )
         .map(({ lemma, countTotal }) => ({ lemma, count: countTotal })),
-    [content, names, query],
+    [records, names, query],
   )
   const missed = query !== '' && words.length === 0
   const miss = useLoaded(

@@ -1,13 +1,20 @@
+import { router } from 'expo-router'
+
+import { expressionsCopy } from '@/constants/copy/expressions'
 import { readingCopy } from '@/constants/copy/study'
+import { ROUTES } from '@/constants/routes'
 import {
   type Session,
   sessionActions,
 } from '@/controllers/stores/session.store'
 import type { StudyAnswer } from '@/controllers/study'
 import { dictionary } from '@/services/dictionary/bundled'
+import { isExpression } from '@/services/dictionary/entry'
+import { countUnstarted } from '@/services/study/lists'
 import { pickSession } from '@/services/study/session'
 
 import { readingAction, returnToBook } from './chapter-actions'
+import { useKeyExpressions } from './use-key-expressions'
 import { useScope } from './use-scope'
 
 export function useSessionSummary(session: Session) {
@@ -17,6 +24,7 @@ export function useSessionSummary(session: Session) {
   const answered = (kind: StudyAnswer) =>
     steps.flatMap((step) => (step?.answer === kind ? step.lemma : []))
   const cards = pickSession(list, scope.reader, wordsLeftToday)
+  const waiting = countUnstarted(useKeyExpressions(scope))
   const read = readingAction(scope)
   return {
     summary: {
@@ -25,6 +33,7 @@ export function useSessionSummary(session: Session) {
         gloss: dictionary.find(lemma)?.gloss ?? '',
       })),
       knew: answered('know').length,
+      hadExpressions: session.cards.some(({ lemma }) => isExpression(lemma)),
       unit,
       percentBefore,
       coverage,
@@ -40,6 +49,14 @@ export function useSessionSummary(session: Session) {
               percentBefore: coverage.percent,
             })
         : undefined,
+    toExpressions: waiting > 0 && {
+      title: expressionsCopy.title,
+      detail: expressionsCopy.left(unit, waiting),
+      onPress: () =>
+        router.dismissTo(
+          ROUTES.preview(book.id, source.chapterIndex, 'expressions'),
+        ),
+    },
     sendOff: readingCopy.invitation(read ? scope.title : book.title),
     read,
     finish: () => returnToBook(book.id),

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useStore } from 'zustand'
 
 import { commonCopy } from '@/constants/copy/common'
+import { nameOf } from '@/constants/copy/expressions'
 import { formatDueTime } from '@/constants/copy/review'
 import { wordsCopy } from '@/constants/copy/words'
 import { clockStore } from '@/controllers/stores/clock.store'
@@ -58,14 +59,14 @@ export function useWordDetail() {
       reported(studyActions.answer(shown.card.entry, 'learn', source)),
     onReset: () =>
       ask({
-        ...wordsCopy.resetWarning(lemma),
+        ...wordsCopy.resetWarning(nameOf(lemma)),
         destructive: true,
         onConfirm: () => reported(wordActions.reset(lemma)),
       }),
     onMarkKnown: () => reported(wordActions.markKnown(lemma)),
     onRemove: () =>
       ask({
-        ...wordsCopy.removeWarning(lemma),
+        ...wordsCopy.removeWarning(nameOf(lemma)),
         destructive: true,
         async onConfirm() {
           if ((await reported(wordActions.remove(lemma))).ok) close()

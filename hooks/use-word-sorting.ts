@@ -7,7 +7,9 @@ import { sessionActions } from '@/controllers/stores/session.store'
 import { shelfActions } from '@/controllers/stores/shelf.store'
 import { studyActions } from '@/controllers/study'
 import { dictionary } from '@/services/dictionary/bundled'
+import { isExpression } from '@/services/dictionary/entry'
 import type { CountedWord } from '@/services/study/coverage'
+import type { ListKind } from '@/services/study/lists'
 import { isMarked, pickSession } from '@/services/study/session'
 import { type Pile, sortingOf } from '@/services/study/sorting'
 import { goTo } from '@/utils/navigation.helpers'
@@ -19,7 +21,11 @@ import type { Scope } from './use-scope'
 const PILE_STATES = { know: 'known', study: 'new' } as const
 
 /** What the preview and the search share: rows to sort, a word's sheet and the way into a session on `list`. */
-export function useWordSorting(scope: Scope, list: CountedWord[]) {
+export function useWordSorting(
+  scope: Scope,
+  list: CountedWord[],
+  kind: ListKind = 'words',
+) {
   const { content, source, reader, coverage, wordsLeftToday } = scope
   const [opened, setOpened] = useState<CountedWord>()
   const shown = useStudyCard(scope, opened)
@@ -44,6 +50,10 @@ export function useWordSorting(scope: Scope, list: CountedWord[]) {
 
   const cards = pickSession(list, reader, wordsLeftToday)
   const hasMarked = cards.some(({ lemma }) => isMarked(lemma, reader))
+  const { count, fromTop, noneLeft } = previewCopy.lists[kind]
+  const startLabel = hasMarked
+    ? previewCopy.startPicked(count(cards.length))
+    : fromTop
   return {
     rowOf: ({ lemma, count }: CountedWord): SortingRowProps => ({
       lemma,
@@ -60,10 +70,12 @@ export function useWordSorting(scope: Scope, list: CountedWord[]) {
     sheet: shown && {
       ...shown,
       onClose: close,
-      onMarkAsName: () => markAsName(shown.card.entry.lemma),
+      onMarkAsName: isExpression(shown.card.entry.lemma)
+        ? undefined
+        : () => markAsName(shown.card.entry.lemma),
     },
     start: {
-      label: previewCopy.start(cards.length, hasMarked),
+      label: cards.length === 0 ? noneLeft : startLabel,
       disabled: cards.length === 0,
       onPress() {
         const percentBefore = coverage.percent

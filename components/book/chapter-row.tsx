@@ -5,6 +5,7 @@ import { Chevron } from '@/components/ui/row'
 import { spokenAs, Tappable } from '@/components/ui/tappable'
 import { Caption, Label } from '@/components/ui/text'
 import { bookCopy } from '@/constants/copy/book'
+import { expressionsCopy } from '@/constants/copy/expressions'
 import type { ChapterCoverage } from '@/services/study/chapters'
 import { formatPercent } from '@/utils/format.helpers'
 
@@ -16,9 +17,13 @@ type Props = {
 }
 
 export function ChapterRow({ chapter, target, badge, onPress }: Props) {
-  const { title, percent, unknownWords } = chapter
+  const { title, percent, unknownWords, unknownExpressions } = chapter
   const unknown = bookCopy.unknownWords(unknownWords)
-  const spoken = [title, badge, unknown, bookCopy.known(percent)]
+  const expressions =
+    unknownExpressions > 0
+      ? expressionsCopy.inChapterRow(unknownExpressions)
+      : undefined
+  const spoken = [title, badge, unknown, expressions, bookCopy.known(percent)]
   return (
     <Tappable
       testID='chapter-row'
@@ -30,6 +35,7 @@ export function ChapterRow({ chapter, target, badge, onPress }: Props) {
         <View className='flex-row flex-wrap items-center gap-x-2'>
           {badge !== undefined && <Badge tone='blue' text={badge} />}
           <Caption>{unknown}</Caption>
+          {expressions !== undefined && <Caption>{expressions}</Caption>}
         </View>
       </View>
       <Label className={percent >= target ? 'text-green-700' : undefined}>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/ui/chip'
 import { WordRow } from '@/components/word/word-row'
+import { nameOf } from '@/constants/copy/expressions'
 import { previewCopy } from '@/constants/copy/study'
 import type { CountedWord } from '@/services/study/coverage'
 import type { Pile, Sorting } from '@/services/study/sorting'
@@ -36,7 +37,7 @@ export const SortingRow = memo(function SortingRow(props: SortingRowProps) {
             <Chip
               key={own}
               repeatable
-              label={`${lemma}：${previewCopy.piles[own]}`}
+              label={`${nameOf(lemma)}：${previewCopy.piles[own]}`}
               text={previewCopy.piles[own]}
               selected={pile === own}
               onPress={() => onSort(lemma, pile === own ? undefined : own)}

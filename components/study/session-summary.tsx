@@ -5,8 +5,11 @@ import { Card } from '@/components/ui/card'
 import { Figures } from '@/components/ui/figures'
 import { Section } from '@/components/ui/section'
 import { Caption, Figure, Headword, Title } from '@/components/ui/text'
+import { RowGloss } from '@/components/word/word-row'
 import { commonCopy } from '@/constants/copy/common'
+import { expressionsCopy } from '@/constants/copy/expressions'
 import { summaryCopy } from '@/constants/copy/study'
+import { headwordOf, isExpression } from '@/services/dictionary/entry'
 import type { Coverage } from '@/services/study/coverage'
 
 type AddedWord = { lemma: string; gloss: string }
@@ -14,6 +17,7 @@ type AddedWord = { lemma: string; gloss: string }
 type Props = {
   added: AddedWord[]
   knew: number
+  hadExpressions: boolean
   /** What was studied: 章, パート or 本. */
   unit: string
   percentBefore: number
@@ -21,7 +25,7 @@ type Props = {
 }
 
 export function SessionSummary(props: Props) {
-  const { added, knew, unit, percentBefore, coverage } = props
+  const { added, knew, hadExpressions, unit, percentBefore, coverage } = props
   return (
     <>
       <Card className='items-center gap-2'>
@@ -31,7 +35,10 @@ export function SessionSummary(props: Props) {
           {summaryCopy.change(percentBefore, coverage.percent)}
         </Figure>
         <Projection coverage={coverage} />
-        {added.length > 0 && <Caption>{summaryCopy.projectedHint}</Caption>}
+        {added.some(({ lemma }) => !isExpression(lemma)) && (
+          <Caption>{summaryCopy.projectedHint}</Caption>
+        )}
+        {hadExpressions && <Caption>{expressionsCopy.notCounted}</Caption>}
       </Card>
       <Figures
         items={[
@@ -48,8 +55,8 @@ export function AddedWords({ words }: { words: AddedWord[] }) {
     <Section title={summaryCopy.added}>
       {words.map(({ lemma, gloss }) => (
         <View key={lemma} accessible className='px-4 py-2.5'>
-          <Headword testID='added-lemma'>{lemma}</Headword>
-          <Caption className='text-gray-600'>{gloss}</Caption>
+          <Headword testID='added-lemma'>{headwordOf(lemma)}</Headword>
+          <RowGloss lemma={lemma} gloss={gloss} />
         </View>
       ))}
     </Section>

@@ -1,8 +1,10 @@
 import type { KeyWordOrder } from '@/services/storage/records'
+import type { ListKind } from '@/services/study/lists'
 import type { Miss } from '@/services/study/search'
 import { formatCount, formatPercent } from '@/utils/format.helpers'
 
 import { commonCopy } from './common'
+import { expressionsCopy } from './expressions'
 
 export const cardCopy = {
   speak: (lemma: string) => `${lemma} の発音を聞く`,
@@ -28,22 +30,31 @@ export const previewCopy = {
     appearance: '出てくる順',
     'book-count': '本全体で多い順',
   }),
-  hint: `「${PICK}」を押した単語だけを学習できます。ここでの「${KNOW}」は、今日の新出語に数えません。`,
   times: (count: number, inBook?: number) =>
     commonCopy.times(count) +
     (inBook === undefined ? '' : `・全体${commonCopy.times(inBook)}`),
   targetLine: (target: number) => `ここまで身につくと目標の${target}%`,
   piles: { know: KNOW, study: PICK },
-  start: (count: number, marked: boolean) =>
-    count === 0
-      ? '新しく学習する単語はありません'
-      : marked
-        ? `選んだ${formatCount(count)}語を学習`
-        : '上から順に単語を学習',
-  empty: {
-    title: '知らない単語はありません',
-    body: 'このまま読み始められます。',
-  },
+  lists: {
+    words: {
+      title: '単語',
+      count: commonCopy.words,
+      hint: `「${PICK}」を押した単語だけを学習できます。ここでの「${KNOW}」は、今日の新出語に数えません。`,
+      fromTop: '上から順に単語を学習',
+      noneLeft: '新しく学習する単語はありません',
+      empty: '知らない単語はありません',
+    },
+    expressions: {
+      title: expressionsCopy.title,
+      count: expressionsCopy.items,
+      hint: '単語を知っていても、つまずきやすい表現です。カバー率は変わりませんが、学習すると今日の新出語に数えます。',
+      fromTop: '上から順に表現を学習',
+      noneLeft: '新しく学習する表現はありません',
+      empty: `知らない${expressionsCopy.title}は見つかりませんでした`,
+    },
+  } satisfies Record<ListKind, unknown>,
+  startPicked: (counted: string) => `選んだ${counted}を学習`,
+  nothingToPrepare: 'このまま読み始められます。',
   markAsName: 'この本では名前として扱う',
   markedAsName: (lemma: string) => ({
     title: `${lemma} を名前にしました`,
@@ -54,7 +65,7 @@ export const previewCopy = {
 export const searchCopy = {
   field: '英語または日本語で検索',
   invitation: {
-    title: '本に出てくる単語を探せます',
+    title: '本に出てくる単語や熟語を探せます',
     body: `レベルより易しい単語も、「${PICK}」を押すと学習できます。`,
   },
   misses: {

@@ -49,6 +49,10 @@ export const isExpression = (lemma: string) => lemma.includes(' ')
 /** A lemma as it is shown and spoken, since its hint would give the meaning away. */
 export const headwordOf = (lemma: string) => lemma.replace(/ \(.*\)$/, '')
 
+/** An expression of one word: want (lack). */
+export const isUnfamiliarSense = (lemma: string) =>
+  isExpression(lemma) && !isExpression(headwordOf(lemma))
+
 /** What a spelling can be doing in a sentence, with that use's part of speech. */
 export const POS_OF_ROLE = {
   noun: 'n',

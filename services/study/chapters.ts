@@ -27,17 +27,19 @@ export type ChapterCoverage = {
   title: string
   percent: number
   unknownWords: number
+  unknownExpressions: number
 }
 
 /** Every chapter in one pass, which reads only the lemmas that are not known. */
 export function measureChapters(
-  { chapters, lemmas }: BookContent,
+  { chapters, lemmas, expressions }: BookContent,
   reader: Reader,
 ): ChapterCoverage[] {
   const sums = chapters.map(({ tokenCount }) => ({
     total: tokenCount,
     known: tokenCount,
     unknownWords: 0,
+    unknownExpressions: 0,
   }))
   lemmas.forEach(({ lemma, countByChapter }) => {
     const standing = standingOf(lemma, reader)
@@ -50,9 +52,14 @@ export function measureChapters(
       if (studiable) sum.unknownWords++
     }
   })
+  expressions.forEach(({ lemma, countByChapter }) => {
+    if (!isKeyWord(standingOf(lemma, reader))) return
+    for (let i = 0; i < countByChapter.length; i += 2)
+      sums[countByChapter[i]].unknownExpressions++
+  })
   return chapters.map(({ index, title }) => {
-    const { known, total, unknownWords } = sums[index]
-    return { index, title, percent: percentOf(known, total), unknownWords }
+    const { known, total, ...unknown } = sums[index]
+    return { index, title, percent: percentOf(known, total), ...unknown }
   })
 }
 

@@ -1,5 +1,7 @@
 import { findWords, LETTERS } from '@/services/analysis/words'
 import type { Dictionary } from '@/services/dictionary/dictionary'
+import { headwordOf, isExpression } from '@/services/dictionary/entry'
+import { openSentence } from '@/services/meaning/explain'
 import { createCheckpoint } from '@/services/pacing'
 import type { BookContent } from '@/services/storage/book-content'
 
@@ -24,15 +26,56 @@ const tidy = (typed: string) =>
 
 const isJapanese = (query: string) => /[\u3000-\u9fff]/.test(query)
 
-/** The lemmas that a book would count the query as: do for didn't, rabbit and hole for rabbit-hole. */
-const lemmasOf = (query: string, dictionary: Dictionary) =>
-  findWords(query, dictionary).flatMap(
+/** For each word typed, the lemmas that a book might count it as: do for didn't, rabbit and hole for rabbit-hole. */
+const lemmasByWord = (query: string, dictionary: Dictionary) =>
+  findWords(query, dictionary).map(
     ({ spelling, rank }) =>
       dictionary
         .readingsOf(spelling)
-        ?.map(({ rank }) => dictionary.lemmaAt(rank)) ??
-      (rank === undefined ? spelling : dictionary.lemmaAt(rank)),
+        ?.map(({ rank }) => dictionary.lemmaAt(rank)) ?? [
+        rank === undefined ? spelling : dictionary.lemmaAt(rank),
+      ],
   )
+
+const CLOSEST_FIRST = [
+  'same',
+  'phrase',
+  'form',
+  'start',
+  'inside',
+  'member',
+] as const
+
+type Closeness = (typeof CLOSEST_FIRST)[number]
+
+/** How near a lemma is to an English query, if at all. An expression's hint is not searched. */
+function judgeBy(query: string, dictionary: Dictionary) {
+  const typed = lemmasByWord(query, dictionary)
+  const counted = typed.flat()
+  // As it stands in a book: "made up her mind".
+  const used = openSentence(query, dictionary)
+    .words()
+    .map(({ expression }) => expression)
+
+  function holdsEveryWord(headword: string) {
+    const members = headword.split(' ')
+    return (
+      typed.length > 0 &&
+      typed.every((lemmas) => lemmas.some((own) => members.includes(own)))
+    )
+  }
+
+  return (lemma: string): Closeness | undefined => {
+    const headword = isExpression(lemma) ? headwordOf(lemma) : lemma
+    if (headword === query) return 'same'
+    const holds = isExpression(headword) && holdsEveryWord(headword)
+    if (used.includes(lemma) || (holds && typed.length > 1)) return 'phrase'
+    if (counted.includes(headword)) return 'form'
+    const at = headword.indexOf(query)
+    if (at >= 0) return at === 0 ? 'start' : 'inside'
+    return holds ? 'member' : undefined
+  }
+}
 
 /** Matches English against the lemma or its forms, and Japanese against the gloss. */
 export function searchWords<Item extends { lemma: string }>(
@@ -54,13 +97,11 @@ export function searchWords<Item extends { lemma: string }>(
     })
   }
 
-  const counted = lemmasOf(query, dictionary)
-  const byCloseness: Item[][] = [[], [], [], []]
+  const closenessOf = judgeBy(query, dictionary)
+  const byCloseness = CLOSEST_FIRST.map((): Item[] => [])
   items.forEach((item) => {
-    const at = item.lemma.indexOf(query)
-    if (item.lemma === query) byCloseness[0].push(item)
-    else if (counted.includes(item.lemma)) byCloseness[1].push(item)
-    else if (at >= 0) byCloseness[at === 0 ? 2 : 3].push(item)
+    const closeness = closenessOf(item.lemma)
+    if (closeness) byCloseness[CLOSEST_FIRST.indexOf(closeness)].push(item)
   })
   return byCloseness.flat()
 }
@@ -94,7 +135,7 @@ export async function explainMiss(
   if (closest && names.includes(closest.lemma)) return 'marked-name'
   const query = tidy(typed)
   if (isJapanese(query)) return 'absent'
-  const counted = lemmasOf(query, dictionary)
+  const counted = lemmasByWord(query, dictionary).flat()
   if (closest && counted.includes(closest.lemma)) return 'unrecognised'
   if (await isInText(content, query)) return 'uncounted'
   return counted.some(dictionary.rankOf) ? 'absent' : 'no-such-word'

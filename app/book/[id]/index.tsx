@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen'
 import { Section } from '@/components/ui/section'
 import { Caption, SectionTitle } from '@/components/ui/text'
 import { bookCopy, unitOf } from '@/constants/copy/book'
+import { expressionsCopy } from '@/constants/copy/expressions'
 import { ROUTES } from '@/constants/routes'
 import { useBookDeletion } from '@/hooks/use-book-deletion'
 import { useBookDetail } from '@/hooks/use-book-detail'
@@ -37,6 +38,14 @@ export default function BookDetailScreen() {
         onChange={() => goTo(ROUTES.currentChapter(id))}
       />
       <Section>
+        {detail.unknownExpressions > 0 && (
+          <Row
+            icon='link'
+            title={expressionsCopy.title}
+            detail={expressionsCopy.inBook(detail.unknownExpressions)}
+            onPress={() => goTo(ROUTES.preview(id, undefined, 'expressions'))}
+          />
+        )}
         <Row
           icon='help-circle'
           title={bookCopy.unrecognised}
