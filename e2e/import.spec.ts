@@ -73,6 +73,59 @@ test('the same file is not imported twice', async ({ app }) => {
   expect(await app.stored('books')).toHaveLength(1)
 })
 
+test('a left-out piece shows its length, and can be put back', async ({
+  app,
+}) => {
+  await app.start()
+  await app.pick({
+    name: 'mill.txt',
+    bytes: [
+      'Preface',
+      'The heron waited there.',
+      ...CHAPTERS.flatMap(({ title, text }) => [title, text]),
+    ].join('\n\n'),
+  })
+  await expect(app.byId('left-out-piece')).toHaveText([/^Preface4語The heron/])
+  await app.tap('本文に戻す')
+  await expect(app.text(/^全4章/)).toBeVisible()
+  await app.tap('保存して開く')
+  await expect(app.byId('chapter-row')).toHaveText([/^Preface/, ...ROWS])
+})
+
+test('a title that is erased letter by letter stays as it was', async ({
+  app,
+  page,
+}) => {
+  await app.start()
+  await app.pick(SAMPLE)
+  const field = page.getByLabel('タイトル')
+  const title = await field.inputValue()
+  await field.press('End')
+  for (const _ of title) await field.press('Backspace')
+  await expect(app.text('タイトルを入力してください')).toBeVisible()
+  await app.tap('戻る')
+  await expect.poll(() => app.stored('books')).toMatchObject([{ title }])
+})
+
+test('the same book from another file is added with a notice', async ({
+  app,
+}) => {
+  await app.start()
+  await app.importBook(SAMPLE_EPUB)
+  await app.tap('戻る')
+  await app.pick({
+    name: SAMPLE_EPUB.name,
+    bytes: Buffer.concat([SAMPLE_EPUB.bytes, Buffer.alloc(1)]),
+  })
+  await expect(app.text('同じ題名の本が本棚にあります')).toBeVisible()
+})
+
+test('an empty text file is called empty', async ({ app }) => {
+  await app.start()
+  await app.pick({ name: 'empty.txt', bytes: '' })
+  await expect(app.text('ファイルの中身が空です')).toBeVisible()
+})
+
 test('a book with no headings says that its parts are not chapters', async ({
   app,
 }) => {

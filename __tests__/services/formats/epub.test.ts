@@ -487,12 +487,103 @@ it.each([
     'He came home.',
   ],
   [
+    'a page number that holds the space',
+    '<p>He came<span class="pagenum"> 12 </span>home.</p>',
+    'He came home.',
+  ],
+  [
+    'a note inside its paragraph',
+    '<p>He came<span epub:type="footnote">He dies.</span> home.</p>',
+    'He came home.',
+  ],
+  [
+    'stage directions under a note’s class',
+    '<p class="transnote">She sits.</p>'.repeat(4),
+    times(4, () => 'She sits.').join('\n'),
+  ],
+  [
+    'as many notes as there are marks',
+    '<p>He came.<sup>1</sup></p><p class="footnote">He dies.</p>'.repeat(4),
+    times(4, () => 'He came.').join('\n'),
+  ],
+  [
     'captions, styles and hidden text',
     '<style>p { margin: 0 }</style><figure><figcaption>A mill.</figcaption></figure><p hidden="">No.</p><p>He came.</p>',
     'He came.',
   ],
 ])('reads %s', async (_, body, text) => {
   expect(await textOf(makeEpub({ files: [{ body }] }))).toBe(text)
+})
+
+describe('a style sheet', () => {
+  const body = '<p>He came.</p><p id="x" class="a b">She left.</p>'
+  const textUnder = (css: string) =>
+    textOf(
+      makeEpub({
+        files: [{ body, head: '<link rel="stylesheet" href="s.css"/>' }],
+        entries: { 'OEBPS/s.css': css },
+      }),
+    )
+
+  it.each([
+    '.b { display: none }',
+    'h1, p.a { color: red; visibility: hidden }',
+    '#x { position: absolute; left: -9999px }',
+    '/* for readers */ .a { clip: rect(0, 0, 0, 0) }',
+  ])('hides text by %s', async (css) => {
+    expect(await textUnder(css)).toBe('He came.')
+  })
+
+  it.each([
+    '@media amzn-mobi { .a { display: none } }',
+    '.a { display: none } @media screen { .a { display: block } }',
+    '.a { display: none } .b { display: block }',
+    '.a::before, div.a, .c .a { display: none }',
+    '.a { margin-left: -100px } /* .a { display: none } */',
+  ])('hides nothing by %s', async (css) => {
+    expect(await textUnder(css)).toBe('He came.\nShe left.')
+  })
+
+  it('does not cost a hidden heading or initial', async () => {
+    const files = times(2, (n) => ({
+      head: '<style>.a { display: none }</style>',
+      body: `<h1 class="a">Chapter ${n}</h1><p><span class="a">T</span>he rain fell.</p>`,
+    }))
+    expect((await read(makeEpub({ files }))).chapters[0]).toEqual({
+      title: 'Chapter 1',
+      text: 'The rain fell.',
+    })
+  })
+})
+
+it('joins printed lines that a converter made paragraphs, without their running heads', async () => {
+  const lines = (page: number) => [
+    'The tinker came down the lane with a bundle of kettles for Mr.',
+    'Pell and a terrier at his heels. He stopped at the well, where',
+    'Ann and the other women of the village brought their sauce-',
+    `The Mill ${page}`,
+    'pans to him, and he mended them all for a supper of bread and',
+    'cheese.',
+  ]
+  const files = times(2, (n) =>
+    page(`Chapter ${n}`, [...lines(n), '“Good night.”'].join('</p><p>')),
+  )
+  const text =
+    'The tinker came down the lane with a bundle of kettles for Mr. Pell and a terrier at his heels. He stopped at the well, where Ann and the other women of the village brought their saucepans to him, and he mended them all for a supper of bread and cheese.\n“Good night.”'
+  expect((await read(makeEpub({ files }))).chapters).toEqual(
+    times(2, (n) => ({ title: `Chapter ${n}`, text })),
+  )
+})
+
+it('gives the places of phrases in another language, unless the whole text claims one', async () => {
+  const spansOf = async (body: string) =>
+    (await read(makeEpub({ files: [{ body }] }))).chapters[0].foreignSpans
+  expect(
+    await spansOf(
+      '<p>He came.</p><p>She said <i xml:lang="fr">bon <b>soir</b></i> and left.</p>',
+    ),
+  ).toEqual([18, 21, 22, 26])
+  expect(await spansOf('<p lang="ja">He came.</p>')).toBeUndefined()
 })
 
 it('cuts parts where each file is a scanned page', async () => {

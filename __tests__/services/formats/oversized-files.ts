@@ -1,9 +1,11 @@
+import { deflateSync } from 'node:zlib'
+
 import { type EpubLink, makeEpub } from '@/__tests__/support/make-epub'
 import { makePdf, type PdfBookmark } from '@/__tests__/support/make-pdf'
 import type { ReadFailure } from '@/services/formats/book-text'
 import * as limits from '@/services/formats/limits'
 
-import { times } from './helpers'
+import { bytesOf, times } from './helpers'
 
 const epubOf = (body: string) => makeEpub({ files: [{ body }] })
 const words = (count: number) =>
@@ -14,6 +16,18 @@ function declaring(size: number, path: string, epub = epubOf('He came.')) {
   const zip = Buffer.from(epub)
   zip.writeUInt32LE(size, zip.lastIndexOf(path) - 22)
   return new Uint8Array(zip)
+}
+
+/** Its cross-reference table is wrong, which pdf.js mends. */
+function inflatingPdf(filters: number) {
+  let data = Buffer.alloc(limits.MAX_PDF_STREAM_BYTES + 1, ' ')
+  for (let i = 0; i < filters; i++) data = deflateSync(data)
+  const stream = `/Filter [${'/FlateDecode '.repeat(filters)}] /Length ${data.length} >>\nstream\n${data.toString('latin1')}`
+  const pdf = Buffer.from(makePdf({ pages: [[]] })).toString('latin1')
+  return bytesOf(
+    pdf.replace('/Length 0 >>\nstream\n', () => stream),
+    'latin1',
+  )
 }
 
 const nested = <Entry extends { children?: Entry[] }>(
@@ -137,6 +151,12 @@ export const OVERSIZED: [
         ],
       }),
   ],
+  [
+    'a page that inflates past the limit',
+    'file-too-large',
+    () => inflatingPdf(1),
+  ],
+  ['the same, deflated twice', 'file-too-large', () => inflatingPdf(2)],
   [
     'too many pages',
     'file-too-large',

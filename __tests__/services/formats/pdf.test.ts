@@ -203,6 +203,29 @@ describe('page furniture', () => {
     expect(text.replace(/\n/g, ' ')).toBe(texts.join(' '))
   })
 
+  it.each([
+    [
+      'raised',
+      [
+        { text: 'He came home.', y: top },
+        { text: '1', x: left + 78, y: top + 4, size: 6 },
+      ],
+    ],
+    ['on the line', ['He came home.1']],
+  ])('includes a footnote whose mark is %s, and lists it', async (_, lines) => {
+    const note = { text: '1 The heron dies.', y: 80, size: 8 }
+    const book = await read(
+      makePdf({ pages: [wrapped(story[0]), [...lines, note]] }),
+    )
+    expect(textsOf(book).join()).not.toContain('heron')
+    expect(book.leftOut).toMatchObject([{ title: '注', words: 4 }])
+  })
+
+  it('is not small type that no mark refers to', async () => {
+    const list = { text: '1 kettle, and a heron.', y: 80, size: 8 }
+    expect(await textOfPages([...wrapped(story[0]), list])).toContain('heron')
+  })
+
   it('does not hide the line that opens a licence in small type', async () => {
     const licence = [
       '*** END OF THE PROJECT GUTENBERG EBOOK THE MILL ***',
@@ -279,6 +302,29 @@ describe('lines', () => {
     ).toBe(`${joined} ${ending} from the river.`)
   })
 
+  it.each([
+    ['THE LANTERN SWUNG', 'THE LANTERN SWUNG'],
+    ['never,', 'never,'],
+    ['Zorbik', 'Zorbik'],
+  ])('closes up the letter-spaced "%s"', async (text, closed) => {
+    expect(
+      await textOfPages([LEAD, { text, spacing: 1.5 }, 'over the door.']),
+    ).toBe(`${LEAD} ${closed} over the door.`)
+  })
+
+  it('leaves letters that the author set apart', async () => {
+    expect(await textOfPages([`${LEAD} x y z of it.`])).toContain('x y z')
+  })
+
+  it('reads a word once that is printed twice for bold', async () => {
+    expect(
+      await textOfPages([
+        { text: 'It said danger', y: top },
+        { text: 'danger in red.', x: left + 48.2, y: top },
+      ]),
+    ).toBe('It said danger in red.')
+  })
+
   it('starts a paragraph at an indent or a gap', async () => {
     const lines = ['mill.', 'ford.', 'weir.', 'boat.'].map(
       (end) => `${LEAD} ${end}`,
@@ -299,6 +345,20 @@ describe('lines', () => {
 it('reads a file whose password only restricts copying', async () => {
   const file = readFileSync(join(__dirname, 'fixtures/owner-locked.pdf'))
   expect(await textOf(new Uint8Array(file))).toContain('heron')
+})
+
+it('reads English set in a Japanese font that is not embedded', async () => {
+  expect(
+    await textOf(makePdf({ pages: [['He came home.']], mincho: true })),
+  ).toBe('He came home.')
+})
+
+it.each([
+  [1, undefined],
+  [4, { count: 4, of: 10 }],
+])('says so only when many pages have no text: %d', async (blank, said) => {
+  const pages = [...story.map(wrapped), ...times(blank, () => [])]
+  expect((await read(makePdf({ pages }))).pagesWithoutText).toEqual(said)
 })
 
 describe('refusals', () => {

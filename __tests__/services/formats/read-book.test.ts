@@ -1,6 +1,9 @@
 import { zipSync } from 'fflate'
 
 import { makeEpub } from '@/__tests__/support/make-epub'
+import { makePdf } from '@/__tests__/support/make-pdf'
+import { dictionary } from '@/services/dictionary/bundled'
+import { keepErrorsWith } from '@/services/error-log'
 import { readBook } from '@/services/formats/read-book'
 import { Cancelled } from '@/services/pacing'
 
@@ -69,4 +72,23 @@ it.each([
   ['japanese.txt', 'no-english', '第1章\n\n粉屋は川へ下りていった。'],
 ])('refuses %s as %s', async (name, failure, file) => {
   expect(await failureOf(file, name)).toBe(failure)
+})
+
+it('logs why a library found a file damaged', async () => {
+  const log: string[] = []
+  keepErrorsWith((entry) => log.push(entry))
+  expect(await failureOf('%PDF-1.4 and no more')).toBe('corrupt')
+  expect(log).toEqual([
+    expect.stringMatching(/read a file\nInvalidPDFException/),
+  ])
+})
+
+it('throws a fault of its own, and does not blame the file', async () => {
+  const fault = new Error('A fault')
+  jest.spyOn(dictionary, 'lemmaOf').mockImplementation(() => {
+    throw fault
+  })
+  const file = makePdf({ pages: [['He went down to the har-', 'bour.']] })
+  await expect(read(file)).rejects.toBe(fault)
+  jest.restoreAllMocks()
 })

@@ -91,6 +91,11 @@ it.each([
     'He came home late.',
   ],
   [
+    'page marks that touch a word',
+    'He took bread and\n{12}butter, and the [13]kettle.',
+    'He took bread and butter, and the kettle.',
+  ],
+  [
     'a compound at the end of a line',
     'It was a moss-\ngrown wall.',
     'It was a moss-grown wall.',
@@ -167,4 +172,42 @@ it.each([
       text: times(3, () => before + after).join('\n'),
     })),
   )
+})
+
+describe('text saved from a printed web page', () => {
+  const story = [...'abcdefghijkl']
+    .map((letter, i) => sentence(letter.repeat(i + 2)))
+    .join(' ')
+  const lines = wrapped(story)
+  const pages = times(4, (page) =>
+    lines.slice((page - 1) * 5, page * 5).join('\n'),
+  )
+
+  it.each([
+    [
+      'form feeds',
+      (page: number, text: string) =>
+        `3/4/24, 9:15 PM\n\nWhy ferries matter | News\n\n${text}\nhttps://example.com/a.html\n\n${page}/4\n\n\f`,
+    ],
+    [
+      'page counts alone',
+      (page: number, text: string) =>
+        `3/4/24, 9:15 PM   The Mill\n${text}\nfile:///C:/mill.html   ${page}/4\n\n`,
+    ],
+  ])('loses its headers and footers, given %s', async (_, print) => {
+    expect(
+      await textOf(pages.map((text, i) => print(i + 1, text)).join('')),
+    ).toBe(story)
+  })
+
+  it('keeps the headings and closing lines of chapters that form feeds divide', async () => {
+    const book = await read(
+      times(3, (n) =>
+        paragraphs(`Chapter ${n}`, prose('miller', 2), 'So it was.'),
+      ).join('\n\f'),
+    )
+    expect(book.chapters.map(({ text }) => text.slice(-10))).toEqual(
+      times(3, () => 'So it was.'),
+    )
+  })
 })

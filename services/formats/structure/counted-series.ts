@@ -17,7 +17,7 @@ import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
-import { startsLowerCase } from '@/services/formats/text/shape'
+import { isProse, startsLowerCase } from '@/services/formats/text/shape'
 
 /** A contents entry may be followed by a summary of its chapter. */
 const MAX_SUMMARY = 1_200
@@ -171,6 +171,7 @@ function withStrays(members: NumberedLine[], all: NumberedLine[]) {
     const { word, number, notation } = line.numbered
     const isStray =
       word === '' &&
+      !isProse(line.text) &&
       countsOn(latest, line.numbered) &&
       notation === latest.notation &&
       number !== members[next]?.numbered.number &&
