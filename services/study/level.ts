@@ -1,3 +1,4 @@
+import { isExpression } from '@/services/dictionary/entry'
 import type { Word } from '@/services/storage/records'
 
 export const BANDS = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000] as const
@@ -97,8 +98,9 @@ export function bandToOffer(
   const next = BANDS.find((band) => band > levelRank)
   if (next === undefined) return undefined
   const tally = { asked: 0, known: 0 }
-  words.forEach(({ frequencyRank, state, stage }) => {
+  words.forEach(({ lemma, frequencyRank, state, stage }) => {
     if (frequencyRank <= levelRank || frequencyRank > next) return
+    if (isExpression(lemma)) return
     tally.asked++
     // A word that became known through reviews has left stage 0.
     if (state === 'known' && stage === 0) tally.known++

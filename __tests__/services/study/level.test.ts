@@ -101,6 +101,12 @@ describe('the offer to raise the band', () => {
     expect(offerAfter([20, knew], [38, { state: 'new' }])).toBeUndefined()
   })
 
+  it('does not count expressions, which the level check does not ask', () => {
+    expect(
+      offerAfter([19, knew], [1, { ...knew, lemma: 'by and by' }]),
+    ).toBeUndefined()
+  })
+
   it('does not count words that were learned here', () => {
     expect(offerAfter([30, { state: 'known', stage: 6 }])).toBeUndefined()
   })
