@@ -90,7 +90,10 @@ function markForeign(stream: WordStream, from: number, to: number) {
   }
 }
 
-/** Marks the foreign phrase around a word that `mayBeForeign`, if there is one. */
+/**
+ * Marks the foreign phrase around a word that `mayBeForeign`, if there is one.
+ * Returns the last position that this has settled.
+ */
 export function markPhraseAround(stream: WordStream, position: number) {
   const { gaps } = stream
   let first = position
@@ -117,7 +120,7 @@ export function markPhraseAround(stream: WordStream, position: number) {
       pairAt(stream, at) ||
       (looksForeign(form) && (isSure(form) || isAccented(form)))
   }
-  if (!isProven) return
+  if (!isProven) return position
 
   // Inside an English clause, the words at the edges may be English too.
   const isWholeClause = gaps[first] > HYPHEN && !(gaps[last + 1] <= HYPHEN)
@@ -128,6 +131,7 @@ export function markPhraseAround(stream: WordStream, position: number) {
     while (!belongs(last)) last--
   }
   markForeign(stream, first, last + 1)
+  return last
 }
 
 /** Marks the words within `spans`: start, end, start, end… in a chapter's text. */

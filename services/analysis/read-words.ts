@@ -51,14 +51,16 @@ function* scanTexts(texts: string[], dictionary: Dictionary) {
   return scanner
 }
 
+type Sorted = { survey: Survey; contested: number[]; lastForeign: number }
+
 /** Settles what needs no knowledge of the whole book, and sorts out the rest. */
 function sortDoubts(
   { stream, doubts }: Scanner,
-  survey: Survey,
-  contested: number[],
+  sorted: Sorted,
   from: number,
   to: number,
 ) {
+  const { survey, contested } = sorted
   const { forms, formIds, texts, offsets, lemmaIds } = stream
   for (let i = from; i < to; i++) {
     const position = doubts[i]
@@ -66,7 +68,8 @@ function sortDoubts(
     if (form.readings !== undefined) contested.push(position)
     if (form.capitalised && form.spelling !== 'i')
       surveyCapital(stream, survey, form, position)
-    if (form.mayBeForeign) markPhraseAround(stream, position)
+    if (form.mayBeForeign && position > sorted.lastForeign)
+      sorted.lastForeign = markPhraseAround(stream, position)
     if (
       form.mayBeNamePart &&
       isNamePart(texts[chapterAt(stream, position)], offsets[position])
@@ -130,8 +133,9 @@ function* decideWords(
     places: [],
   }
   const contested: number[] = []
+  const sorted = { survey, contested, lastForeign: -1 }
   yield* inSteps(doubtCount, [SCANNED, SORTED], (from, to) =>
-    sortDoubts(scanner, survey, contested, from, to),
+    sortDoubts(scanner, sorted, from, to),
   )
   const names = judgeCapitals(stream, survey, known, isSentence)
   yield* inSteps(survey.positions.length, [SORTED, NAMED], (from, to) =>

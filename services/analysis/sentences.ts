@@ -21,11 +21,13 @@ const SPEECH_VERBS =
 const NO_SPEAKER =
   'He|She|They|We|It|You|The|A|And|But|Then|When|So|His|Her|My|There|This|That|No|Nobody|Nothing|Everyone|Everybody|Silence'
 const SPEAKER = `(?!(?:${NO_SPEAKER})\\b)(?:[A-Z][${LETTERS}.’'-]* ){1,3}(?:had |would |[a-z]+ly )?`
+const ANY_VERB =
+  '(?:[a-z]+(?:ed|[^su]s)|sang|spat|swore|wept|spoke|broke|burst|shot|flung|threw|cut|struck|rang|read|wrote|put|quoth)'
 /** Any other verb tells of speech if no more follows than how or to whom it was said. */
 const MANNER = `(?: back| out)?(?: [a-z]+ly)?(?:[.,;:]| (?:at|to|after) (?:him|her|them|me|us|[A-Z])| in an? [a-z, ]*(?:voice|tone|whisper))`
 /** “Why?” Alice asked. The speaker's capital does not open a sentence. */
 const SPEECH_TAG = new RegExp(
-  `^${SPEAKER}(?:(?:${SPEECH_VERBS})\\b|[a-z]+${MANNER})`,
+  `^${SPEAKER}(?:(?:${SPEECH_VERBS})\\b|${ANY_VERB}${MANNER})|^I [a-z]+${MANNER}`,
 )
 
 /** Characters that decide whether a stop ends a sentence. */

@@ -26,6 +26,7 @@ it.each([
   [['“Why?”', 'Alice sat down.']],
   [['“Drop it!” Owen thundered.', '“Never!” Aunt Tilda spat back, rising.']],
   [['“Who?” Mr. Roe piped in a thin, high voice.']],
+  [['“Well?”', 'Above all, he was late.']],
   [['“Hello?”', 'Nobody answered.']],
   [['He said--"Come to the U.S.A or Mr.Pell will."']],
   [['“Stop!”', 'He said no more.']],
