@@ -73,13 +73,15 @@ function plausibleReadings(all: Candidate[]): CountedReading[] {
     !generated ||
     totalUses(all.filter((other) => other.entry === entry)) >=
       totalUses(rivals) * PLAUSIBLE_SHARE
+  const isPlural = all.some(({ role, spelling }) => role === 'plural' && spelling.endsWith('s'))
   const isRepeat = ({ entry, role }: Candidate, index: number) =>
     all.findIndex((one) => one.entry === entry && one.role === role) < index
   return all
     .filter((one, index) => isPlausible(one) && !isRepeat(one, index))
     .map((candidate, _, plausible) => ({
       lemma: candidate.entry.lemma,
-      role: candidate.role,
+      // A headword such as means is as plural to its neighbours as any other.
+      role: candidate.role === 'noun' && isPlural ? 'plural' : candidate.role,
       uses: candidate.uses,
       preference: preferenceFor(candidate, plausible),
     }))

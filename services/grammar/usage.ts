@@ -1,5 +1,5 @@
 import { NAME, NUMBER } from '@/services/analysis/lemma-table'
-import type { Form, WordStream } from '@/services/analysis/word-stream'
+import { type Form, QUOTE, type WordStream } from '@/services/analysis/word-stream'
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import { type Reading, type Role, ROLES } from '@/services/dictionary/entry'
 
@@ -76,9 +76,13 @@ export function usageAt(stream: WordStream, position: number) {
   return form.usage ?? describeUsage(form, stream.dictionary)
 }
 
+/** An opening word that the book never has in lower case is left uncounted, yet is no name to its neighbours. */
+const isOpener = (stream: WordStream, position: number) =>
+  stream.gaps[position] >= QUOTE && usageAt(stream, position).place > 0
+
 /** A word's kind for the word before it. */
 export const kindAt = (stream: WordStream, position: number) =>
-  stream.lemmaIds[position] === NAME
+  stream.lemmaIds[position] === NAME && !isOpener(stream, position)
     ? NAME_KIND
     : usageAt(stream, position).kind
 
@@ -88,7 +92,7 @@ export const traitsAt = (stream: WordStream, position: number) =>
 /** A word's kind for the word after it. A name keeps only its possessive. */
 export function closingKindAt(stream: WordStream, position: number) {
   const { kind, closingKind } = usageAt(stream, position)
-  return stream.lemmaIds[position] === NAME && closingKind === kind
+  return stream.lemmaIds[position] === NAME && closingKind === kind && !isOpener(stream, position)
     ? NAME_KIND
     : closingKind
 }
