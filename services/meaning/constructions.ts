@@ -127,7 +127,7 @@ const nextIs = (use: Use, test: (position: number) => boolean) =>
 
 function isNearQuote({ stream: { gaps }, first, last }: Use) {
   for (let at = first - QUOTE_REACH + 1; at <= last + QUOTE_REACH; at++)
-    if (gaps[at] & QUOTE && (at <= first ? at > 1 : gaps[at] < STOP))
+    if (gaps[at] & QUOTE && (at <= first ? at > 0 : gaps[at] < STOP))
       return true
   return false
 }
