@@ -11,6 +11,7 @@ export const COLORS = {
   blue300: '#93c5fd',
   blue600: '#2563eb',
   green700: '#15803d',
+  amber200: '#fde68a',
   amber600: '#d97706',
   red600: '#dc2626',
 }

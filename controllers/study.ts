@@ -81,7 +81,7 @@ export const studyActions = {
   sort: (
     entry: DictionaryEntry,
     state: 'known' | 'new' | undefined,
-    { bookId }: WordSource,
+    { bookId }: Partial<WordSource>,
   ) =>
     save((database, now) =>
       commitWord(

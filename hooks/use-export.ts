@@ -13,24 +13,25 @@ import { useWordsByBook } from './use-words-by-book'
 export function useExport() {
   const { books, bookId, setBookId, words } = useWordsByBook()
   const [format, setFormat] = useState<ExportFormat>('csv')
-  const [busy, setBusy] = useState(false)
+  /** The share written, while an export runs. */
+  const [progress, setProgress] = useState<number>()
   const today = useToday()
 
   async function share() {
-    setBusy(true)
+    setProgress(0)
     try {
       await shareFile({
         ...EXPORT_FORMATS[format],
         name: `words-${today}.${format}`,
-        text: await exportWords(words, format),
+        text: await exportWords(words, format, setProgress),
       })
     } catch (error) {
       logError('export the words', error)
       announce(exportCopy.failed)
     }
-    setBusy(false)
+    setProgress(undefined)
   }
 
   const count = words.length
-  return { books, bookId, setBookId, format, setFormat, count, busy, share }
+  return { books, bookId, setBookId, format, setFormat, count, progress, share }
 }

@@ -11,6 +11,7 @@ import type { Word } from '@/services/storage/records'
 import type { CountedWord } from '@/services/study/coverage'
 
 import { useLoaded } from './use-loaded'
+import { useLookUp } from './use-look-up'
 import { useShelvedBook } from './use-open-book'
 import type { Place } from './use-place'
 
@@ -21,23 +22,23 @@ export function useStudyCard({ source, unit }: Place, word?: CountedWord) {
   const loaded = useLoaded(
     useCallback(async () => {
       const card = word && (await studyCard(source, word.lemma))
-      return (
-        card && { card, tags: [cardCopy.countIn(unit, word.count)], onSpeak }
-      )
+      return card && { card, unit, tags: [cardCopy.countIn(unit, word.count)] }
     }, [source, unit, word]),
   )
-  return word && loaded
+  const lookingUp = useLookUp(loaded?.card)
+  return word && loaded && { ...loaded, ...lookingUp, onSpeak }
 }
 
 /** The same for review and word detail, with the record that the card shows. */
-export function useRecallCard(word?: Word) {
+export function useRecallCard(word?: Word, meaningHidden = false) {
   const book = useShelvedBook(word?.sourceBookId)
   // The book is loaded along, as its current chapter decides the sentence.
   const loaded = useLoaded(
     useCallback(
-      async () => word && { word, book, card: await recallCard(word), onSpeak },
+      async () => word && { word, book, card: await recallCard(word) },
       [word, book],
     ),
   )
-  return word && loaded
+  const lookingUp = useLookUp(loaded?.card, meaningHidden)
+  return word && loaded && { ...loaded, ...lookingUp, meaningHidden, onSpeak }
 }

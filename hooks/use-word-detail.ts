@@ -74,8 +74,7 @@ export function useWordDetail() {
       }),
   }
   const sheet = {
-    card: shown.card,
-    onSpeak: shown.onSpeak,
+    ...shown,
     tags: [commonCopy.states[state], ...(reviewTag ? [reviewTag] : [])],
     question,
     onClose: close,

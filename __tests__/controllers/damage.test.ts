@@ -147,7 +147,7 @@ describe('a cloud backup', () => {
     expect(shownState()).toEqual({ ...before, books: [] })
     expect(await recallCard(findWord('hearth'))).toMatchObject({
       sentences: [],
-      hasBook: false,
+      bookId: undefined,
       dictionaryExample: { text: expect.stringContaining('hearth') },
     })
     expect((await reviewActions.grade(findWord('hearth'), 'good')).ok).toBe(

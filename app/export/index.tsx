@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/button'
+import { ProgressBar } from '@/components/ui/progress-bar'
 import { Row } from '@/components/ui/row'
 import { Screen } from '@/components/ui/screen'
 import { ScrollBody } from '@/components/ui/scroll-body'
@@ -11,8 +12,17 @@ import { goBack } from '@/utils/navigation.helpers'
 const FORMATS = ['csv', 'tsv'] as const
 
 export default function ExportScreen() {
-  const { books, bookId, setBookId, format, setFormat, count, busy, share } =
-    useExport()
+  const {
+    books,
+    bookId,
+    setBookId,
+    format,
+    setFormat,
+    count,
+    progress,
+    share,
+  } = useExport()
+  const busy = progress !== undefined
   const scopes = [{ id: undefined, title: exportCopy.allWords }, ...books]
   return (
     <Screen
@@ -22,6 +32,7 @@ export default function ExportScreen() {
       footer={
         <>
           <Body className='text-center'>{exportCopy.count(count)}</Body>
+          {busy && <ProgressBar label={exportCopy.running} share={progress} />}
           <Button
             label={busy ? exportCopy.running : exportCopy.run}
             disabled={busy || count === 0}

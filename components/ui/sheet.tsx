@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet'
-import { type PropsWithChildren, useRef } from 'react'
+import { type PropsWithChildren, type ReactNode, useRef } from 'react'
 import { Modal, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -49,11 +49,13 @@ type Props = PropsWithChildren<{
   label: string
   /** Takes the place of the content until it is answered. */
   question?: Question
+  /** Drawn over the sheet, and does not scroll with it. */
+  overlay?: ReactNode
   onClose: () => void
 }>
 
 /** Open while mounted. The Modal covers the tab bar, holds the focus and takes Android's back. */
-export function Sheet({ label, question, onClose, children }: Props) {
+export function Sheet({ label, question, overlay, onClose, children }: Props) {
   const sheet = useRef<BottomSheet>(null)
   const { top, bottom } = useSafeAreaInsets()
   const close = () => sheet.current?.close()
@@ -95,6 +97,14 @@ export function Sheet({ label, question, onClose, children }: Props) {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {overlay && !question ? (
+          <View
+            pointerEvents='box-none'
+            className='absolute inset-x-0'
+            style={{ top, bottom }}>
+            {overlay}
+          </View>
+        ) : null}
         <Toaster />
       </GestureHandlerRootView>
     </Modal>

@@ -2,6 +2,8 @@ import {
   type GestureResponderEvent,
   Pressable,
   type PressableProps,
+  Text,
+  type TextProps,
 } from 'react-native'
 import { twMerge } from 'tailwind-merge'
 
@@ -69,6 +71,23 @@ export function TapArea({ onPress, ...props }: AreaProps) {
       accessible={false}
       tabIndex={-1}
       onPress={(event) => acceptTap(event, false) && onPress()}
+      {...props}
+    />
+  )
+}
+
+type WordProps = Omit<TextProps, 'onPress'> & {
+  onPress: (pageY: number) => void
+}
+
+/** A word within running text. It is no link, or a screen reader would stop at each one. */
+export function TapWord({ onPress, ...props }: WordProps) {
+  return (
+    <Text
+      role='none'
+      onPress={(event) =>
+        acceptTap(event, false) && onPress(event.nativeEvent.pageY)
+      }
       {...props}
     />
   )

@@ -1,41 +1,109 @@
-import { useState } from 'react'
-import { Text, View } from 'react-native'
+import { memo, type ReactNode, useState } from 'react'
+import { StyleSheet, Text } from 'react-native'
 
-import { Tappable } from '@/components/ui/tappable'
+import { Tappable, TapWord } from '@/components/ui/tappable'
 import { Caption, Prose } from '@/components/ui/text'
+import { COLORS } from '@/constants/colors'
 import { cardCopy } from '@/constants/copy/study'
-import { type Excerpt, foldAroundWord } from '@/services/study/excerpt'
+import type { CardSentence } from '@/services/card/card-sentence'
+import type { SentenceWord } from '@/services/meaning/explain'
+import { foldAroundWord, isWithin } from '@/services/study/excerpt'
 
-function Highlighted({ text, start, end }: Excerpt) {
-  return (
-    <Prose testID='sentence'>
-      {text.slice(0, start)}
-      <Text
-        testID='highlight'
-        className='bg-blue-100 font-book-bold text-blue-900'>
-        {text.slice(start, end)}
-      </Text>
-      {text.slice(end)}
-    </Prose>
-  )
+/** A word that is being looked up, and how far down the window it was tapped. */
+export type Spot = { sentence: CardSentence; word: SentenceWord; pageY: number }
+
+export type LookUp = {
+  /** The words that this reader lacks. */
+  lacked: SentenceWord[]
+  spot?: Spot
+  onOpen: (spot: Spot) => void
 }
 
-export function SentenceText({ excerpt }: { excerpt: Excerpt }) {
-  const [open, setOpen] = useState(false)
-  const folded = foldAroundWord(excerpt)
-  if (folded.text === excerpt.text) return <Highlighted {...excerpt} />
+// Not classes, which would be resolved again for each word.
+const marks = StyleSheet.create({
+  lacked: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: COLORS.amber600,
+  },
+  lookedUp: { backgroundColor: COLORS.amber200, color: COLORS.gray900 },
+})
 
-  const shown = open ? excerpt : folded
-  const action = open ? cardCopy.fold : cardCopy.unfold
-  return (
-    <Tappable
-      label={`${shown.text} ${action}`}
-      aria-expanded={open}
-      onPress={() => setOpen(!open)}>
-      <View className='gap-1'>
-        <Highlighted {...shown} />
-        <Caption className='font-medium text-blue-700'>{action}</Caption>
-      </View>
-    </Tappable>
-  )
+type Props = { sentence: CardSentence; lookUp: LookUp; small?: boolean }
+
+/** A stretch of the sentence, with each word tappable. */
+function tappableWords(
+  { sentence, lookUp }: Props,
+  start: number,
+  end: number,
+) {
+  const { lacked, spot, onOpen } = lookUp
+  const chosen = spot?.sentence === sentence ? spot.word : undefined
+  const phrase = chosen?.expression && sentence.reading.explain(chosen.start)
+  const pieces: ReactNode[] = []
+  let done = start
+  for (const word of sentence.words) {
+    if (!isWithin(word, { start, end })) continue
+    const isMarked = lacked.includes(word)
+    const isLookedUp = phrase
+      ? word.expression === chosen.expression && isWithin(word, phrase)
+      : word === chosen
+    pieces.push(
+      sentence.text.slice(done, word.start),
+      <TapWord
+        key={word.start}
+        testID={isMarked ? 'lacked-word' : undefined}
+        style={[isMarked && marks.lacked, isLookedUp && marks.lookedUp]}
+        onPress={(pageY) => onOpen({ sentence, word, pageY })}>
+        {sentence.text.slice(word.start, word.end)}
+      </TapWord>,
+    )
+    done = word.end
+  }
+  return [...pieces, sentence.text.slice(done, end)]
 }
+
+export const SentenceText = memo(function SentenceText(props: Props) {
+  const { sentence, lookUp, small } = props
+  const { text, start, end } = sentence
+  const [unfolded, setUnfolded] = useState(false)
+  const fold = foldAroundWord(sentence)
+  const canFold = fold.end - fold.start < text.length
+  // Stepping from word to word may lead out of the fold.
+  const { spot } = lookUp
+  if (!unfolded && spot?.sentence === sentence && !isWithin(spot.word, fold))
+    setUnfolded(true)
+
+  const shown = unfolded ? { start: 0, end: text.length } : fold
+  const action = unfolded ? cardCopy.fold : cardCopy.unfold
+  return (
+    <>
+      <Prose
+        testID={small ? 'example' : 'sentence'}
+        className={small ? 'text-base text-gray-700' : undefined}>
+        {shown.start > 0 && '… '}
+        {tappableWords(props, shown.start, start)}
+        <Text
+          testID={small ? 'example-highlight' : 'highlight'}
+          className={
+            small
+              ? 'font-book-bold text-blue-900'
+              : 'bg-blue-100 font-book-bold text-blue-900'
+          }>
+          {tappableWords(props, start, end)}
+        </Text>
+        {tappableWords(props, end, shown.end)}
+        {shown.end < text.length && ' …'}
+      </Prose>
+      {canFold && (
+        <Tappable
+          label={action}
+          aria-expanded={unfolded}
+          className='-mb-3 -mt-1 justify-center self-start pb-2'
+          onPress={() => setUnfolded(!unfolded)}>
+          <Caption className='font-medium text-blue-700'>{action}</Caption>
+        </Tappable>
+      )}
+    </>
+  )
+})

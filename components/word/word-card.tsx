@@ -1,66 +1,118 @@
+import { memo, useState } from 'react'
 import { View } from 'react-native'
 
 import { Badge } from '@/components/ui/badge'
+import { ChipGroup } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
-import { Headword, Label } from '@/components/ui/text'
-import { commonCopy } from '@/constants/copy/common'
+import { Caption, Headword, Label } from '@/components/ui/text'
 import { reviewCopy } from '@/constants/copy/review'
 import { cardCopy } from '@/constants/copy/study'
 import type { FlashCard } from '@/controllers/flash-cards'
+import { isUnfamiliarSense, labelOf } from '@/services/card/card-senses'
+import { headwordOf, isExpression } from '@/services/dictionary/entry'
 
-import { Examples } from './examples'
-import { Gloss } from './gloss'
+import { BookExample, DictionaryExample } from './examples'
+import { PlainMeaning, Senses } from './senses'
+import type { LookUp } from './sentence-text'
 
 /** The most letters that fit a 320-point screen at the large size. */
 const LONG_HEADWORD = 10
 
 export type WordCardProps = {
   card: FlashCard
-  /** Shown beside the part of speech. */
   tags?: string[]
+  /** What the book calls the chapter being prepared. */
+  unit?: string
   /** The front of a review card. */
   meaningHidden?: boolean
+  lookUp: LookUp
   onSpeak: (card: FlashCard) => void
 }
 
-export function WordCard({
-  card,
-  tags = [],
-  meaningHidden,
-  onSpeak,
-}: WordCardProps) {
-  const { lemma, pos, gloss } = card.entry
-  const size = lemma.length > LONG_HEADWORD ? 'text-2xl' : 'text-4xl'
+const Heading = memo(function Heading(
+  props: Pick<WordCardProps, 'card' | 'tags' | 'onSpeak'>,
+) {
+  const { card, tags = [], onSpeak } = props
+  const { lemma } = card.entry
+  const headword = headwordOf(lemma)
+  const size = headword.length > LONG_HEADWORD ? 'text-2xl' : 'text-4xl'
+  const kind = isUnfamiliarSense(lemma)
+    ? cardCopy.unfamiliarSense
+    : cardCopy.phrase
   return (
-    <View className='gap-3'>
+    <View className='gap-1'>
       <View className='flex-row items-center gap-2'>
         <Headword
           testID='headword'
           role='heading'
           accessibilityLiveRegion='polite'
           className={`flex-1 ${size} leading-snug`}>
-          {lemma}
+          {headword}
         </Headword>
         <IconButton
           tinted
           icon='volume-2'
-          label={cardCopy.speak(lemma)}
+          label={cardCopy.speak(headword)}
           onPress={() => onSpeak(card)}
         />
       </View>
       <View className='flex-row flex-wrap gap-2'>
-        {[commonCopy.partsOfSpeech(pos), ...tags].map((text) => (
+        {isExpression(lemma) && <Badge text={kind} tone='blue' />}
+        {tags.map((text) => (
           <Badge key={text} text={text} />
         ))}
       </View>
+    </View>
+  )
+})
+
+export function WordCard(props: WordCardProps) {
+  const { card, tags, unit, meaningHidden, lookUp, onSpeak } = props
+  const [showsChapter, setShowsChapter] = useState(false)
+  const { senses, sentences } = (showsChapter && card.inChapter) || card
+  const example = <DictionaryExample card={card} lookUp={lookUp} />
+  return (
+    <View className='gap-3'>
+      <Heading card={card} tags={tags} onSpeak={onSpeak} />
       {meaningHidden ? (
-        <Label className='py-1.5 font-normal text-gray-500'>
-          {reviewCopy.prompt}
-        </Label>
+        <View className='gap-2'>
+          <Label className='py-0.5 font-normal text-gray-500'>
+            {reviewCopy.prompt}
+          </Label>
+          {sentences.length === 0 && example}
+        </View>
       ) : (
-        <Gloss gloss={gloss} />
+        <Senses senses={senses} example={example} />
       )}
-      <Examples card={card} />
+      {card.familiar && !meaningHidden && <PlainMeaning {...card.familiar} />}
+      {card.inChapter && unit !== undefined && (
+        <View className='-mx-4'>
+          <ChipGroup
+            label={cardCopy.sentences}
+            options={[
+              { value: false, text: cardCopy.earliest },
+              { value: true, text: cardCopy.inChapter(unit) },
+            ]}
+            value={showsChapter}
+            onChange={setShowsChapter}
+          />
+        </View>
+      )}
+      {sentences.map((sentence) => (
+        <BookExample
+          key={sentence.text}
+          sentence={sentence}
+          label={
+            meaningHidden ? undefined : labelOf(card.entry, sentence.meaning)
+          }
+          lookUp={lookUp}
+        />
+      ))}
+      {sentences.length === 0 && card.bookId !== undefined && (
+        <Caption className='border-t border-slate-200 pt-3'>
+          {cardCopy.notReached}
+        </Caption>
+      )}
     </View>
   )
 }

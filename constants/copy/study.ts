@@ -16,11 +16,33 @@ export const cardCopy = {
     '本の例文は、この単語が出てくるところまで読み進めると表示されます。',
   unfold: '全文を表示',
   fold: '短く表示',
+  phrase: '熟語',
+  unfamiliarSense: '意外な意味',
+  plainMeaning: (lemma: string) => `${lemma} のふつうの意味`,
+  meaningHere: (gloss: string) => `この文での意味：${gloss}`,
+  sentences: '例文',
+  earliest: '最初の例文',
+  inChapter: (unit: string) => `この${unit}の例文`,
 }
 
 /** One word for one action, in a list and on a card. */
 const KNOW = '知っている'
 const PICK = '選ぶ'
+
+export const lookUpCopy = {
+  open: 'この文の単語を調べる',
+  close: '単語の意味を閉じる',
+  previous: '前の単語',
+  next: '次の単語',
+  otherSenses: (glosses: string) => `ほかに：${glosses}`,
+  pick: `学習に${PICK}`,
+  picked: '選びました',
+  notes: {
+    name: '人名・地名などの名前です。',
+    unrecognised: '辞書にない語です。',
+    withheld: '答えに関わる語です。「意味を見る」のあとに表示します。',
+  },
+}
 
 export const previewCopy = {
   wholeBook: '本全体の単語',

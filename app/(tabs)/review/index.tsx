@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/ui/scroll-body'
 import { TapArea } from '@/components/ui/tappable'
 import { Caption } from '@/components/ui/text'
 import { Deck } from '@/components/word/deck'
+import { LookUpPanel } from '@/components/word/look-up-panel'
 import { WordCard } from '@/components/word/word-card'
 import { commonCopy } from '@/constants/copy/common'
 import { reviewCopy } from '@/constants/copy/review'
@@ -24,17 +25,19 @@ type CardProps = {
 
 const ReviewCard = memo(function ReviewCard(props: CardProps) {
   const { word, revealed, onReveal } = props
-  const shown = useRecallCard(word)
+  const shown = useRecallCard(word, !revealed)
   if (!shown) return <Busy />
-  const { card, onSpeak } = shown
   return (
-    <ScrollBody>
-      <TapArea className='grow' onPress={() => onReveal(word)}>
-        <Card>
-          <WordCard card={card} meaningHidden={!revealed} onSpeak={onSpeak} />
-        </Card>
-      </TapArea>
-    </ScrollBody>
+    <>
+      <ScrollBody>
+        <TapArea className='grow' onPress={() => onReveal(word)}>
+          <Card>
+            <WordCard {...shown} />
+          </Card>
+        </TapArea>
+      </ScrollBody>
+      {shown.panel && <LookUpPanel {...shown.panel} />}
+    </>
   )
 })
 

@@ -17,6 +17,7 @@ import { ScrollBody } from '@/components/ui/scroll-body'
 import { Section } from '@/components/ui/section'
 import { Caption } from '@/components/ui/text'
 import { Deck } from '@/components/word/deck'
+import { LookUpPanel } from '@/components/word/look-up-panel'
 import { WordCard } from '@/components/word/word-card'
 import { studyCopy, summaryCopy } from '@/constants/copy/study'
 import { ROUTES } from '@/constants/routes'
@@ -52,12 +53,15 @@ const StudyCard = memo(function StudyCard({ place, word, atLimit }: CardProps) {
   const shown = useStudyCard(place, word)
   if (!shown) return <Busy />
   return (
-    <ScrollBody>
-      {atLimit && <LimitBanner />}
-      <Card>
-        <WordCard {...shown} />
-      </Card>
-    </ScrollBody>
+    <>
+      <ScrollBody>
+        {atLimit && <LimitBanner />}
+        <Card>
+          <WordCard {...shown} />
+        </Card>
+      </ScrollBody>
+      {shown.panel && <LookUpPanel {...shown.panel} />}
+    </>
   )
 })
 

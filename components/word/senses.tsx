@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { tv } from 'tailwind-variants'
+
+import { Caption } from '@/components/ui/text'
+import { commonCopy } from '@/constants/copy/common'
+import { cardCopy } from '@/constants/copy/study'
+import type { CardSense, PlainWord } from '@/services/card/card-senses'
+
+const look = tv({
+  slots: { pos: 'min-w-11 text-sm', gloss: 'flex-1' },
+  variants: {
+    leads: {
+      true: {
+        pos: 'font-semibold text-blue-700',
+        gloss: 'text-xl font-semibold text-gray-900',
+      },
+      false: { pos: 'text-gray-500', gloss: 'text-base text-gray-600' },
+    },
+  },
+})
+
+type LineProps = Pick<CardSense, 'pos' | 'gloss' | 'leads'> & {
+  testID?: string
+}
+
+export function SenseLine({ pos, gloss, leads, testID }: LineProps) {
+  const classes = look({ leads })
+  return (
+    <View accessible className='flex-row items-baseline gap-2'>
+      <Text className={classes.pos()}>{commonCopy.partsOfSpeech(pos)}</Text>
+      <Text testID={testID} className={classes.gloss()}>
+        {gloss}
+      </Text>
+    </View>
+  )
+}
+
+export function PlainMeaning({ lemma, gloss }: PlainWord) {
+  return (
+    <Caption testID='plain-meaning' className='text-gray-600'>
+      {cardCopy.plainMeaning(lemma)}：
+      <Text className='font-medium text-gray-900'>{gloss}</Text>
+    </Caption>
+  )
+}
+
+type Props = {
+  senses: CardSense[]
+  /** Goes under the sense that it illustrates. */
+  example: ReactNode
+}
+
+export function Senses({ senses, example }: Props) {
+  return (
+    <View testID='senses' className='gap-2'>
+      {senses.map((sense, index) => (
+        <View key={sense.pos + sense.gloss} className='gap-2'>
+          <SenseLine {...sense} testID={index === 0 ? 'gloss' : 'sense'} />
+          {sense.hasExample && example}
+        </View>
+      ))}
+    </View>
+  )
+}

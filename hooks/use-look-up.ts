@@ -1,0 +1,75 @@
+import { useCallback, useMemo, useState } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+
+import type { LookUpPanelProps } from '@/components/word/look-up-panel'
+import type { LookUp, Spot } from '@/components/word/sentence-text'
+import { type FlashCard, pickFromCard } from '@/controllers/flash-cards'
+import { profileStore } from '@/controllers/stores/profile.store'
+import { vocabularyStore } from '@/controllers/stores/vocabulary.store'
+import { toReader } from '@/controllers/study'
+import { isLacked, lookUp } from '@/services/card/look-up'
+import { reported } from '@/utils/toast.helpers'
+
+import { useShelvedBook } from './use-open-book'
+
+const NO_NAMES: string[] = []
+
+const wordsOn = (card: FlashCard | undefined) =>
+  card
+    ? [
+        card.dictionaryExample,
+        ...card.sentences,
+        ...(card.inChapter?.sentences ?? []),
+      ].flatMap(({ words }) => words)
+    : []
+
+/** The other words of a card's sentences: which are marked, and the one that is being looked up. */
+export function useLookUp(card: FlashCard | undefined, meaningHidden = false) {
+  const levelRank = useStore(profileStore, (profile) => profile.levelRank)
+  const names = useShelvedBook(card?.bookId)?.names ?? NO_NAMES
+  const reader = toReader(levelRank, vocabularyStore.getState().words, names)
+  // Selected, so that an answer redraws only a card whose marks it changes.
+  const lacked = useStore(
+    vocabularyStore,
+    useShallow(() => wordsOn(card).filter((word) => isLacked(word, reader))),
+  )
+
+  const [opened, setOpened] = useState<{ card?: FlashCard; spot?: Spot }>({})
+  const spot = opened.card === card ? opened.spot : undefined
+  const onOpen = useCallback((spot?: Spot) => setOpened({ card, spot }), [card])
+  const marks: LookUp = useMemo(
+    () => ({ lacked, spot, onOpen }),
+    [lacked, spot, onOpen],
+  )
+
+  const tested = meaningHidden ? card?.entry.lemma : undefined
+  const found = spot && lookUp(spot.word, spot.sentence, reader, tested)
+  const entry = found?.kind === 'meaning' ? found.meaning.entry : undefined
+  const record = useStore(vocabularyStore, ({ words }) =>
+    words.get(entry?.lemma ?? ''),
+  )
+  if (!card || !spot || !found) return { lookUp: marks }
+
+  const { words } = spot.sentence
+  function stepBy(step: number) {
+    const word = spot && words[words.indexOf(spot.word) + step]
+    return word && (() => onOpen({ ...spot, word }))
+  }
+  const picked = record?.state === 'new'
+  const canPick = entry && entry.lemma !== card.entry.lemma
+  const panel: LookUpPanelProps = {
+    spot,
+    found,
+    state: record?.state,
+    // A word with progress of its own is reset in the word list, which asks first.
+    onPick:
+      canPick && (picked || !record)
+        ? () => reported(pickFromCard(card, entry, !picked))
+        : undefined,
+    onPrevious: stepBy(-1),
+    onNext: stepBy(1),
+    onClose: () => onOpen(undefined),
+  }
+  return { lookUp: marks, panel }
+}
