@@ -2,11 +2,13 @@ import { View } from 'react-native'
 
 import { CoverageRing } from '@/components/book/coverage-ring'
 import { Card } from '@/components/ui/card'
-import { Caption, Headword, Label } from '@/components/ui/text'
-import { SentenceText } from '@/components/word/sentence-text'
+import { Caption, Headword, Label, Prose } from '@/components/ui/text'
+import { Highlight } from '@/components/word/sentence-text'
 import { onboardingCopy } from '@/constants/copy/level'
 
 const { sampleSentence, sampleGloss, sampleIntervals } = onboardingCopy
+const { text, start, end } = sampleSentence
+const sampleWord = text.slice(start, end)
 
 /** One for each of onboardingCopy.panels. */
 export const INTRO_PICTURES = [
@@ -14,11 +16,13 @@ export const INTRO_PICTURES = [
     <CoverageRing percent={86} projectedPercent={92} target={95} />
   </Card>,
   <Card key='card' className='gap-2'>
-    <Headword className='text-2xl'>
-      {sampleSentence.text.slice(sampleSentence.start, sampleSentence.end)}
-    </Headword>
+    <Headword className='text-2xl'>{sampleWord}</Headword>
     <Label>{sampleGloss}</Label>
-    <SentenceText excerpt={sampleSentence} />
+    <Prose>
+      {text.slice(0, start)}
+      <Highlight>{sampleWord}</Highlight>
+      {text.slice(end)}
+    </Prose>
   </Card>,
   <Card key='intervals' className='flex-row items-end gap-2'>
     {sampleIntervals.map((interval, step) => (

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react'
+import { memo, type PropsWithChildren, type ReactNode, useState } from 'react'
 import { StyleSheet, Text } from 'react-native'
 
 import { Tappable, TapWord } from '@/components/ui/tappable'
@@ -28,6 +28,20 @@ const marks = StyleSheet.create({
   },
   lookedUp: { backgroundColor: COLORS.amber200, color: COLORS.gray900 },
 })
+
+/** The card's own word or expression. */
+export function Highlight({
+  small,
+  children,
+}: PropsWithChildren<{ small?: boolean }>) {
+  return (
+    <Text
+      testID={small ? 'example-highlight' : 'highlight'}
+      className={`font-book-bold text-blue-900 ${small ? '' : 'bg-blue-100'}`}>
+      {children}
+    </Text>
+  )
+}
 
 type Props = { sentence: CardSentence; lookUp: LookUp; small?: boolean }
 
@@ -83,15 +97,7 @@ export const SentenceText = memo(function SentenceText(props: Props) {
         className={small ? 'text-base text-gray-700' : undefined}>
         {shown.start > 0 && '… '}
         {tappableWords(props, shown.start, start)}
-        <Text
-          testID={small ? 'example-highlight' : 'highlight'}
-          className={
-            small
-              ? 'font-book-bold text-blue-900'
-              : 'bg-blue-100 font-book-bold text-blue-900'
-          }>
-          {tappableWords(props, start, end)}
-        </Text>
+        <Highlight small={small}>{tappableWords(props, start, end)}</Highlight>
         {tappableWords(props, end, shown.end)}
         {shown.end < text.length && ' …'}
       </Prose>
