@@ -17,8 +17,9 @@ export type CardSense = Sense & {
 export const isUnfamiliarSense = (lemma: string) =>
   isExpression(lemma) && !headwordOf(lemma).includes(' ')
 
+/** Without notes and objects, so that 涙を流す is （涙・血を）流す. */
 const termsOf = ({ gloss }: Sense) =>
-  gloss.replace(/（[^）]*）|〜/g, '').split('、')
+  gloss.replace(/（[^）]*）|[^、（]*を|〜/g, '').split('、')
 
 /** Whether two entries put a meaning in the same words. */
 function saysTheSame(one: Sense, other: Sense) {

@@ -6,6 +6,7 @@ import {
 import { readBookSentence, readExample } from '@/services/card/card-sentence'
 import { isLacked, lookUp } from '@/services/card/look-up'
 import { dictionary } from '@/services/dictionary/bundled'
+import { describeSenses } from '@/services/dictionary/senses'
 
 const reader = { dictionary, levelRank: 3000, words: new Map(), names: [] }
 const textOf = ({ text }, { start, end }) => text.slice(start, end)
@@ -25,8 +26,6 @@ const sensesOf = (lemma, ...marked) =>
 
 const wordOf = (sentence, text) =>
   sentence.words.find((word) => textOf(sentence, word) === text)
-
-const WANT = dictionary.expressions.lemmas.find((key) => /^want \(/.test(key))
 
 describe('senses', () => {
   it('lead in the order of the sentences that use them, and none is lost', () => {
@@ -60,7 +59,7 @@ describe('senses', () => {
 
   it('label no sentence that is unclear, or is read as another word', () => {
     const entry = dictionary.find('shed')
-    const { meaning } = sentenceOf('shed', 'She [shed] tears.')
+    const { meaning } = sentenceOf('shed', 'The cows were in the [shed].')
     expect(labelOf(entry, { ...meaning, sure: true })).toBe(meaning.sense.gloss)
     expect(labelOf(entry, { ...meaning, sure: false })).toBeUndefined()
     expect(sentenceOf('saw', 'She [saw] him.').meaning).toBeUndefined()
@@ -68,7 +67,8 @@ describe('senses', () => {
   })
 
   it('put an unfamiliar sense beside the familiar one', () => {
-    expect(familiarMeaning(dictionary.find(WANT), dictionary)).toEqual({
+    const want = { lemma: 'want (lack)', ...describeSenses('n 欠如、不足') }
+    expect(familiarMeaning(want, dictionary)).toEqual({
       lemma: 'want',
       gloss: dictionary.find('want').senses[0].gloss,
     })
