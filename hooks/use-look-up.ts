@@ -9,6 +9,7 @@ import { profileStore } from '@/controllers/stores/profile.store'
 import { vocabularyStore } from '@/controllers/stores/vocabulary.store'
 import { toReader } from '@/controllers/study'
 import { isLacked, lookUp } from '@/services/card/look-up'
+import { sortingOf } from '@/services/study/sorting'
 import { reported } from '@/utils/toast.helpers'
 
 import { useShelvedBook } from './use-open-book'
@@ -57,16 +58,17 @@ export function useLookUp(card: FlashCard | undefined, meaningHidden = false) {
     return word && (() => onOpen({ ...spot, word }))
   }
   const picked = record?.state === 'new'
-  const canPick = entry && entry.lemma !== card.entry.lemma
+  const canPick =
+    entry &&
+    entry.lemma !== card.entry.lemma &&
+    !sortingOf(entry.lemma, reader).progress
   const panel: LookUpPanelProps = {
     spot,
     found,
     state: record?.state,
-    // A word with progress of its own is reset in the word list, which asks first.
-    onPick:
-      canPick && (picked || !record)
-        ? () => reported(pickFromCard(card, entry, !picked))
-        : undefined,
+    onPick: canPick
+      ? () => reported(pickFromCard(card, entry, !picked))
+      : undefined,
     onPrevious: stepBy(-1),
     onNext: stepBy(1),
     onClose: () => onOpen(undefined),
