@@ -21,7 +21,7 @@ async function toRow(word: Word) {
   const senses = orderSenses(
     entry,
     sentences.map(({ text, start }) =>
-      meaningAt(openSentence(text, dictionary, names), start, word.lemma),
+      meaningAt(openSentence(text, dictionary, names), start, entry),
     ),
   )
   return {

@@ -46,7 +46,7 @@ async function toPage(
 ): Promise<CardPage> {
   const names = (await shelvedContent(bookId))?.names
   const sentences = shown.map((own) =>
-    readBookSentence(own, entry.lemma, dictionary, names),
+    readBookSentence(own, entry, dictionary, names),
   )
   const meanings = sentences.map(({ meaning }) => meaning)
   return { sentences, senses: orderSenses(entry, meanings) }

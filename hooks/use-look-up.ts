@@ -9,6 +9,7 @@ import { profileStore } from '@/controllers/stores/profile.store'
 import { vocabularyStore } from '@/controllers/stores/vocabulary.store'
 import { toReader } from '@/controllers/study'
 import { isLacked, lookUp } from '@/services/card/look-up'
+import { isExpression } from '@/services/dictionary/entry'
 import { sortingOf } from '@/services/study/sorting'
 import { reported } from '@/utils/toast.helpers'
 
@@ -39,14 +40,15 @@ export function useLookUp(card: FlashCard | undefined, meaningHidden = false) {
   const [opened, setOpened] = useState<{ card?: FlashCard; spot?: Spot }>({})
   const spot = opened.card === card ? opened.spot : undefined
   const onOpen = useCallback((spot?: Spot) => setOpened({ card, spot }), [card])
-  const marks: LookUp = useMemo(
-    () => ({ lacked, spot, onOpen }),
-    [lacked, spot, onOpen],
-  )
 
   const tested = meaningHidden ? card?.entry.lemma : undefined
   const found = spot && lookUp(spot.word, spot.sentence, reader, tested)
   const entry = found?.kind === 'meaning' ? found.meaning.entry : undefined
+  const showsExpression = entry !== undefined && isExpression(entry.lemma)
+  const marks: LookUp = useMemo(
+    () => ({ lacked, spot, showsExpression, onOpen }),
+    [lacked, spot, showsExpression, onOpen],
+  )
   const record = useStore(vocabularyStore, ({ words }) =>
     words.get(entry?.lemma ?? ''),
   )

@@ -16,6 +16,8 @@ export type LookUp = {
   /** The words that this reader lacks. */
   lacked: SentenceWord[]
   spot?: Spot
+  /** Whether the meaning shown is that of the word's expression. */
+  showsExpression: boolean
   onOpen: (spot: Spot) => void
 }
 
@@ -51,9 +53,10 @@ function tappableWords(
   start: number,
   end: number,
 ) {
-  const { lacked, spot, onOpen } = lookUp
+  const { lacked, spot, showsExpression, onOpen } = lookUp
   const chosen = spot?.sentence === sentence ? spot.word : undefined
-  const phrase = chosen?.expression && sentence.reading.explain(chosen.start)
+  const phrase =
+    chosen && showsExpression && sentence.reading.explain(chosen.start)
   const pieces: ReactNode[] = []
   let done = start
   for (const word of sentence.words) {

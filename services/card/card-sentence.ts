@@ -26,42 +26,60 @@ export type CardSentence = Excerpt & {
 export const isMeaning = (explained: Explanation): explained is Meaning =>
   'entry' in explained
 
+/** Whether an expression's headword has this word: fancy in "took a downright fancy to", but not downright. */
+export const namesWord = (
+  expression: string,
+  { lemma, forms }: DictionaryEntry,
+) =>
+  headwordOf(expression)
+    .toLowerCase()
+    .split(/[ ']/)
+    .some((own) => own === lemma || forms.includes(own))
+
 /** Undefined when the sentence, judged alone, has something else at that place than the book counted. */
 export function meaningAt(
   reading: OpenSentence,
   offset: number,
-  lemma: string,
+  entry: DictionaryEntry,
 ) {
-  const isOwn = (explained: Explanation) =>
-    isMeaning(explained) && explained.entry.lemma === lemma
-  const explained = reading.explain(offset)
-  return isMeaning(explained) &&
-    (isOwn(explained) || isOwn(reading.explainAlone(offset)))
-    ? explained
-    : undefined
+  const own = (explained: Explanation) =>
+    isMeaning(explained) && explained.entry.lemma === entry.lemma
+      ? explained
+      : undefined
+  const whole = reading.explain(offset)
+  if (whole.kind !== 'expression' || isExpression(entry.lemma))
+    return own(whole)
+  const alone = own(reading.explainAlone(offset))
+  return alone && namesWord(whole.entry.lemma, entry) ? whole : alone
 }
 
-/** An object that stands inside the card's expression is one of the other words. */
-function otherWords(reading: OpenSentence, own: Excerpt, lemma: string) {
-  const words = reading.words()
-  const isMember = ({ expression }: SentenceWord) => expression === lemma
-  const isMatched = words.some((word) => isWithin(word, own) && isMember(word))
-  return words.filter(
-    (word) => !isWithin(word, own) || (isMatched && !isMember(word)),
-  )
+/** An object or a modifier that stands inside the card's expression is one of the other words. */
+function otherWords(
+  reading: OpenSentence,
+  own: Excerpt,
+  { lemma }: DictionaryEntry,
+  dictionary: Dictionary,
+) {
+  return reading.words().flatMap((word) => {
+    if (!isWithin(word, own)) return word
+    const entry = isExpression(lemma) && dictionary.find(word.lemma ?? '')
+    return entry && !namesWord(lemma, entry)
+      ? { ...word, expression: undefined }
+      : []
+  })
 }
 
 export function readBookSentence<Shown extends Excerpt>(
   sentence: Shown,
-  lemma: string,
+  entry: DictionaryEntry,
   dictionary: Dictionary,
   names: BookNames | undefined,
 ): Shown & CardSentence {
   const reading = openSentence(sentence.text, dictionary, names)
   return {
     ...sentence,
-    meaning: meaningAt(reading, sentence.start, lemma),
-    words: otherWords(reading, sentence, lemma),
+    meaning: meaningAt(reading, sentence.start, entry),
+    words: otherWords(reading, sentence, entry, dictionary),
     reading,
   }
 }
@@ -94,7 +112,7 @@ export function readExample(
   const excerpt = { text: entry.example, start, end }
   return {
     ...excerpt,
-    words: otherWords(reading, excerpt, entry.lemma),
+    words: otherWords(reading, excerpt, entry, dictionary),
     reading,
   }
 }

@@ -3,7 +3,7 @@ import type { Meaning, SentenceWord } from '@/services/meaning/explain'
 import { isKeyWord, type Reader, standingOf } from '@/services/study/coverage'
 
 import { familiarMeaning, meaningApart, type PlainWord } from './card-senses'
-import { type CardSentence, isMeaning } from './card-sentence'
+import { type CardSentence, isMeaning, namesWord } from './card-sentence'
 
 export type LookedUp =
   /** `plain` is what an expression's word means by itself, where that helps. */
@@ -55,16 +55,17 @@ export function lookUp(
 ): LookedUp {
   if (tested !== undefined && givesAway(word, sentence, tested))
     return { kind: 'withheld' }
-  const meaning = sentence.reading.explain(word.start)
-  if (!isMeaning(meaning)) return { kind: meaning.kind }
-  if (standingOf(meaning.entry.lemma, reader) === 'name')
-    return { kind: 'name' }
-  const alone =
-    meaning.kind === 'expression' && lacks(word.lemma, reader)
-      ? reader.dictionary.find(word.lemma ?? '')
-      : undefined
-  const plain =
-    familiarMeaning(meaning.entry, reader.dictionary) ??
-    (alone && meaningApart(alone, meaning.entry))
-  return { kind: 'meaning', meaning, plain }
+  const whole = sentence.reading.explain(word.start)
+  const alone = sentence.reading.explainAlone(word.start)
+  if (!isMeaning(whole)) return { kind: whole.kind }
+  if (standingOf(whole.entry.lemma, reader) === 'name') return { kind: 'name' }
+
+  const isHard =
+    whole.kind === 'expression' && isMeaning(alone) && lacks(word.lemma, reader)
+  if (isHard && !namesWord(whole.entry.lemma, alone.entry))
+    return { kind: 'meaning', meaning: alone }
+  const plain = isHard
+    ? meaningApart(alone.entry, whole.entry)
+    : familiarMeaning(whole.entry, reader.dictionary)
+  return { kind: 'meaning', meaning: whole, plain }
 }

@@ -15,7 +15,12 @@ const textOf = ({ text }, { start, end }) => text.slice(start, end)
 function sentenceOf(lemma, marked) {
   const text = marked.replace(/[[\]]/g, '')
   const place = { start: marked.indexOf('['), end: marked.indexOf(']') - 1 }
-  return readBookSentence({ text, ...place }, lemma, dictionary, undefined)
+  return readBookSentence(
+    { text, ...place },
+    dictionary.find(lemma),
+    dictionary,
+    undefined,
+  )
 }
 
 const sensesOf = (lemma, ...marked) =>
@@ -119,6 +124,22 @@ describe('looking up', () => {
       'the',
       'coins',
     ])
+  })
+
+  it('explains by itself a hard word that only stands inside a phrase', () => {
+    const text = 'He took a downright fancy to the lantern.'
+    const marking = (own) => text.replace(own, `[${own}]`)
+    expect(sentenceOf('downright', marking('downright')).meaning.kind).toBe(
+      'word',
+    )
+    for (const sentence of [
+      sentenceOf('lantern', marking('lantern')),
+      sentenceOf('take a fancy to', marking('took a downright fancy to')),
+    ])
+      expect(
+        lookUp(wordOf(sentence, 'downright'), sentence, reader).meaning.entry
+          .lemma,
+      ).toBe('downright')
   })
 
   it.each([
