@@ -8,7 +8,7 @@ import {
 } from './support/books'
 
 const ROWS = CHAPTERS.map(
-  ({ title }) => new RegExp(`^${title}.*知らない単語 \\d+語\\d\\d\\.\\d%`),
+  ({ title }) => new RegExp(`^${title}.*知らない単語 \\d+語.*\\d\\d\\.\\d%`),
 )
 
 test('acceptance 2: a text file gives three chapters, each with its coverage', async ({
@@ -101,7 +101,7 @@ test('a title that is erased letter by letter stays as it was', async ({
   const field = page.getByLabel('タイトル')
   const title = await field.inputValue()
   await field.press('End')
-  for (const _ of title) await field.press('Backspace')
+  for (let left = title.length; left > 0; left--) await field.press('Backspace')
   await expect(app.text('タイトルを入力してください')).toBeVisible()
   await app.tap('戻る')
   await expect.poll(() => app.stored('books')).toMatchObject([{ title }])

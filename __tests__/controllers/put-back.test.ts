@@ -78,7 +78,7 @@ it.each([
 })
 
 it.each([
-  [{ title: 'THE MILL', author: 'Ann Pell' }, true],
+  [{ title: 'THE MILL', author: 'Pell, A. (Annie)' }, true],
   [{ title: 'The Mill' }, true],
   [{ title: 'The Mill', author: 'Tom Roe' }, false],
   [{ title: 'The Ford', author: 'Ann Pell' }, false],

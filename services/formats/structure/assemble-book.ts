@@ -30,7 +30,7 @@ import {
   type Verdict,
 } from '@/services/formats/structure/verdicts'
 import { englishOf, hasJapanese } from '@/services/formats/text/japanese'
-import { countWords } from '@/services/formats/text/shape'
+import { countWords, isProse } from '@/services/formats/text/shape'
 import { type Checkpoint, stage } from '@/services/pacing'
 
 export type BookLayout = Pick<BookText, 'title' | 'division'> & {
@@ -67,9 +67,8 @@ export async function layOut(
   const verdicts = judgeSections(sections, draft)
   await checkpoint(0.9)
   const headed = sections.filter(
-    ({ source, size }, i) =>
+    ({ source }, i) =>
       verdicts[i].isStory &&
-      size > 0 &&
       (source === 'listed' || (source === 'series' && trustsText)),
   )
   return {
@@ -82,24 +81,17 @@ export async function layOut(
 }
 
 /** The pieces that have anything to read, in the order of the book. */
-export function listPieces({
-  sections,
-  leftOutIn,
-}: BookLayout): LeftOutPiece[] {
-  const titles = new Map(
-    sections.map(({ blocks, title }) => [blocks[0], title]),
-  )
+export function listPieces({ leftOutIn }: BookLayout): LeftOutPiece[] {
   return groupBy([...leftOutIn], ([, title]) => title).flatMap((entries) => {
-    const blocks = entries.map(([block]) => block)
-    const body = blocks.filter(
-      (block) =>
-        block.text !== entries[0][1] && block.text !== titles.get(block),
-    )
-    const english = paragraphsOf(entries[0][1], body)
+    const [[, title]] = entries
+    const body = entries
+      .map(([block]) => block)
+      .filter(({ text }) => !text.startsWith(title) || isProse(text))
+    const english = paragraphsOf(title, body)
     const japanese = body.filter(({ aside }) => aside === 'japanese')
     if (english.length + japanese.length === 0) return []
     return {
-      title: entries[0][1],
+      title,
       words: sum(english.map(({ text }) => countWords(text))),
       japaneseCharacters: sum(japanese.map(({ text }) => text.length)),
       opening: (english[0] ?? japanese[0]).text.slice(0, OPENING_LENGTH),

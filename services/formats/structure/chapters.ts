@@ -114,7 +114,6 @@ function labelled(chapters: Passage[], bookTitle: string): Chapter[] {
     .filter((key) => key !== '')
   const repeats = new Set(keys).size < keys.length
   const isTelling = (group: Section) =>
-    !isMatterName(group.name) &&
     comparable(group.title) !== comparable(bookTitle) &&
     ![chapters[0], chapters[chapters.length - 1]].every(({ section }) =>
       ancestorsOf(section).includes(group),

@@ -94,6 +94,10 @@ export function gatherFacts(
       blocks.some(({ text, aside }) => !aside && isNotice(text))
     )
       return false
+    const before = sections[i - 1]
+    const continuesStory =
+      own === '' && before?.size > LONG_PROSE && mayBeStory(before)
+    if (continuesStory) return blocks.some(({ text }) => isProse(text))
     const mayBeTitlePage =
       (isNumberedBook && i < firstCounted) ||
       ['', title, author].map(comparable).includes(comparable(own))
@@ -223,7 +227,7 @@ function repeatsAtTheBack(sections: Section[], total: number) {
       latest = section
       isAfterMatter = false
     }
-    if (title && !name) titles.add(title)
+    if (title) titles.add(title)
     isAfterMatter ||=
       (isEssay(section) || name === 'page') &&
       passed > total * (1 - MATTER_SHARE)

@@ -1,10 +1,8 @@
 import type { OutlineEntry } from '@/services/formats/draft'
+import { MAX_HEADINGS } from '@/services/formats/limits'
 import { inReadingOrder } from '@/services/formats/reading-order'
+import { Refusal } from '@/services/formats/refusal'
 import type { Survey } from '@/services/formats/structure/lines'
-import {
-  isMatterName,
-  nameOf,
-} from '@/services/formats/structure/named-heading'
 import {
   isChapterHeading,
   isGroupHeading,
@@ -39,19 +37,30 @@ export function findHeadings(outline: OutlineEntry[], book: Survey): Heading[] {
     source: 'listed',
   }))
   const opening = { title: '', at: 0, depth: (listed[0]?.depth ?? 0) - 1 }
+  const [chaptersUpTo, namedUpTo] = [chapters, named].map(takeInTurn)
   for (const [i, host] of [opening, ...listed].entries()) {
     const end = listed[i]?.at ?? book.blocks.length
-    const isInside = ({ at }: OutlineEntry) => at >= host.at && at < end
-    const inside = chapters
-      .filter(isInside)
-      .filter((entry) => !isSameHeading(entry, host))
+    const inside = chaptersUpTo(end).filter(
+      (entry) => !isSameHeading(entry, host),
+    )
     for (const entry of unlistedChapters(host, end, inside, book))
       headings.push({ ...entry, source: 'series' })
-    for (const entry of named.filter(isInside))
+    for (const entry of namedUpTo(end))
       if (host === opening || book.size(host.at, entry.at) > OWN_HEADING_REACH)
         headings.push({ ...entry, depth: Infinity, source: 'named' })
   }
+  if (headings.length > MAX_HEADINGS) throw new Refusal('file-too-large')
   return inReadingOrder(headings)
+}
+
+/** Each call gives the entries before `end` that no earlier call gave. */
+function takeInTurn(entries: OutlineEntry[]) {
+  let next = 0
+  return (end: number) => {
+    const from = next
+    while (entries[next]?.at < end) next++
+    return entries.slice(from, next)
+  }
 }
 
 /** "Chapter I" and "The Cyclone", listed with nothing between, are one heading. */
@@ -82,7 +91,7 @@ function isSameHeading(found: OutlineEntry, listed: OutlineEntry) {
   return a && b
     ? a.number === b.number && isGroupHeading(a) === isGroupHeading(b)
     : found.title === ''
-      ? found.at === listed.at && listed.title !== ''
+      ? found.at === listed.at
       : comparable(listed.title).includes(comparable(found.title))
 }
 
@@ -105,7 +114,6 @@ function unlistedChapters(
     isGroupHeading(numbered) ||
     size(host.at, end) > size() * START_LINK_SHARE ||
     (inside.length > 1 &&
-      !isMatterName(nameOf(host.title)) &&
       (called.length > 1 || prose(host.at, inside[0].at) === 0))
   return isPart
     ? inside.map((entry) => ({ ...entry, depth: host.depth + 1 + entry.depth }))

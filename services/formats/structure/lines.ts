@@ -1,3 +1,4 @@
+import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
 import { inSteps } from '@/services/formats/in-steps'
 import { MAX_HEADINGS } from '@/services/formats/limits'
@@ -20,7 +21,6 @@ import {
 import {
   comparable,
   couldBeTitle,
-  isDate,
   isProse,
   isRunningProse,
   looksLikeTitle,
@@ -56,7 +56,7 @@ const MAX_CONTENTS_BLOCKS = 400
 const MAX_HEADING_LINES = 3
 const MIN_TITLE_LENGTH = 4
 
-export const CONTENTS = /^\W*(?:(?:table of )?contents|目次)/i
+export const CONTENTS = /^\W*(?:(?:table of )?contents|目次)\W*$/i
 
 export const isNumbered = (line: Line): line is NumberedLine =>
   line.numbered !== undefined
@@ -106,25 +106,23 @@ function lineOf(block: Block, at: number): Line | undefined {
   const numbered = parseNumberedHeading(text)
   if (
     numbered &&
-    (headingLevel ||
-      isChapterHeading(numbered) ||
+    (isChapterHeading(numbered) ||
       numbered.rest.length <= MAX_NUMBERED_SENTENCE ||
-      !isProse(numbered.rest))
+      looksLikeTitle(numbered.rest))
   )
     return { ...block, at, numbered }
   const isTitle =
     headingLevel ||
     opensWithQuote(text) ||
     looksLikeTitle(text) ||
-    (couldBeTitle(text) && !isProse(text) && !startsLowerCase(text)) ||
-    isDate(text)
+    (couldBeTitle(text) && !isProse(text) && !startsLowerCase(text))
   const name = isTitle || opensFile ? nameOf(text) : undefined
-  return name || (isTitle && !aside) ? { ...block, at, name } : undefined
+  return name || isTitle ? { ...block, at, name } : undefined
 }
 
 /** Pairs the unnumbered entries under "Contents" with the headings that they name. */
 function matchContents(lines: Line[], blocks: Block[]) {
-  const heading = lines.find(({ text, name }) => name && CONTENTS.test(text))
+  const heading = lines.find(({ text }) => CONTENTS.test(text))
   if (!heading) return
   const list = blocks.slice(heading.at + 1, heading.at + MAX_CONTENTS_BLOCKS)
   const end = list.findIndex(({ text }) => isRunningProse(text))
@@ -132,24 +130,29 @@ function matchContents(lines: Line[], blocks: Block[]) {
     .slice(0, Math.max(0, end))
     .map(({ text }) => comparable(text))
   const whole = keys.join('')
-  const first = new Map<string, Line>()
-  for (const line of lines) {
-    const key = comparable(line.text)
-    const place = line.at - heading.at - 1
-    if (place < 0 || line.numbered || key.length < MIN_TITLE_LENGTH) continue
-    const above = place < keys.length ? keys.slice(0, place).join('') : whole
-    const entry = first.get(key)
-    if (entry && entry.at <= heading.at + keys.length)
-      entry.inContents ??= 'entry'
+  const later = lines.filter(({ at, numbered }) => at > heading.at && !numbered)
+  // The list's last lines may be the first heading, and one line may hold several entries.
+  const isInList = ({ at }: Line) =>
+    at <= heading.at + keys.length - MAX_HEADING_LINES
+  for (const [first, second] of groupBy(later, ({ text }) =>
+    comparable(text),
+  )) {
+    const key = comparable(first.text)
+    const above =
+      first.at > heading.at + keys.length
+        ? whole
+        : keys.slice(0, first.at - heading.at - 1).join('')
     if (
-      above.includes(key) &&
-      (entry ||
-        (place >= keys.length - MAX_HEADING_LINES &&
-          !opensWithQuote(line.text))) &&
-      entry?.inContents !== 'announced'
+      key.length >= MIN_TITLE_LENGTH &&
+      !isInList(first) &&
+      !opensWithQuote(first.text) &&
+      above.includes(key)
     )
-      line.inContents = 'announced'
-    if (!entry || line.inContents) first.set(key, line)
+      first.inContents = 'announced'
+    else if (second && first.at <= heading.at + keys.length) {
+      first.inContents = 'entry'
+      second.inContents = 'announced'
+    }
   }
 }
 

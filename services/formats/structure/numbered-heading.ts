@@ -89,9 +89,7 @@ const isLead = (lead: string) =>
 function withWord(word: string, numeral: string, gap: string, rest: string) {
   // "Chapter 3 of the manual…" and "Part two, she said" are prose.
   const isSentence =
-    rest !== '' &&
-    gap.trim() === '' &&
-    (startsLowerCase(rest) || (/^[,;!?]/.test(rest) && !looksLikeTitle(rest)))
+    gap.trim() === '' && (startsLowerCase(rest) || /^[,;!?]/.test(rest))
   if (isSentence || startsLowerCase(word) || OTHER_COUNTS.test(word))
     return undefined
   const read = heading(word.toLowerCase(), numeral, rest)

@@ -25,10 +25,7 @@ export function paragraphsOf(title: string, blocks: Block[]): Block[] {
   const kept: Block[] = []
   let lastLine = ''
   for (const block of blocks.slice(headingLength(title, blocks))) {
-    const text =
-      block.aside && hasJapanese(block.text)
-        ? englishOf(block.text)
-        : block.text
+    const text = hasJapanese(block.text) ? englishOf(block.text) : block.text
     if (text === '' || isSubHeading(block)) continue
     const previous = kept[kept.length - 1]
     if (
@@ -70,13 +67,12 @@ function headingLength(title: string, blocks: Block[]): number {
 }
 
 function isSubHeading({ text, headingLevel }: Block): boolean {
-  if (headingLevel)
-    return !isProse(text) || parseNumberedHeading(text) !== undefined
+  if (headingLevel) return !isProse(text)
   if (text.length > MAX_SUB_HEADING || opensWithQuote(text)) return false
   if (isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text)) return true
   const numbered = parseNumberedHeading(text)
   if (!numbered || !isPlainlyNumbered(numbered)) return false
-  return numbered.word === '' && numbered.notation === 'words'
+  return numbered.notation === 'words'
     ? !endsSentence(text)
     : numbered.rest === '' || isUpperCase(text)
 }

@@ -13,7 +13,6 @@ import {
   isListItem,
   isProse,
   isRunningProse,
-  looksLikeTitle,
   opensWithQuote,
 } from '@/services/formats/text/shape'
 
@@ -79,8 +78,7 @@ function fileBoxes({ blocks }: Section, leftOutIn: LeftOutIn) {
       i++
     ) {
       const { text, aside, headingLevel } = blocks[i]
-      if (aside || isListItem(text) || parseNumberedHeading(text)?.word)
-        end = i + 1
+      if (aside || isListItem(text)) end = i + 1
       else if (headingLevel || opensWithQuote(text) || isRunningProse(text))
         break
     }
@@ -91,7 +89,7 @@ function fileBoxes({ blocks }: Section, leftOutIn: LeftOutIn) {
 
 function isLabel({ text }: Block) {
   if (text.length > MAX_LABEL_LENGTH || opensWithQuote(text)) return false
-  if (!looksLikeTitle(text) && isProse(text)) return false
+  if (isProse(text)) return false
   const name = nameOf(parseNumberedHeading(text)?.rest ?? text)
   return isMatterName(name) && name !== 'phrase' && name !== 'end'
 }

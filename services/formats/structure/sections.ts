@@ -1,6 +1,5 @@
 import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
-import { MAX_OUTLINE_DEPTH } from '@/services/formats/limits'
 import type { Heading } from '@/services/formats/structure/headings'
 import type { Survey } from '@/services/formats/structure/lines'
 import {
@@ -111,16 +110,13 @@ function read(starts: Start[]): Start[] {
 }
 
 function nest(sections: Section[], chapterSize: number) {
-  const restarts =
-    sections.filter(({ numbered }) => opensCount(numbered)).length > 1
-  /** Titles with next to no text, just above a count that starts again. */
+  /** Titles with next to no text, just above a first chapter. */
   const overCounts = new Set(
     sections.filter(
       ({ title, name, numbered, size }, i) =>
-        restarts &&
         title !== '' &&
         !name &&
-        (!isPlainlyNumbered(numbered) || isGroupHeading(numbered)) &&
+        !isPlainlyNumbered(numbered) &&
         size < chapterSize / 3 &&
         opensCount(sections[i + 1]?.numbered),
     ),
@@ -132,25 +128,17 @@ function nest(sections: Section[], chapterSize: number) {
     if (outside?.word && outside.word === inside?.word) return false
     if (isChapterHeading(outside) && isGroupHeading(inside)) return false
     if (outer.depth < inner.depth) return true
-    if (inner.name || outer.depth > inner.depth) return false
+    if (outer.depth > inner.depth) return false
     if (isGroupHeading(inside))
       return isGroupHeading(outside) && rankOf(outside) < rankOf(inside)
     if (overCounts.has(inner))
-      return (
-        (isGroupHeading(outside) || overCounts.has(outer)) &&
-        outer.children.length === 0
-      )
+      return isGroupHeading(outside) && outer.children.length === 0
     return isGroupHeading(outside) || (overCounts.has(outer) && Boolean(inside))
   }
 
   const open: Section[] = []
   for (const section of sections) {
-    while (
-      open.length > 0 &&
-      (open.length >= MAX_OUTLINE_DEPTH ||
-        !holds(open[open.length - 1], section))
-    )
-      open.pop()
+    while (open.length > 0 && !holds(open[open.length - 1], section)) open.pop()
     section.parent = open[open.length - 1]
     section.parent?.children.push(section)
     open.push(section)
@@ -195,12 +183,14 @@ function proseAfterPage(
   end: number,
   { prose }: Survey,
 ) {
-  if (name !== 'page') return []
-  const lastEntry = blocks
-    .map(({ text }) => isChapterHeading(parseNumberedHeading(text)))
-    .lastIndexOf(true)
+  // A numbered list has been fenced in already, with its summaries.
+  if (
+    name !== 'page' ||
+    parseNumberedHeading(blocks[blocks.length - 1]?.text ?? '')
+  )
+    return []
   const start = blocks.findIndex(
-    ({ text }, i) => i > lastEntry && isRunningProse(text) && !isNotice(text),
+    ({ text }) => isRunningProse(text) && !isNotice(text),
   )
   const least = source === 'listed' ? MAX_PAGE : LONG_PROSE
   return start > 0 && prose(at + start, end) > least ? [at + start] : []

@@ -135,13 +135,12 @@ function titlesThatRule(
   const titles = findTitles(
     free.filter(({ text, numbered }) => !(numbered && isProse(text))),
     book,
-  ).filter(({ at }) => !others.some((part) => part.at === at))
+  )
   const opened = others.filter(({ at }) => {
     const next = titles.find((title) => title.at > at)
     return next && prose(at, next.at) < LONG_PROSE
   })
   return opened.length >= others.length * 0.75 &&
-    titles.length > others.length &&
     largestShare(titles, size) <
       0.9 * largestShare(inReadingOrder([...chapters, ...others]), size)
     ? titles
@@ -271,9 +270,13 @@ function contentsBounds(
   chapters: Line[],
   { blocks, prose }: Survey,
 ): OutlineEntry[] {
-  const entries = inReadingOrder(
+  const before = inReadingOrder(
     lists.flat().filter(({ at }) => at < chapters[0]?.at),
-  ).filter(({ at }, i, all) => prose(all[i - 1]?.at ?? at, at) < LONG_PROSE)
+  )
+  const last = before.findIndex(
+    ({ at }, i) => prose(at, before[i + 1]?.at) > LONG_PROSE,
+  )
+  const entries = last < 0 ? before : before.slice(0, last + 1)
   const titles = new Set(chapters.map(({ text }) => comparable(text)))
   if (
     !entries.some(

@@ -152,7 +152,7 @@ it.each([
         )
         // A numbered question is a heading where the count of the chapters has it.
         const headings = book.layout.sections
-          .filter(({ numbered }) => numbered)
+          .filter(({ source }) => source === 'series')
           .map(({ title }) => title)
         const wanted = parts.filter(
           ({ kind, text }) =>

@@ -87,6 +87,85 @@ describe('"Chapter N"', () => {
 describe('a count', () => {
   it.each([
     [
+      'may have long titles',
+      txt(`I. ${'Rain and Wind '.repeat(7)}Too|a|II. Sun|b`),
+      `I. ${'Rain and Wind '.repeat(7)}Too=a|II. Sun=b`,
+    ],
+    [
+      'takes a title in kanji order',
+      txt('第一部|第一章|a|第二部|第一章|b'),
+      '第一部 / 第一章=a|第二部 / 第一章=b',
+    ],
+    [
+      'takes "I" for a number only before "II"',
+      txt('Chapter 1|I WAS BORN|a|Chapter 2|II THE FORD|b'),
+      'Chapter 1 I WAS BORN=a|Chapter 2=b',
+    ],
+    [
+      'keeps a title that begins with "I"',
+      txt('1|I Go to Sea|a|2|Rain|b'),
+      '1 I Go to Sea=a|2 Rain=b',
+    ],
+    [
+      'keeps a capital "I" after the word',
+      txt('CHAPTER I IN THE RAIN|a|CHAPTER TWO THE SUN|b'),
+      'CHAPTER I IN THE RAIN=a|CHAPTER TWO THE SUN=b',
+    ],
+    [
+      'is not a word in lower case',
+      txt('a/4|part 1|b/4|part 2|c/4|iv|d/4|vi|e/4'),
+      'part=abcde',
+    ],
+    [
+      'is not lines that open with a number',
+      txt('1 egg|a/2|2 eggs|b/2'),
+      'part=ab',
+    ],
+    ['is not compounds', txt('One-Eyed Jack|a/2|Two-Gun Tom|b/2'), 'part=ab'],
+    [
+      'is not numbered sentences',
+      txt(
+        '1 He came, and sat.|a/2|2 She left, too.|b/2|II Do not go.|c/4|III Do not stay.|d/4',
+      ),
+      'part=abcd',
+    ],
+    [
+      'is not outdone by sub-titles that divide it more finely',
+      txt(
+        times(
+          5,
+          (n) =>
+            `${n}|a/2|^Noon ${'ABDEF'[n - 1]}|a/2|^Dusk ${'ABDEF'[n - 1]}|a/2`,
+        ).join('|'),
+      ),
+      times(5, (n) => `${n}=a`).join('|'),
+    ],
+    [
+      'takes a stray only where its number is free',
+      txt('I. Rain|a|II|b|II. Sun|c'),
+      'I. Rain=ab|II. Sun=c',
+    ],
+    [
+      'takes no stray from a list',
+      txt('Chapter 1|a|2. Eggs|3. Milk|4. Tea|b|Chapter 3|c'),
+      'Chapter 1=ab|Chapter 3=c',
+    ],
+    [
+      'takes no question for a stray',
+      txt('Chapter 1|a|2. Who saw the miller?|b'),
+      'Chapter 1=ab',
+    ],
+    [
+      'is not one listed number',
+      listed('Rain:a|Sun:b|About the Author:x/12|1984:y/12'),
+      'Rain=a|Sun=b',
+    ],
+    [
+      'is not one listed word and number',
+      listed('Room 101:For Tom, who waited.|Rain:a|Sun:b'),
+      'Rain=a|Sun=b',
+    ],
+    [
       'is not hidden by questions',
       txt(`1. Rain|a|${QUESTIONS}|2. Sun|b|${QUESTIONS}|3. Fog|c|${QUESTIONS}`),
       '1. Rain=a|2. Sun=b|3. Fog=c',
@@ -182,6 +261,41 @@ describe('a count', () => {
 describe('groups', () => {
   it.each([
     [
+      'among others that have no chapters',
+      listed('Act 1:a|>Noon:b|Act 2:c|Act 3:d'),
+      'Act 1=a|Noon=b|Act 2=c|Act 3=d',
+    ],
+    [
+      'with a title over the first count',
+      listed('Part 1: Wet|The River|1:a|2:b|Part 2|1:c|2:d'),
+      'Part 1: Wet / The River / 1=a|Part 1: Wet / The River / 2=b|Part 2 / 1=c|Part 2 / 2=d',
+    ],
+    [
+      'that end at the next story',
+      listed('The River|I:a|II:b|Rain:c|The Sea|I:d'),
+      'The River / I=a|The River / II=b|Rain=c|The Sea / I=d',
+    ],
+    [
+      'that end at a shallower entry',
+      listed('Rain|>Part 1:a|>Part 2:b|Sun:c|Fog:d|Sun:e'),
+      'Rain=ab|Sun=c|Fog=d|Sun=e',
+    ],
+    [
+      'are not any short title',
+      listed('A Song:z/4|Rain:a|1:b|2:c|A Song:y/4|Rain:d'),
+      'A Song=z|Rain=a|1=b|2=c|A Song=y|Rain=d',
+    ],
+    [
+      'are not a title inside a chapter',
+      txt('I|a|The Sign|b|II|c|The Sign|d|I|e|II|f'),
+      'I=ab|II=cd|I=e|II=f',
+    ],
+    [
+      'that have no chapters',
+      listed('Part 1:a|Part 2|Part 3:b|Part 4:The End Of All'),
+      'Part 1=a|Part 3=b',
+    ],
+    [
       'of any word',
       txt('Phase the First|I|a|II|b|Phase the Second|I|c|II|d'),
       'Phase the First / I=a|Phase the First / II=b|Phase the Second / I=c|Phase the Second / II=d',
@@ -276,6 +390,11 @@ describe('groups', () => {
 describe('sub-sections', () => {
   it.each([
     [
+      'of a numbered chapter, each in its file',
+      listed('Chapter 1:z/12|>Noon:a|>Dusk:b|Chapter 2:z/12|>Dawn:c'),
+      'Chapter 1=zab|Chapter 2=zc',
+    ],
+    [
       'of one story among plain ones',
       listed('Rain|>I:a|>II:b|Sun:c|Fog:d'),
       'Rain=ab|Sun=c|Fog=d',
@@ -321,6 +440,66 @@ describe('sub-sections', () => {
 describe('titles alone', () => {
   const RAIN = 'Rain=a|Sun=b|Fog=c'
   it.each([
+    [
+      'in capitals with a stop',
+      txt('RAIN.|a|SUN.|b|FOG.|c'),
+      'RAIN.=a|SUN.=b|FOG.=c',
+    ],
+    [
+      'marked, in quotation marks',
+      epub('# “Come in,” he said|a|# “Go,” she said|b'),
+      '“Come in,” he said=a|“Go,” she said=b',
+    ],
+    [
+      'set apart, though signs are more',
+      txt(`^RAIN|a|Exit|a|Stop|a|^SUN|b|Halt|b|Slow|b|^FOG|c|Wait|c|Look|c`),
+      'RAIN=a|SUN=b|FOG=c',
+    ],
+    [
+      'of the commoner look',
+      txt('^Rain|a|^EXIT|x|^Sun|b|^STOP|y|^Fog|c|^HALT|z|^Hail|d|^Snow|e'),
+      'Rain=ax|Sun=by|Fog=cz|Hail=d|Snow=e',
+    ],
+    [
+      'that the contents mostly name',
+      txt(
+        'Contents|Rain|Sunny Day|Fgo|Hail|Snow|RAIN|a|SUNNY DAY|b|FOG|c|HAIL|d|SNOW|e',
+      ),
+      'RAIN=a|SUNNY DAY=b|FOG=c|HAIL=d|SNOW=e',
+    ],
+    [
+      'that the contents name in one line',
+      txt(
+        'Contents|Rain\nSunshine\nFoggy|Rain|a|“Shine!”|x/4|SUNSHINE|b|Foggy|c',
+      ),
+      'Rain=ax|SUNSHINE=b|Foggy=c',
+    ],
+    [
+      'under headings of matter',
+      epub('# Preface|x/2|@### Rain|a|### Sun|b|@# Acknowledgments|y/2'),
+      'Rain=a|Sun=b',
+    ],
+    [
+      'are not the files of a book split by size',
+      epub('a*35|@b*35'),
+      times(10, (n) => `part=${n < 6 ? 'a' : 'b'}`).join('|'),
+    ],
+    ['are not one file and a short one', epub('a*3|@b/3'), 'part=ab'],
+    [
+      'are not lines in lower case',
+      txt('^the rain|a/2|^the sun|b/2|^the fog|c/2'),
+      'part=abc',
+    ],
+    [
+      'are not sentences set apart',
+      txt('^It rained.|a/2|^It snowed.|b/2|^It froze.|c/2'),
+      'part=abc',
+    ],
+    [
+      'are not lines that a comma ends',
+      txt('^It rained,|a/2|^It snowed,|b/2|^It froze,|c/2'),
+      'part=abc',
+    ],
     ['in capitals', txt('RAIN|a|SUN|b|FOG|c'), 'RAIN=a|SUN=b|FOG=c'],
     [
       'in a sentence’s case',
@@ -519,6 +698,17 @@ describe('beside numbered chapters', () => {
 describe('the file’s contents are completed with', () => {
   it.each([
     [
+      'no lines of a chapter’s own',
+      epub('# Rain|a|## Noon|b|@# Sun|c|## Dusk|d', 'Chapter 1=1|Chapter 2=2'),
+      'Chapter 1=ab|Chapter 2=cd',
+    ],
+    ['no title from the next number', listed('1|2:a|3:b'), '2=a|3=b'],
+    [
+      'nothing, where one entry is all the story',
+      listed('Preface:x/6|Rain:a'),
+      'part=a',
+    ],
+    [
       'the titled chapters of listed parts',
       epub(
         '# Part 1|## Rain|a|## Sun|b|@# Part 2|## Fog|c',
@@ -593,6 +783,25 @@ describe('a contents list', () => {
   const SAME = 'Chapter 1=a|Chapter 2=b|Chapter 3=c'
   const SUMMARIES = times(6, (n) => `Chapter ${n}|x/12`).join('|')
   it.each([
+    [
+      'may have summaries under bare numbers',
+      txt(
+        `${times(6, (n) => `${n}. Rain|x/12`).join('|')}|1. Rain|a*2|2. Rain|b*2`,
+      ),
+      '1. Rain=a|2. Rain=b',
+    ],
+    [
+      'may have summaries and titles of its own',
+      txt(`${times(6, (n) => `Chapter ${n} Rain|x/12`).join('|')}|${STORY}`),
+      SAME,
+    ],
+    [
+      'does not reach a later list',
+      txt(
+        `Chapter 1|Chapter 2|Prologue|y|1. Eggs|2. Milk|z|${STORY}|1. Eggs|2. Milk|d`,
+      ),
+      `Prologue=yz|${SAME}d`,
+    ],
     ['may have summaries', txt(`${SUMMARIES}|${STORY}`), SAME],
     [
       'does not take the story after it',

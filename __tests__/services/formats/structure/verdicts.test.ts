@@ -49,6 +49,78 @@ it.each([
 
 describe('story is kept:', () => {
   it.each([
+    [
+      'a long piece, though short beside the chapters',
+      listed(`Chapter 1:a*9|Chapter 2:b*9|Chapter 3:c*9|About Time:y*4`),
+      'Chapter 1=a|Chapter 2=b|Chapter 3=c|About Time=y',
+    ],
+    [
+      'a long last chapter with an address in it',
+      listed(`${TITLED}|Hail:d:It was at www.example.com.`),
+      `${TITLES}|Hail=d`,
+    ],
+    [
+      'a short first piece where few are numbered',
+      listed('Hail:z/4|Rain:a|Sun:b|1:c/2|2:d/2'),
+      'Hail=z|Rain=a|Sun=b|1=c|2=d',
+    ],
+    [
+      'a piece between the prologue and an epigraph',
+      listed(
+        `Prologue:y/4|Hail:z/2|Epigraph:x/12|${times(3, (n) => `Chapter ${n}:a*2`).join('|')}`,
+      ),
+      'Prologue=y|Hail=z|Chapter 1=a|Chapter 2=a|Chapter 3=a',
+    ],
+    [
+      'a piece before a page in an early chapter',
+      listed(`1:y/4|Hail:z/4|Epigraph:x/12|2:a*3|3:b*3`),
+      '1=y|Hail=z|2=a|3=b',
+    ],
+    [
+      'a piece after a chapter called "The End"',
+      listed('1:a*2|2:b*2|The End:c*2|Later:d'),
+      '1=a|2=b|The End=c|Later=d',
+    ],
+    [
+      'a piece after an introduction',
+      listed('Hail:z/2|Introduction:x/12|1:a*2|2:b*2'),
+      'Hail=z|1=a|2=b',
+    ],
+    [
+      'a short first part under its title',
+      listed('The River|I:a/2|II:b/2|The Sea|I:c*3|II:d*3'),
+      'The River / I=a|The River / II=b|The Sea / I=c|The Sea / II=d',
+    ],
+    [
+      'a count that goes on under empty notes',
+      listed('1:a*3|Footnotes|2:b/2|1:c*3'),
+      '1=a|2=b|1=c',
+    ],
+    [
+      'an unlisted file at the end',
+      epub('# Rain|a|@# Sun|b|@c/6', 'Rain=1|Sun=2'),
+      'Rain=a|Sun=bc',
+    ],
+    [
+      'a long one with an address in it',
+      epub('# Rain|a*2|@# Sun|b|@c|It was at www.example.com.', 'Rain=1|Sun=2'),
+      'Rain=a|Sun=bc',
+    ],
+    [
+      'a file after an unlisted title page',
+      epub('x/12|@z|@# Rain|a|@# Sun|b', 'Rain=3|Sun=4'),
+      '冒頭=z|Rain=a|Sun=b',
+    ],
+    [
+      'story at the title that the file states',
+      epub('Preface|x|The Mill|z|@# 1|a*2|@# 2|b*2', 'Preface=1|1=2|2=3'),
+      'The Mill=z|1=a|2=b',
+    ],
+    [
+      'a text whose only other section is empty',
+      listed('Rain|Copyright:a/12'),
+      'Copyright=a',
+    ],
     ['a few lines between chapters', listed('Rain:a|Sun:b/12|Fog:c'), TITLES],
     [
       'a last chapter that sounds like matter',
@@ -201,6 +273,58 @@ describe('story is kept:', () => {
 describe('matter is left out:', () => {
   const LONG = 'Rain:a*4|Sun:b*4|Fog:c*4'
   it.each([
+    [
+      'marked matter inside a chapter’s file',
+      epub(
+        '# Rain|a|@# Sun|b|<div epub:type="appendix">|x/4|</div>',
+        'Rain=1|Sun=2',
+      ),
+      'Rain=a|Sun=b',
+    ],
+    [
+      'a preface with a scene break',
+      txt(`^Preface|x/2|^y/2|${TEXT}`),
+      CHAPTERS,
+    ],
+    [
+      'a preface with a plain title in it',
+      txt('Preface|x/2|Early Years|y|Chapter 1|a|Chapter 2|b'),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'a colophon that does not stand out',
+      txt(`${TEXT}|Colophon|x/4`),
+      CHAPTERS,
+    ],
+    [
+      'a preview after a page of titles',
+      listed(`1:a*3|2:b*3|Also by Ann Pell:x/12|1:y|2:z/4`),
+      '1=a|2=b',
+    ],
+    [
+      'notes of a chapter’s size with their own sections',
+      listed(`Rain:a*2|Sun:b*2|Fog:c*2|Hail:d*2|Notes:x/2|>More:y/2`),
+      `${TITLES}|Hail=d`,
+    ],
+    [
+      'an introduction under a part’s title',
+      listed(`Part 1|>Introduction:x|>1:a|>2:b|>3:c`),
+      '1=a|2=b|3=c',
+    ],
+    [
+      'a long title page',
+      listed(
+        `The Mill:${times(90, () => 'An x-man of the River').join(':')}|${TITLED}`,
+      ),
+      TITLES,
+    ],
+    [
+      'an introduction after a blurb',
+      listed(
+        'Who Did It?:x/3|Introduction:y/2|Dedication:For Tom.|Rain:a|Sun:b|Fog:c',
+      ),
+      TITLES,
+    ],
     [
       'a short piece with a doubtful title',
       listed(`${TITLED}|A Note on the Door:x/6`),
