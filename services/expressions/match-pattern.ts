@@ -35,6 +35,7 @@ import {
   fitsRole,
   fitWord,
   isAsideAt,
+  mayFitRole,
 } from './pieces'
 
 /**
@@ -246,7 +247,9 @@ export function matchPattern(
   return matchFrom(walk, 0, lead * 2) &&
     (near === undefined || hasNear(stream, lead, near)) &&
     (notNear === undefined || !hasNear(stream, lead, notNear)) &&
-    (fit === FITS || fitsRole(stream, lead, pattern.lead))
+    (fit === FITS ||
+      fitsRole(stream, lead, pattern.lead) ||
+      (members.length > 1 && mayFitRole(stream, lead, pattern.lead)))
     ? members
     : undefined
 }

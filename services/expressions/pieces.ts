@@ -1,7 +1,7 @@
 import { FIRST_LEMMA_ID } from '@/services/analysis/lemma-table'
 import type { Form, WordStream } from '@/services/analysis/word-stream'
 import { nounClassesAt, rankAt } from '@/services/grammar/phrases'
-import { roleIndexAt } from '@/services/grammar/roles'
+import { roleIndexAt, weighReadings } from '@/services/grammar/roles'
 import { readingsAt, traitsAt, usageAt } from '@/services/grammar/usage'
 import {
   ASIDE,
@@ -98,6 +98,20 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
       ((1 << roleIndexAt(stream, position)) & roles) !== 0)
   )
 }
+
+/** The grammar often takes the verb of “Hand over” for a noun, so a phrase needs only this chance. */
+const LEAST_CHANCE_IN_PHRASE = 0.1
+
+/** Whether the lead of a phrase, whose other words all fit, can be in its role. */
+export const mayFitRole = (
+  stream: WordStream,
+  position: number,
+  { lemmaRoles = 0 }: Piece,
+) =>
+  weighReadings(stream, position).some(
+    ({ reading, chance }) =>
+      chance >= LEAST_CHANCE_IN_PHRASE && (1 << reading.roleIndex) & lemmaRoles,
+  )
 
 export const fitsHead = (
   stream: WordStream,

@@ -17,7 +17,9 @@ it('are each found in their own example', () => {
         .words()
         .some(({ expression }) => expression === lemma),
   )
-  expect(unmatched.map(({ lemma, example }) => `${lemma}: ${example}`)).toEqual([])
+  expect(unmatched.map(({ lemma, example }) => `${lemma}: ${example}`)).toEqual(
+    [],
+  )
 })
 
 it('are known from the band of their level', () => {

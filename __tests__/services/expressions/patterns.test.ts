@@ -20,6 +20,7 @@ const PATTERNS = {
   'put up': 'put/v OBJ? up',
   'put up with': 'put/v up with',
   'take in': 'take/v OBJ in [!OBJ]',
+  'hand over': 'hand/v OBJ? over',
   'look after': 'look/v after [OBJ]',
   'run into': 'run/v into [OBJ:@person,debt]',
   "hold one's tongue": "hold/v one's tongue/n",
@@ -41,7 +42,9 @@ const dictionary = openDictionary(
   buildAsset(
     {
       entries: readEntries('dictionary/entries'),
-      cues: [WRITTEN_CUES, FITTED_CUES].map((path) => readFileSync(path)).join('\n'),
+      cues: [WRITTEN_CUES, FITTED_CUES]
+        .map((path) => readFileSync(path))
+        .join('\n'),
       expressions: Object.entries(PATTERNS).map(([lemma, pattern]) =>
         parseExpression(`${lemma}|4|${pattern}|v 意味|An example.`),
       ),
@@ -54,7 +57,10 @@ function found(text: string) {
   const stream = readSentence(text, dictionary)
   return findExpressions(stream).map((match) => {
     const { start, end } = spanOf(stream, match)
-    return [dictionary.expressions.lemmas[match.expression], text.slice(start, end)]
+    return [
+      dictionary.expressions.lemmas[match.expression],
+      text.slice(start, end),
+    ]
   })
 }
 
@@ -63,6 +69,7 @@ it.each([
   ['He spoke in favour of it.', 'in favor of', 'in favour of'],
   ['She is putting up with it.', 'put up with', 'putting up with'],
   ['They put the old tent up.', 'put up', 'put the old tent up'],
+  ['Hand over the key.', 'hand over', 'Hand over'],
   ['They put her up.', 'put up', 'put her up'],
   ['The trick took Marwick in.', 'take in', 'took Marwick in'],
   ['I was never taken in.', 'take in', 'taken in'],
@@ -71,12 +78,28 @@ it.each([
   ['I ran into an old sailor.', 'run into', 'ran into'],
   ['He ran into debt.', 'run into', 'ran into'],
   ['Hold your tongue!', "hold one's tongue", 'Hold your tongue'],
-  ['They held their own tongues.', "hold one's tongue", 'held their own tongues'],
-  ['It held the miller’s tongue.', "hold one's tongue", 'held the miller’s tongue'],
+  [
+    'They held their own tongues.',
+    "hold one's tongue",
+    'held their own tongues',
+  ],
+  [
+    'It held the miller’s tongue.',
+    "hold one's tongue",
+    'held the miller’s tongue',
+  ],
   ['She prides herself upon it.', 'pride oneself on', 'prides herself upon'],
   ['He took no notice.', 'take notice of', 'took no notice'],
-  ['He took the slightest notice of us.', 'take notice of', 'took the slightest notice of'],
-  ['No sooner had he left, than it rained.', 'no sooner … than', 'No sooner had he left, than'],
+  [
+    'He took the slightest notice of us.',
+    'take notice of',
+    'took the slightest notice of',
+  ],
+  [
+    'No sooner had he left, than it rained.',
+    'no sooner … than',
+    'No sooner had he left, than',
+  ],
   ['You had better go.', 'had better', 'had better'],
   ['You’d better go.', 'had better', 'You’d better'],
   ['I can’t help laughing.', 'cannot help', 'can’t help'],
@@ -94,6 +117,7 @@ it.each([
 
 it.each([
   'She ran into the house.',
+  'She laid a hand over it.',
   'It was his own house.',
   'She shut her eyes.',
   'He took the coin in his hand.',
@@ -140,6 +164,10 @@ it.each([
   ['OBJ up', 'plain word'],
   ['go on ...', 'both sides'],
 ])('refuses the pattern %s', (pattern, problem) => {
-  const lexicon = { ranksOf: () => [9], rankOf: () => 9, variantsOf: (word) => [word] }
+  const lexicon = {
+    ranksOf: () => [9],
+    rankOf: () => 9,
+    variantsOf: (word) => [word],
+  }
   expect(() => parsePattern(pattern, lexicon)).toThrow(problem)
 })

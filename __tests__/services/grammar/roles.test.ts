@@ -20,7 +20,9 @@ it.each([
   ['They ran very *fast.', 'adverb'],
 ])('%s is a %s', (marked, role) => {
   const stream = readSentence(marked.replace('*', ''), dictionary)
-  expect(roleAt(stream, [...stream.offsets].indexOf(marked.indexOf('*')))).toBe(role)
+  expect(roleAt(stream, [...stream.offsets].indexOf(marked.indexOf('*')))).toBe(
+    role,
+  )
 })
 
 it('fits cues that survive being written and read again', () => {
@@ -33,11 +35,19 @@ it('fits cues that survive being written and read again', () => {
   const lines = fitWeights(Array(300).fill(examples).flat()).map(
     ({ key, weights }) => formatCue(key, weights, spellings),
   )
-  const { rows, weights } = unpackCues(packCues(lines.join('\n'), dictionary.placeOf))
+  const { rows, weights } = unpackCues(
+    packCues(lines.join('\n'), dictionary.placeOf),
+  )
   const forNoun = ({ keys }) =>
     keys
       .flatMap((key) => rows.get(key) ?? [])
-      .reduce((sum, row) => sum + weights[row + ROLES.indexOf('noun')] - weights[row + ROLES.indexOf('verb')], 0)
+      .reduce(
+        (sum, row) =>
+          sum +
+          weights[row + ROLES.indexOf('noun')] -
+          weights[row + ROLES.indexOf('verb')],
+        0,
+      )
   expect(forNoun(examples[0])).toBeLessThan(0)
   expect(forNoun(examples[1])).toBeGreaterThan(0)
 })

@@ -1,9 +1,11 @@
 import { dictionary } from '@/services/dictionary/bundled'
 import { openSentence } from '@/services/meaning/explain'
 
-const open = (marked: string) => openSentence(marked.replace('*', ''), dictionary)
+const open = (marked: string) =>
+  openSentence(marked.replace('*', ''), dictionary)
 const explain = (marked: string) => open(marked).explain(marked.indexOf('*'))
-const explainAlone = (marked: string) => open(marked).explainAlone(marked.indexOf('*'))
+const explainAlone = (marked: string) =>
+  open(marked).explainAlone(marked.indexOf('*'))
 
 it.each([
   ['The cows stood in the *shed.', 'shed', 'n', '小屋'],
