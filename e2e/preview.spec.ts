@@ -1,8 +1,11 @@
 import { expect, test } from './support/app'
+import { chapterOf } from './support/books'
 
-const FILLER = 'It was late, and they all went home to bed. '.repeat(6)
 const chapter = (heading, words) =>
-  `${heading}\n\n${FILLER}${words.map((own) => `We saw the ${own} there.`).join(' ')}\n\n`
+  chapterOf(
+    heading,
+    words.map((own) => `We saw the ${own} there.`),
+  )
 const BOOK = {
   name: 'orders.txt',
   bytes:

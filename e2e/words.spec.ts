@@ -1,7 +1,3 @@
-import { readFileSync } from 'node:fs'
-
-import Papa from 'papaparse'
-
 import { expect, test } from './support/app'
 import { CHAPTERS, SAMPLE_EPUB } from './support/books'
 
@@ -21,16 +17,9 @@ test('acceptance 11: 12 words export as a header and 12 rows', async ({
   await app.study()
   const words = await app.answer('覚える', 12)
 
-  await page.goto('/settings')
-  await app.tap('単語の書き出し')
-  const downloading = page.waitForEvent('download')
-  await app.tap('書き出す')
-  const download = await downloading
-  const text = readFileSync(await download.path(), 'utf8')
-
-  expect(download.suggestedFilename()).toMatch(/\.csv$/)
-  expect(text).toMatch(/^\uFEFFlemma,gloss,pos,state,addedAt,example\r\n/)
-  const rows = Papa.parse(text, { header: true, skipEmptyLines: true }).data
+  const { name, csv, rows } = await app.exportWords()
+  expect(name).toMatch(/\.csv$/)
+  expect(csv).toMatch(/^\uFEFFlemma,gloss,pos,state,addedAt,example\r\n/)
   expect(rows.map(({ lemma }) => lemma)).toEqual(words)
   expect(
     rows.filter(({ example }) => example && CHAPTERS[0].text.includes(example)),

@@ -75,6 +75,17 @@ it('leaves alone the words of a book on the shelf, and those that the new book l
   expect(findWord('lantern').sourceBookId).toBe(firstId)
 })
 
+it('takes in an expression, but only where the new book uses it as one', async () => {
+  await answer('put up with', 'learn', firstId)
+  await deletionActions.deleteBook(firstId)
+  await importBook(bookOf('She put it up there with care.', ''))
+  expect(findWord('put up with').sourceBookId).toBe(firstId)
+
+  const nextId = await importBook(bookOf('She puts up with him.', ''))
+  expect(findWord('put up with').sourceBookId).toBe(nextId)
+  expect(await recalled('put up with')).toEqual(['She puts up with him.'])
+})
+
 it('keeps the old sentence until the new book has an allowed one', async () => {
   const old = await recalled('lantern')
   expect(old).toHaveLength(1)

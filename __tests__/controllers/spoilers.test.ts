@@ -20,16 +20,16 @@ import {
   settled,
 } from '../support/running-app'
 
-const WORDS = {
-  goose: 'geese',
-  lantern: 'lantern',
-  ember: 'embers',
-  shawl: 'shawl',
-  wick: 'wicks',
+/** A sentence's start, with the use in brackets. */
+const USES = {
+  goose: 'She saw the [geese]',
+  lantern: 'She saw the [lantern]',
+  ember: 'She saw the [embers]',
+  wick: 'She saw the [wicks]',
+  'put up with': 'She [put up with] it',
+  'call off': 'She [called the search off]',
 }
-const EXPRESSIONS = { 'put up with': 'put up with' }
-const FORMS = { ...WORDS, ...EXPRESSIONS }
-const LEMMAS = Object.keys(FORMS)
+const LEMMAS = Object.keys(USES)
 const FILLER = 'It was late, and they all went home to bed. '.repeat(6)
 
 const lemma = fc.constantFrom(...LEMMAS)
@@ -60,7 +60,12 @@ const step = fc.record({
 })
 
 const sentenceOf = (own, chapterIndex, position) =>
-  `She ${own in WORDS ? `saw the ${FORMS[own]}` : `${FORMS[own]} it`} on day ${chapterIndex}0${position} again.`
+  `${USES[own].replace(/[[\]]/g, '')} on day ${chapterIndex}0${position} again.`
+
+const markedIn = (own) => USES[own].split(/[[\]]/)[1]
+
+/** Those of which a recall showed a sentence, in any run. */
+const recalled = new Set()
 
 const textOf = (chapters) =>
   chapters
@@ -93,7 +98,13 @@ async function holdsFor(chapters, steps) {
       .flatMap((uses, index) =>
         uses.flatMap((own, at) =>
           own === wanted && index >= first
-            ? [[`Chapter ${index + 1}`, sentenceOf(own, index, at), FORMS[own]]]
+            ? [
+                [
+                  `Chapter ${index + 1}`,
+                  sentenceOf(own, index, at),
+                  markedIn(own),
+                ],
+              ]
             : [],
         ),
       )
@@ -126,6 +137,7 @@ async function holdsFor(chapters, steps) {
   async function checkRecall() {
     for (const own of answeredIn.keys()) {
       const due = dueOnRecall(own)
+      if (due.length > 0) recalled.add(own)
       expect(shown((await recallCard(findWord(own))).sentences)).toEqual(due)
       const [row] = Papa.parse(await exportWords([findWord(own)], 'csv'), {
         header: true,
@@ -201,4 +213,5 @@ it('shows the earliest allowed sentences and no others, whatever the reader does
     ),
     { seed: 20270109, numRuns: 250 },
   )
+  expect(recalled).toEqual(new Set(LEMMAS))
 })

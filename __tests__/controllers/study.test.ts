@@ -51,6 +51,13 @@ it('counts both answers, and at the limit refuses only "Learn" until midnight', 
   expect(findWord('wick').state).toBe('learning')
 })
 
+it('counts expressions and words against one daily limit', async () => {
+  for (const lemma of [...FIVE.slice(1), 'put up with', 'call off'])
+    await answer(lemma, 'learn', bookId)
+  expect(findWord('put up with').state).toBe('learning')
+  expect(findWord('call off')).toBeUndefined()
+})
+
 it('does not count sorting a list as study', async () => {
   const before = profileStore.getState()
   await studyActions.sort(dictionary.find('lantern'), 'known', { bookId })

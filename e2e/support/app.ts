@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 
 import { expect, test as base } from '@playwright/test'
+import Papa from 'papaparse'
 
 import pool from '../../assets/level-check.json'
 import { seed, stored } from './database'
@@ -152,6 +153,18 @@ function driverOf(page) {
       await tap(from)
       await tap(/語を学習$/)
       await expect(byId('headword')).toBeVisible()
+    },
+
+    /** All words, as CSV. */
+    async exportWords() {
+      await page.goto('/settings')
+      await tap('単語の書き出し')
+      const downloading = page.waitForEvent('download')
+      await tap('書き出す')
+      const download = await downloading
+      const csv = readFileSync(await download.path(), 'utf8')
+      const rows = Papa.parse(csv, { header: true, skipEmptyLines: true }).data
+      return { name: download.suggestedFilename(), csv, rows }
     },
 
     /** Opens the app as a reader who has done the level check. */

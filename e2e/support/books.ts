@@ -43,3 +43,9 @@ export const LONG_BOOK = {
     (_, i) => `Chapter ${i + 1}\n\n${`${CHAPTERS[i % 3].text}\n\n`.repeat(20)}`,
   ).join(''),
 }
+
+const FILLER = 'It was late, and they all went home to bed. '.repeat(6)
+
+/** A chapter whose only hard words are in `sentences`. */
+export const chapterOf = (heading, sentences) =>
+  `${heading}\n\n${FILLER}${sentences.join(' ')}\n\n`

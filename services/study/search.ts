@@ -39,6 +39,7 @@ const lemmasByWord = (query: string, dictionary: Dictionary) =>
 
 const CLOSEST_FIRST = [
   'same',
+  'used',
   'phrase',
   'form',
   'start',
@@ -68,8 +69,9 @@ function judgeBy(query: string, dictionary: Dictionary) {
   return (lemma: string): Closeness | undefined => {
     const headword = isExpression(lemma) ? headwordOf(lemma) : lemma
     if (headword === query) return 'same'
+    if (used.includes(lemma)) return 'used'
     const holds = isExpression(headword) && holdsEveryWord(headword)
-    if (used.includes(lemma) || (holds && typed.length > 1)) return 'phrase'
+    if (holds && typed.length > 1) return 'phrase'
     if (counted.includes(headword)) return 'form'
     const at = headword.indexOf(query)
     if (at >= 0) return at === 0 ? 'start' : 'inside'

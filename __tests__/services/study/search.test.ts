@@ -37,3 +37,32 @@ it.each(['（古）', '(古)'])("finds a gloss's label typed as %s", (typed) => 
   const find = (lemma) => ({ gloss: lemma === 'art' ? '（古）である' : '古い' })
   expect(searchWords(ITEMS, typed, { find })).toEqual([{ lemma: 'art' }])
 })
+
+describe('among expressions', () => {
+  const items = [
+    'give',
+    'up',
+    'want',
+    'give up on',
+    'give up',
+    'put up with',
+    'call off',
+    'want (lack)',
+  ].map((lemma) => ({ lemma }))
+
+  it.each([
+    ['give up', ['give up', 'give up on', 'give', 'up']],
+    ['gave', ['give', 'give up on', 'give up']],
+    ['put up', ['put up with', 'up']],
+    ['called the search off', ['call off']],
+    ['gave up', ['give up', 'give up on', 'give', 'up']],
+    ['want', ['want', 'want (lack)']],
+    ['wanted', ['want', 'want (lack)']],
+    ['lack', []],
+    ['我慢', ['put up with']],
+  ])('finds %j', (typed, lemmas) => {
+    expect(
+      searchWords(items, typed, dictionary).map(({ lemma }) => lemma),
+    ).toEqual(lemmas)
+  })
+})
