@@ -10,6 +10,7 @@ const BOOK = {
     chapterOf('II', [
       'We saw the gorse there.',
       'She takes after her mother.',
+      SEARCH,
     ]) +
     chapterOf('III', ['In the end we put up with the loss.']),
 }
@@ -68,13 +69,19 @@ test('a chapter that has met its target says how many expressions it holds', asy
   await expect(app.button('この本では名前として扱う')).toBeHidden()
 })
 
-test("a session of words leads on to the chapter's expressions, and Book detail to the book's", async ({
+test("a summary leads on to the chapter's other list, and Book detail to the book's expressions", async ({
   app,
 }) => {
-  await app.study('次の章を予習')
+  await app.tap('次の章を予習')
+  await app.openTab(LIST)
+  await app.press(app.pile('take after', '選ぶ'))
+  await app.tap('選んだ1個を学習')
+  await app.answer('覚える')
+  await app.tap('単語、この章にあと1語')
+  await app.tap('上から順に単語を学習')
   await app.answer('覚える')
   await app.tap('熟語・意外な意味、この章にあと1個')
-  await expect(app.byId('row-lemma')).toHaveText(['take after'])
+  await expect(app.pile('call off', '選ぶ')).toBeVisible()
   await app.tap('戻る')
   await app.tap(LIST)
   await expect(app.byId('row-lemma')).toHaveCount(3)

@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 
-import { expressionsCopy } from '@/constants/copy/expressions'
-import { readingCopy } from '@/constants/copy/study'
+import { previewCopy, readingCopy, summaryCopy } from '@/constants/copy/study'
 import { ROUTES } from '@/constants/routes'
 import {
   type Session,
@@ -15,7 +14,30 @@ import { pickSession } from '@/services/study/session'
 
 import { readingAction, returnToBook } from './chapter-actions'
 import { useKeyExpressions } from './use-key-expressions'
-import { useScope } from './use-scope'
+import { type Scope, useScope } from './use-scope'
+
+/** The way to the list that the session was not from, while that has something to start. */
+function useOtherList(scope: Scope, { list }: Session) {
+  const { source, unit, coverage } = scope
+  const lists = {
+    words: coverage.keyWords,
+    expressions: useKeyExpressions(scope),
+  }
+  const kind = list.every(({ lemma }) => isExpression(lemma))
+    ? 'words'
+    : 'expressions'
+  const waiting = countUnstarted(lists[kind])
+  if (waiting === 0) return undefined
+  const { title, count } = previewCopy.lists[kind]
+  return {
+    title,
+    detail: summaryCopy.left(unit, count(waiting)),
+    onPress: () =>
+      router.dismissTo(
+        ROUTES.preview(source.bookId, source.chapterIndex, kind),
+      ),
+  }
+}
 
 export function useSessionSummary(session: Session) {
   const scope = useScope()
@@ -24,7 +46,6 @@ export function useSessionSummary(session: Session) {
   const answered = (kind: StudyAnswer) =>
     steps.flatMap((step) => (step?.answer === kind ? step.lemma : []))
   const cards = pickSession(list, scope.reader, wordsLeftToday)
-  const waiting = countUnstarted(useKeyExpressions(scope))
   const read = readingAction(scope)
   return {
     summary: {
@@ -49,14 +70,7 @@ export function useSessionSummary(session: Session) {
               percentBefore: coverage.percent,
             })
         : undefined,
-    toExpressions: waiting > 0 && {
-      title: expressionsCopy.title,
-      detail: expressionsCopy.left(unit, waiting),
-      onPress: () =>
-        router.dismissTo(
-          ROUTES.preview(book.id, source.chapterIndex, 'expressions'),
-        ),
-    },
+    otherList: useOtherList(scope, session),
     sendOff: readingCopy.invitation(read ? scope.title : book.title),
     read,
     finish: () => returnToBook(book.id),

@@ -5,11 +5,16 @@ import { Badge } from '@/components/ui/badge'
 import { ChipGroup } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
 import { Caption, Headword, Label } from '@/components/ui/text'
+import { expressionsCopy } from '@/constants/copy/expressions'
 import { reviewCopy } from '@/constants/copy/review'
 import { cardCopy } from '@/constants/copy/study'
 import type { FlashCard } from '@/controllers/flash-cards'
-import { isUnfamiliarSense, labelOf } from '@/services/card/card-senses'
-import { headwordOf, isExpression } from '@/services/dictionary/entry'
+import { labelOf } from '@/services/card/card-senses'
+import {
+  headwordOf,
+  isExpression,
+  isUnfamiliarSense,
+} from '@/services/dictionary/entry'
 
 import { BookExample, DictionaryExample } from './examples'
 import { PlainMeaning, Senses } from './senses'
@@ -37,7 +42,7 @@ const Heading = memo(function Heading(
   const headword = headwordOf(lemma)
   const size = headword.length > LONG_HEADWORD ? 'text-2xl' : 'text-4xl'
   const kind = isUnfamiliarSense(lemma)
-    ? cardCopy.unfamiliarSense
+    ? expressionsCopy.sense
     : cardCopy.phrase
   return (
     <View className='gap-1'>

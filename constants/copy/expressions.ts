@@ -12,7 +12,6 @@ export const expressionsCopy = {
   items,
   inChapterRow: (count: number) => `熟語など ${items(count)}`,
   inBook: (count: number) => `カバー率とは別に、本全体で${items(count)}`,
-  left: (unit: string, count: number) => `この${unit}にあと${items(count)}`,
   open: (count: number) => `${TITLE}を見る（${items(count)}）`,
   stillThere: (count: number) =>
     `ただし、つまずきやすい${TITLE}が${items(count)}あります。`,

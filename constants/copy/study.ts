@@ -17,7 +17,6 @@ export const cardCopy = {
   unfold: '全文を表示',
   fold: '短く表示',
   phrase: '熟語',
-  unfamiliarSense: '意外な意味',
   plainMeaning: (lemma: string) => `${lemma} のふつうの意味`,
   meaningHere: (gloss: string) => `この文での意味：${gloss}`,
   sentences: '例文',
@@ -69,7 +68,7 @@ export const previewCopy = {
     expressions: {
       title: expressionsCopy.title,
       count: expressionsCopy.items,
-      hint: '単語を知っていても、つまずきやすい表現です。カバー率は変わりませんが、学習すると今日の新出語に数えます。',
+      hint: '単語を知っていても、つまずきやすい表現です。カバー率には数えません。',
       fromTop: '上から順に表現を学習',
       noneLeft: '新しく学習する表現はありません',
       empty: `知らない${expressionsCopy.title}は見つかりませんでした`,
@@ -137,6 +136,7 @@ export const summaryCopy = {
   projectedHint:
     '追加した単語は、復習で2回続けて思い出せるとカバー率に入ります。',
   studyOn: '続けて学習',
+  left: (unit: string, counted: string) => `この${unit}にあと${counted}`,
   review: '追加した単語を復習する',
   done: '完了',
 }

@@ -2,7 +2,7 @@ import type { Dictionary } from '@/services/dictionary/dictionary'
 import {
   type DictionaryEntry,
   headwordOf,
-  isExpression,
+  isUnfamiliarSense,
   type Sense,
 } from '@/services/dictionary/entry'
 import type { Meaning } from '@/services/meaning/explain'
@@ -12,10 +12,6 @@ export type CardSense = Sense & {
   /** Whether a shown sentence uses it. */
   leads: boolean
 }
-
-/** A familiar word in an unfamiliar sense, as against a phrase. */
-export const isUnfamiliarSense = (lemma: string) =>
-  isExpression(lemma) && !headwordOf(lemma).includes(' ')
 
 /** Without notes and objects, so that 涙を流す is （涙・血を）流す. */
 const termsOf = ({ gloss }: Sense) =>

@@ -67,7 +67,9 @@ function judgeBy(query: string, dictionary: Dictionary) {
   }
 
   return (lemma: string): Closeness | undefined => {
-    const headword = isExpression(lemma) ? headwordOf(lemma) : lemma
+    const headword = isExpression(lemma)
+      ? headwordOf(lemma).toLowerCase()
+      : lemma
     if (headword === query) return 'same'
     if (used.includes(lemma)) return 'used'
     const holds = isExpression(headword) && holdsEveryWord(headword)

@@ -48,6 +48,7 @@ describe('among expressions', () => {
     'put up with',
     'call off',
     'want (lack)',
+    'I dare say',
   ].map((lemma) => ({ lemma }))
 
   it.each([
@@ -59,6 +60,7 @@ describe('among expressions', () => {
     ['want', ['want', 'want (lack)']],
     ['wanted', ['want', 'want (lack)']],
     ['lack', []],
+    ['I dar', ['I dare say']],
     ['我慢', ['put up with']],
   ])('finds %j', (typed, lemmas) => {
     expect(

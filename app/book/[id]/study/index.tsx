@@ -66,7 +66,7 @@ const StudyCard = memo(function StudyCard({ place, word, atLimit }: CardProps) {
 })
 
 function Summary({ place, session }: { place: Place; session: Session }) {
-  const { summary, atLimit, studyOn, toExpressions, sendOff, read, finish } =
+  const { summary, atLimit, studyOn, otherList, sendOff, read, finish } =
     useSessionSummary(session)
   const offer = useLevelOffer()
   const done = { label: summaryCopy.done, onPress: finish }
@@ -92,7 +92,7 @@ function Summary({ place, session }: { place: Place; session: Session }) {
           {studyOn && (
             <Row icon='plus' title={summaryCopy.studyOn} onPress={studyOn} />
           )}
-          {toExpressions && <Row icon='link' {...toExpressions} />}
+          {otherList && <Row icon='list' {...otherList} />}
           {summary.added.length > 0 && (
             <Row
               icon='repeat'
