@@ -4,6 +4,7 @@ import { expect, test as base } from '@playwright/test'
 import Papa from 'papaparse'
 
 import pool from '../../assets/level-check.json'
+import { STORAGE_FORMAT } from '../../services/storage/records'
 import { seed, stored } from './database'
 
 export const SAMPLE = {
@@ -170,7 +171,7 @@ function driverOf(page) {
     /** Opens the app as a reader who has done the level check. */
     async start(profile = {}, records = {}) {
       await seed(page, {
-        'profile/format': 1,
+        'profile/format': STORAGE_FORMAT,
         'profile/profile': { ...PROFILE, ...profile },
         ...records,
       })
