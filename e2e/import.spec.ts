@@ -85,7 +85,7 @@ test('a left-out piece shows its length, and can be put back', async ({
       ...CHAPTERS.flatMap(({ title, text }) => [title, text]),
     ].join('\n\n'),
   })
-  await expect(app.byId('left-out-piece')).toHaveText([/^Preface4語The heron/])
+  await expect(app.byId('left-out-piece')).toHaveText([/^Preface4語本文に戻す/])
   await app.tap('本文に戻す')
   await expect(app.text(/^全4章/)).toBeVisible()
   await app.tap('保存して開く')

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { Caption, Label, Prose, SectionTitle } from '@/components/ui/text'
+import { Caption, Label, SectionTitle } from '@/components/ui/text'
 import { importCopy } from '@/constants/copy/import'
 import type { LeftOutPiece } from '@/services/formats/book-text'
 
@@ -13,7 +13,7 @@ type Props = {
   onMove: (title: string) => void
 }
 
-/** A piece's opening words are cut to one line, since it may give away the ending. */
+/** None of a piece's text is shown, since it may give away the ending. */
 export function LeftOutPieces({ pieces, putBack, moving, onMove }: Props) {
   if (pieces.length === 0) return null
   return (
@@ -21,7 +21,7 @@ export function LeftOutPieces({ pieces, putBack, moving, onMove }: Props) {
       <SectionTitle>{importCopy.leftOut}</SectionTitle>
       <Caption>{importCopy.leftOutReason}</Caption>
       {pieces.map((piece) => {
-        const { title, words, opening } = piece
+        const { title, words } = piece
         const isPutBack = putBack.includes(title)
         const action = isPutBack ? importCopy.takeOut : importCopy.putBack
         return (
@@ -35,11 +35,6 @@ export function LeftOutPieces({ pieces, putBack, moving, onMove }: Props) {
                 {importCopy.pieceLength(piece)}
                 {isPutBack && `・${importCopy.isPutBack}`}
               </Caption>
-              {words > 0 && (
-                <Prose numberOfLines={1} className='text-sm text-gray-500'>
-                  {opening}
-                </Prose>
-              )}
             </View>
             {words > 0 && (
               <Button

@@ -21,7 +21,6 @@ export type LeftOutPiece = {
   /** The English words that putting it back would add. */
   words: number
   japaneseCharacters: number
-  opening: string
 }
 
 /** The one shape that every format is read into. */

@@ -122,7 +122,7 @@ it.each([
 ])('leaves out the note in %j', async (text) => {
   expect(await read(text)).toMatchObject({
     chapters: [{ text: 'He said adieu.' }],
-    leftOut: [{ title: '注', opening: expect.stringContaining('Goodbye.') }],
+    leftOut: [{ title: '注', words: 1 }],
   })
 })
 

@@ -40,8 +40,6 @@ export type BookLayout = Pick<BookText, 'title' | 'division'> & {
   leftOutIn: LeftOutIn
 }
 
-const OPENING_LENGTH = 120
-
 /** Finds the headings, judges each section and files what is left out, for any format. */
 export async function layOut(
   draft: Draft,
@@ -94,7 +92,6 @@ export function listPieces({ leftOutIn }: BookLayout): LeftOutPiece[] {
       title,
       words: sum(english.map(({ text }) => countWords(text))),
       japaneseCharacters: sum(japanese.map(({ text }) => text.length)),
-      opening: (english[0] ?? japanese[0]).text.slice(0, OPENING_LENGTH),
     }
   })
 }

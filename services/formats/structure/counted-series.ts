@@ -131,7 +131,9 @@ function counted(form: NumberedLine[]): NumberedLine[] {
 const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
   numbered.number === before?.numbered.number &&
   numbered.rest !== '' &&
-  (text === before.text || nameOf(numbered.rest) !== undefined)
+  (text === before.text ||
+    before.numbered.rest === '' ||
+    nameOf(numbered.rest) !== undefined)
 
 /** Page numbers and questions count up too. Many of the first interrupt a sentence. */
 const areNoHeadings = (members: NumberedLine[], { blocks }: Survey) =>
@@ -148,7 +150,7 @@ function groupsAnother(
   { prose }: Survey,
 ) {
   const { numbered } = members[0]
-  if (numbered.word === '' || isChapterHeading(numbered)) return false
+  if (numbered.word === '') return false
   return series.some((inner) => {
     if (inner.length <= members.length) return false
     const reach = median(sizesUnder(inner, prose)) / CHAPTER_TO_SUMMARY

@@ -66,9 +66,11 @@ export function gatherFacts(
   const mayBeStory = (section: Section) =>
     !isMatterName(section.name) && !underMatter.has(section)
   const isCounted = (section: Section) =>
-    section.numbered !== undefined &&
-    !underMatter.has(section) &&
-    !(isGroupHeading(section.numbered) && section.size < LONG_PROSE)
+    mayBeStory(section) &&
+    (isGroupHeading(section.numbered)
+      ? section.size > LONG_PROSE
+      : section.numbered !== undefined ||
+        isGroupHeading(section.parent?.numbered))
   const story = sections.filter(mayBeStory)
   const chapterSize = typicalSize(story.map(({ size }) => size))
   // Most poems and fables are far shorter than a collection's few long ones.
@@ -112,8 +114,7 @@ export function gatherFacts(
   const [first, last] = boundsOf(
     sections.map(
       (section, i) =>
-        isCounted(section) ||
-        (i > front && i < back && mayBeStory(section) && hasEnoughProse[i]),
+        mayBeStory(section) && hasEnoughProse[i] && i > front && i < back,
     ),
   )
 
@@ -133,8 +134,8 @@ export function gatherFacts(
         !numbered?.word &&
         blocks.length > 0 &&
         blocks.every(({ isMatter }) => isMatter),
-      namesTheBook: [title, author].some(
-        (key) => key && section.title.includes(key),
+      namesTheBook: [title, author, 'the author'].some(
+        (key) => key && comparable(section.title).includes(comparable(key)),
       ),
       hasEnoughProse: hasEnoughProse[i],
       isOutsideNumbering:

@@ -18,11 +18,10 @@ export type HeadingName =
 
 const OWNER =
   "(?:(?:an?|the) )?(?:(?:author|translator|editor|publisher|(?:original )?transcriber|illustrator|reader|teacher)(?:'?s|s')? |(?:general|original|critical|historical|biographical|editorial|explanatory|textual|introductory|prefatory|selected) )"
-/** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
-const TAIL =
-  '(?:(?: (?:to|by|on|of|for|from|about|and)\\b| ?[:.,(–—-]| [a-z]\\b| \\d| [ivx]+\\b).*)?'
 const THE_BOOK =
-  '(?:the|this) (?:authors?|translat\\w+|editors?|illustrator|publisher|e?-?book|(?:\\w+ )?edition|series|text|type)'
+  '(?:the|this) (?:authors?|translat\\w+|editors?|illustrator|publisher|e?-?book|(?:\\w+ )*edition|series|text|type)'
+/** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
+const TAIL = `(?:(?: (?:by|and)\\b| (?:to|on) ${THE_BOOK}| ?[:.,(–—-]| [a-z]\\b| \\d| [ivx]+\\b).*)?`
 
 const whole = (...patterns: string[]) =>
   new RegExp(`^(?:${patterns.join('|')})$`)
@@ -40,10 +39,10 @@ const NAMES: [HeadingName, RegExp][] = [
   [
     'page',
     whole(
-      '(?:table of )?contents?(?: of .*)?|toc|(?:(?:a )?list of (?:the )?)?illustrations',
+      '(?:table of )?contents?|toc|(?:(?:a )?list of (?:the )?)?illustrations',
       '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|frontispiece|front ?matter|back ?matter',
       '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|dedication|epigraph',
-      'also (?:by|available)\\b.*|by the same author.*|(?:advance |more )?praise for .*|(?:content|trigger) warnings?',
+      'also (?:by|available)\\b.*|by the same author.*|(?:content|trigger) warnings?',
       '(?:previous|prev|next) (?:chapter|page)\\b.*|back to (?:top|contents)',
       '表紙|奥付|扉|目次|もくじ',
     ),
@@ -53,7 +52,7 @@ const NAMES: [HeadingName, RegExp][] = [
     whole(
       `${OWNER}?(?:preface|foreword|bibliography|glossary|acknowledge?ments?|foot ?notes?|end ?notes?)${TAIL}`,
       `${OWNER}(?:notes?|introduction|afterword)${TAIL}`,
-      `(?:.* )?(?:about|on|to|from|with|meet|of) ${THE_BOOK}`,
+      `(?:about|meet|(?:an? )?notes? (?:on|about|from)) ${THE_BOOK}`,
       "(?:an? )?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|comprehension|teacher's) (?:guide|questions|notes|check).*",
       '.*(?:read on|keep reading|turn the page|continue reading) for .*(?:excerpt|extract|preview|peek|first chapter).*|.*\\b(?:teaser|sneak peek)\\b.*',
       `(?:activities|exercises?|answer keys?|(?:before|while|after) (?:reading|you read)|key ?words|new words|vocabulary|word ?list|(?:suggested )?further reading)${TAIL}`,
@@ -64,7 +63,7 @@ const NAMES: [HeadingName, RegExp][] = [
     'essay',
     whole(
       `(?:an? |the )?(?:introduction|introductory|afterword|appendix|appendices|chronology)${TAIL}`,
-      'notes|index|references|commentary|synopsis|(?:plot )?summary|errata|advertisements?|answers|questions|quiz|activity(?: \\d.*)?',
+      'notes|index|references|commentary|synopsis|(?:plot )?summary|errata|advertisements?|answers|solutions|questions|quiz|activity(?: \\d.*)?',
       '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?: (?:from|of)\\b.*|:.*)?',
       'credits|permissions|disclaimer|licen[cs]e|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters|people in (?:the|this) story',
       '(?:the \\w+ )?to the readers?|(?:letter|epistle) dedicatory|dedicatory (?:letter|epistle)',
@@ -73,7 +72,8 @@ const NAMES: [HeadingName, RegExp][] = [
   [
     'phrase',
     whole(
-      '(?:an? )?(?:notes?|conversation|interview|q ?& ?a|letter|word|message) (?:to|on|from|about|by|with) .*',
+      `(?:${OWNER}|an? )?(?:preface|foreword|introduction|afterword|appendix|notes?|praise|conversation|interview|q ?& ?a|letter|word|message) (?:to|on|for|from|about|by|with) .*`,
+      'contents of .*|(?:advance|more) praise.*',
       '(?:other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|more info(?:rmation)?',
       'about(?: .*)?|dear readers?|maps?|title|praise|extracts?|questions for .*|coming soon.*|newsletter.*|sign up .*|thank you for .*',
     ),

@@ -84,12 +84,12 @@ const parse = remembered((line): NumberedHeading | undefined => {
 
 /** A volume's number or the book's title may stand before "Chapter N". */
 const isLead = (lead: string) =>
-  looksLikeTitle(lead.replace(/[,\s]+$/, '')) && !MENTION.test(lead)
+  (/ [|–—-] $/.test(lead) || looksLikeTitle(lead.replace(/[,\s]+$/, ''))) &&
+  !MENTION.test(lead)
 
 function withWord(word: string, numeral: string, gap: string, rest: string) {
   // "Chapter 3 of the manual…" and "Part two, she said" are prose.
-  const isSentence =
-    gap.trim() === '' && (startsLowerCase(rest) || /^[,;!?]/.test(rest))
+  const isSentence = gap.trim() === '' && /^(?!of \d+$)[a-z,;!?]/.test(rest)
   if (isSentence || startsLowerCase(word) || OTHER_COUNTS.test(word))
     return undefined
   const read = heading(word.toLowerCase(), numeral, rest)

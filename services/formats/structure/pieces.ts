@@ -13,6 +13,7 @@ import {
   isListItem,
   isProse,
   isRunningProse,
+  looksLikeTitle,
   opensWithQuote,
 } from '@/services/formats/text/shape'
 
@@ -67,29 +68,45 @@ function titleOf(
   return isFront ? formatsCopy.frontMatter : formatsCopy.backMatter
 }
 
-/** Inside a chapter, a label such as "Vocabulary" takes its list and no prose. */
+/**
+ * Inside a chapter, a label takes the list under it and no prose. It is known by its
+ * name, as "Vocabulary" is, or by heading questions or the list that ends the chapter.
+ */
 function fileBoxes({ blocks }: Section, leftOutIn: LeftOutIn) {
   blocks.forEach((label, at) => {
-    if (at === 0 || leftOutIn.has(label) || !isLabel(label)) return
-    let end = at + 1
-    for (
-      let i = end;
-      i < blocks.length && i <= end + MAX_LINES_BETWEEN_ITEMS;
-      i++
-    ) {
-      const { text, aside, headingLevel } = blocks[i]
-      if (aside || isListItem(text)) end = i + 1
-      else if (headingLevel || opensWithQuote(text) || isRunningProse(text))
-        break
-    }
-    for (const block of blocks.slice(at, end))
-      if (!block.aside) leftOutIn.set(block, label.text.replace(/:$/, ''))
+    const { text } = label
+    if (at === 0 || leftOutIn.has(label) || !couldBeLabel(text)) return
+    const box = blocks.slice(at, endOfList(blocks, at + 1))
+    const items = box.filter((block) => isListItem(block.text))
+    const name = nameOf(parseNumberedHeading(text)?.rest ?? text)
+    const isBox =
+      (isMatterName(name) && name !== 'phrase' && name !== 'end') ||
+      items.filter((item) => item.text.endsWith('?')).length > 1 ||
+      (looksLikeTitle(text) &&
+        items.length > 1 &&
+        at + box.length === blocks.length)
+    if (!isBox) return
+    for (const block of box)
+      if (!block.aside) leftOutIn.set(block, text.replace(/:$/, ''))
   })
 }
 
-function isLabel({ text }: Block) {
-  if (text.length > MAX_LABEL_LENGTH || opensWithQuote(text)) return false
-  if (isProse(text)) return false
-  const name = nameOf(parseNumberedHeading(text)?.rest ?? text)
-  return isMatterName(name) && name !== 'phrase' && name !== 'end'
+const couldBeLabel = (text: string) =>
+  text.length < MAX_LABEL_LENGTH &&
+  !opensWithQuote(text) &&
+  !isProse(text) &&
+  !isListItem(text)
+
+function endOfList(blocks: Block[], from: number) {
+  let end = from
+  for (
+    let i = from;
+    i < blocks.length && i <= end + MAX_LINES_BETWEEN_ITEMS;
+    i++
+  ) {
+    const { text, aside, headingLevel } = blocks[i]
+    if (aside || isListItem(text)) end = i + 1
+    else if (headingLevel || opensWithQuote(text) || isRunningProse(text)) break
+  }
+  return end
 }

@@ -179,7 +179,7 @@ function freshStarts(
 
 /** A contents list or a copyright notice ends where long prose begins. */
 function proseAfterPage(
-  { at, blocks, name, source }: Section,
+  { at, blocks, name, source, title }: Section,
   end: number,
   { prose }: Survey,
 ) {
@@ -192,7 +192,9 @@ function proseAfterPage(
   const start = blocks.findIndex(
     ({ text }) => isRunningProse(text) && !isNotice(text),
   )
-  const least = source === 'listed' ? MAX_PAGE : LONG_PROSE
+  // A dedication may be a letter, and the file's own contents are seldom wrong.
+  const least =
+    source === 'listed' || /dedication/i.test(title) ? MAX_PAGE : LONG_PROSE
   return start > 0 && prose(at + start, end) > least ? [at + start] : []
 }
 

@@ -48,8 +48,8 @@ export type TextHeadings = {
 
 /** Blank lines that only a new chapter has above it. */
 const CHAPTER_GAP = 5
-/** Numbers that leave no more than this of a book whole need no help from titles. */
-const EVEN_SHARE = 0.25
+/** Numbers that begin this early and leave no half of a book whole are its chapters. */
+const OPENING_SHARE = 0.1
 
 export function findTextHeadings(book: Survey): TextHeadings {
   const counts = findCounts(book)
@@ -91,7 +91,7 @@ export function findTextHeadings(book: Survey): TextHeadings {
   const named = namedHeadings(
     without(rest, extras),
     first?.at,
-    chapters[chapters.length - 1]?.at,
+    inReadingOrder([...numbered, ...titles]).pop()?.at,
     book,
   )
   return {
@@ -129,7 +129,8 @@ function titlesThatRule(
   const { size, prose } = book
   if (
     isChapterHeading(chapters[0]?.numbered) ||
-    largestShare(chapters, size) < EVEN_SHARE
+    (size(0, chapters[0]?.at) < size() * OPENING_SHARE &&
+      largestShare(chapters, size) < 0.5)
   )
     return []
   const titles = findTitles(
@@ -253,7 +254,7 @@ function namedHeadings(
     const { at, name, text, headingLevel = 0, opensFile } = line
     if (name === 'story' || opensFile) return true
     if (at < first || (last === 0 && prose(0, at) === 0)) return true
-    if (at < last || labels.has(text) || prose(last, at) === 0) return false
+    if (labels.has(text) || prose(last, at) === 0) return false
     if (name === 'end') return isSetApart(line) || prose(at, at + 2) === 0
     return (
       headingLevel <= level &&

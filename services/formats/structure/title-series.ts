@@ -26,7 +26,7 @@ const MIN_PLAIN_CHAPTER = 600
 const MAX_UNEVENNESS = 10
 /** Where nothing but their evenness speaks for the lines. */
 const MAX_LONGEST_TO_MEDIAN = 8
-const MAX_SHARE_OF_ONE_TEXT = 2 / 3
+const MAX_SHARE_OF_ONE_TEXT = 0.9
 /** Converters split a long file by size; such pieces are not chapters. */
 const SPLIT_BY_SIZE = 100_000
 
@@ -47,10 +47,7 @@ export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
   const members = new Set(titles)
   const depth = median(titles.map(({ headingLevel = 0 }) => headingLevel))
   return lines
-    .filter(
-      (line) =>
-        members.has(line) || (line.inContents === 'announced' && !line.name),
-    )
+    .filter((line) => members.has(line) || line.inContents === 'announced')
     .map(({ text, at, headingLevel = depth }) => ({
       title: text,
       at,
@@ -60,8 +57,7 @@ export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
 
 /** Unlike a signature after a comma, a sign after a colon, or a line of dialogue. */
 export function standsAsTitle(line: Line, { blocks, isSetApart }: Survey) {
-  const { text, at, headingLevel, inContents } = line
-  if (headingLevel || inContents) return true
+  const { text, at } = line
   if (line.numbered?.rest === '' || text.endsWith(':')) return false
   if (/[,:]$/.test(blocks[at - 1]?.text.slice(-1) ?? '') || text.includes('['))
     return false
@@ -70,7 +66,8 @@ export function standsAsTitle(line: Line, { blocks, isSetApart }: Survey) {
     isSetApart(line) ||
     at === 0 ||
     isDate(text) ||
-    (!opensWithQuote(text) && (isUpperCase(text) || /[A-Za-z\d]$/.test(text)))
+    (!opensWithQuote(text) &&
+      (isUpperCase(text) || !/[.!?…]['"’”]?$/.test(text)))
   )
 }
 
@@ -79,9 +76,7 @@ function markedSeries(lines: Line[], { size }: Survey) {
     lines.filter(({ headingLevel = Infinity }) => headingLevel <= level)
   const level = HEADING_LEVELS.find((level) => {
     const titles = upTo(level).filter(({ name }) => !isMatterName(name))
-    return (
-      titles.length > 1 && largestShare(titles, size) < MAX_SHARE_UNDER_MARKUP
-    )
+    return largestShare(titles, size) < MAX_SHARE_UNDER_MARKUP
   })
   // The next level too, since these may be parts.
   return level ? upTo(level + 1) : undefined
@@ -136,8 +131,8 @@ const dividesTheBook = (titles: Line[], { size }: Survey) =>
 
 function files(lines: Line[], { blocks, size }: Survey): OutlineEntry[] {
   const titles = new Map(lines.map(({ at, text }) => [at, text]))
-  const starts = blocks.flatMap(({ opensFile, aside }, at) =>
-    opensFile && !aside ? [{ title: titles.get(at) ?? '', at, depth: 0 }] : [],
+  const starts = blocks.flatMap(({ opensFile }, at) =>
+    opensFile ? [{ title: titles.get(at) ?? '', at, depth: 0 }] : [],
   )
   return largestShare(starts, size) < MAX_SHARE_UNDER_MARKUP &&
     median(sizesUnder(starts, size)) < SPLIT_BY_SIZE

@@ -59,7 +59,7 @@ const WEIGHTS: Record<HeadingName, number> = {
   end: 1,
   essay: 3,
   apparatus: 4,
-  page: 4,
+  page: 3,
 }
 
 function evidenceAgainst(section: Facts) {

@@ -1,4 +1,8 @@
-import { countWords, endsSentence } from '@/services/formats/text/shape'
+import {
+  countWords,
+  endsSentence,
+  startsLowerCase,
+} from '@/services/formats/text/shape'
 
 const SIGNS = '\u3001-\u30ff\u3400-\u9fff\uff61-\uff9f'
 const JAPANESE = new RegExp(`[${SIGNS}]`)
@@ -19,8 +23,10 @@ export const hasJapanese = (text: string) => JAPANESE.test(text)
 export function englishOf(text: string): string {
   // An English sentence may quote a Japanese word; a translation has English names in it.
   const isTranslated = text.includes('。')
-  const stretches = text
-    .replace(GLOSS, '')
+  const unglossed = text.replace(GLOSS, '')
+  if (!hasJapanese(unglossed) && countWords(unglossed) >= MIN_CLAUSE_WORDS)
+    return unglossed
+  const stretches = unglossed
     .split(RUN)
     .map((stretch) => stretch.trim())
     .map((stretch) =>
@@ -34,5 +40,5 @@ export function englishOf(text: string): string {
 }
 
 const isSentence = (text: string) =>
-  countWords(text) >= MIN_CLAUSE_WORDS ||
+  (countWords(text) >= MIN_CLAUSE_WORDS && !startsLowerCase(text)) ||
   (endsSentence(text) && !PART_OF_SPEECH.test(text))

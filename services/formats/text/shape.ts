@@ -62,7 +62,7 @@ const MONTH =
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?'
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day'
 const DATE = new RegExp(
-  `^(?:${WEEKDAY},? )?(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}|\\d{1,4}[/.-]\\d{1,2}[/.-]\\d{1,4}|${WEEKDAY})(?:,? \\d{4})?(?:[,(: ]+${WEEKDAY}\\)?)?[.:]?$`,
+  `^(?:${WEEKDAY},? )?(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}|\\d{1,4}[/.-]\\d{1,2}[/.-]\\d{1,4}|\\d{1,2}/\\d{1,2}|\\d{1,2}月\\d{1,2}日|(?:1[5-9]|20)\\d\\d|${WEEKDAY})(?:,? \\d{4})?(?:[,(: ]+${WEEKDAY}\\)?)?[.:]?$`,
   'i',
 )
 

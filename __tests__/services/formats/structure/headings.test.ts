@@ -5,6 +5,8 @@ const QUESTIONS = '1. Who came?|2. Why did he go?|3. Where is it?'
 
 describe('"Chapter N"', () => {
   it.each([
+    'Chapter N of 3',
+    'the ferry town - chapter N',
     'Volume 1 Chapter N: The Gate',
     'The Ferry Town - Chapter N',
     'Book One, Chapter N',
@@ -86,6 +88,41 @@ describe('"Chapter N"', () => {
 
 describe('a count', () => {
   it.each([
+    [
+      'is not its running heads',
+      txt('Chapter 1|Rain|a|CHAPTER 1. RAIN|b|Chapter 2|c'),
+      'Chapter 1 Rain=ab|Chapter 2=c',
+    ],
+    [
+      'goes on after a list that would continue it',
+      txt('1. Rain|a|2. Sun|b|1. Eggs|2. Milk|3. Tea|4. Jam|c|3. Fog|d'),
+      '1. Rain=a|2. Sun=bc|3. Fog=d',
+    ],
+    [
+      'is not a word and the pronoun',
+      txt('Part One|Then I Left|a|Then II Came|b|Part Two|c*2'),
+      'Part One Then I Left=ab|Part Two=c',
+    ],
+    [
+      'is not a part in a sentence',
+      txt('Part one, she said.|a/2|Part two, she said.|b/2'),
+      'part=ab',
+    ],
+    [
+      'is not a number run into a word',
+      txt('1“Go”|a/2|2“Stay”|b/2'),
+      'part=ab',
+    ],
+    [
+      'is not the long sections of a last story',
+      txt('Tale 1|a|Tale 2|b|Tale 3|I|c|II|d|III|e|IV|f|V|g'),
+      'Tale 1=a|Tale 2=b|Tale 3=cdefg',
+    ],
+    [
+      'is not short sections before long tales',
+      txt('Tale 1|a|Tale 2|b|Tale 3|c|Verse 1|d/12|Verse 2|e/12'),
+      'Tale 1=a|Tale 2=b|Tale 3=cde',
+    ],
     [
       'may have long titles',
       txt(`I. ${'Rain and Wind '.repeat(7)}Too|a|II. Sun|b`),
@@ -260,6 +297,21 @@ describe('a count', () => {
 
 describe('groups', () => {
   it.each([
+    [
+      'are not a sign above a later chapter',
+      txt('I|a|Exit|II|b|I|c|II|d'),
+      'I=a|II=b|I=c|II=d',
+    ],
+    [
+      'are not a short chapter before a later one',
+      listed('1:a|Song:z/6|2:b|1:c'),
+      '1=a|Song=z|2=b|1=c',
+    ],
+    [
+      'are not the one title over all',
+      listed('Tales:Told by the river.|Works|>Rain:a|>Sun:b'),
+      'Rain=a|Sun=b',
+    ],
     [
       'among others that have no chapters',
       listed('Act 1:a|>Noon:b|Act 2:c|Act 3:d'),
@@ -440,6 +492,17 @@ describe('sub-sections', () => {
 describe('titles alone', () => {
   const RAIN = 'Rain=a|Sun=b|Fog=c'
   it.each([
+    [
+      'over a story’s counted sections, which stay in it',
+      txt('^Rain|a|^Sun|1. Noon|b|2. Dusk|c|^Fog|d*3|^Hail|e*3'),
+      'Rain=a|Sun=bc|Fog=d|Hail=e',
+    ],
+    [
+      'that come before the contents too',
+      txt('Rain|x/12|Contents|Rain|Sunshine|Foggy|Rain|a|SUNSHINE|b|Foggy|c'),
+      'Rain=a|SUNSHINE=b|Foggy=c',
+    ],
+    ['as years', txt('1907|a|1914|b|1921|c'), '1907=a|1914=b|1921=c'],
     [
       'in capitals with a stop',
       txt('RAIN.|a|SUN.|b|FOG.|c'),
@@ -629,6 +692,13 @@ describe('beside numbered chapters', () => {
   const WIDE = THREE.replace(/\^/g, '^^^^')
   it.each([
     [
+      'a title that returns later is no entry of the contents',
+      txt(
+        'Contents|Chapter 1|Chapter 2|Chapter 3|Chapter 1|a|Chapter 2|Mira|b|Chapter 3|Mira|c',
+      ),
+      'Chapter 1=a|Chapter 2 Mira=b|Chapter 3 Mira=c',
+    ],
+    [
       'a title set like them is a chapter',
       txt(`${THREE}|^Ten Years On|d`),
       `${SAME}|Ten Years On=d`,
@@ -783,6 +853,11 @@ describe('a contents list', () => {
   const SAME = 'Chapter 1=a|Chapter 2=b|Chapter 3=c'
   const SUMMARIES = times(6, (n) => `Chapter ${n}|x/12`).join('|')
   it.each([
+    [
+      'is not a list after the story',
+      txt('I|a|II|b|Step 1|Step 2|Step 3|c'),
+      'I=a|II=bc',
+    ],
     [
       'may have summaries under bare numbers',
       txt(

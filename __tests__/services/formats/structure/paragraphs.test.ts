@@ -7,6 +7,21 @@ const LONG =
   'He went down to the river before the sun had risen, and he saw the'
 
 it.each([
+  [
+    'a numbered sub-heading in capitals',
+    'Chapter 1|He came.|5. THE INN.|Part 7|She left.',
+    'He came.\nShe left.',
+  ],
+  [
+    'no "The End" that the story holds',
+    'Chapter 1|He wrote.|The End|He left.',
+    'He wrote.\nThe End\nHe left.',
+  ],
+  [
+    'no numeral in lower case',
+    'Chapter 1|He wrote.|mix|iv|He left.',
+    'He wrote.\nmix iv He left.',
+  ],
   ['a title page', 'The Mill|by Ann Pell|He came.', 'He came.'],
   ['no opening cry', 'Help!|He came.', 'Help!\nHe came.'],
   [
@@ -63,6 +78,18 @@ it('cuts a PDF with headings and no bookmarks into parts', async () => {
 })
 
 it.each([
+  [
+    'a list that ends a chapter',
+    txt('Chapter 1|a|Chapter 2|b|Key|1. The baker did.|2. At noon.'),
+    ['Key'],
+  ],
+  [
+    'no list in the middle of one, nor one item at its end',
+    txt(
+      'Chapter 1|a|Jobs|1. Buy milk.|2. Pay him.|b|Jobs|1. Buy milk.|Chapter 2|c',
+    ),
+    [],
+  ],
   [
     'a label’s own line',
     txt(

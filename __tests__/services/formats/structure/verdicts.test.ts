@@ -50,6 +50,23 @@ it.each([
 describe('story is kept:', () => {
   it.each([
     [
+      'a titled piece after a note, outside the last chapter',
+      txt(`${TEXT}|^Afterword|x/6|^Later|d/2`),
+      `${CHAPTERS}|Later=d`,
+    ],
+    [
+      'story that mentions Project Gutenberg’s end',
+      txt(
+        `Chapter 1|He read.|End of Project Gutenberg|${times(420, () => 'It rained.').join('|')}|a|Chapter 2|b`,
+      ),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    [
+      'chapters whose titles only begin like matter',
+      listed('Preface to a Murder:a|Dedication:b|Vocabulary of Love:c'),
+      'Preface to a Murder=a|Dedication=b|Vocabulary of Love=c',
+    ],
+    [
       'a long piece, though short beside the chapters',
       listed(`Chapter 1:a*9|Chapter 2:b*9|Chapter 3:c*9|About Time:y*4`),
       'Chapter 1=a|Chapter 2=b|Chapter 3=c|About Time=y',
@@ -119,7 +136,7 @@ describe('story is kept:', () => {
     [
       'a text whose only other section is empty',
       listed('Rain|Copyright:a/12'),
-      'Copyright=a',
+      'part=a',
     ],
     ['a few lines between chapters', listed('Rain:a|Sun:b/12|Fog:c'), TITLES],
     [
@@ -273,6 +290,26 @@ describe('story is kept:', () => {
 describe('matter is left out:', () => {
   const LONG = 'Rain:a*4|Sun:b*4|Fog:c*4'
   it.each([
+    [
+      'a dedication in the form of a letter',
+      txt(`Dedication|x/2|${TEXT}`),
+      CHAPTERS,
+    ],
+    [
+      'a short piece before parts with titled chapters',
+      listed('The Persons:x/4|Act 1|>Rain:a|Act 2|>Sun:b'),
+      'Rain=a|Sun=b',
+    ],
+    [
+      'notes with numbered sections under them',
+      listed(`Rain:a*3|Sun:b*3|Fog:c*3|Notes:x/2|>I:y/4|>II:z/4`),
+      TITLES,
+    ],
+    [
+      'an introduction before long parts',
+      listed('Introduction:x|Part 1:a|Part 2:b|Part 3:c'),
+      'Part 1=a|Part 2=b|Part 3=c',
+    ],
     [
       'marked matter inside a chapter’s file',
       epub(
@@ -518,6 +555,7 @@ describe('a label inside a chapter', () => {
       `Answer the questions.|${QUESTIONS}|Choose one.|a) the miller`,
     ],
     ['Chapter 1 Exercises', QUESTIONS],
+    ['Think about it', QUESTIONS],
     ['【語注】', 'ferry：渡し船|gate：門'],
   ])('takes the list under %s', async (label, list) => {
     const book = await read(
@@ -566,6 +604,16 @@ describe('Japanese', () => {
       'He lit a lantern（ランタン） and left.',
       'He lit a lantern and left.',
     ],
+    [
+      'after a phrase',
+      'He came.\n\nlook at the man and the others ～を見る',
+      'He came.',
+    ],
+    [
+      'as a gloss on a wrapped line',
+      'He went down to the river before the sun had risen, and he\nlit a lantern（ランタン） by the door of the\nmill.',
+      'He went down to the river before the sun had risen, and he lit a lantern by the door of the mill.',
+    ],
     ['as a quoted word', 'The sign 心 means heart.', 'The sign means heart.'],
     [
       'beside a headword',
@@ -577,7 +625,7 @@ describe('Japanese', () => {
   })
 })
 
-it('lists each piece with its length and its opening', async () => {
+it('lists each piece with its length', async () => {
   const { leftOut } = await read(
     listed(
       `The Mill:For Tom, who waited.|${NUMBERED}|Endnote 1:He dies.|Endnote 2:She does too.|全訳:${JAPANESE}|Also by Ann Pell`,
@@ -588,14 +636,12 @@ it('lists each piece with its length and its opening', async () => {
       title: '扉・前付け',
       words: 4,
       japaneseCharacters: 0,
-      opening: 'For Tom, who waited.',
     },
-    { title: 'Endnote', words: 5, japaneseCharacters: 0, opening: 'He dies.' },
+    { title: 'Endnote', words: 5, japaneseCharacters: 0 },
     {
       title: '全訳',
       words: 0,
       japaneseCharacters: JAPANESE.length,
-      opening: JAPANESE,
     },
   ])
 })
