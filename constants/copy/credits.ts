@@ -5,7 +5,7 @@ export type Credit = { name: string; body: string; notice?: string }
 const items: Credit[] = [
   {
     name: '辞書',
-    body: '語義、例文、学習者レベルは、このアプリのためにAI（言語モデル）が書いたものです。誤りを含むことがあります。',
+    body: '単語と熟語の語義、例文、学習者レベルは、このアプリのためにAI（言語モデル）が書いたものです。誤りを含むことがあります。',
   },
   {
     name: 'SUBTLEX-US',
@@ -22,7 +22,7 @@ const items: Credit[] = [
   },
   {
     name: 'WordNet 3.1',
-    body: '見出し語の候補と品詞ごとの頻度。Copyright 2011 Princeton University。',
+    body: '見出し語の候補、品詞ごとの頻度、名詞の分類。Copyright 2011 Princeton University。',
     notice: notices.wordnet,
   },
   {
