@@ -6,7 +6,7 @@ import * as Notifications from 'expo-notifications'
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library'
 import { shareAsync } from 'expo-sharing'
 import { speak } from 'expo-speech'
-import { Modal } from 'react-native'
+import { AccessibilityInfo, Modal } from 'react-native'
 
 import { Busy } from '@/components/ui/notice'
 import { launchActions } from '@/controllers/launch'
@@ -91,6 +91,20 @@ it('asks about a word inside its sheet, since iOS freezes on nested Modals', asy
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1)
   await tap('削除する')
   await sees('まだ単語がありません')
+})
+
+it("speaks a looked-up word, inside the sheet's own Modal", async () => {
+  await act(() => studyActions.answer(dictionary.find('lantern'), 'learn', {}))
+  await tap('単語')
+  await tap(/^lantern、/)
+  await tap(/この文の単語を調べる$/)
+  await tap('次の単語')
+  const { children: word } = screen.getByTestId('look-up-word').props
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(new RegExp(`^${word}、 .`)),
+  )
+  expect(screen.queryAllByRole('link')).toEqual([])
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1)
 })
 
 // The native Switch, ActivityIndicator and Text are handed their props as they are, and know no aria-live.

@@ -62,10 +62,9 @@ export function LookUpPanel(props: LookUpPanelProps) {
           spot.sentence.text.slice(spot.word.start, spot.word.end),
           lookUpCopy.notes[found.kind],
         ]
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(spokenAs([title, gloss])),
-    [title, gloss],
-  )
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(spokenAs([title, gloss]))
+  }, [title, gloss])
   const picked = state === 'new'
   return (
     <View
