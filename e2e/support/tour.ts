@@ -42,6 +42,8 @@ export async function tour({ app, page }, visit, book = SAMPLE_EPUB) {
   await app.answer('知っている')
   await app.answer('覚える')
   await at('card', app.byId('sentence'))
+  await app.press(app.button(/この文の単語を調べる$/).nth(1))
+  await at('look-up', app.byId('look-up'))
   await app.answer('覚える')
   await at('summary', app.byId('coverage-change'))
   await app.tap('完了')
