@@ -12,6 +12,7 @@ export const COLORS = {
   blue600: '#2563eb',
   green700: '#15803d',
   amber200: '#fde68a',
+  amber500: '#f59e0b',
   amber600: '#d97706',
   red600: '#dc2626',
 }

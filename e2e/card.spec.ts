@@ -58,11 +58,11 @@ test('a tapped word gives its meaning and can be picked, and nothing moves', asy
 
   const picked = async () =>
     (await app.stored('words')).find(({ lemma }) => lemma === 'gaunt')
-  await app.press(app.pile('gaunt', '学習に選ぶ'))
+  await app.press(app.pile('gaunt', '選ぶ'))
   await expect.poll(picked).toMatchObject({ state: 'new' })
   expect(await picked()).not.toHaveProperty('sourceChapterIndex')
   expect((await app.profile()).newAddedToday).toBe(0)
-  await app.press(app.pile('gaunt', '学習に選ぶ'))
+  await app.press(app.pile('gaunt', '選ぶ'))
   await expect.poll(picked).toBeUndefined()
   await app.tap('単語の意味を閉じる')
   await expect(app.byId('look-up')).toBeHidden()
@@ -111,7 +111,7 @@ test('a double tap on a word leaves its meaning open, also over a sheet', async 
 
 test('a long sentence opens in full', async ({ app, page }) => {
   await studyOnly({ app, page }, 'goblet')
-  await expect(app.byId('sentence')).toHaveText(/^… .*goblet.* …$/)
+  await expect(app.byId('sentence')).toHaveText(/^….*goblet.*…$/)
   await app.tap('全文を表示')
   await expect(app.byId('sentence')).toHaveText(LONG)
 })

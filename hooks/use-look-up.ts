@@ -17,13 +17,19 @@ import { useShelvedBook } from './use-open-book'
 
 const NO_NAMES: string[] = []
 
+/** The card's own word needs no mark where it comes again. */
 const wordsOn = (card: FlashCard | undefined) =>
   card
     ? [
         card.dictionaryExample,
         ...card.sentences,
         ...(card.inChapter?.sentences ?? []),
-      ].flatMap(({ words }) => words)
+      ]
+        .flatMap(({ words }) => words)
+        .filter(
+          ({ lemma, expression }) =>
+            ![lemma, expression].includes(card.entry.lemma),
+        )
     : []
 
 /** The other words of a card's sentences: which are marked, and the one that is being looked up. */

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react'
+import { memo, useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/icon'
@@ -15,7 +15,7 @@ import { type LookUp, SentenceText } from './sentence-text'
 /** From a source line to the middle of a usual sentence. */
 const TO_SENTENCE = 60
 
-type ExampleProps = {
+type SourceProps = {
   icon: IconName
   source: string
   sentence: CardSentence
@@ -23,41 +23,89 @@ type ExampleProps = {
   small?: boolean
 }
 
-/** The source line also opens the look-up, for a screen reader, a keyboard or a wide thumb. */
-const Example = memo(function Example({
-  icon,
-  source,
-  ...shown
-}: ExampleProps) {
-  const { sentence, lookUp, small } = shown
+/** Also opens the look-up, for a screen reader, a keyboard or a wide thumb. */
+const SourceLine = memo(function SourceLine(props: SourceProps) {
+  const { icon, source, sentence, lookUp, small } = props
   const touchedAt = useRef(0)
   const fold = foldAroundWord(sentence)
   const words = sentence.words.filter((own) => isWithin(own, fold))
   const word = words.find((own) => lookUp.lacked.includes(own)) ?? words.at(0)
   return (
-    <View>
-      <Tappable
-        label={spokenAs([source, word && lookUpCopy.open])}
-        disabled={!word}
-        className='-mb-2 -mt-3 flex-row items-center gap-1.5 py-3'
-        onPressIn={({ nativeEvent }) => (touchedAt.current = nativeEvent.pageY)}
-        onPress={() => {
-          const pageY = touchedAt.current + TO_SENTENCE
-          if (word) lookUp.onOpen({ sentence, word, pageY })
-        }}>
-        <Icon name={icon} size={14} color='gray500' />
-        <Caption
-          testID={small ? undefined : 'sentence-source'}
-          numberOfLines={2}
-          className='flex-1'>
-          {source}
-        </Caption>
-        {word && !small && <Icon name='search' size={16} color='gray500' />}
-      </Tappable>
-      <SentenceText {...shown} />
-    </View>
+    <Tappable
+      label={spokenAs([source, word && lookUpCopy.open])}
+      disabled={!word}
+      className='-mb-2 -mt-3 flex-row items-center gap-1.5 py-3'
+      onPressIn={({ nativeEvent }) => (touchedAt.current = nativeEvent.pageY)}
+      onPress={() => {
+        const pageY = touchedAt.current + TO_SENTENCE
+        if (word) lookUp.onOpen({ sentence, word, pageY })
+      }}>
+      <Icon name={icon} size={14} color='gray500' />
+      <Caption
+        testID={small ? undefined : 'sentence-source'}
+        numberOfLines={2}
+        className='flex-1'>
+        {source}
+      </Caption>
+      {word && !small && <Icon name='search' size={16} color='gray500' />}
+    </Tappable>
   )
 })
+
+function SenseLabel({ gloss }: { gloss: string }) {
+  return (
+    <View
+      accessible
+      accessibilityLabel={cardCopy.meaningHere(gloss)}
+      className='max-w-full flex-row items-center gap-1.5 pt-1.5'>
+      <Icon name='corner-down-right' size={14} color='blue600' />
+      <Caption
+        testID='sentence-sense'
+        className='shrink font-semibold text-blue-800'>
+        {gloss}
+      </Caption>
+    </View>
+  )
+}
+
+type ExampleProps = SourceProps & {
+  /** The sense that the card's word has here. */
+  label?: string
+}
+
+function Example({ label, ...props }: ExampleProps) {
+  const { sentence, lookUp, small } = props
+  const [folded, setFolded] = useState(true)
+  const fold = foldAroundWord(sentence)
+  // Stepping from word to word may lead out of the fold.
+  const { spot } = lookUp
+  if (folded && spot?.sentence === sentence && !isWithin(spot.word, fold))
+    setFolded(false)
+  const action = folded ? cardCopy.unfold : cardCopy.fold
+  return (
+    <>
+      <SourceLine {...props} />
+      <SentenceText
+        sentence={sentence}
+        lookUp={lookUp}
+        folded={folded}
+        small={small}
+      />
+      <View className='flex-row flex-wrap items-start gap-x-3'>
+        {label !== undefined && <SenseLabel gloss={label} />}
+        {fold.end - fold.start < sentence.text.length && (
+          <Tappable
+            label={action}
+            aria-expanded={!folded}
+            className='-mb-4 ml-auto pt-1.5'
+            onPress={() => setFolded(!folded)}>
+            <Caption className='text-gray-600 underline'>{action}</Caption>
+          </Tappable>
+        )}
+      </View>
+    </>
+  )
+}
 
 type Props = { card: FlashCard; lookUp: LookUp }
 
@@ -77,35 +125,18 @@ export function DictionaryExample({ card, lookUp }: Props) {
   )
 }
 
-type BookExampleProps = {
+type BookExampleProps = Pick<ExampleProps, 'label' | 'lookUp'> & {
   sentence: FlashCard['sentences'][number]
-  /** The sense that the word has here. */
-  label?: string
-  lookUp: LookUp
 }
 
-export function BookExample({ sentence, label, lookUp }: BookExampleProps) {
+export function BookExample(props: BookExampleProps) {
   return (
-    <View className='gap-1.5 border-t border-slate-200 pt-3'>
+    <View className='border-t border-slate-200 pt-3'>
       <Example
         icon='book-open'
-        source={chapterLabel(sentence.chapterTitle)}
-        sentence={sentence}
-        lookUp={lookUp}
+        source={chapterLabel(props.sentence.chapterTitle)}
+        {...props}
       />
-      {label !== undefined && (
-        <View
-          accessible
-          accessibilityLabel={cardCopy.meaningHere(label)}
-          className='flex-row items-center gap-1.5'>
-          <Icon name='corner-down-right' size={14} color='blue600' />
-          <Caption
-            testID='sentence-sense'
-            className='flex-1 font-medium text-blue-800'>
-            {label}
-          </Caption>
-        </View>
-      )}
     </View>
   )
 }

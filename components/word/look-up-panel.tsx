@@ -10,7 +10,7 @@ import { Chip } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
 import { spokenAs } from '@/components/ui/tappable'
 import { Body, Caption, Headword } from '@/components/ui/text'
-import { lookUpCopy } from '@/constants/copy/study'
+import { lookUpCopy, previewCopy } from '@/constants/copy/study'
 import type { LookedUp } from '@/services/card/look-up'
 import { headwordOf } from '@/services/dictionary/entry'
 import { joinGlosses } from '@/services/dictionary/senses'
@@ -20,8 +20,8 @@ import { PlainMeaning, SenseLine } from './senses'
 import type { Spot } from './sentence-text'
 import { StateBadge } from './state-badge'
 
-/** A word below this share of the window would be under a panel at the bottom. */
-const LOWEST_UNCOVERED = 0.56
+/** What a panel at the bottom and the footer under it take of the window, at the usual text size. */
+const COVERED_HEIGHT = 310
 
 export type LookUpPanelProps = {
   spot: Spot
@@ -54,7 +54,9 @@ function Meanings({ found }: { found: LookedUp }) {
 /** Floats over the card, on the side away from the word, so that nothing under it moves. */
 export function LookUpPanel(props: LookUpPanelProps) {
   const { spot, found, state, onPick, onPrevious, onNext, onClose } = props
-  const isLow = spot.pageY > useWindowDimensions().height * LOWEST_UNCOVERED
+  const { height, fontScale } = useWindowDimensions()
+  const isLow =
+    spot.pageY > Math.max(height / 2, height - COVERED_HEIGHT * fontScale)
   const [title, gloss] =
     found.kind === 'meaning'
       ? [headwordOf(found.meaning.entry.lemma), found.meaning.sense.gloss]
@@ -70,11 +72,16 @@ export function LookUpPanel(props: LookUpPanelProps) {
     <View
       testID='look-up'
       // The controls keep to the fixed edge, so they stay under the thumb from word to word.
-      className={`absolute inset-x-2 max-h-[70%] rounded-3xl border border-amber-300 bg-amber-50 p-2 ${isLow ? 'top-2 flex-col-reverse' : 'bottom-2'}`}>
+      className={`absolute inset-x-0 max-h-[70%] border border-amber-200 bg-amber-50 p-2 ${isLow ? 'top-0 flex-col-reverse rounded-b-3xl' : 'bottom-0 rounded-t-3xl'}`}>
       <ScrollView tabIndex={0} contentContainerClassName='gap-1 p-2'>
-        <Headword testID='look-up-word' className='text-xl'>
-          {title}
-        </Headword>
+        <View className='flex-row flex-wrap items-baseline justify-between gap-x-2'>
+          <Headword testID='look-up-word' className='max-w-full text-xl'>
+            {title}
+          </Headword>
+          {picked && (
+            <Caption className='text-gray-600'>{lookUpCopy.picked}</Caption>
+          )}
+        </View>
         <Meanings found={found} />
       </ScrollView>
       <View className='flex-row items-center'>
@@ -92,11 +99,11 @@ export function LookUpPanel(props: LookUpPanelProps) {
           disabled={!onNext}
           onPress={() => onNext?.()}
         />
-        <View className='flex-1 items-end pr-1'>
+        <View className='flex-1 flex-row items-center justify-end gap-2 pr-1'>
           {onPick ? (
             <Chip
-              label={`${title}：${lookUpCopy.pick}`}
-              text={picked ? lookUpCopy.picked : lookUpCopy.pick}
+              label={`${title}：${previewCopy.piles.study}`}
+              text={previewCopy.piles.study}
               selected={picked}
               onPress={onPick}
             />

@@ -8,7 +8,7 @@ import { cardCopy } from '@/constants/copy/study'
 import type { CardSense, PlainWord } from '@/services/card/card-senses'
 
 const look = tv({
-  slots: { pos: 'min-w-11 text-sm', gloss: 'flex-1' },
+  slots: { pos: 'min-w-11 text-sm', gloss: 'max-w-full' },
   variants: {
     leads: {
       true: {
@@ -20,6 +20,9 @@ const look = tv({
   },
 })
 
+/** Japanese may break anywhere, so each term is a text of its own and lines break between them. */
+const TERM = /[^、]+、?/g
+
 type LineProps = Pick<CardSense, 'pos' | 'gloss' | 'leads'> & {
   testID?: string
 }
@@ -29,9 +32,13 @@ export function SenseLine({ pos, gloss, leads, testID }: LineProps) {
   return (
     <View accessible className='flex-row items-baseline gap-2'>
       <Text className={classes.pos()}>{commonCopy.partsOfSpeech(pos)}</Text>
-      <Text testID={testID} className={classes.gloss()}>
-        {gloss}
-      </Text>
+      <View testID={testID} className='flex-1 flex-row flex-wrap'>
+        {gloss.match(TERM)?.map((term) => (
+          <Text key={term} className={classes.gloss()}>
+            {term}
+          </Text>
+        ))}
+      </View>
     </View>
   )
 }

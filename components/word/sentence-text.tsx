@@ -1,10 +1,9 @@
-import { memo, type PropsWithChildren, type ReactNode, useState } from 'react'
+import { memo, type PropsWithChildren, type ReactNode } from 'react'
 import { StyleSheet, Text } from 'react-native'
 
-import { Tappable, TapWord } from '@/components/ui/tappable'
-import { Caption, Prose } from '@/components/ui/text'
+import { TapWord } from '@/components/ui/tappable'
+import { Prose } from '@/components/ui/text'
 import { COLORS } from '@/constants/colors'
-import { cardCopy } from '@/constants/copy/study'
 import type { CardSentence } from '@/services/card/card-sentence'
 import type { SentenceWord } from '@/services/meaning/explain'
 import { foldAroundWord, isWithin } from '@/services/study/excerpt'
@@ -26,7 +25,7 @@ const marks = StyleSheet.create({
   lacked: {
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',
-    textDecorationColor: COLORS.amber600,
+    textDecorationColor: COLORS.amber500,
   },
   lookedUp: { backgroundColor: COLORS.amber200, color: COLORS.gray900 },
 })
@@ -45,7 +44,12 @@ export function Highlight({
   )
 }
 
-type Props = { sentence: CardSentence; lookUp: LookUp; small?: boolean }
+type Props = {
+  sentence: CardSentence
+  lookUp: LookUp
+  folded: boolean
+  small?: boolean
+}
 
 /** A stretch of the sentence, with each word tappable. */
 function tappableWords(
@@ -81,38 +85,20 @@ function tappableWords(
 }
 
 export const SentenceText = memo(function SentenceText(props: Props) {
-  const { sentence, lookUp, small } = props
+  const { sentence, folded, small } = props
   const { text, start, end } = sentence
-  const [unfolded, setUnfolded] = useState(false)
-  const fold = foldAroundWord(sentence)
-  const canFold = fold.end - fold.start < text.length
-  // Stepping from word to word may lead out of the fold.
-  const { spot } = lookUp
-  if (!unfolded && spot?.sentence === sentence && !isWithin(spot.word, fold))
-    setUnfolded(true)
-
-  const shown = unfolded ? { start: 0, end: text.length } : fold
-  const action = unfolded ? cardCopy.fold : cardCopy.unfold
+  const shown = folded
+    ? foldAroundWord(sentence)
+    : { start: 0, end: text.length }
   return (
-    <>
-      <Prose
-        testID={small ? 'example' : 'sentence'}
-        className={small ? 'text-base text-gray-700' : undefined}>
-        {shown.start > 0 && '… '}
-        {tappableWords(props, shown.start, start)}
-        <Highlight small={small}>{tappableWords(props, start, end)}</Highlight>
-        {tappableWords(props, end, shown.end)}
-        {shown.end < text.length && ' …'}
-      </Prose>
-      {canFold && (
-        <Tappable
-          label={action}
-          aria-expanded={unfolded}
-          className='-mb-3 -mt-1 justify-center self-start pb-2'
-          onPress={() => setUnfolded(!unfolded)}>
-          <Caption className='font-medium text-blue-700'>{action}</Caption>
-        </Tappable>
-      )}
-    </>
+    <Prose
+      testID={small ? 'example' : 'sentence'}
+      className={small ? 'text-base text-gray-700' : undefined}>
+      {shown.start > 0 && '… '}
+      {tappableWords(props, shown.start, start)}
+      <Highlight small={small}>{tappableWords(props, start, end)}</Highlight>
+      {tappableWords(props, end, shown.end)}
+      {shown.end < text.length && '\u00a0…'}
+    </Prose>
   )
 })

@@ -46,12 +46,13 @@ const Heading = memo(function Heading(
     : cardCopy.phrase
   return (
     <View className='gap-1'>
-      <View className='flex-row items-center gap-2'>
+      <View className='flex-row flex-wrap items-center gap-x-2'>
         <Headword
           testID='headword'
           role='heading'
           accessibilityLiveRegion='polite'
-          className={`flex-1 ${size} leading-snug`}>
+          maxFontSizeMultiplier={1.2}
+          className={`max-w-full flex-1 ${size} leading-snug`}>
           {headword}
         </Headword>
         <IconButton

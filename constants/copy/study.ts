@@ -34,8 +34,7 @@ export const lookUpCopy = {
   previous: '前の単語',
   next: '次の単語',
   otherSenses: (glosses: string) => `ほかに：${glosses}`,
-  pick: `学習に${PICK}`,
-  picked: '選びました',
+  picked: '学習する単語に選びました。',
   notes: {
     name: '人名・地名などの名前です。',
     unrecognised: '辞書にない語です。',
