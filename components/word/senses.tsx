@@ -21,7 +21,7 @@ const look = tv({
 })
 
 /** Japanese may break anywhere, so each term is a text of its own and lines break between them. */
-const TERM = /[^、]+、?/g
+const TERM = /.+?(?:、|で）|$)/g
 
 type LineProps = Pick<CardSense, 'pos' | 'gloss' | 'leads'> & {
   testID?: string
@@ -33,8 +33,8 @@ export function SenseLine({ pos, gloss, leads, testID }: LineProps) {
     <View accessible className='flex-row items-baseline gap-2'>
       <Text className={classes.pos()}>{commonCopy.partsOfSpeech(pos)}</Text>
       <View testID={testID} className='flex-1 flex-row flex-wrap'>
-        {gloss.match(TERM)?.map((term) => (
-          <Text key={term} className={classes.gloss()}>
+        {gloss.match(TERM)?.map((term, index) => (
+          <Text key={index} className={classes.gloss()}>
             {term}
           </Text>
         ))}

@@ -12,8 +12,7 @@ export const cardCopy = {
     `この${unit}に${formatCount(count)}回`,
   wholeBookUnit: '本',
   dictionaryExample: '辞書の例文',
-  notReached:
-    '本の例文は、この単語が出てくるところまで読み進めると表示されます。',
+  notReached: '本の例文は、出てくるところまで読み進めると表示されます。',
   unfold: '全文を表示',
   fold: '短く表示',
   phrase: '熟語',
