@@ -147,7 +147,7 @@ test('before the reveal, other words can be looked up but none gives the answer'
   await expect(app.byId('look-up-gloss')).toContainText('果樹園')
   await app.press(wordIn(app, 'faintly'))
   await expect(app.byId('look-up')).toContainText('答えに関わる語です')
-  await expect(page.getByText(/かすか/)).toHaveCount(0)
+  await expect(app.text(/かすか/)).toHaveCount(0)
   await app.tap('意味を見る')
   await expect(app.byId('gloss')).toContainText('かすか')
   await expect(app.byId('look-up-gloss')).toContainText('かすか')

@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react'
+import { Fragment, memo } from 'react'
 import { Text, View } from 'react-native'
 import { tv } from 'tailwind-variants'
 
 import { Caption } from '@/components/ui/text'
 import { commonCopy } from '@/constants/copy/common'
 import { cardCopy } from '@/constants/copy/study'
+import type { FlashCard } from '@/controllers/flash-cards'
 import type { CardSense, PlainWord } from '@/services/card/card-senses'
+
+import { DictionaryExample } from './examples'
+import type { LookUp } from './sentence-text'
 
 const look = tv({
   slots: { pos: 'min-w-11 text-sm', gloss: 'max-w-full' },
@@ -52,21 +56,19 @@ export function PlainMeaning({ lemma, gloss }: PlainWord) {
   )
 }
 
-type Props = {
-  senses: CardSense[]
-  /** Goes under the sense that it illustrates. */
-  example: ReactNode
-}
+type Props = { card: FlashCard; senses: CardSense[]; lookUp: LookUp }
 
-export function Senses({ senses, example }: Props) {
+export const Senses = memo(function Senses({ senses, ...example }: Props) {
+  const { familiar } = example.card
   return (
-    <View testID='senses' className='gap-2'>
+    <View className='gap-2'>
       {senses.map((sense, index) => (
-        <View key={sense.pos + sense.gloss} className='gap-2'>
+        <Fragment key={sense.pos + sense.gloss}>
           <SenseLine {...sense} testID={index === 0 ? 'gloss' : 'sense'} />
-          {sense.hasExample && example}
-        </View>
+          {index === 0 && familiar && <PlainMeaning {...familiar} />}
+          {sense.hasExample && <DictionaryExample {...example} />}
+        </Fragment>
       ))}
     </View>
   )
-}
+})

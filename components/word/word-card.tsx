@@ -16,8 +16,9 @@ import {
   isUnfamiliarSense,
 } from '@/services/dictionary/entry'
 
+import { HIDDEN } from './deck'
 import { BookExample, DictionaryExample } from './examples'
-import { PlainMeaning, Senses } from './senses'
+import { Senses } from './senses'
 import type { LookUp } from './sentence-text'
 
 /** The most letters that fit a 320-point screen at the large size. */
@@ -76,21 +77,23 @@ export function WordCard(props: WordCardProps) {
   const { card, tags, unit, meaningHidden, lookUp, onSpeak } = props
   const [showsChapter, setShowsChapter] = useState(false)
   const { senses, sentences } = (showsChapter && card.inChapter) || card
-  const example = <DictionaryExample card={card} lookUp={lookUp} />
   return (
     <View className='gap-3'>
       <Heading card={card} tags={tags} onSpeak={onSpeak} />
-      {meaningHidden ? (
+      {meaningHidden && (
         <View className='gap-2'>
           <Label className='py-0.5 font-normal text-gray-500'>
             {reviewCopy.prompt}
           </Label>
-          {sentences.length === 0 && example}
+          {sentences.length === 0 && (
+            <DictionaryExample card={card} lookUp={lookUp} />
+          )}
         </View>
-      ) : (
-        <Senses senses={senses} example={example} />
       )}
-      {card.familiar && !meaningHidden && <PlainMeaning {...card.familiar} />}
+      {/* Built with the card, so that a reveal only uncovers it. */}
+      <View style={meaningHidden ? HIDDEN : undefined}>
+        <Senses card={card} senses={senses} lookUp={lookUp} />
+      </View>
       {card.inChapter && unit !== undefined && (
         <View className='-mx-4'>
           <ChipGroup
