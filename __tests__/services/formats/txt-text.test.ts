@@ -200,6 +200,13 @@ describe('text saved from a printed web page', () => {
     ).toBe(story)
   })
 
+  it('loses heads that alternate from page to page', async () => {
+    const file = [...pages, ...pages]
+      .map((text, i) => `${i + 1}\n\n${i % 2 ? 'Rain' : 'The Mill'}\n\n${text}`)
+      .join('\n\n\f')
+    expect(await textOf(file)).not.toMatch(/Rain|Mill/)
+  })
+
   it('keeps the headings and closing lines of chapters that form feeds divide', async () => {
     const book = await read(
       times(3, (n) =>

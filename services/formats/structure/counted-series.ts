@@ -17,7 +17,11 @@ import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
-import { isProse, startsLowerCase } from '@/services/formats/text/shape'
+import {
+  isProse,
+  isUpperCase,
+  startsLowerCase,
+} from '@/services/formats/text/shape'
 
 /** A contents entry may be followed by a summary of its chapter. */
 const MAX_SUMMARY = 1_200
@@ -132,7 +136,7 @@ const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
   numbered.number === before?.numbered.number &&
   numbered.rest !== '' &&
   (text === before.text ||
-    before.numbered.rest === '' ||
+    (isUpperCase(text) && !isUpperCase(before.text)) ||
     nameOf(numbered.rest) !== undefined)
 
 /** Page numbers and questions count up too. Many of the first interrupt a sentence. */

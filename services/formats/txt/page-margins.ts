@@ -16,10 +16,13 @@ const MAX_MARGIN_LENGTH = 300
 
 const RUNNING_TEXT = /^[a-z]+ |[a-z][-,.!?]['"’”]?$/
 
+/** A book's own heads change with the chapter, and are found by their page numbers. */
+const BROWSER_MARK = /#\/#|# of #|:\/\/|www\./
+
 const keyOf = (line: string) =>
   line.trim().replace(/\d+/g, '#').replace(/\s+/g, ' ')
 
-/** Removes the lines that recur beside most page breaks of text saved from print. */
+/** Removes the lines that recur beside most page breaks of a web page saved from print. */
 export async function withoutPageMargins(
   stanzas: Stanza[],
   checkpoint: Checkpoint,
@@ -69,6 +72,9 @@ export async function withoutPageMargins(
   const isMargin = (i: number) =>
     (counts.get(beside.get(i) ?? '') ?? 0) > Math.max(1, breaks.length / 2) &&
     !RUNNING_TEXT.test(lines[i].trim())
+
+  if (![...beside].some(([i, key]) => BROWSER_MARK.test(key) && isMargin(i)))
+    return stanzas
 
   const kept: Stanza[] = []
   let next = 0

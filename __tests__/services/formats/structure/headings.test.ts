@@ -89,6 +89,11 @@ describe('"Chapter N"', () => {
 describe('a count', () => {
   it.each([
     [
+      'may have sub-numbers',
+      txt('Chapter 1|a|Chapter 1.5|b'),
+      'Chapter 1=a|Chapter 1.5=b',
+    ],
+    [
       'is not its running heads',
       txt('Chapter 1|Rain|a|CHAPTER 1. RAIN|b|Chapter 2|c'),
       'Chapter 1 Rain=ab|Chapter 2=c',
