@@ -21,14 +21,9 @@ import { parseNumberedHeading } from '@/services/formats/structure/numbered-head
 import { paragraphsOf } from '@/services/formats/structure/paragraphs'
 import { cutIntoParts } from '@/services/formats/structure/parts'
 import { filePieces, type LeftOutIn } from '@/services/formats/structure/pieces'
-import {
-  cutSections,
-  type Section,
-} from '@/services/formats/structure/sections'
-import {
-  judgeSections,
-  type Verdict,
-} from '@/services/formats/structure/verdicts'
+import { cutSections } from '@/services/formats/structure/sections'
+import type { Section, Verdict } from '@/services/formats/structure/shapes'
+import { judgeSections } from '@/services/formats/structure/verdicts'
 import { englishOf, hasJapanese } from '@/services/formats/text/japanese'
 import { countWords, isProse } from '@/services/formats/text/shape'
 import { type Checkpoint, stage } from '@/services/pacing'

@@ -6,7 +6,7 @@ import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
-import type { Section } from '@/services/formats/structure/sections'
+import type { Section } from '@/services/formats/structure/shapes'
 import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
 
 export type Chapter = { title: string; blocks: Block[] }

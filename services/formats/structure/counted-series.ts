@@ -1,10 +1,6 @@
 import { groupBy } from '@/services/formats/add-to-group'
 import { inReadingOrder } from '@/services/formats/reading-order'
-import {
-  isNumbered,
-  type NumberedLine,
-  type Survey,
-} from '@/services/formats/structure/lines'
+import { isNumbered } from '@/services/formats/structure/lines'
 import {
   largestShare,
   median,
@@ -17,6 +13,7 @@ import {
   isChapterHeading,
   isGroupHeading,
 } from '@/services/formats/structure/numbered-heading'
+import type { NumberedLine, Survey } from '@/services/formats/structure/shapes'
 import {
   isProse,
   isUpperCase,

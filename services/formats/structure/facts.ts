@@ -14,7 +14,7 @@ import {
   isGroupHeading,
   opensCount,
 } from '@/services/formats/structure/numbered-heading'
-import type { Section } from '@/services/formats/structure/sections'
+import type { Section } from '@/services/formats/structure/shapes'
 import {
   comparable,
   isListItem,

@@ -2,18 +2,15 @@ import type { OutlineEntry } from '@/services/formats/draft'
 import { MAX_HEADINGS } from '@/services/formats/limits'
 import { inReadingOrder } from '@/services/formats/reading-order'
 import { Refusal } from '@/services/formats/refusal'
-import type { Survey } from '@/services/formats/structure/lines'
 import {
   isChapterHeading,
   isGroupHeading,
   isPlainlyNumbered,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import type { Heading, Survey } from '@/services/formats/structure/shapes'
 import { findTextHeadings } from '@/services/formats/structure/text-headings'
 import { comparable } from '@/services/formats/text/shape'
-
-/** `listed` by the file's contents, in a `series` in the text, or `named` there. */
-export type Heading = OutlineEntry & { source: 'listed' | 'series' | 'named' }
 
 /** One entry with this much of the book is a link to its start, not a chapter. */
 const START_LINK_SHARE = 0.7

@@ -3,21 +3,18 @@ import type { Block } from '@/services/formats/draft'
 import { inSteps } from '@/services/formats/in-steps'
 import { MAX_HEADINGS } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import {
-  type Measure,
-  measureBlocks,
-  median,
-} from '@/services/formats/structure/measure'
-import {
-  type HeadingName,
-  nameOf,
-} from '@/services/formats/structure/named-heading'
+import { measureBlocks, median } from '@/services/formats/structure/measure'
+import { nameOf } from '@/services/formats/structure/named-heading'
 import {
   isChapterHeading,
   MAX_HEADING_LENGTH,
-  type NumberedHeading,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import type {
+  Line,
+  NumberedLine,
+  Survey,
+} from '@/services/formats/structure/shapes'
 import {
   comparable,
   couldBeTitle,
@@ -28,28 +25,6 @@ import {
   startsLowerCase,
 } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
-
-/** A block that could be a heading. Its fellows decide whether it is one. */
-export type Line = Block & {
-  at: number
-  numbered?: NumberedHeading
-  name?: HeadingName
-  /** An `entry` of the printed contents, or a line further on that they `announce`. */
-  inContents?: 'entry' | 'announced'
-}
-
-export type NumberedLine = Line & { numbered: NumberedHeading }
-
-/** A book as the search for headings sees it. */
-export type Survey = {
-  blocks: Block[]
-  lines: Line[]
-  size: Measure
-  /** Counts sentences only, so a contents list measures nothing. */
-  prose: Measure
-  /** Whether markup, a new file or extra blank lines make a block stand out. */
-  isSetApart: (block: Block) => boolean
-}
 
 const MAX_NUMBERED_SENTENCE = 80
 const MAX_CONTENTS_BLOCKS = 400

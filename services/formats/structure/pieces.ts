@@ -6,8 +6,7 @@ import {
   nameOf,
 } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
-import type { Section } from '@/services/formats/structure/sections'
-import type { Verdict } from '@/services/formats/structure/verdicts'
+import type { Section, Verdict } from '@/services/formats/structure/shapes'
 import {
   comparable,
   isListItem,

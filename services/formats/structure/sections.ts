@@ -1,7 +1,5 @@
 import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
-import type { Heading } from '@/services/formats/structure/headings'
-import type { Survey } from '@/services/formats/structure/lines'
 import {
   LONG_PROSE,
   MAX_PAGE,
@@ -10,7 +8,6 @@ import {
   typicalSize,
 } from '@/services/formats/structure/measure'
 import {
-  type HeadingName,
   isMatterName,
   nameOf,
 } from '@/services/formats/structure/named-heading'
@@ -23,24 +20,17 @@ import {
   opensCount,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import type {
+  Heading,
+  Section,
+  Survey,
+} from '@/services/formats/structure/shapes'
 import {
   comparable,
   isNotice,
   isProse,
   isRunningProse,
 } from '@/services/formats/text/shape'
-
-/** The blocks from one heading to the next. */
-export type Section = Omit<Heading, 'source'> & {
-  /** `break` where no heading but the layout shows a new start. */
-  source: Heading['source'] | 'break'
-  blocks: Block[]
-  size: number
-  numbered?: NumberedHeading
-  name?: HeadingName
-  parent?: Section
-  children: Section[]
-}
 
 type Start = Omit<Section, 'blocks' | 'size' | 'children'>
 

@@ -6,12 +6,7 @@ import {
   type Counts,
   findCounts,
 } from '@/services/formats/structure/counted-series'
-import {
-  CONTENTS,
-  type Line,
-  type NumberedLine,
-  type Survey,
-} from '@/services/formats/structure/lines'
+import { CONTENTS } from '@/services/formats/structure/lines'
 import {
   largestShare,
   LONG_PROSE,
@@ -24,6 +19,11 @@ import {
   isPlainlyNumbered,
   opensCount,
 } from '@/services/formats/structure/numbered-heading'
+import type {
+  Line,
+  NumberedLine,
+  Survey,
+} from '@/services/formats/structure/shapes'
 import {
   findTitles,
   lookOf,

@@ -1,6 +1,5 @@
 import { groupBy } from '@/services/formats/add-to-group'
 import type { Block, OutlineEntry } from '@/services/formats/draft'
-import type { Line, Survey } from '@/services/formats/structure/lines'
 import {
   largestShare,
   LONG_PROSE,
@@ -8,6 +7,7 @@ import {
   sizesUnder,
 } from '@/services/formats/structure/measure'
 import { isMatterName } from '@/services/formats/structure/named-heading'
+import type { Line, Survey } from '@/services/formats/structure/shapes'
 import {
   isDate,
   isUpperCase,

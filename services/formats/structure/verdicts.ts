@@ -2,10 +2,8 @@ import type { Draft } from '@/services/formats/draft'
 import { type Facts, gatherFacts } from '@/services/formats/structure/facts'
 import { MAX_PAGE } from '@/services/formats/structure/measure'
 import type { HeadingName } from '@/services/formats/structure/named-heading'
-import type { Section } from '@/services/formats/structure/sections'
+import type { Section, Verdict } from '@/services/formats/structure/shapes'
 import { isProse } from '@/services/formats/text/shape'
-
-export type Verdict = { isStory: boolean; reason: string }
 
 type Rule = [
   verdict: 'story' | 'matter',
