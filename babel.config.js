@@ -1,3 +1,7 @@
+/** The code that runs for every word of a book. */
+const HOT_SERVICES =
+  /services[\\/](analysis|dictionary|expressions|grammar)[\\/][\w-]+\.ts$/
+
 module.exports = function (api) {
   api.cache(true)
   return {
@@ -8,6 +12,14 @@ module.exports = function (api) {
     plugins: [
       './plugins/inline-dynamic-imports',
       './plugins/jschardet-browser-build',
+    ],
+    overrides: [
+      {
+        // Expo exports each constant through a getter, which on Hermes costs as
+        // much as four calls. Babel's own transform makes it a plain property.
+        test: (path) => HOT_SERVICES.test(path ?? ''),
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
     ],
   }
 }
