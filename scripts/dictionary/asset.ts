@@ -8,9 +8,13 @@ import {
   type DictionaryAsset,
   PARTS_OF_SPEECH,
 } from '@/services/dictionary/entry'
-import { packReading } from '@/services/dictionary/packed-readings'
+import {
+  packReading,
+  unpackReadings,
+} from '@/services/dictionary/packed-readings'
 
 import type { WrittenEntry } from './entries'
+import { factsOf } from './facts'
 import { kindOf } from './kinds'
 import { readNounClasses } from './noun-classes'
 import { orderByRank } from './ranks'
@@ -62,6 +66,8 @@ export function buildAsset(
       )
       .join(''),
   )
+  const kindOfSpelling = (spelling: string) =>
+    kindOf(spelling, readings.get(spelling) ?? [])
   const details = ranked.map(
     ({ writtenSenses, example }) => `${writtenSenses}|${example}`,
   )
@@ -76,16 +82,24 @@ export function buildAsset(
       .join(''),
     readings: packed.join(''),
     readingBounds: boundsOf(packed),
-    kinds: spellings
-      .map((spelling) =>
-        String.fromCharCode(kindOf(spelling, readings.get(spelling) ?? [])),
-      )
-      .join(''),
+    facts: [
+      0,
+      ...spellings.map((spelling, index) =>
+        factsOf(
+          spelling,
+          kindOfSpelling(spelling),
+          unpackReadings(packed[index]),
+        ),
+      ),
+    ],
     nounClasses: ranked.map(
       ({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0,
     ),
     cues: packCues(cues, (spelling) => places.get(spelling) ?? 0),
-    expressions: packExpressions(expressions, makeLexicon(readings, ranks)),
+    expressions: packExpressions(
+      expressions,
+      makeLexicon(readings, ranks, kindOfSpelling),
+    ),
   }
   const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')
   return { hash, ...asset }

@@ -1,4 +1,11 @@
 import type { CountedReading } from '@/scripts/dictionary/readings'
+import { roleBits } from '@/services/dictionary/entry'
+
+/** A set of word kinds, as bits. */
+export type Kinds = bigint
+
+export const kindsOf = (kinds: number[]): Kinds =>
+  kinds.reduce((bits, kind) => bits | (1n << BigInt(kind)), 0n)
 
 /** What compiling a pattern needs to know of the dictionary's words. */
 export type Lexicon = {
@@ -8,6 +15,11 @@ export type Lexicon = {
   rankOf(spelling: string): number
   /** The spelling, and those that are only another way to write it. */
   variantsOf(spelling: string): string[]
+  kindOf(spelling: string): number
+  /** Those of every spelling of these lemmas. */
+  kindsOfRanks(ranks: number[]): Kinds
+  /** Those of every spelling that can have one of these roles, which are bits. */
+  kindsInRoles(roles: number): Kinds
 }
 
 const SAME_WORD = [
@@ -21,6 +33,7 @@ const DISTINCT_FORMS = new Set(['be', 'have', 'do', 'will'])
 export function makeLexicon(
   readings: Map<string, CountedReading[]>,
   ranks: Map<string, number>,
+  kindOf: (spelling: string) => number,
 ): Lexicon {
   const signatureOf = (spelling: string) => {
     const { lemma, role } = readings.get(spelling)?.[0] ?? {}
@@ -33,6 +46,19 @@ export function makeLexicon(
     const signature = signatureOf(spelling)
     if (!bySignature.has(signature)) bySignature.set(signature, [])
     bySignature.get(signature)?.push(spelling)
+  }
+
+  const kindsByRank: Kinds[] = []
+  const kindsByRole = new Map<number, Kinds>()
+  for (const [lemma, rank] of ranks)
+    kindsByRank[rank] = kindsOf([kindOf(lemma)])
+  for (const [spelling, own] of readings) {
+    const kinds = kindsOf([kindOf(spelling)])
+    for (const { lemma, role } of own) {
+      const bit = roleBits(role)
+      kindsByRank[ranks.get(lemma) ?? 0] |= kinds
+      kindsByRole.set(bit, (kindsByRole.get(bit) ?? 0n) | kinds)
+    }
   }
 
   function ranksOf(spelling: string) {
@@ -55,5 +81,13 @@ export function makeLexicon(
     ranksOf,
     rankOf: (spelling) => ranks.get(spelling) ?? ranksOf(spelling)[0],
     variantsOf,
+    kindOf,
+    kindsOfRanks: (own) =>
+      own.reduce((all, rank) => all | kindsByRank[rank], 0n),
+    kindsInRoles: (roles) =>
+      [...kindsByRole].reduce(
+        (all, [bit, kinds]) => (bit & roles ? all | kinds : all),
+        0n,
+      ),
   }
 }

@@ -1,15 +1,12 @@
-import { POS_OF_ROLE, type Role, ROLES } from '@/services/dictionary/entry'
+import { POS_OF_ROLE, roleBits, ROLES } from '@/services/dictionary/entry'
 import { classBit, NOUN_CLASSES } from '@/services/dictionary/sense-cues'
 import type { Heads, Piece } from '@/services/expressions/pattern'
 import * as kinds from '@/services/grammar/word-kinds'
 
 import type { Lexicon } from './lexicon'
 
-const bitsOf = (...roles: Role[]) =>
-  roles.reduce((bits, role) => bits | (1 << ROLES.indexOf(role)), 0)
-
 const rolesOfPos = (pos: string) =>
-  bitsOf(
+  roleBits(
     ...ROLES.filter(
       (role) =>
         POS_OF_ROLE[role] === pos || (pos === 'v' && role === 'auxiliary'),
@@ -31,12 +28,12 @@ const TRAIT_NAMES: Record<string, number> = {
 }
 
 const ROLE_NAMES: Record<string, number> = {
-  NOUN: bitsOf('noun', 'plural'),
-  ADJ: bitsOf('adjective'),
-  ADV: bitsOf('adverb'),
-  VERB: bitsOf('verb'),
-  ING: bitsOf('gerund'),
-  PP: bitsOf('participle'),
+  NOUN: roleBits('noun', 'plural'),
+  ADJ: roleBits('adjective'),
+  ADV: roleBits('adverb'),
+  VERB: roleBits('verb'),
+  ING: roleBits('gerund'),
+  PP: roleBits('participle'),
 }
 
 const unique = <Item>(items: Item[]) => [...new Set(items)]
@@ -94,7 +91,7 @@ export function parsePiece(text: string, lexicon: Lexicon): Piece {
   return piece
 }
 
-const VERB_ROLE = bitsOf('verb')
+const VERB_ROLE = roleBits('verb')
 const VERB_TRAITS = kinds.AUXILIARY | kinds.NEGATIVE
 
 export const isVerb = ({ lemmaRoles = 0, traits = 0, spellings }: Piece) =>

@@ -32,9 +32,6 @@ const BORROWED = new Set(
 )
 /** C’est, l’amour, qu’il. */
 const ELIDED = /^(?:[cjlns]|qu)'[aeiouh]./
-const LONGEST_LISTED = Math.max(
-  ...[...SURE, ...DOUBTFUL].map(({ length }) => length),
-)
 const ACCENT = /[À-ɏ]/
 const LAST_PLAIN_RANK = 1000
 /** Words looked at on each side, which bounds the work in text with no stops. */
@@ -44,10 +41,12 @@ const isSure = ({ spelling, clitic, rank }: Form | WordSpan) =>
   (clitic === '' && SURE.has(spelling)) ||
   (rank === undefined && ELIDED.test(spelling))
 
+export const isForeignSpelling = (spelling: string) =>
+  SURE.has(spelling) || DOUBTFUL.has(spelling)
+
 /** Whether the company of this word is worth a look. */
 export const mayBeForeign = (word: WordSpan) =>
-  (word.rank === undefined || word.spelling.length <= LONGEST_LISTED) &&
-  (DOUBTFUL.has(word.spelling) || isSure(word))
+  DOUBTFUL.has(word.spelling) || isSure(word)
 
 const isAccented = ({ written }: Form) => ACCENT.test(written)
 

@@ -1,15 +1,21 @@
+import {
+  CONTESTED,
+  kindIn,
+  rolesIn,
+  SHARED,
+  SUSPECT,
+} from '@/services/dictionary/spelling-facts'
+import { closingKindOf, guessFacts } from '@/services/grammar/usage'
+
 import { mayBeForeign } from './foreign'
-import { contestedReadings } from './homographs'
 import { lemmaIdOf, NAME, NUMBER } from './lemma-table'
 import { mayBeNamePart } from './name-parts'
 import { unrecognisedLemma } from './unlisted-forms'
 import type { Form, WordStream } from './word-stream'
-import type { WordSpan } from './words'
-
-const DIGIT = /\d/
+import { isNumber, type WordSpan } from './words'
 
 function unlistedId({ lemmas, dictionary }: WordStream, spelling: string) {
-  if (DIGIT.test(spelling)) return NUMBER
+  if (isNumber(spelling)) return NUMBER
   if (spelling.length === 1) return NAME
   return lemmaIdOf(lemmas, unrecognisedLemma(spelling, dictionary), dictionary)
 }
@@ -17,31 +23,36 @@ function unlistedId({ lemmas, dictionary }: WordStream, spelling: string) {
 /** Works out all that holds for a word wherever it stands. */
 export function addForm(stream: WordStream, word: WordSpan): Form {
   const { forms, lemmas, dictionary } = stream
-  const { spelling, rank, capitalised } = word
-  const shared = rank ? dictionary.readingsOf(spelling) : undefined
-  const readings = shared && contestedReadings(shared)
-  const foreign = mayBeForeign(word)
-  const namePart = !capitalised && mayBeNamePart(spelling)
+  const { spelling, clitic, place, rank, capitalised } = word
+  const facts = place ? dictionary.facts[place] : guessFacts(word)
+  const readings =
+    rank && facts & SHARED ? dictionary.readingsAt(place) : undefined
+  const kind = kindIn(facts)
+  const isContested = readings !== undefined && (facts & CONTESTED) !== 0
+  const isSuspect = (facts & SUSPECT) !== 0
+  const foreign = isSuspect && mayBeForeign(word)
+  const namePart = isSuspect && !capitalised && mayBeNamePart(spelling)
   const id = forms.length
   return (forms[id] = {
     id,
+    lemmaId: rank
+      ? lemmaIdOf(lemmas, readings ? readings[0].rank : rank, dictionary)
+      : unlistedId(stream, spelling),
+    isDoubtful:
+      (capitalised && spelling !== 'i') || isContested || foreign || namePart,
+    kind,
+    closingKind: clitic === '' ? kind : closingKindOf(word, kind),
     length: word.length,
     written: word.written,
     spelling,
-    clitic: word.clitic,
+    clitic,
+    place,
     rank,
     capitalised,
-    lemmaId: rank
-      ? lemmaIdOf(lemmas, shared ? shared[0].rank : rank, dictionary)
-      : unlistedId(stream, spelling),
-    readings,
+    roles: rolesIn(facts),
+    isContested,
     mayBeForeign: foreign,
     mayBeNamePart: namePart,
-    isDoubtful:
-      (capitalised && spelling !== 'i') ||
-      readings !== undefined ||
-      foreign ||
-      namePart,
-    usage: undefined,
+    readings,
   })
 }

@@ -65,7 +65,7 @@ function sortDoubts(
   for (let i = from; i < to; i++) {
     const position = doubts[i]
     const form = forms[formIds[position]]
-    if (form.readings !== undefined) contested.push(position)
+    if (form.isContested) contested.push(position)
     if (form.capitalised && form.spelling !== 'i')
       surveyCapital(stream, survey, form, position)
     if (form.mayBeForeign && position > sorted.lastForeign)

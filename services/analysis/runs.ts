@@ -8,7 +8,7 @@ import {
   SPACE,
   type WordStream,
 } from './word-stream'
-import { findWords, listedWord, type WordSpan } from './words'
+import { findWords, type WordSpan } from './words'
 
 /** The words of a run of letters, digits, apostrophes and hyphens. */
 export type Run = {
@@ -78,14 +78,12 @@ function restoredSpans({ dictionary }: WordStream, text: string) {
   )
 }
 
-/** Applies the rules of language to a run. Most runs are one bare word: a Form. */
+/** Applies the rules of language to a run. One bare word is a Form. */
 export function readRun(
   stream: WordStream,
   text: string,
 ): Form | Run | OpenRun {
   const { dictionary } = stream
-  const listed = listedWord(text, dictionary)
-  if (listed !== undefined) return addForm(stream, listed)
   const spans = findWords(text, dictionary)
   if (spans.length === 1 && spans[0].length === text.length)
     return addForm(stream, spans[0])

@@ -1,5 +1,6 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
+import { addForm } from './forms'
 import { createLemmaTable } from './lemma-table'
 import { type OpenRun, readRun, type Run } from './runs'
 import {
@@ -11,7 +12,7 @@ import {
   STOP,
   type WordStream,
 } from './word-stream'
-import { RUN_CHARACTERS } from './words'
+import { listedWord, RUN_CHARACTERS } from './words'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
 export type Scanner = {
@@ -23,44 +24,47 @@ export type Scanner = {
   /** Where to go on in the chapter, and the marks since its last word. */
   offset: number
   gap: number
-  numberBySlot: Float64Array
-  formBySlot: Form[]
-  byText: Map<string, Form | Run | OpenRun>
+  /** By piece, which is the text between two spaces, or a run within it. */
+  entries: Map<string, number>
+  runs: (Run | OpenRun)[]
 }
 
 /**
- * A short run of these characters is read as the digits of one exact number,
- * which finds it in a table without making and hashing a string.
+ * The entry of a bare word, with or without marks after it, is its form's id
+ * and then five bits for their gap. That of any other run is FIRST_RUN less its
+ * index in `runs`. A MIXED piece has several runs or none, or opens with a mark.
  */
-const ALPHABET = "abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ'’-"
-/** Odd, so that every digit moves the low bits, which choose the slot. */
-const BASE = 57
-const LAST_EXACT = Number.MAX_SAFE_INTEGER
-const MOST_SLOTS = 0x10000
-const CHARACTERS_PER_SLOT = 8
+const GAP_BITS = 5
+const MIXED = -1
+const FIRST_RUN = -2
+
 /** Prose has a word in every five or six characters. */
 const CHARACTERS_PER_WORD = 5
 
-/** By character code: a separator's gap negated, Infinity for a rarer letter. */
-const DIGITS = new Float32Array(0x10000).fill(-PAUSE)
+const IN_RUN = -1
+/** By character code: the gap that a separator makes. */
+const GAP_BY_CODE = new Int8Array(0x10000).fill(PAUSE)
 for (const [, first, last = first] of RUN_CHARACTERS.matchAll(/(.)(?:-(.))?/g))
-  DIGITS.fill(Infinity, first.charCodeAt(0), last.charCodeAt(0) + 1)
-for (let i = 0; i < ALPHABET.length; i++) DIGITS[ALPHABET.charCodeAt(i)] = i + 1
+  GAP_BY_CODE.fill(IN_RUN, first.charCodeAt(0), last.charCodeAt(0) + 1)
 for (const [marks, gap] of [
   [' ', SPACE],
   ['"“”„«»`', QUOTE],
   ['.!?…', STOP],
   ['\n', PARAGRAPH],
 ] as const)
-  for (const mark of marks) DIGITS[mark.charCodeAt(0)] = 0 - gap
+  for (const mark of marks) GAP_BY_CODE[mark.charCodeAt(0)] = gap
+
+function endOfRun(text: string, from: number) {
+  const { length } = text
+  let end = from
+  while (end < length && GAP_BY_CODE[text.charCodeAt(end)] === IN_RUN) end++
+  return end
+}
 
 export function createScanner(
   texts: string[],
   dictionary: Dictionary,
 ): Scanner {
-  const length = texts.reduce((sum, text) => sum + text.length, 0)
-  let slots = 1
-  while (slots < MOST_SLOTS && slots * CHARACTERS_PER_SLOT < length) slots *= 2
   const none = new Int32Array(0)
   return {
     stream: {
@@ -79,9 +83,8 @@ export function createScanner(
     count: 0,
     offset: 0,
     gap: PARAGRAPH,
-    numberBySlot: new Float64Array(slots),
-    formBySlot: new Array<Form>(slots),
-    byText: new Map(),
+    entries: new Map(),
+    runs: [],
   }
 }
 
@@ -131,92 +134,129 @@ export function finishScan({ stream, count }: Scanner) {
   stream.gaps[count] = PARAGRAPH
 }
 
-/** The first bare word to want a slot keeps it. All other runs use the Map. */
-function addEntry(
-  scanner: Scanner,
-  text: string,
-  number: number,
-  slot: number,
-) {
-  const { stream, numberBySlot, formBySlot, byText } = scanner
+function entryOfRun({ stream, runs }: Scanner, text: string) {
   const run = readRun(stream, text)
-  if (
-    run.id !== undefined &&
-    numberBySlot[slot] === 0 &&
-    number <= LAST_EXACT
-  ) {
-    numberBySlot[slot] = number
-    formBySlot[slot] = run
-  } else byText.set(text, run)
-  return run
+  return run.id === undefined
+    ? FIRST_RUN - (runs.push(run) - 1)
+    : run.id << GAP_BITS
 }
 
-/** Adds the words of a compound or a marked word, and returns the gap after. */
-function addRun(scanner: Scanner, run: Run, start: number, gapBefore: number) {
-  const { formIds, offsets, lemmaIds, gaps } = scanner.stream
-  const { words } = run
-  for (let i = 0; i < words.length; i++) {
-    const { form, offset, gap } = words[i]
-    const position = scanner.count++
-    formIds[position] = form.id
-    offsets[position] = start + offset
-    lemmaIds[position] = form.lemmaId
-    gaps[position] = gapBefore | gap
-    if (form.isDoubtful) scanner.doubts[scanner.doubtCount++] = position
-    gapBefore = SPACE
+/** Works out the entry of a piece that is met for the first time. */
+function addEntry(scanner: Scanner, piece: string): number {
+  const { stream, entries } = scanner
+  const { length } = piece
+  let end = length
+  let gapAfter = SPACE
+  for (; end > 0; end--) {
+    const gap = GAP_BY_CODE[piece.charCodeAt(end - 1)]
+    if (gap === IN_RUN) break
+    gapAfter |= gap
   }
-  return gapBefore | run.gapAfter
+
+  let entry = MIXED
+  if (end < length) {
+    const head = piece.slice(0, end)
+    const word = entries.get(head) ?? addEntry(scanner, head)
+    if (word >= 0) entry = word | gapAfter
+  } else if (length > 0) {
+    const listed = listedWord(piece, stream.dictionary)
+    if (listed !== undefined) entry = addForm(stream, listed).id << GAP_BITS
+    else if (endOfRun(piece, 0) === length) entry = entryOfRun(scanner, piece)
+  }
+  entries.set(piece, entry)
+  return entry
+}
+
+function addWord(scanner: Scanner, form: Form, offset: number) {
+  const { stream } = scanner
+  const position = scanner.count++
+  stream.formIds[position] = form.id
+  stream.offsets[position] = offset
+  stream.lemmaIds[position] = form.lemmaId
+  stream.gaps[position] = scanner.gap
+  if (form.isDoubtful) scanner.doubts[scanner.doubtCount++] = position
+  scanner.gap = SPACE
+}
+
+/** Adds the words of the run that starts at `offset` in a chapter's text. */
+function addRun(scanner: Scanner, entry: number, text: string, offset: number) {
+  if (entry >= 0)
+    return addWord(scanner, scanner.stream.forms[entry >> GAP_BITS], offset)
+  const run = scanner.runs[FIRST_RUN - entry]
+  const { words, gapAfter } =
+    typeof run === 'function' ? run(text, offset) : run
+  for (let i = 0; i < words.length; i++) {
+    const word = words[i]
+    scanner.gap |= word.gap
+    addWord(scanner, word.form, offset + word.offset)
+  }
+  scanner.gap |= gapAfter
+}
+
+function addMixed(
+  scanner: Scanner,
+  piece: string,
+  text: string,
+  offset: number,
+) {
+  const { length } = piece
+  for (let start = 0; start < length;) {
+    const end = endOfRun(piece, start)
+    if (end > start) {
+      const run = piece.slice(start, end)
+      const entry = scanner.entries.get(run) ?? addEntry(scanner, run)
+      addRun(scanner, entry, text, offset + start)
+    }
+    if (end < length) scanner.gap |= GAP_BY_CODE[piece.charCodeAt(end)]
+    start = end + 1
+  }
+}
+
+/** Hermes splits a string ten times faster than it can be read by character. */
+function scanLine(scanner: Scanner, line: string, text: string) {
+  const { entries, doubts } = scanner
+  const { forms, formIds, offsets, lemmaIds, gaps } = scanner.stream
+  // Hermes keeps only a function's own variables in registers.
+  const gapBits = GAP_BITS
+  const gapMask = (1 << GAP_BITS) - 1
+  let { count, offset, gap } = scanner
+  const pieces = line.split(' ')
+  for (let i = 0, { length } = pieces; i < length; i++) {
+    const piece = pieces[i]
+    const entry = entries.get(piece) ?? addEntry(scanner, piece)
+    if (entry >= 0) {
+      // `addWord` written out, for nine words in ten.
+      const id = entry >> gapBits
+      const form = forms[id]
+      formIds[count] = id
+      offsets[count] = offset
+      lemmaIds[count] = form.lemmaId
+      if (gap !== 0) gaps[count] = gap
+      if (form.isDoubtful) doubts[scanner.doubtCount++] = count
+      count++
+      gap = entry & gapMask
+    } else {
+      scanner.count = count
+      scanner.gap = gap
+      if (entry === MIXED) addMixed(scanner, piece, text, offset)
+      else addRun(scanner, entry, text, offset)
+      count = scanner.count
+      gap = scanner.gap
+    }
+    offset += piece.length + 1
+  }
+  scanner.count = count
+  scanner.offset = offset
+  scanner.gap = gap
 }
 
 /** Reads on to the first separator from `until`. */
 export function scan(scanner: Scanner, text: string, until: number) {
-  const { numberBySlot, formBySlot, byText, doubts } = scanner
-  const { formIds, offsets, lemmaIds, gaps } = scanner.stream
-  // Hermes keeps only a function's own variables in registers.
-  const digits = DIGITS
-  const base = BASE
-  const lastSlot = numberBySlot.length - 1
-  const { length } = text
-  let { count, doubtCount, offset: start, gap } = scanner
-  while (start < until) {
-    let end = start
-    let number = 0
-    let digit = 0
-    for (; end < length && (digit = digits[text.charCodeAt(end)]) > 0; end++)
-      number = number * base + digit
-    if (end > start) {
-      const slot = number & lastSlot
-      let form = null
-      if (numberBySlot[slot] === number) form = formBySlot[slot]
-      else {
-        const written = text.slice(start, end)
-        const run =
-          byText.get(written) ?? addEntry(scanner, written, number, slot)
-        if (run.id !== undefined) form = run
-        else {
-          scanner.count = count
-          scanner.doubtCount = doubtCount
-          const read = typeof run === 'function' ? run(text, start) : run
-          gap = addRun(scanner, read, start, gap)
-          count = scanner.count
-          doubtCount = scanner.doubtCount
-        }
-      }
-      if (form !== null) {
-        formIds[count] = form.id
-        offsets[count] = start
-        lemmaIds[count] = form.lemmaId
-        if (gap !== 0) gaps[count] = gap
-        if (form.isDoubtful) doubts[doubtCount++] = count
-        count++
-        gap = 0
-      }
-    }
-    if (digit < 0) gap |= -digit
-    start = end + 1
+  const end = endOfRun(text, until)
+  const lines = text.slice(scanner.offset, end).split('\n')
+  for (let i = 0; i < lines.length; i++) {
+    if (i > 0) scanner.gap |= PARAGRAPH
+    scanLine(scanner, lines[i], text)
   }
-  scanner.count = count
-  scanner.doubtCount = doubtCount
-  scanner.offset = start
-  scanner.gap = gap
+  scanner.offset = end
 }

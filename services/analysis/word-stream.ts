@@ -1,6 +1,5 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 import type { Reading } from '@/services/dictionary/entry'
-import type { Usage } from '@/services/grammar/usage'
 
 import type { LemmaTable } from './lemma-table'
 import type { WordSpan } from './words'
@@ -25,14 +24,19 @@ export type Form = Omit<WordSpan, 'offset'> & {
   id: number
   /** What it is unless its place says otherwise. */
   lemmaId: number
-  /** Set if the neighbours choose its lemma. */
-  readings: Reading[] | undefined
+  /** Its kind for the word before it, and for the word after: I’ll is I, then will. */
+  kind: number
+  closingKind: number
+  /** Those that it can have, as bits in the order of ROLES. */
+  roles: number
+  /** Whether the neighbours choose its lemma. */
+  isContested: boolean
   mayBeForeign: boolean
   mayBeNamePart: boolean
   /** Whether any rule looks at its uses one by one. */
   isDoubtful: boolean
   /** Filled when first needed. */
-  usage: Usage | undefined
+  readings: Reading[] | undefined
 }
 
 /** A text with each of its words decided. Names and numbers keep a position. */

@@ -12,6 +12,8 @@ export type WordSpan = {
   spelling: string
   /** What the contraction or possessive added: n't for Didn’t. */
   clitic: string
+  /** The spelling's number in the dictionary; 0 if it is unlisted. */
+  place: number
   /** Of one of the spelling's lemmas; undefined if it is unrecognised. */
   rank: number | undefined
   capitalised: boolean
@@ -50,6 +52,10 @@ const NEGATED = new Map([
 /** Not words on their own: re-enter counts as enter unless it is listed. */
 const PREFIXES = wordSet('anti co de dis ex mid mis non pre re semi un')
 
+const DIGIT = /\d/
+
+export const isNumber = (spelling: string) => DIGIT.test(spelling)
+
 function normalise(word: string) {
   let lower = word.toLowerCase()
   if (PLAIN.test(lower)) return lower
@@ -68,6 +74,7 @@ const spanOf = (
   offset: number,
   spelling: string,
   clitic: string,
+  place: number,
   rank: number | undefined,
 ): WordSpan => ({
   offset,
@@ -75,6 +82,7 @@ const spanOf = (
   written: word,
   spelling,
   clitic,
+  place,
   rank,
   capitalised: word[0] !== spelling[0] && word[0] !== word[0].toLowerCase(),
 })
@@ -82,8 +90,10 @@ const spanOf = (
 /** Most of a book's runs are one listed word, which needs no pattern. */
 export function listedWord(text: string, dictionary: Dictionary, offset = 0) {
   const lower = text.toLowerCase()
-  const rank = lower.length > 1 ? dictionary.lookUp(lower) : undefined
-  return rank === undefined ? undefined : spanOf(text, offset, lower, '', rank)
+  const place = lower.length > 1 ? dictionary.placeOf(lower) : 0
+  return place === 0
+    ? undefined
+    : spanOf(text, offset, lower, '', place, dictionary.rankAt(place))
 }
 
 /** The words in a text, names, initials and numbers among them. */
@@ -103,19 +113,19 @@ function addWord(
 ) {
   let spelling = normalise(word)
   let clitic = ''
-  let rank = dictionary.lookUp(spelling)
+  let place = dictionary.placeOf(spelling)
 
-  if (rank === undefined && spelling.includes("'")) {
+  if (place === 0 && spelling.includes("'")) {
     clitic = CLITICS.exec(spelling)?.[0] ?? ''
     spelling = spelling.slice(0, spelling.length - clitic.length)
     if (clitic[0] === 'n') spelling = NEGATED.get(spelling) ?? spelling
-    rank = dictionary.lookUp(spelling)
+    place = dictionary.placeOf(spelling)
   }
-  if (rank === undefined && spelling.includes('-')) {
+  if (place === 0 && spelling.includes('-')) {
     // Older books hyphenate what is now one word: to-day, up-stairs.
     const joined = spelling.split('-').join('')
-    rank = dictionary.lookUp(joined)
-    if (rank !== undefined) spelling = joined
+    place = dictionary.placeOf(joined)
+    if (place !== 0) spelling = joined
     else {
       const parts = partsOf(word, offset, dictionary)
       if (!areSyllables(parts)) return parts.forEach((part) => spans.push(part))
@@ -124,13 +134,14 @@ function addWord(
   // List marks and stammers are no words. An initial is part of a name.
   if (spelling.length < 2 && spelling !== 'a' && spelling !== 'i') {
     if (!/^[a-z]/.test(word))
-      spans.push(spanOf(word, offset, spelling, clitic, undefined))
+      spans.push(spanOf(word, offset, spelling, clitic, place, undefined))
     return
   }
-  if (rank === undefined && word !== 'St' && LOOSE_ENDINGS.has(spelling)) return
+  if (place === 0 && word !== 'St' && LOOSE_ENDINGS.has(spelling)) return
 
-  rank ??= lookUpUnlisted(spelling + clitic, dictionary)
-  spans.push(spanOf(word, offset, spelling, clitic, rank))
+  const rank =
+    dictionary.rankAt(place) ?? lookUpUnlisted(spelling + clitic, dictionary)
+  spans.push(spanOf(word, offset, spelling, clitic, place, rank))
 }
 
 function partsOf(compound: string, offset: number, dictionary: Dictionary) {
@@ -151,7 +162,7 @@ function partsOf(compound: string, offset: number, dictionary: Dictionary) {
 /** A cry or a name is one word, whatever its syllables spell: Hil-lo, Sol-leks. */
 const areSyllables = (parts: WordSpan[]) =>
   parts.some(({ rank, length }) => rank === undefined && length > 1) &&
-  !parts.some(({ spelling }) => /\d/.test(spelling)) &&
+  !parts.some(({ spelling }) => isNumber(spelling)) &&
   !parts[parts.length - 1].capitalised &&
   parts.every(
     ({ rank, length }) => rank === undefined || length <= LONGEST_SYLLABLE,

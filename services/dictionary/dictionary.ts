@@ -12,8 +12,9 @@ import {
   PARTS_OF_SPEECH,
   type Reading,
 } from './entry'
-import { READING_LENGTH, unpackReading } from './packed-readings'
+import { unpackReadings } from './packed-readings'
 import { describeSenses } from './senses'
+import { SHARED } from './spelling-facts'
 
 export type Dictionary = {
   hash: string
@@ -35,7 +36,10 @@ export type Dictionary = {
   placeOf(spelling: string): number
   /** Every way to read the spelling, the likeliest first. */
   readingsAt(place: number): Reading[]
-  kindAt(place: number): number
+  /** `lookUp` by place. */
+  rankAt(place: number): number | undefined
+  /** By place; see spelling-facts.ts. */
+  facts: number[]
   /** Bits in the order of NOUN_CLASSES. */
   nounClassesAt(rank: number): number
   cueTable(): CueTable
@@ -44,6 +48,7 @@ export type Dictionary = {
 
 export function openDictionary(asset: DictionaryAsset): Dictionary {
   const { formBounds, details, detailBounds, readings, readingBounds } = asset
+  const { facts } = asset
   const lemmas = asset.lemmas.split(' ')
   const forms = asset.forms.split(' ')
   const size = lemmas.length
@@ -56,12 +61,12 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     places.set(forms[form], size + 1 + form)
   for (let rank = 1; rank <= size; rank++) places.set(lemmas[rank - 1], rank)
 
-  function lookUp(spelling: string) {
-    const place = places.get(spelling)
-    return place === undefined || place <= size
-      ? place
-      : readings.charCodeAt(readingBounds[place - 1])
-  }
+  const placeOf = (spelling: string) => places.get(spelling) ?? 0
+  const rankAt = (place: number) =>
+    place > size
+      ? readings.charCodeAt(readingBounds[place - 1])
+      : place || undefined
+  const lookUp = (spelling: string) => rankAt(places.get(spelling) ?? 0)
 
   function rankOf(lemma: string) {
     const place = places.get(lemma)
@@ -70,21 +75,8 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     return index === undefined ? undefined : expressions.ranks[index]
   }
 
-  function readingsAt(place: number) {
-    const all: Reading[] = []
-    const end = readingBounds[place]
-    for (let at = readingBounds[place - 1]; at < end; at += READING_LENGTH)
-      all.push(unpackReading(readings, at))
-    return all
-  }
-
-  function isShared(place: number) {
-    const first = readingBounds[place - 1]
-    const end = readingBounds[place]
-    for (let at = first + READING_LENGTH; at < end; at += READING_LENGTH)
-      if (readings.charCodeAt(at) !== readings.charCodeAt(first)) return true
-    return false
-  }
+  const readingsAt = (place: number) =>
+    unpackReadings(readings, readingBounds[place - 1], readingBounds[place])
 
   function entryAt(rank: number): DictionaryEntry {
     const [senses, example] = details
@@ -121,12 +113,13 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     },
     lookUp,
     readingsOf(spelling) {
-      const place = places.get(spelling)
-      return place && isShared(place) ? readingsAt(place) : undefined
+      const place = placeOf(spelling)
+      return facts[place] & SHARED ? readingsAt(place) : undefined
     },
-    placeOf: (spelling) => places.get(spelling) ?? 0,
+    placeOf,
     readingsAt,
-    kindAt: (place) => asset.kinds.charCodeAt(place - 1),
+    rankAt,
+    facts,
     nounClassesAt: (rank) => asset.nounClasses[rank - 1] ?? 0,
     cueTable: () => (cueTable ??= unpackCues(asset.cues)),
   }

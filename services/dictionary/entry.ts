@@ -77,6 +77,10 @@ export type Role = keyof typeof POS_OF_ROLE
 
 export const ROLES = Object.keys(POS_OF_ROLE) as Role[]
 
+/** Roles as bits, in the order of ROLES. */
+export const roleBits = (...roles: Role[]) =>
+  roles.reduce((bits, role) => bits | (1 << ROLES.indexOf(role)), 0)
+
 /** One way to read a spelling. */
 export type Reading = {
   rank: number
@@ -112,8 +116,8 @@ export type DictionaryAsset = {
   readings: string
   /** In characters, for each lemma and then each form. */
   readingBounds: number[]
-  /** One character for each lemma and then each form: its kind as a neighbour. */
-  kinds: string
+  /** By place; see spelling-facts.ts. */
+  facts: number[]
   /** By rank - 1: bits in the order of NOUN_CLASSES. */
   nounClasses: number[]
   cues: PackedCues

@@ -1,7 +1,7 @@
 import { type Reading, ROLES } from './entry'
 
 /** A reading is four characters: its rank, role, weight and handicap. */
-export const READING_LENGTH = 4
+const READING_LENGTH = 4
 /** The character of 0. Weights are in tenths. */
 const ZERO = 0x100
 
@@ -13,7 +13,7 @@ export const packReading = (reading: Omit<Reading, 'roleIndex'>) =>
     ZERO + Math.round(reading.handicap * 10),
   )
 
-export function unpackReading(packed: string, at: number): Reading {
+function unpackReading(packed: string, at: number): Reading {
   const roleIndex = packed.charCodeAt(at + 1) - ZERO
   return {
     rank: packed.charCodeAt(at),
@@ -22,4 +22,11 @@ export function unpackReading(packed: string, at: number): Reading {
     weight: (packed.charCodeAt(at + 2) - ZERO) / 10,
     handicap: (packed.charCodeAt(at + 3) - ZERO) / 10,
   }
+}
+
+export function unpackReadings(packed: string, from = 0, to = packed.length) {
+  const readings: Reading[] = []
+  for (let at = from; at < to; at += READING_LENGTH)
+    readings[readings.length] = unpackReading(packed, at)
+  return readings
 }

@@ -1,3 +1,5 @@
+import type { Gate } from './gates'
+
 /** What may stand in one place of a pattern. Any one of its tests is enough. */
 export type Piece = {
   spellings?: string[]
@@ -49,17 +51,33 @@ export type Lead = {
   partners: [rank: number, patterns: number[]][]
   reachBefore: number
   reachAfter: number
+  /** What stands beside the lead in any pattern with a partner on that side. */
+  gateBefore: Gate
+  gateAfter: Gate
 }
 
-/** Patterns and leads are JSON, parsed only when a book has their words. */
+/** A pattern whose pieces are indexes of `pieces`. */
+export type PackedPattern = Omit<Pattern, 'before' | 'lead' | 'after'> & {
+  before: number[]
+  lead: number
+  after: number[]
+}
+
+/** Pieces, patterns and leads are JSON, parsed only when a book has their words. */
 export type PackedExpressions = {
   /** These three are by expression. */
   lemmas: string[]
   ranks: number[]
   /** `senses|example` as they are written. */
   details: string[]
+  pieces: string[]
   /** Where two overlap, the earlier wins. */
   patterns: string[]
+  gates: number[]
+  /** These three are by pattern. */
+  gatesBefore: Gate[]
+  leadGates: Gate[]
+  gatesAfter: Gate[]
   /** By rank: an index of `leads`, where 0 stands for none. */
   leadByRank: number[]
   leads: string[]

@@ -1,8 +1,12 @@
-import { FIRST_LEMMA_ID } from '@/services/analysis/lemma-table'
-import type { Form, WordStream } from '@/services/analysis/word-stream'
+import { FIRST_LEMMA_ID, NAME } from '@/services/analysis/lemma-table'
+import {
+  type Form,
+  formAt,
+  type WordStream,
+} from '@/services/analysis/word-stream'
 import { nounClassesAt, rankAt } from '@/services/grammar/phrases'
-import { roleIndexAt, weighReadings } from '@/services/grammar/roles'
-import { readingsAt, traitsAt, usageAt } from '@/services/grammar/usage'
+import { hasRoleAt, weighReadings } from '@/services/grammar/roles'
+import { closingTraitsOf, readingsAt, traitsAt } from '@/services/grammar/usage'
 import {
   ASIDE,
   BE,
@@ -10,6 +14,7 @@ import {
   HAVE,
   NEGATIVE,
   POSSESSIVE,
+  TRAITS,
 } from '@/services/grammar/word-kinds'
 
 import type { Heads, Piece } from './pattern'
@@ -26,14 +31,16 @@ export const CONTRACTED = new Map([
 ])
 
 /** A contraction is matched as a word of its own, after the word that bears it. */
-export function contractionOf(stream: WordStream, position: number) {
-  const { clitic, spelling } = stream.forms[stream.formIds[position]]
-  if (clitic === '') return spelling === 'cannot' ? "n't" : undefined
-  return usageAt(stream, position).closingTraits & POSSESSIVE ||
-    !CONTRACTED.has(clitic)
+export function contractionIn(form: Form) {
+  const { clitic } = form
+  if (clitic === '') return form.spelling === 'cannot' ? "n't" : undefined
+  return closingTraitsOf(form) & POSSESSIVE || !CONTRACTED.has(clitic)
     ? undefined
     : clitic
 }
+
+export const contractionOf = (stream: WordStream, position: number) =>
+  contractionIn(stream.forms[stream.formIds[position]])
 
 export function fitsContraction(
   stream: WordStream,
@@ -44,7 +51,7 @@ export function fitsContraction(
   const own =
     contraction === "n't"
       ? NEGATIVE
-      : usageAt(stream, position).closingTraits |
+      : closingTraitsOf(formAt(stream, position)) |
         (contraction === "'s" ? BE | HAVE : 0)
   return (
     (own & traits) !== 0 ||
@@ -61,11 +68,12 @@ const spellingOf = ({ spelling }: Form) =>
 
 /** The neighbours are asked only if the lemma has a role outside `roles`. */
 function hasRoleIn(stream: WordStream, position: number, roles: number) {
+  if ((formAt(stream, position).roles & ~roles) === 0) return true
   const rank = rankAt(stream, position)
   const readings = readingsAt(stream, position)
   for (let i = 0; i < readings.length; i++)
     if (readings[i].rank === rank && !((1 << readings[i].roleIndex) & roles))
-      return ((1 << roleIndexAt(stream, position)) & roles) !== 0
+      return hasRoleAt(stream, position, roles)
   return true
 }
 
@@ -80,10 +88,12 @@ export function fitWord(stream: WordStream, position: number, piece: Piece) {
   const form = stream.forms[stream.formIds[position]]
   if (id >= FIRST_LEMMA_ID && spellings?.includes(spellingOf(form))) return FITS
   if (traits !== undefined) {
-    const possessive = usageAt(stream, position).closingTraits & POSSESSIVE
+    const possessive = TRAITS[form.closingKind] & POSSESSIVE
     if ((traitsAt(stream, position) | possessive) & traits) return FITS
   }
-  return roles !== undefined || ranks?.includes(stream.lemmas.ranks[id])
+  const mayHaveRole =
+    roles !== undefined && (id === NAME || (form.roles & roles) !== 0)
+  return mayHaveRole || ranks?.includes(stream.lemmas.ranks[id])
     ? FITS_IN_ROLE
     : FITS_NOT
 }
@@ -94,8 +104,7 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
     (ranks !== undefined &&
       ranks.includes(rankAt(stream, position)) &&
       hasRoleIn(stream, position, lemmaRoles)) ||
-    (roles !== undefined &&
-      ((1 << roleIndexAt(stream, position)) & roles) !== 0)
+    (roles !== undefined && hasRoleAt(stream, position, roles))
   )
 }
 
@@ -125,8 +134,6 @@ export const fitsHead = (
 /** Not, never, quite and -ly adverbs, but no particle such as forth or aside. */
 export function isAsideAt(stream: WordStream, position: number) {
   if (!(traitsAt(stream, position) & ASIDE)) return false
-  return (
-    usageAt(stream, position).kind < FIRST_OPEN_KIND ||
-    stream.forms[stream.formIds[position]].spelling.endsWith('ly')
-  )
+  const { kind, spelling } = formAt(stream, position)
+  return kind < FIRST_OPEN_KIND || spelling.endsWith('ly')
 }

@@ -6,7 +6,7 @@ import {
   type WordStream,
 } from '@/services/analysis/word-stream'
 
-import { closingKindAt, kindAt, usageAt } from './usage'
+import { closingKindAt, kindAt } from './usage'
 import {
   ASIDE,
   HYPHEN_KIND,
@@ -46,14 +46,15 @@ export const NEAR_CUES = 8
 /** More than there are kinds, and slots. */
 const KINDS = 512
 const SLOTS = 32
+const FIRST = KINDS * SLOTS
 
 /** The first may also be a spelling's place. */
-export const cueKey = (slot: number, first: number, second = 0) =>
-  (first * KINDS + second) * SLOTS + slot
+export const cueKey = (slot: number, first: number, second: number) =>
+  first * FIRST + second * SLOTS + slot
 
 export const splitCueKey = (key: number) => ({
   slot: key % SLOTS,
-  first: Math.floor(key / SLOTS / KINDS),
+  first: Math.floor(key / FIRST),
   second: Math.floor(key / SLOTS) % KINDS,
 })
 
@@ -76,7 +77,7 @@ export function findNearCues(
   keys: number[],
 ) {
   const { gaps } = stream
-  const { place, kind, closingKind } = usageAt(stream, position)
+  const { place, kind, closingKind } = stream.forms[stream.formIds[position]]
   const before =
     gaps[position] === SPACE
       ? closingKindAt(stream, position - 1)
@@ -89,29 +90,41 @@ export function findNearCues(
         ? kindAt(stream, position + 1)
         : kindOfGap(gaps[position + 1])
   // `cueKey` written out, since on Hermes the calls would cost more than the rest.
-  const word = place * KINDS * SLOTS
-  const own = kind * KINDS * SLOTS
-  const first = before * KINDS * SLOTS
+  const word = place * FIRST
+  const own = kind * FIRST
+  const first = before * FIRST
   keys[0] = word
   keys[1] = word + before * SLOTS + 1
   keys[2] = word + after * SLOTS + 2
   keys[3] = first + 3
-  keys[4] = after * KINDS * SLOTS + 4
+  keys[4] = after * FIRST + 4
   keys[5] = own + before * SLOTS + 5
   keys[6] = own + after * SLOTS + 6
   keys[7] = first + after * SLOTS + 7
 }
 
-/** The kinds of the words and marks before a word, the nearest first. */
-function kindsBefore(stream: WordStream, position: number) {
-  const kinds: number[] = []
-  for (let at = position; kinds.length < REACH; at--) {
-    const gap = stream.gaps[at]
-    if (gap !== SPACE) kinds.push(kindOfGap(gap))
+/** Those of the words and marks before a word, the nearest first. Reused. */
+const kindsBefore: number[] = []
+
+/**
+ * Fills `kindsBefore` to one past the governor, and returns its index. That is
+ * the article or verb on which the words since depend.
+ */
+function findGovernor(stream: WordStream, position: number) {
+  const { gaps } = stream
+  const kinds = kindsBefore
+  let length = 0
+  let governor = 1
+  for (let at = position; length < REACH && length <= governor + 1; at--) {
+    const gap = gaps[at]
+    if (gap !== SPACE) kinds[length++] = kindOfGap(gap)
     if (gap >= STOP) break
-    kinds.push(closingKindAt(stream, at - 1))
+    kinds[length++] = closingKindAt(stream, at - 1)
+    while (governor < length && TRAITS[kinds[governor]] & PASSED_OVER)
+      governor++
   }
-  return kinds
+  kinds[length] = kinds[length + 1] = STOP_KIND
+  return governor
 }
 
 function secondKindAfter(stream: WordStream, position: number) {
@@ -128,20 +141,19 @@ export function findFarCues(
   position: number,
   keys: number[],
 ) {
-  const { first: own, second: after } = splitCueKey(keys[6])
+  const own = stream.forms[stream.formIds[position]].kind
+  const after = (keys[4] - 4) / FIRST
   const after2 = secondKindAfter(stream, position)
-  const kinds = kindsBefore(stream, position)
+  const governorAt = findGovernor(stream, position)
+  const kinds = kindsBefore
   const before = kinds[0]
+  const governor = kinds[governorAt]
+  const opener = kinds[governorAt + 1]
   // Adverbs are read past, as in had never quite left.
   let at = 1
   if (TRAITS[before] & ASIDE) while (TRAITS[kinds[at]] & ASIDE) at++
-  const before2 = kinds[at] ?? STOP_KIND
-  const before3 = kinds[at + 1] ?? STOP_KIND
-  // The article or verb on which the words since depend, and what stands before it.
-  at = 1
-  while (TRAITS[kinds[at]] & PASSED_OVER) at++
-  const governor = kinds[at] ?? STOP_KIND
-  const opener = kinds[at + 1] ?? STOP_KIND
+  const before2 = kinds[at]
+  const before3 = kinds[at + 1]
 
   keys[8] = cueKey(8, before2, before)
   keys[9] = cueKey(9, after, after2)

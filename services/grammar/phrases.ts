@@ -7,11 +7,11 @@ import {
   STOP,
   type WordStream,
 } from '@/services/analysis/word-stream'
-import type { Role } from '@/services/dictionary/entry'
+import { roleBits } from '@/services/dictionary/entry'
 import { classBit } from '@/services/dictionary/sense-cues'
 
-import { roleAt } from './roles'
-import { closingKindAt, traitsAt, usageAt } from './usage'
+import { hasRoleAt } from './roles'
+import { closingKindAt, traitsAt } from './usage'
 import {
   ASIDE,
   AUXILIARY,
@@ -44,22 +44,24 @@ export const rankAt = ({ lemmas, lemmaIds }: WordStream, position: number) =>
 export const closingTraitsAt = (stream: WordStream, position: number) =>
   TRAITS[closingKindAt(stream, position)]
 
-const isNounRole = (role: Role) => role === 'noun' || role === 'plural'
+export const NOUN_ROLES = roleBits('noun', 'plural')
+export const MODIFIER_ROLES = roleBits('adjective', 'determiner')
+const PARTICIPLE = roleBits('participle')
+const EITHER_PARTICIPLE = roleBits('participle', 'gerund')
 
 export const isNounAt = (stream: WordStream, position: number) =>
   stream.lemmaIds[position] === NAME ||
   ((traitsAt(stream, position) &
     (PRONOUN | DETERMINER | PREPOSITION | AUXILIARY | NUMERAL)) ===
     0 &&
-    isNounRole(roleAt(stream, position)))
+    hasRoleAt(stream, position, NOUN_ROLES))
 
 /** Whether a word can stand before a noun in its phrase: no, very, slightest. */
 export function isModifierAt(stream: WordStream, position: number) {
   const traits = traitsAt(stream, position)
   if (traits & (DETERMINER | NUMERAL | DEGREE)) return true
   if (traits & (PRONOUN | PREPOSITION | AUXILIARY)) return false
-  const role = roleAt(stream, position)
-  return role === 'adjective' || role === 'determiner'
+  return hasRoleAt(stream, position, MODIFIER_ROLES)
 }
 
 /** The head of the noun phrase that starts at `from`, which is its last word. */
@@ -80,8 +82,7 @@ export function nounPhraseHead(stream: WordStream, from: number) {
       if (stream.gaps[at] !== HYPHEN) break
     } else if (!isModifierAt(stream, at)) {
       // A participle is part of the phrase only inside it: the burning log.
-      const role = at > from ? roleAt(stream, at) : undefined
-      const isInside = role === 'participle' || role === 'gerund'
+      const isInside = at > from && hasRoleAt(stream, at, EITHER_PARTICIPLE)
       if (!isInside && stream.gaps[at + 1] !== HYPHEN) break
     }
   }
@@ -103,9 +104,10 @@ export function wordBefore(stream: WordStream, position: number, past = ASIDE) {
 }
 
 export function isPassiveAt(stream: WordStream, position: number) {
-  if (roleAt(stream, position) !== 'participle') return false
+  if ((formAt(stream, position).roles & PARTICIPLE) === 0) return false
   const before = wordBefore(stream, position)
-  return before === NOWHERE || !(closingTraitsAt(stream, before) & HAVE)
+  if (before !== NOWHERE && closingTraitsAt(stream, before) & HAVE) return false
+  return hasRoleAt(stream, position, PARTICIPLE)
 }
 
 /** The noun or pronoun before a verb, or else the last subject in its sentence. */
@@ -140,7 +142,7 @@ export function opensClause(stream: WordStream, position: number) {
   const traits = traitsAt(stream, position)
   if (!(traits & SUBJECT)) return false
   if ((traits & PRONOUN) === SUBJECT) return true
-  const { kind, closingKind } = usageAt(stream, position)
+  const { kind, closingKind } = formAt(stream, position)
   return (
     closingKind !== kind ||
     (runsOn(stream, position + 1) &&

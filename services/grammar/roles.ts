@@ -11,6 +11,8 @@ const CLEAR_LEAD = 4
 const keys = CUE_SLOTS.map(() => 0)
 /** The last word's scores, by reading. Reused, since a book has many thousands. */
 const scores: number[] = []
+/** The rows of the cues that the table has. */
+const found: number[] = []
 
 function addCues(
   { dictionary }: WordStream,
@@ -19,14 +21,20 @@ function addCues(
   to: number,
 ) {
   const { rows, weights } = dictionary.cueTable()
-  const { length } = readings
+  // Hermes keeps only a function's own variables in registers.
   const ownKeys = keys
-  const ownScores = scores
+  const ownRows = found
+  let count = 0
   for (let slot = from; slot < to; slot++) {
     const row = rows.get(ownKeys[slot])
-    if (row !== undefined)
-      for (let i = 0; i < length; i++)
-        ownScores[i] += weights[row + readings[i].roleIndex]
+    if (row !== undefined) ownRows[count++] = row
+  }
+  for (let i = 0; i < readings.length; i++) {
+    const { roleIndex } = readings[i]
+    let score = scores[i]
+    for (let cue = 0; cue < count; cue++)
+      score += weights[ownRows[cue] + roleIndex]
+    scores[i] = score
   }
 }
 
@@ -67,19 +75,24 @@ export function chooseReading(
 const NOUN = ROLES.indexOf('noun')
 
 /** In ROLES. Kept, since the rules for phrases ask about one word many times. */
-export function roleIndexAt(stream: WordStream, position: number) {
+function roleIndexAt(stream: WordStream, position: number) {
+  if (stream.lemmaIds[position] === NAME) return NOUN
   const roles = (stream.roles ??= new Uint8Array(stream.lemmaIds.length))
-  if (roles[position] === 0)
-    roles[position] =
-      1 +
-      (stream.lemmaIds[position] === NAME
-        ? NOUN
-        : chooseReading(stream, position).roleIndex)
-  return roles[position] - 1
+  return (roles[position] ||= 1 + chooseReading(stream, position).roleIndex) - 1
 }
 
 export const roleAt = (stream: WordStream, position: number) =>
   ROLES[roleIndexAt(stream, position)]
+
+/** Whether a word is used in one of `roles`, which are bits. Its neighbours are asked last. */
+export function hasRoleAt(stream: WordStream, position: number, roles: number) {
+  if (stream.lemmaIds[position] !== NAME) {
+    const possible = stream.forms[stream.formIds[position]].roles
+    if ((possible & roles) === 0) return false
+    if ((possible & ~roles) === 0) return true
+  }
+  return ((1 << roleIndexAt(stream, position)) & roles) !== 0
+}
 
 /** Each reading of a word with its chance, given the neighbours. */
 export function weighReadings(stream: WordStream, position: number) {

@@ -1,7 +1,12 @@
-import { NAME, NUMBER } from '@/services/analysis/lemma-table'
-import { type Form, QUOTE, type WordStream } from '@/services/analysis/word-stream'
-import type { Dictionary } from '@/services/dictionary/dictionary'
-import { type Reading, type Role, ROLES } from '@/services/dictionary/entry'
+import { NAME } from '@/services/analysis/lemma-table'
+import {
+  type Form,
+  QUOTE,
+  type WordStream,
+} from '@/services/analysis/word-stream'
+import { isNumber, type WordSpan } from '@/services/analysis/words'
+import { type Role, roleBits, ROLES } from '@/services/dictionary/entry'
+import { packFacts, SUSPECT } from '@/services/dictionary/spelling-facts'
 
 import {
   FIRST_OPEN_KIND,
@@ -13,42 +18,51 @@ import {
   UNKNOWN_KIND,
 } from './word-kinds'
 
-/** What grammar knows of a form, wherever it stands. */
-export type Usage = {
-  /** Its spelling's number in the dictionary; 0 if it is unlisted. */
-  place: number
-  /** Its kind for the word before it, and for the word after: I’ll is I, then will. */
-  kind: number
-  closingKind: number
-  /** Those of `closingKind`. */
-  closingTraits: number
-  /** Filled when first needed. */
-  readings: Reading[] | undefined
-}
-
-const ROLES_BY_ENDING: [RegExp, Role[]][] = [
-  [/ing?$/, ['gerund', 'noun']],
-  [/(ed|'d)$/, ['participle', 'past', 'adjective']],
-  [/(eth|st)$/, ['third']],
-  [/ly$/, ['adverb']],
-  [/s$/, ['plural', 'third']],
-]
-
-const guessRoles = ({ spelling, clitic }: Form) =>
-  ROLES_BY_ENDING.find(([ending]) => ending.test(spelling + clitic))?.[1]
-
 const NUMBER_KIND = kindOfListed('two') ?? UNKNOWN_KIND
 const POSSESSIVE_KIND = kindOfListed("'s") ?? UNKNOWN_KIND
 const IS_KIND = kindOfListed('is') ?? UNKNOWN_KIND
 
-function kindOfUnlisted(form: Form) {
-  if (form.lemmaId === NUMBER) return NUMBER_KIND
-  const roles = guessRoles(form)
-  return roles ? kindOfRoles(roles[0], roles[1]) : UNKNOWN_KIND
+const guess = (roles: Role[], kind = kindOfRoles(roles[0], roles[1])) => ({
+  roles,
+  kind,
+  bits: roleBits(...roles),
+})
+
+const GUESS_BY_ENDING = new Map(
+  (
+    [
+      ['ing in', guess(['gerund', 'noun'])],
+      ["ed 'd", guess(['participle', 'past', 'adjective'])],
+      ['eth st', guess(['third'])],
+      ['ly', guess(['adverb'])],
+      ['s', guess(['plural', 'third'])],
+    ] as const
+  ).flatMap(([endings, own]) =>
+    endings.split(' ').map((ending) => [ending, own] as const),
+  ),
+)
+const NO_GUESS = guess(['noun'], UNKNOWN_KIND)
+
+/** An unlisted word is judged by its ending. */
+function guessFor({ spelling, clitic }: Form | WordSpan) {
+  const word = spelling + clitic
+  return (
+    GUESS_BY_ENDING.get(word.slice(-1)) ??
+    GUESS_BY_ENDING.get(word.slice(-2)) ??
+    GUESS_BY_ENDING.get(word.slice(-3)) ??
+    NO_GUESS
+  )
 }
 
-function closingKindOf({ clitic, spelling }: Form, kind: number) {
-  if (clitic === '') return kind
+/** In place of the dictionary's facts, for an unlisted word. */
+export function guessFacts(word: WordSpan) {
+  const { kind, bits } = guessFor(word)
+  const isNumeral = word.rank === undefined && isNumber(word.spelling)
+  return packFacts(isNumeral ? NUMBER_KIND : kind, bits, SUSPECT)
+}
+
+/** A word's kind for the word after it, if it has a contraction or a possessive. */
+export function closingKindOf({ clitic, spelling }: WordSpan, kind: number) {
   if (clitic !== "'s") return kindOfListed(clitic) ?? kind
   // After a pronoun ’s is a verb; after anything else, most likely a possessive.
   if (spelling === 'let') return kind
@@ -58,56 +72,48 @@ function closingKindOf({ clitic, spelling }: Form, kind: number) {
     : POSSESSIVE_KIND
 }
 
-export function describeUsage(form: Form, dictionary: Dictionary): Usage {
-  const place = dictionary.placeOf(form.spelling)
-  const kind = place ? dictionary.kindAt(place) : kindOfUnlisted(form)
-  const closingKind = closingKindOf(form, kind)
-  return (form.usage = {
-    place,
-    kind,
-    closingKind,
-    closingTraits: TRAITS[closingKind] | (form.clitic === "n't" ? NEGATIVE : 0),
-    readings: form.readings,
-  })
-}
-
-export function usageAt(stream: WordStream, position: number) {
-  const form = stream.forms[stream.formIds[position]]
-  return form.usage ?? describeUsage(form, stream.dictionary)
-}
+/** Those of its closing kind, whether or not it is a name. */
+export const closingTraitsOf = ({ closingKind, clitic }: Form) =>
+  TRAITS[closingKind] | (clitic === "n't" ? NEGATIVE : 0)
 
 /** An opening word that the book never has in lower case is left uncounted, yet is no name to its neighbours. */
-const isOpener = (stream: WordStream, position: number) =>
-  stream.gaps[position] >= QUOTE && usageAt(stream, position).place > 0
+const isOpener = (stream: WordStream, position: number, { place }: Form) =>
+  stream.gaps[position] >= QUOTE && place > 0
 
 /** A word's kind for the word before it. */
-export const kindAt = (stream: WordStream, position: number) =>
-  stream.lemmaIds[position] === NAME && !isOpener(stream, position)
+export function kindAt(stream: WordStream, position: number) {
+  const form = stream.forms[stream.formIds[position]]
+  return stream.lemmaIds[position] === NAME && !isOpener(stream, position, form)
     ? NAME_KIND
-    : usageAt(stream, position).kind
+    : form.kind
+}
 
 export const traitsAt = (stream: WordStream, position: number) =>
   TRAITS[kindAt(stream, position)]
 
 /** A word's kind for the word after it. A name keeps only its possessive. */
 export function closingKindAt(stream: WordStream, position: number) {
-  const { kind, closingKind } = usageAt(stream, position)
-  return stream.lemmaIds[position] === NAME && closingKind === kind && !isOpener(stream, position)
+  const form = stream.forms[stream.formIds[position]]
+  return stream.lemmaIds[position] === NAME &&
+    form.closingKind === form.kind &&
+    !isOpener(stream, position, form)
     ? NAME_KIND
-    : closingKind
+    : form.closingKind
 }
 
-/** The ways to read a word. An unlisted one is judged by its ending. */
+/** The ways to read a word. */
 export function readingsAt(stream: WordStream, position: number) {
   const form = stream.forms[stream.formIds[position]]
-  const usage = form.usage ?? describeUsage(form, stream.dictionary)
-  return (usage.readings ??= usage.place
-    ? stream.dictionary.readingsAt(usage.place)
-    : (guessRoles(form) ?? ['noun']).map((role) => ({
-        rank: form.rank ?? 0,
-        role,
-        roleIndex: ROLES.indexOf(role),
-        weight: 0,
-        handicap: 0,
-      })))
+  return (form.readings ??= form.place
+    ? stream.dictionary.readingsAt(form.place)
+    : guessReadings(form))
 }
+
+const guessReadings = (form: Form) =>
+  guessFor(form).roles.map((role) => ({
+    rank: form.rank ?? 0,
+    role,
+    roleIndex: ROLES.indexOf(role),
+    weight: 0,
+    handicap: 0,
+  }))

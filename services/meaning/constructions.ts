@@ -21,7 +21,7 @@ import {
   wordBefore,
 } from '@/services/grammar/phrases'
 import { roleAt } from '@/services/grammar/roles'
-import { traitsAt, usageAt } from '@/services/grammar/usage'
+import { closingTraitsOf, traitsAt } from '@/services/grammar/usage'
 import {
   BE,
   DETERMINER,
@@ -134,7 +134,7 @@ function isNearQuote({ stream: { gaps }, first, last }: Use) {
 
 function isNegated({ stream, first }: Use) {
   for (let at = first; at > first - NEGATION_REACH && runsOn(stream, at); at--)
-    if (usageAt(stream, at - 1).closingTraits & NEGATIVE) return true
+    if (closingTraitsOf(formAt(stream, at - 1)) & NEGATIVE) return true
   return false
 }
 
