@@ -12,7 +12,10 @@ const BOOK = {
       'She takes after her mother.',
       SEARCH,
     ]) +
-    chapterOf('III', ['In the end we put up with the loss.']),
+    chapterOf('III', [
+      'In the end we put up with the loss.',
+      'He has designs on her fortune.',
+    ]),
 }
 const LIST = /^熟語・意外な意味、/
 
@@ -84,7 +87,7 @@ test("a summary leads on to the chapter's other list, and Book detail to the boo
   await expect(app.pile('call off', '選ぶ')).toBeVisible()
   await app.tap('戻る')
   await app.tap(LIST)
-  await expect(app.byId('row-lemma')).toHaveCount(3)
+  await expect(app.pile('put up with', '選ぶ')).toBeVisible()
 })
 
 test("a book's search finds an expression as the book has it", async ({
@@ -96,4 +99,22 @@ test("a book's search finds an expression as the book has it", async ({
   await app.press(app.pile('call off', '選ぶ'))
   await app.tap('選んだ1語を学習')
   await expect(app.byId('headword')).toHaveText('call off')
+})
+
+test('an unfamiliar sense is kept apart from the plain word', async ({
+  app,
+  page,
+}) => {
+  await app.tap('この本の単語を検索')
+  await page.getByRole('searchbox').fill('design')
+  await expect(app.byId('row-lemma')).toHaveText(['design', 'design'])
+  await app.press(app.pile('design（意外な意味）', '選ぶ'))
+  await expect(app.pile('design', '選ぶ')).not.toBeChecked()
+  await app.tap('選んだ1語を学習')
+  await app.answer('覚える')
+  await expect(app.byId('added-lemma')).toHaveText('design')
+  await expect(app.text(/^意外な意味：.*たくらみ/)).toBeVisible()
+  expect((await app.exportWords()).rows).toMatchObject([
+    { lemma: 'design (scheme)' },
+  ])
 })

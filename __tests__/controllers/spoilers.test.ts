@@ -28,6 +28,7 @@ const USES = {
   wick: 'She saw the [wicks]',
   'put up with': 'She [put up with] it',
   'call off': 'She [called the search off]',
+  'design (scheme)': 'She had [designs] on him',
 }
 const LEMMAS = Object.keys(USES)
 const FILLER = 'It was late, and they all went home to bed. '.repeat(6)
