@@ -1,6 +1,7 @@
 import { orderSenses } from '@/services/card/card-senses'
-import { meaningAt } from '@/services/card/card-sentence'
+import { meaningAt, wordsOfExpression } from '@/services/card/card-sentence'
 import { dictionary } from '@/services/dictionary/bundled'
+import type { DictionaryEntry } from '@/services/dictionary/entry'
 import { joinGlosses, partsOfSpeechOf } from '@/services/dictionary/senses'
 import { type ExportFormat, toWordTable } from '@/services/export/word-table'
 import { openSentence } from '@/services/meaning/explain'
@@ -14,13 +15,19 @@ import { recallSentences } from './sentences'
 /** Read together, since most of a word's time goes in waiting for the disk. */
 const WORDS_PER_STEP = 50
 
-async function toRow(word: Word) {
+/** Otherwise no sentence can change the gloss, and none need be read for its sense. */
+const hasChoice = (
+  { senses, lemma, forms }: DictionaryEntry,
+  inPhrases: Set<string>,
+) => senses.length > 1 || [lemma, ...forms].some((own) => inPhrases.has(own))
+
+async function toRow(word: Word, inPhrases: Set<string>) {
   const entry = entryOf(word, dictionary)
   const sentences = await recallSentences(word)
   const names = (await shelvedContent(word.sourceBookId))?.names
   const senses = orderSenses(
     entry,
-    sentences.map(({ text, start }) =>
+    (hasChoice(entry, inPhrases) ? sentences : []).map(({ text, start }) =>
       meaningAt(openSentence(text, dictionary, names), start, entry),
     ),
   )
@@ -45,12 +52,17 @@ export async function exportWords(
   }
 
   const checkpoint = createCheckpoint(onProgress)
+  const inPhrases = new Set(
+    dictionary.expressions.lemmas.flatMap(wordsOfExpression),
+  )
   const rows = []
   for (const group of byBook.values())
     for (let from = 0; from < group.length; from += WORDS_PER_STEP) {
       await checkpoint(rows.length / words.length)
       const step = group.slice(from, from + WORDS_PER_STEP)
-      rows.push(...(await Promise.all(step.map(toRow))))
+      rows.push(
+        ...(await Promise.all(step.map((word) => toRow(word, inPhrases)))),
+      )
     }
   return toWordTable(rows, format)
 }

@@ -26,15 +26,17 @@ export type CardSentence = Excerpt & {
 export const isMeaning = (explained: Explanation): explained is Meaning =>
   'entry' in explained
 
+export const wordsOfExpression = (expression: string) =>
+  headwordOf(expression).toLowerCase().split(/[ ']/)
+
 /** Whether an expression's headword has this word: fancy in "took a downright fancy to", but not downright. */
 export const namesWord = (
   expression: string,
   { lemma, forms }: DictionaryEntry,
 ) =>
-  headwordOf(expression)
-    .toLowerCase()
-    .split(/[ ']/)
-    .some((own) => own === lemma || forms.includes(own))
+  wordsOfExpression(expression).some(
+    (own) => own === lemma || forms.includes(own),
+  )
 
 /** Undefined when the sentence, judged alone, has something else at that place than the book counted. */
 export function meaningAt(
