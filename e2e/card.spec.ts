@@ -148,6 +148,7 @@ test('before the reveal, other words can be looked up but none gives the answer'
   await app.press(wordIn(app, 'faintly'))
   await expect(app.byId('look-up')).toContainText('答えに関わる語です')
   await expect(app.text(/かすか/)).toHaveCount(0)
+  expect(await page.getByTestId('gloss').boundingBox()).toBeNull()
   await app.tap('意味を見る')
   await expect(app.byId('gloss')).toContainText('かすか')
   await expect(app.byId('look-up-gloss')).toContainText('かすか')

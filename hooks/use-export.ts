@@ -10,6 +10,9 @@ import { announce } from '@/utils/toast.helpers'
 import { useToday } from './use-clock'
 import { useWordsByBook } from './use-words-by-book'
 
+/** Each step of the progress draws the screen again, which costs more than the rows between. */
+const STEPS = 20
+
 export function useExport() {
   const { books, bookId, setBookId, words } = useWordsByBook()
   const [format, setFormat] = useState<ExportFormat>('csv')
@@ -23,7 +26,9 @@ export function useExport() {
       await shareFile({
         ...EXPORT_FORMATS[format],
         name: `words-${today}.${format}`,
-        text: await exportWords(words, format, setProgress),
+        text: await exportWords(words, format, (share) =>
+          setProgress(Math.floor(share * STEPS) / STEPS),
+        ),
       })
     } catch (error) {
       logError('export the words', error)
