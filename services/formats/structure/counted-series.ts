@@ -64,11 +64,9 @@ export function findCounts(book: Survey): Counts {
   const main =
     outermost && called.length < 2 ? outermost : withStrays(called, unlisted)
 
-  const taken = new Set(main)
   const others = series.filter(
     (members) =>
       members[0].numbered.word !== '' &&
-      !taken.has(members[0]) &&
       (isGroupHeading(members[0].numbered) ||
         members[0].at < main[0]?.at ||
         groupsAnother(members, [main], book)),
@@ -133,7 +131,7 @@ const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
   numbered.number === before?.numbered.number &&
   numbered.rest !== '' &&
   (text === before.text ||
-    (isUpperCase(text) && !isUpperCase(before.text)) ||
+    isUpperCase(text) !== isUpperCase(before.text) ||
     nameOf(numbered.rest) !== undefined)
 
 /** Page numbers and questions count up too. Many of the first interrupt a sentence. */

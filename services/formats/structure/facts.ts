@@ -112,10 +112,7 @@ export function gatherFacts(
     return sizeOf(blocks.filter(counts)) > enough
   })
   const [first, last] = boundsOf(
-    sections.map(
-      (section, i) =>
-        mayBeStory(section) && hasEnoughProse[i] && i > front && i < back,
-    ),
+    sections.map((section, i) => mayBeStory(section) && hasEnoughProse[i]),
   )
 
   return sections.map((section, i) => {

@@ -28,7 +28,6 @@ import type { Checkpoint } from '@/services/pacing'
 
 const MAX_NUMBERED_SENTENCE = 80
 const MAX_CONTENTS_BLOCKS = 400
-const MAX_HEADING_LINES = 3
 const MIN_TITLE_LENGTH = 4
 
 export const CONTENTS = /^\W*(?:(?:table of )?contents|目次)\W*$/i
@@ -52,11 +51,7 @@ export async function survey(
   })
   numberLeadingI(lines)
   matchContents(lines, blocks)
-  const usualGap = median(
-    blocks
-      .filter((_, at) => isSentence[at])
-      .map(({ gapAbove = 0 }) => gapAbove),
-  )
+  const usualGap = median(blocks.map(({ gapAbove = 0 }) => gapAbove))
   return {
     blocks,
     lines,
@@ -90,7 +85,7 @@ function lineOf(block: Block, at: number): Line | undefined {
     headingLevel ||
     opensWithQuote(text) ||
     looksLikeTitle(text) ||
-    (couldBeTitle(text) && !isProse(text) && !startsLowerCase(text))
+    (couldBeTitle(text) && !startsLowerCase(text))
   const name = isTitle || opensFile ? nameOf(text) : undefined
   return name || isTitle ? { ...block, at, name } : undefined
 }
@@ -105,10 +100,8 @@ function matchContents(lines: Line[], blocks: Block[]) {
     .slice(0, Math.max(0, end))
     .map(({ text }) => comparable(text))
   const whole = keys.join('')
-  const later = lines.filter(({ at, numbered }) => at > heading.at && !numbered)
-  // The list's last lines may be the first heading, and one line may hold several entries.
-  const isInList = ({ at }: Line) =>
-    at <= heading.at + keys.length - MAX_HEADING_LINES
+  const later = lines.filter(({ at }) => at > heading.at)
+  // One line of the list may hold several entries.
   for (const [first, second] of groupBy(later, ({ text }) =>
     comparable(text),
   )) {
@@ -119,7 +112,6 @@ function matchContents(lines: Line[], blocks: Block[]) {
         : keys.slice(0, first.at - heading.at - 1).join('')
     if (
       key.length >= MIN_TITLE_LENGTH &&
-      !isInList(first) &&
       !opensWithQuote(first.text) &&
       above.includes(key)
     )

@@ -61,7 +61,7 @@ export const parseNumberedHeading = (line: string) =>
 const parse = remembered((line): NumberedHeading | undefined => {
   const text = line.replace(ORNAMENT, '')
   let match = CHAPTER_ANYWHERE.exec(text)
-  if (match && (match[1] === '' || isLead(match[1]))) {
+  if (match && isLead(match[1])) {
     const read = withWord('Chapter', match[2], match[3], match[4])
     return read && { ...read, hasLead: match[1] !== '' }
   }

@@ -1,7 +1,6 @@
 import type { Block } from '@/services/formats/draft'
 import {
   isPlainlyNumbered,
-  MAX_HEADING_LENGTH,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
 import { englishOf, hasJapanese } from '@/services/formats/text/japanese'
@@ -48,7 +47,6 @@ export function paragraphsOf(title: string, blocks: Block[]): Block[] {
 function headingLength(title: string, blocks: Block[]): number {
   let unmatched = comparable(title)
   const length = blocks.findIndex(({ text }) => {
-    if (text.length > MAX_HEADING_LENGTH) return true
     if (title === '')
       return /^by\b/i.test(text)
         ? isProse(text)

@@ -74,7 +74,7 @@ function titleOf(
 function fileBoxes({ blocks }: Section, leftOutIn: LeftOutIn) {
   blocks.forEach((label, at) => {
     const { text } = label
-    if (at === 0 || leftOutIn.has(label) || !couldBeLabel(text)) return
+    if (at === 0 || label.aside || !couldBeLabel(text)) return
     const box = blocks.slice(at, endOfList(blocks, at + 1))
     const items = box.filter((block) => isListItem(block.text))
     const name = nameOf(parseNumberedHeading(text)?.rest ?? text)

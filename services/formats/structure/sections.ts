@@ -27,6 +27,7 @@ import type {
 } from '@/services/formats/structure/shapes'
 import {
   comparable,
+  isDate,
   isNotice,
   isProse,
   isRunningProse,
@@ -150,7 +151,15 @@ function freshStarts(
     headingLevel
       ? headingLevel <= (head.headingLevel ?? Infinity)
       : gapAbove >= (head.gapAbove ?? Infinity)
-  let latest = 0
+  const isTitleLikeHead = (block: Block, i: number) =>
+    i > 1 &&
+    titles.has(at + i) &&
+    ((isSetApart(block) && standsLikeHead(block)) ||
+      comparable(block.text) === titleKey)
+  /** An essay closes with its author's name and a date. */
+  const followsSignature = (i: number) =>
+    titles.has(at + i - 2) && isDate(blocks[i - 1].text)
+
   return blocks.flatMap((block, i) => {
     if (i === 0) return []
     const isFresh =
@@ -158,11 +167,7 @@ function freshStarts(
         ? block.isMatter || isSetApart(block)
         : (block.opensFile && (name === 'page' || title === '')) ||
           (isMatterName(name) &&
-            i > latest + 1 &&
-            titles.has(at + i) &&
-            ((isSetApart(block) && standsLikeHead(block)) ||
-              comparable(block.text) === titleKey))
-    if (isFresh) latest = i
+            (isTitleLikeHead(block, i) || followsSignature(i)))
     return isFresh ? [at + i] : []
   })
 }

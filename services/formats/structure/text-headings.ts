@@ -169,10 +169,9 @@ function findSubtitles(headings: Line[], free: Line[]): Line[] {
     lines.length > headings.length / 2 ||
     lines.some(({ text }) => !opensWithQuote(text))
   // Not so a label that opens several chapters, nor one chapter's first shout.
-  return groupBy(lines, ({ text }) => text)
+  return groupBy(areUsual ? lines : [], ({ text }) => text)
     .filter((same) => same.length === 1 || !same[0].name)
     .flat()
-    .filter(({ text }) => areUsual || !opensWithQuote(text))
 }
 
 /**
@@ -188,10 +187,7 @@ function extraHeadings(
   const named = placesOf(free.filter(({ name }) => name))
   const titles = free.filter(
     (line) =>
-      !line.name &&
-      !line.numbered &&
-      !named.has(line.at - 1) &&
-      standsAsTitle(line, book),
+      !line.name && !named.has(line.at - 1) && standsAsTitle(line, book),
   )
   const firsts = placesOf(
     numbered.filter(({ numbered }) => opensCount(numbered)),
@@ -245,7 +241,7 @@ function namedHeadings(
   const level = blocks[last].headingLevel ?? Infinity
   const named = free.filter(({ name }) => name)
   const labels = new Set(
-    named.filter(({ at }) => at > first && at < last).map(({ text }) => text),
+    named.filter(({ at }) => at < last).map(({ text }) => text),
   )
   const ends = new Set(
     named.filter(({ name }) => name === 'end').map(({ at }) => at),

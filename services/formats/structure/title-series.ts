@@ -6,7 +6,6 @@ import {
   median,
   sizesUnder,
 } from '@/services/formats/structure/measure'
-import { isMatterName } from '@/services/formats/structure/named-heading'
 import type { Line, Survey } from '@/services/formats/structure/shapes'
 import {
   isDate,
@@ -75,7 +74,7 @@ function markedSeries(lines: Line[], { size }: Survey) {
   const upTo = (level: number) =>
     lines.filter(({ headingLevel = Infinity }) => headingLevel <= level)
   const level = HEADING_LEVELS.find((level) => {
-    const titles = upTo(level).filter(({ name }) => !isMatterName(name))
+    const titles = upTo(level)
     return largestShare(titles, size) < MAX_SHARE_UNDER_MARKUP
   })
   // The next level too, since these may be parts.
@@ -134,8 +133,5 @@ function files(lines: Line[], { blocks, size }: Survey): OutlineEntry[] {
   const starts = blocks.flatMap(({ opensFile }, at) =>
     opensFile ? [{ title: titles.get(at) ?? '', at, depth: 0 }] : [],
   )
-  return largestShare(starts, size) < MAX_SHARE_UNDER_MARKUP &&
-    median(sizesUnder(starts, size)) < SPLIT_BY_SIZE
-    ? starts
-    : []
+  return median(sizesUnder(starts, size)) < SPLIT_BY_SIZE ? starts : []
 }

@@ -89,6 +89,21 @@ describe('"Chapter N"', () => {
 describe('a count', () => {
   it.each([
     [
+      'may stand after a volume’s number',
+      txt('Vol. 1 Chapter 1|a/12|Vol. 1 Chapter 2|b/12'),
+      'Vol. 1 Chapter 1=a|Vol. 1 Chapter 2=b',
+    ],
+    [
+      'yields to titles where it opens late',
+      txt('^Rain|a|^Sun|b|^Fog|I|c/2|II|d/2|III|e/2|^Hail|f'),
+      'Rain=a|Sun=b|Fog=cde|Hail=f',
+    ],
+    [
+      'yields to titles where it ends early',
+      txt('^Rain|I|a/2|II|b/2|^Sun|c|^Fog|d|^Hail|e'),
+      'Rain=ab|Sun=c|Fog=d|Hail=e',
+    ],
+    [
       'may have sub-numbers',
       txt('Chapter 1|a|Chapter 1.5|b'),
       'Chapter 1=a|Chapter 1.5=b',

@@ -72,7 +72,7 @@ it('cuts a PDF with headings and no bookmarks into parts', async () => {
   const pages = times(2, (n) => [
     `Chapter ${n}`,
     '',
-    ...wrapped(`${LONG} heron.`),
+    ...wrapped(`${LONG} heron. `.repeat(n * 3)),
   ])
   expect((await read(makePdf({ pages }))).division).toBe('parts')
 })

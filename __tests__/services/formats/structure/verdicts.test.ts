@@ -50,6 +50,24 @@ it.each([
 describe('story is kept:', () => {
   it.each([
     [
+      'the story after an introduction’s signature',
+      txt(`Introduction|x|Ann Pell.|March 31st, 1922.|z|${TEXT}`),
+      `冒頭=z|${CHAPTERS}`,
+    ],
+    [
+      'a part under an empty preface',
+      listed('Preface|Part 1|1:a/2|2:b/2|Part 2|1:c*4|2:d*4'),
+      'Part 1 / 1=a|Part 1 / 2=b|Part 2 / 1=c|Part 2 / 2=d',
+    ],
+    [
+      'a short chapter with an unlisted note',
+      epub(
+        '# Rain|a|@# Sun|b/6|@Footnotes|x/12|@# Fog|c',
+        'Rain=1|Sun=2|Fog=4',
+      ),
+      'Rain=a|Sun=b|Fog=c',
+    ],
+    [
       'a titled piece after a note, outside the last chapter',
       txt(`${TEXT}|^Afterword|x/6|^Later|d/2`),
       `${CHAPTERS}|Later=d`,
@@ -290,6 +308,16 @@ describe('story is kept:', () => {
 describe('matter is left out:', () => {
   const LONG = 'Rain:a*4|Sun:b*4|Fog:c*4'
   it.each([
+    [
+      'an introduction with dates for sub-headings',
+      txt(`Introduction|x/2|1862|y|${TEXT}`),
+      CHAPTERS,
+    ],
+    [
+      'notes, though a long piece is nested in them',
+      listed('Rain:a*3|Sun:b*3|Fog:c*3|Hail:d*3|Notes:x|>Rain:y*2'),
+      `${TITLES}|Hail=d`,
+    ],
     [
       'a dedication in the form of a letter',
       txt(`Dedication|x/2|${TEXT}`),
