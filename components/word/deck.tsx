@@ -4,7 +4,7 @@ import { View } from 'react-native'
 /** Lets the card in front be painted first. */
 const PREPARE_AFTER_MS = 150
 
-export const HIDDEN = { display: 'none' } as const
+const HIDDEN = { display: 'none' } as const
 
 type Props<Card> = {
   card: Card

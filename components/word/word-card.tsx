@@ -16,7 +16,6 @@ import {
   isUnfamiliarSense,
 } from '@/services/dictionary/entry'
 
-import { HIDDEN } from './deck'
 import { BookExample, DictionaryExample } from './examples'
 import { Senses } from './senses'
 import type { LookUp } from './sentence-text'
@@ -91,7 +90,7 @@ export function WordCard(props: WordCardProps) {
         </View>
       )}
       {/* Built with the card, so that a reveal only uncovers it. */}
-      <View style={meaningHidden ? HIDDEN : undefined}>
+      <View className={meaningHidden ? 'hidden' : 'flex'}>
         <Senses card={card} senses={senses} lookUp={lookUp} />
       </View>
       {card.inChapter && unit !== undefined && (
