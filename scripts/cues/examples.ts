@@ -37,8 +37,15 @@ const ROLES_OF_TAG: [RegExp, Role[]][] = [
   [/^UH$/, ['interjection']],
 ]
 
+/** Before a noun, a tagger takes an adjective that it hardly knows for a noun: hind legs. */
+const isMostlyAdjective = ([first, ...others]: Reading[]) =>
+  first.role === 'adjective' &&
+  others.every(({ weight }) => weight < first.weight - Math.log(4))
+
 export function examplesIn({ text, tags }: TaggedSentence): Example[] {
   const stream = readSentence(text, dictionary)
+  const isNounTag = (position: number) =>
+    tags[stream.offsets[position]]?.startsWith('NN')
   const examples: Example[] = []
   for (let position = 0; position < stream.chapterStarts[1]; position++) {
     if (stream.lemmaIds[position] < FIRST_LEMMA_ID) continue
@@ -48,6 +55,12 @@ export function examplesIn({ text, tags }: TaggedSentence): Example[] {
       (own) => readings.some((reading) => reading.role === own),
     )
     if (!role || readings.every((reading) => reading.role === role)) continue
+    if (
+      role === 'noun' &&
+      isMostlyAdjective(readings) &&
+      isNounTag(position + 1)
+    )
+      continue
     const keys: number[] = []
     findNearCues(stream, position, keys)
     findFarCues(stream, position, keys)

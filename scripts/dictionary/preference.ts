@@ -1,4 +1,5 @@
 import type { Role } from '@/services/dictionary/entry'
+import { joinGlosses } from '@/services/dictionary/senses'
 
 import type { WrittenEntry } from './entries'
 
@@ -27,9 +28,13 @@ const piecesOf = (gloss: string, piece: RegExp): string[] =>
 
 function preferenceOver(base: WrittenEntry, { gloss, level }: WrittenEntry) {
   const [firstSense] = gloss.split('；')
+  // A singular repeats its plural's own senses only for the uses counted under it.
+  const ofBase = joinGlosses(
+    base.senses.filter(({ cues }) => !cues.includes('+plural')),
+  )
   const shares = (piece: RegExp) =>
     piecesOf(firstSense, piece).some((own) =>
-      piecesOf(base.gloss, piece).includes(own),
+      piecesOf(ofBase, piece).includes(own),
     )
   // A word that learners meet before its base keeps its place: tired, excited.
   if (level < base.level) return 1
