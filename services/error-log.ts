@@ -34,11 +34,20 @@ const withoutBookText = (message: string) =>
     .join(' ')
     .replace(/…( …)+/g, '…')
 
+/** Hermes throws on the stack of an object that only inherits from an Error, as pdf.js's do. */
+function stackOf(error: unknown) {
+  try {
+    return `${Object(error).stack}`
+  } catch {
+    return ''
+  }
+}
+
 function describe(error: unknown, causesLeft: number): string[] {
   // Not `instanceof`: a DOMException or a library's own class may be no Error.
-  const { name, message, stack, code, cause } = Object(error)
+  const { name, message, code, cause } = Object(error)
   const said = `${message ?? error}`
-  const frames = `${stack}`
+  const frames = stackOf(error)
     .replace(said, '')
     .split('\n')
     .filter((line) => STACK_FRAME.test(line))
