@@ -5,7 +5,7 @@ import {
   UNTOLD,
 } from '@/services/expressions/gates'
 import type { Piece } from '@/services/expressions/pattern'
-import { MODIFIER_ROLES } from '@/services/grammar/phrases'
+import { MODIFIER_ROLES, NOUN_ROLES } from '@/services/grammar/phrases'
 import {
   ASIDE,
   AUXILIARY,
@@ -63,7 +63,8 @@ export function kindsBeside(
   return (
     kindsFitting(piece, lexicon) |
     (piece.edge ? EDGES : 0n) |
-    (piece.phrase ? PHRASE_OPENERS : 0n) |
+    // Any word is a noun as a name.
+    (piece.phrase || (piece.roles ?? 0) & NOUN_ROLES ? PHRASE_OPENERS : 0n) |
     (piece.traits === POSSESSIVE && isForward ? modifiers(lexicon) : 0n) |
     (piece.mayFollowAside ? ASIDES : 0n) |
     // A passive verb has no object after it.

@@ -1,14 +1,15 @@
 import type {
-  Lead,
   PackedExpressions,
   PackedPattern,
   Piece,
+  Trigger,
 } from '@/services/expressions/pattern'
 
 import type { WrittenExpression } from './entries'
 import { createGates, kindsBeside, kindsFitting } from './gates'
-import type { Kinds, Lexicon } from './lexicon'
-import { type ParsedPattern, parsePattern } from './parse-pattern'
+import { findKeyWords, type KeyWords } from './key-words'
+import type { Lexicon } from './lexicon'
+import { parsePattern } from './parse-pattern'
 
 /** An expression ranks last in its level's band, so that band's readers know it. */
 const LEVEL_RANKS = [0, 1000, 2000, 3000, 5000, 8000, 12_000, 20_000, 30_000]
@@ -32,39 +33,42 @@ function parseAll(expressions: WrittenExpression[], lexicon: Lexicon) {
   return parsed.sort((a, b) => b.fullness - a.fullness)
 }
 
-/** A pattern's index, partner, and the kinds that can stand beside its lead. */
-type Indexed = Pick<ParsedPattern, 'partner'> & {
-  index: number
-  before: Kinds
-  after: Kinds
+function addToTrigger(trigger: Trigger, { partner }: KeyWords, index: number) {
+  if (!partner) return trigger.lone.push(index)
+  const { ranks, reach, isLead } = partner
+  const side = reach < 0 ? 'Before' : 'After'
+  trigger[`reach${side}`] = Math.max(trigger[`reach${side}`], Math.abs(reach))
+  for (const rank of ranks) {
+    trigger[`bits${side}`] |= 1 << rank
+    const key = rank * Math.sign(reach)
+    let listed = trigger.partners.find(([own]) => own === key)
+    if (!listed) trigger.partners.push((listed = [key, []]))
+    listed[1].push(isLead ? ~index : index)
+  }
 }
 
-function toLead(patterns: Indexed[], gateOf: (kinds: Kinds) => number): Lead {
-  const lone: number[] = []
-  const partners = new Map<number, number[]>()
-  const reach = { before: 0, after: 0 }
-  const kinds = { before: 0n, after: 0n }
-  for (const pattern of patterns) {
-    const { partner, index } = pattern
-    if (!partner) {
-      lone.push(index)
-      continue
+function packTriggers(keyWords: KeyWords[]) {
+  const triggers = new Map<number, Trigger>()
+  keyWords.forEach((own, index) => {
+    for (const rank of own.trigger) {
+      const trigger = triggers.get(rank) ?? {
+        reachBefore: 0,
+        reachAfter: 0,
+        bitsBefore: 0,
+        bitsAfter: 0,
+        lone: [],
+        partners: [],
+      }
+      triggers.set(rank, trigger)
+      addToTrigger(trigger, own, index)
     }
-    const side = partner.reach < 0 ? 'before' : 'after'
-    reach[side] = Math.max(reach[side], Math.abs(partner.reach))
-    kinds[side] |= pattern[side]
-    for (const rank of partner.ranks) {
-      const key = rank * Math.sign(partner.reach)
-      partners.set(key, [...(partners.get(key) ?? []), index])
-    }
-  }
+  })
+  const ranks = [...triggers.keys()]
+  const triggerByRank = new Array<number>(Math.max(0, ...ranks) + 1).fill(0)
+  ranks.forEach((rank, index) => (triggerByRank[rank] = index + 1))
   return {
-    lone,
-    partners: [...partners],
-    reachBefore: reach.before,
-    reachAfter: reach.after,
-    gateBefore: gateOf(kinds.before),
-    gateAfter: gateOf(kinds.after),
+    triggerByRank,
+    triggers: ['', ...[...triggers.values()].map((own) => JSON.stringify(own))],
   }
 }
 
@@ -94,21 +98,7 @@ export function packExpressions(
 ): PackedExpressions {
   const parsed = parseAll(expressions, lexicon)
   const { gates, gateOf } = createGates()
-  const indexed = parsed.map(({ pattern, partner }, index) => ({
-    index,
-    partner,
-    before: kindsBeside(pattern.before, false, lexicon),
-    after: kindsBeside(pattern.after, true, lexicon),
-  }))
-  const leads = new Map<number, Indexed[]>()
-  parsed.forEach(({ leadRanks }, index) => {
-    for (const rank of leadRanks)
-      leads.set(rank, [...(leads.get(rank) ?? []), indexed[index]])
-  })
-  const ranks = [...leads.keys()]
-  const leadByRank = new Array<number>(Math.max(0, ...ranks) + 1).fill(0)
-  ranks.forEach((rank, index) => (leadByRank[rank] = index + 1))
-
+  const patterns = parsed.map(({ pattern }) => pattern)
   return {
     lemmas: expressions.map(({ lemma }) => lemma),
     ranks: expressions.map(({ level }) => LEVEL_RANKS[level]),
@@ -116,16 +106,10 @@ export function packExpressions(
       ({ writtenSenses, example }) => `${writtenSenses}|${example}`,
     ),
     ...packPatterns(parsed),
+    ...packTriggers(patterns.map((own) => findKeyWords(own, lexicon))),
     gates,
-    gatesBefore: indexed.map(({ before }) => gateOf(before)),
-    leadGates: parsed.map(({ pattern }) =>
-      gateOf(kindsFitting(pattern.lead, lexicon)),
-    ),
-    gatesAfter: indexed.map(({ after }) => gateOf(after)),
-    leadByRank,
-    leads: [
-      '',
-      ...[...leads.values()].map((own) => JSON.stringify(toLead(own, gateOf))),
-    ],
+    gatesBefore: patterns.map(({ before }) => gateOf(kindsBeside(before, false, lexicon))),
+    leadGates: patterns.map(({ lead }) => gateOf(kindsFitting(lead, lexicon))),
+    gatesAfter: patterns.map(({ after }) => gateOf(kindsBeside(after, true, lexicon))),
   }
 }

@@ -1,22 +1,12 @@
-import {
-  MOST_ASIDES,
-  MOST_MODIFIERS,
-  type Pattern,
-  type Piece,
-} from '@/services/expressions/pattern'
-import { CONTRACTED } from '@/services/expressions/pieces'
-import { LONGEST_NOUN_PHRASE } from '@/services/grammar/phrases'
-import { POSSESSIVE } from '@/services/grammar/word-kinds'
+import type { Pattern, Piece } from '@/services/expressions/pattern'
+import { CONTRACTED } from '@/services/grammar/usage'
 
+import { findLead } from './key-words'
 import type { Lexicon } from './lexicon'
 import { isVerb, parsePiece } from './parse-piece'
 
-/** A pattern, with what indexes it. */
 export type ParsedPattern = {
   pattern: Omit<Pattern, 'expression'>
-  leadRanks: number[]
-  /** Its reach is negative if it stands before the lead. */
-  partner?: { ranks: number[]; reach: number }
   /** The higher wins where two overlap. */
   fullness: number
 }
@@ -62,77 +52,6 @@ function withoutContractions(pieces: string[]): string[][] {
         ...pieces.slice(at + 1),
       ]),
     )
-}
-
-const CONTRACTED_WORDS = [...CONTRACTED.values()].flat()
-
-/** The ranks of which one must stand in the piece's place, if it is only words. */
-function ranksIn(piece: Piece, lexicon: Lexicon) {
-  const { spellings = [], ranks = [] } = piece
-  const isOpen =
-    piece.roles ?? piece.traits ?? piece.edge ?? piece.clause ?? piece.phrase
-  if (isOpen || piece.stretch || piece.isOptional || piece.isExcluded) return []
-  // The matcher reads cannot as can.
-  const words = spellings.includes('can') ? [...spellings, 'cannot'] : spellings
-  return [...new Set([...ranks, ...words.flatMap(lexicon.ranksOf)])]
-}
-
-/** By Zipf's law. A word that may be contracted has no position, so it comes last. */
-function commonness(piece: Piece, lexicon: Lexicon) {
-  const ranks = ranksIn(piece, lexicon)
-  if (ranks.length === 0) return Infinity
-  const mayBeContracted = CONTRACTED_WORDS.some((word) =>
-    piece.spellings
-      ? piece.spellings.includes(word)
-      : ranks.includes(lexicon.rankOf(word)),
-  )
-  return ranks.reduce((sum, rank) => sum + 1 / rank, mayBeContracted ? 100 : 0)
-}
-
-function mostWordsIn(piece: Piece) {
-  const asides = piece.mayFollowAside ? MOST_ASIDES : 0
-  if (piece.isExcluded) return 0
-  if (piece.stretch) return piece.stretch === 'gap' ? Infinity : MOST_MODIFIERS
-  if (piece.phrase) return LONGEST_NOUN_PHRASE
-  return asides + (piece.traits === POSSESSIVE ? MOST_MODIFIERS : 1)
-}
-
-/** The rarest word with no object before it, which could not be matched backwards. */
-function findLead(pieces: Piece[], lexicon: Lexicon) {
-  const barrier = pieces.findIndex(
-    ({ phrase, isContext, traits }, at) =>
-      (phrase && !isContext) || (traits === POSSESSIVE && !isContext && at > 0),
-  )
-  const costs = pieces.map((piece, at) =>
-    piece.isContext || (barrier >= 0 && at > barrier)
-      ? Infinity
-      : commonness(piece, lexicon),
-  )
-  // A passive is told by its verb, so a verb that takes an object leads.
-  const verb = pieces.findIndex((own, at) => isVerb(own) && costs[at] < 1)
-  const hasObject = pieces.some(({ phrase }, at) => phrase && at > verb)
-  if (Math.min(...costs) === Infinity)
-    throw new Error('A pattern needs a plain word before any OBJ')
-  return verb >= 0 && hasObject ? verb : costs.indexOf(Math.min(...costs))
-}
-
-/** The other word that is likeliest to spare a try, near ones first. */
-function findPartner(before: Piece[], after: Piece[], lexicon: Lexicon) {
-  const candidates = [after, before].flatMap((side) => {
-    let reach = 0
-    return side.map((piece) => {
-      reach += mostWordsIn(piece)
-      const often = commonness(piece, lexicon)
-      return {
-        ranks: ranksIn(piece, lexicon),
-        reach: side === after ? reach : -reach,
-        cost: often < 100 ? reach * (often + 0.1) : Infinity,
-      }
-    })
-  })
-  return candidates
-    .filter(({ cost }) => cost < Infinity)
-    .sort((a, b) => a.cost - b.cost)[0]
 }
 
 function markAsides(side: Piece[], lead: Piece, isForward: boolean) {
@@ -183,8 +102,6 @@ export function parsePattern(text: string, lexicon: Lexicon): ParsedPattern[] {
       throw new Error('A gap needs a piece on both sides')
     return {
       pattern: { before, lead, after, near, notNear },
-      leadRanks: ranksIn(lead, lexicon),
-      partner: findPartner(before, after, lexicon),
       fullness: pieces.reduce(
         (sum, own) => sum + fullnessOf(own),
         near ? 1 : 0,

@@ -4,6 +4,7 @@ import { type Checkpoint, stage } from '@/services/pacing'
 
 import type { BookLemma } from './book-lemma'
 import type { BookNames } from './book-names'
+import { FIRST_LEMMA_ID } from './lemma-table'
 import { type ForeignSpans, readWords } from './read-words'
 import { tallyUses } from './tally'
 
@@ -45,6 +46,7 @@ export async function analyseBook(
   const { records: lemmas, counts: tokenCounts } = await tallyUses(
     {
       headwords: stream.lemmas.headwords,
+      firstCountedId: FIRST_LEMMA_ID,
       chapterStarts: stream.chapterStarts,
       ids: stream.lemmaIds,
       offsets: stream.offsets,

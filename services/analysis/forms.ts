@@ -5,7 +5,7 @@ import {
   SHARED,
   SUSPECT,
 } from '@/services/dictionary/spelling-facts'
-import { closingKindOf, guessFacts } from '@/services/grammar/usage'
+import { closingKindOf, contractionIn, guessFacts } from '@/services/grammar/usage'
 
 import { mayBeForeign } from './foreign'
 import { lemmaIdOf, NAME, NUMBER } from './lemma-table'
@@ -28,21 +28,23 @@ export function addForm(stream: WordStream, word: WordSpan): Form {
   const readings =
     rank && facts & SHARED ? dictionary.readingsAt(place) : undefined
   const kind = kindIn(facts)
+  const closingKind = clitic === '' ? kind : closingKindOf(word, kind)
   const isContested = readings !== undefined && (facts & CONTESTED) !== 0
   const isSuspect = (facts & SUSPECT) !== 0
   const foreign = isSuspect && mayBeForeign(word)
   const namePart = isSuspect && !capitalised && mayBeNamePart(spelling)
   const id = forms.length
   return (forms[id] = {
-    id,
     lemmaId: rank
       ? lemmaIdOf(lemmas, readings ? readings[0].rank : rank, dictionary)
       : unlistedId(stream, spelling),
     isDoubtful:
       (capitalised && spelling !== 'i') || isContested || foreign || namePart,
-    kind,
-    closingKind: clitic === '' ? kind : closingKindOf(word, kind),
     length: word.length,
+    kind,
+    closingKind,
+    contraction: contractionIn(word, closingKind),
+    id,
     written: word.written,
     spelling,
     clitic,

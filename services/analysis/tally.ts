@@ -4,8 +4,10 @@ import { type BookLemma, MAX_SENTENCE_REFS } from './book-lemma'
 
 /** The uses of some lemmas or expressions, as columns in book order. */
 export type Uses = {
-  /** By id. One that is empty is not counted. */
+  /** By id. */
   headwords: string[]
+  /** Lower ids are not counted. */
+  firstCountedId: number
   /** Each chapter's first use, and last the number of uses. */
   chapterStarts: number[]
   ids: ArrayLike<number>
@@ -18,14 +20,14 @@ type Tally = {
   /** These four are by id. The totals leave out the chapter being counted. */
   totals: number[]
   inChapter: number[]
-  firstRows: number[]
+  rowCounts: number[]
   lastRows: number[]
   /** The ids met in the chapter being counted. */
   met: number[]
   metCount: number
   /** By id: chapterIndex, offset, length… with room for its first uses. */
   refs: Int32Array
-  /** chapterIndex, count, where the id's next row is… No row is at 0. */
+  /** chapterIndex, count, where the id's row before is… */
   rows: Int32Array
   freeRow: number
 }
@@ -64,8 +66,8 @@ function count(
 }
 
 /** Gives each id met in the chapter its row, and returns the chapter's count. */
-function closeChapter(tally: Tally, headwords: string[], chapterIndex: number) {
-  const { totals, inChapter, firstRows, lastRows, met, metCount } = tally
+function closeChapter(tally: Tally, firstCountedId: number, chapterIndex: number) {
+  const { totals, inChapter, rowCounts, lastRows, met, metCount } = tally
   let { rows, freeRow } = tally
   const needed = freeRow + metCount * WIDTH
   if (needed > rows.length) {
@@ -76,15 +78,14 @@ function closeChapter(tally: Tally, headwords: string[], chapterIndex: number) {
   for (let i = 0; i < metCount; i++, freeRow += WIDTH) {
     const id = met[i]
     const here = inChapter[id]
-    const last = lastRows[id]
-    if (last === 0) firstRows[id] = freeRow
-    else rows[last + 2] = freeRow
-    lastRows[id] = freeRow
     rows[freeRow] = chapterIndex
     rows[freeRow + 1] = here
+    rows[freeRow + 2] = lastRows[id]
+    lastRows[id] = freeRow
+    rowCounts[id]++
     totals[id] += here
     inChapter[id] = 0
-    if (headwords[id] !== '') counted += here
+    if (id >= firstCountedId) counted += here
   }
   tally.metCount = 0
   tally.rows = rows
@@ -92,12 +93,15 @@ function closeChapter(tally: Tally, headwords: string[], chapterIndex: number) {
   return counted
 }
 
-/** The lists are cut from one buffer, which costs far less than growing each. */
+/** Hermes copies a list of the right length far faster than it makes or grows one. */
+const listOf = (length: number, blanks: number[][]) =>
+  (blanks[length] ??= new Array<number>(length).fill(0)).concat()
+
 function toBookLemma(
   lemma: string,
   id: number,
-  { totals, firstRows, refs, rows }: Tally,
-  buffer: number[],
+  { totals, rowCounts, lastRows, refs, rows }: Tally,
+  blanks: number[][],
 ): BookLemma {
   const countTotal = totals[id]
   const firstRef = id * REFS_WIDTH
@@ -112,33 +116,34 @@ function toBookLemma(
     }
   }
 
-  let length = 0
-  for (let row = firstRows[id]; row !== 0; row = rows[row + 2]) {
-    buffer[length++] = rows[row]
-    buffer[length++] = rows[row + 1]
+  let at = rowCounts[id] * 2
+  const countByChapter = listOf(at, blanks)
+  for (let row = lastRows[id]; at > 0; row = rows[row + 2]) {
+    countByChapter[--at] = rows[row + 1]
+    countByChapter[--at] = rows[row]
   }
-  const countByChapter = buffer.slice(0, length)
 
-  length = Math.min(countTotal, MAX_SENTENCE_REFS) * WIDTH
-  for (let i = 0; i < length; i++) buffer[i] = refs[firstRef + i]
-  const sentenceRefs = buffer.slice(0, length)
+  const length = Math.min(countTotal * WIDTH, REFS_WIDTH)
+  const sentenceRefs = listOf(length, blanks)
+  for (let i = 0; i < length; i++) sentenceRefs[i] = refs[firstRef + i]
   return { lemma, countTotal, countByChapter, sentenceRefs }
 }
 
 /** One record for each id that is used, in their order, and each chapter's count. */
 export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
-  const { headwords, chapterStarts } = uses
-  const zeros = () => new Array<number>(headwords.length).fill(0)
+  const { headwords, firstCountedId, chapterStarts } = uses
+  const blanks: number[][] = []
+  const zeros = () => listOf(headwords.length, blanks)
   const tally: Tally = {
     totals: zeros(),
     inChapter: zeros(),
-    firstRows: zeros(),
+    rowCounts: zeros(),
     lastRows: zeros(),
     met: zeros(),
     metCount: 0,
     refs: new Int32Array(headwords.length * REFS_WIDTH),
     rows: new Int32Array(0),
-    freeRow: WIDTH,
+    freeRow: 0,
   }
 
   const useCount = chapterStarts[chapterStarts.length - 1]
@@ -149,19 +154,18 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
       await checkpoint((COUNTING_SHARE * from) / useCount)
       count(tally, uses, chapter, from, Math.min(from + USES_PER_STEP, end))
     }
-    counts.push(closeChapter(tally, headwords, chapter))
+    counts.push(closeChapter(tally, firstCountedId, chapter))
   }
 
   const records: BookLemma[] = []
-  const buffer: number[] = []
   await inSlices(
     headwords.length,
     RECORDS_PER_STEP,
     stage(checkpoint, COUNTING_SHARE, 1),
     (from, to) => {
       for (let id = from; id < to; id++)
-        if (tally.totals[id] > 0 && headwords[id] !== '')
-          records.push(toBookLemma(headwords[id], id, tally, buffer))
+        if (tally.totals[id] > 0 && id >= firstCountedId)
+          records.push(toBookLemma(headwords[id], id, tally, blanks))
     },
   )
   return { records, counts }

@@ -27,6 +27,7 @@ export type Form = Omit<WordSpan, 'offset'> & {
   /** Its kind for the word before it, and for the word after: I’ll is I, then will. */
   kind: number
   closingKind: number
+  contraction: string | undefined
   /** Those that it can have, as bits in the order of ROLES. */
   roles: number
   /** Whether the neighbours choose its lemma. */

@@ -52,7 +52,6 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
   const lemmas = asset.lemmas.split(' ')
   const forms = asset.forms.split(' ')
   const size = lemmas.length
-  const expressions = openPhrasebook(asset.expressions)
   let cueTable: CueTable | undefined
 
   // A headword's place is its rank. The other spellings follow the last rank.
@@ -67,6 +66,8 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
       ? readings.charCodeAt(readingBounds[place - 1])
       : place || undefined
   const lookUp = (spelling: string) => rankAt(places.get(spelling) ?? 0)
+
+  const expressions = openPhrasebook(asset.expressions, placeOf)
 
   function rankOf(lemma: string) {
     const place = places.get(lemma)

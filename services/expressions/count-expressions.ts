@@ -2,7 +2,7 @@ import { tallyUses } from '@/services/analysis/tally'
 import type { WordStream } from '@/services/analysis/word-stream'
 import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
-import { searchStretch, spanOf, startSearch } from './find-expressions'
+import { finishSearch, searchStretch, spanOf, startSearch } from './find-expressions'
 
 const WORDS_PER_STEP = 10_000
 const SEARCHING_SHARE = 0.9
@@ -20,7 +20,7 @@ export async function countExpressions(
     (from, to) => searchStretch(search, from, to),
   )
 
-  const { matches } = search
+  const matches = finishSearch(search)
   let use = 0
   const chapterStarts = stream.chapterStarts.map((position) => {
     while (use < matches.length && matches[use].first < position) use++
@@ -29,6 +29,7 @@ export async function countExpressions(
   const { records } = await tallyUses(
     {
       headwords: stream.dictionary.expressions.lemmas,
+      firstCountedId: 0,
       chapterStarts,
       ids: matches.map(({ expression }) => expression),
       offsets: matches.map(({ first }) => stream.offsets[first]),

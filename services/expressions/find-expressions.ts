@@ -1,9 +1,8 @@
-import { NAME } from '@/services/analysis/lemma-table'
 import { HYPHEN, type WordStream } from '@/services/analysis/word-stream'
 
 import { admits, EDGE, kindAtGates, UNTOLD } from './gates'
 import { matchPattern } from './match-pattern'
-import type { OpenLead } from './phrasebook'
+import type { OpenTrigger } from './phrasebook'
 
 /** An expression in a text. Positions are those of its stream. */
 export type Match = {
@@ -11,6 +10,7 @@ export type Match = {
   pattern: number
   /** Its own words, without an object or adverb that stands among them. */
   members: number[]
+  lead: number
   first: number
   last: number
 }
@@ -19,20 +19,100 @@ export type Match = {
 export type Search = {
   stream: WordStream
   /** By lemma id. */
-  leads: (OpenLead | undefined)[]
+  triggers: (OpenTrigger | undefined)[]
   /** By form id. */
   kinds: number[]
-  /** In the order of their leads. */
-  matches: Match[]
+  /** Each lead's fullest match, in the order of the leads. They may overlap. */
+  found: Match[]
 }
 
-export function startSearch(stream: WordStream): Search {
-  const { leadOf } = stream.dictionary.expressions
-  return {
-    stream,
-    leads: stream.lemmas.ranks.map(leadOf),
-    kinds: stream.forms.map(kindAtGates),
-    matches: [],
+export const startSearch = (stream: WordStream): Search => ({
+  stream,
+  triggers: stream.lemmas.ranks.map(stream.dictionary.expressions.triggerOf),
+  kinds: stream.forms.map(kindAtGates),
+  found: [],
+})
+
+function tryPattern({ stream, found }: Search, index: number, lead: number) {
+  let after = found.length
+  while (after > 0 && found[after - 1].lead > lead) after--
+  const isRival = after > 0 && found[after - 1].lead === lead
+  if (isRival && found[after - 1].pattern <= index) return
+
+  const pattern = stream.dictionary.expressions.patternAt(index)
+  const members = matchPattern(stream, pattern, lead)
+  if (members === undefined) return
+  let first = lead
+  let last = lead
+  for (let own = 1; own < members.length; own++) {
+    if (members[own] < first) first = members[own]
+    if (members[own] > last) last = members[own]
+  }
+  const { expression } = pattern
+  const match = { expression, pattern: index, members, lead, first, last }
+  if (isRival) found[after - 1] = match
+  else if (after === found.length) found[after] = match
+  else found.splice(after, 0, match)
+}
+
+/** Tries those of a trigger's patterns whose gates admit the lead and its neighbours. */
+function tryPatterns(
+  search: Search,
+  patterns: number[],
+  position: number,
+  partner: number,
+) {
+  const { stream, kinds } = search
+  const { formIds, gaps } = stream
+  const { gates, gatesBefore, leadGates, gatesAfter } =
+    stream.dictionary.expressions
+  for (let i = 0; i < patterns.length; i++) {
+    const listed = patterns[i]
+    const index = listed < 0 ? ~listed : listed
+    const lead = listed < 0 ? partner : position
+    const own = kinds[formIds[lead]]
+    // The lead's own contraction may be what follows it.
+    const after =
+      own === UNTOLD
+        ? own
+        : gaps[lead + 1] > HYPHEN
+          ? EDGE
+          : kinds[formIds[lead + 1]]
+    if (!admits(gates, gatesAfter[index], after)) continue
+    const before = gaps[lead] > HYPHEN ? EDGE : kinds[formIds[lead - 1]]
+    if (
+      admits(gates, gatesBefore[index], before) &&
+      admits(gates, leadGates[index], own)
+    )
+      tryPattern(search, index, lead)
+  }
+}
+
+/** Finds the expressions whose trigger stands in a stretch of positions. */
+export function searchStretch(search: Search, from: number, to: number) {
+  const { stream, triggers } = search
+  const { lemmaIds, gaps } = stream
+  const { ranks } = stream.lemmas
+  // Hermes keeps only a function's own variables in registers.
+  const joined = HYPHEN
+  for (let position = from; position < to; position++) {
+    const trigger = triggers[lemmaIds[position]]
+    if (trigger === undefined) continue
+    const { bitsBefore, bitsAfter, lone } = trigger
+
+    const end = position + trigger.reachAfter
+    for (let at = position + 1; at <= end && gaps[at] <= joined; at++) {
+      const rank = ranks[lemmaIds[at]]
+      const patterns = (bitsAfter >> rank) & 1 && trigger.partners.get(rank)
+      if (patterns) tryPatterns(search, patterns, position, at)
+    }
+    const start = position - trigger.reachBefore
+    for (let at = position; at > start && gaps[at--] <= joined; ) {
+      const rank = ranks[lemmaIds[at]]
+      const patterns = (bitsBefore >> rank) & 1 && trigger.partners.get(-rank)
+      if (patterns) tryPatterns(search, patterns, position, at)
+    }
+    if (lone.length > 0) tryPatterns(search, lone, position, position)
   }
 }
 
@@ -56,105 +136,18 @@ function addMatch(matches: Match[], match: Match) {
   matches[matches.length] = match
 }
 
-function tryPattern(stream: WordStream, index: number, position: number) {
-  const pattern = stream.dictionary.expressions.patternAt(index)
-  const members = matchPattern(stream, pattern, position)
-  if (members === undefined) return undefined
-  let first = position
-  let last = position
-  for (let own = 1; own < members.length; own++) {
-    if (members[own] < first) first = members[own]
-    if (members[own] > last) last = members[own]
-  }
-  const { expression } = pattern
-  return { expression, pattern: index, members, first, last }
-}
-
-/** Finds the expressions whose lead stands in a stretch of positions. */
-export function searchStretch(
-  { stream, leads, kinds, matches }: Search,
-  from: number,
-  to: number,
-) {
-  const { formIds, lemmaIds, gaps } = stream
-  const { ranks } = stream.lemmas
-  const { gates, gatesBefore, leadGates, gatesAfter } =
-    stream.dictionary.expressions
-
-  /** The first of the patterns that fits, if it comes before `best`'s. */
-  function tryPatterns(
-    patterns: number[],
-    position: number,
-    before: number,
-    own: number,
-    after: number,
-    best: Match | undefined,
-  ) {
-    for (let i = 0; i < patterns.length; i++) {
-      const index = patterns[i]
-      if (best !== undefined && index >= best.pattern) break
-      if (
-        admits(gates, gatesAfter[index], after) &&
-        admits(gates, gatesBefore[index], before) &&
-        admits(gates, leadGates[index], own)
-      )
-        best = tryPattern(stream, index, position) ?? best
-    }
-    return best
-  }
-
-  // Hermes keeps only a function's own variables in registers.
-  const joined = HYPHEN
-  const name = NAME
-  const edge = EDGE
-  const untold = UNTOLD
-  for (let position = from; position < to; position++) {
-    const lead = leads[lemmaIds[position]]
-    if (lead === undefined) continue
-    const { partners, lone, reachBefore, reachAfter } = lead
-    const own = kinds[formIds[position]]
-    const before =
-      gaps[position] > joined
-        ? edge
-        : lemmaIds[position - 1] === name
-          ? untold
-          : kinds[formIds[position - 1]]
-    // The lead's own contraction may be what follows it.
-    const after =
-      own === untold || lemmaIds[position + 1] === name
-        ? untold
-        : gaps[position + 1] > joined
-          ? edge
-          : kinds[formIds[position + 1]]
-    let best: Match | undefined
-
-    if (reachAfter > 0 && admits(gates, lead.gateAfter, after)) {
-      const end = position + reachAfter
-      for (let at = position + 1; at <= end && gaps[at] <= joined; at++) {
-        const patterns = partners.get(ranks[lemmaIds[at]])
-        if (patterns)
-          best = tryPatterns(patterns, position, before, own, after, best)
-      }
-    }
-    if (reachBefore > 0 && admits(gates, lead.gateBefore, before)) {
-      const start = position - reachBefore
-      for (let at = position; at > start && gaps[at] <= joined; at--) {
-        const patterns = partners.get(-ranks[lemmaIds[at - 1]])
-        if (patterns)
-          best = tryPatterns(patterns, position, before, own, after, best)
-      }
-    }
-    if (lone.length > 0)
-      best = tryPatterns(lone, position, before, own, after, best)
-    if (best !== undefined) addMatch(matches, best)
-  }
+/** The matches of a search, none of which share a word. */
+export function finishSearch({ found }: Search) {
+  const matches: Match[] = []
+  for (let i = 0; i < found.length; i++) addMatch(matches, found[i])
+  return matches
 }
 
 /** Every expression of a short text. */
 export function findExpressions(stream: WordStream) {
   const search = startSearch(stream)
   searchStretch(search, 0, stream.lemmaIds.length)
-  return search.matches
+  return finishSearch(search)
 }
 
 /** Where a match stands in its text. */

@@ -1,7 +1,12 @@
 import type { Form } from '@/services/analysis/word-stream'
-import { KIND_NAMES, NAME_KIND, STOP_KIND } from '@/services/grammar/word-kinds'
-
-import { contractionIn } from './pieces'
+import {
+  AUXILIARY,
+  KIND_NAMES,
+  NAME_KIND,
+  PREPOSITION,
+  STOP_KIND,
+  TRAITS,
+} from '@/services/grammar/word-kinds'
 
 /**
  * A gate is the set of kinds that can stand in one place of a pattern. Most
@@ -17,8 +22,13 @@ export const EDGE = STOP_KIND
 /** Every gate admits a word whose kind does not say what it can match. */
 export const UNTOLD = NAME_KIND
 
+/** Will and May are auxiliaries by kind, yet open a noun phrase as names. */
 export const kindAtGates = (form: Form) =>
-  form.place === 0 || form.clitic !== '' || contractionIn(form)
+  form.place === 0 ||
+  form.clitic !== '' ||
+  form.contraction !== undefined ||
+  ((form.capitalised || form.mayBeNamePart) &&
+    TRAITS[form.kind] & (PREPOSITION | AUXILIARY))
     ? UNTOLD
     : form.kind
 

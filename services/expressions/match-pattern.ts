@@ -34,6 +34,7 @@ import {
   fitsHead,
   fitsRole,
   fitWord,
+  holds,
   isAsideAt,
   mayFitRole,
 } from './pieces'
@@ -127,22 +128,22 @@ function matchAt(
       piece.clause && opensClause(stream, position)
         ? FITS
         : fitWord(stream, position, piece)
-    if (fit === FITS_NOT) return matchOwner(walk, piece, spot, next)
+    const isOwner = piece.traits === POSSESSIVE && walk.isForward
+    if (fit === FITS_NOT) return isOwner && matchOwner(walk, piece, spot, next)
     const { length } = walk.members
-    if (!matchFrom(walk, next, spot) && !matchOwn(walk, piece, spot, next))
+    if (!matchFrom(walk, next, spot) && !(isOwner && matchOwn(walk, spot, next)))
       return false
     if (fit !== FITS && !fitsRole(stream, position, piece)) {
       walk.members.length = length
       return false
     }
   }
-  if (!piece.isContext) walk.members.push(position)
+  if (!piece.isContext) walk.members[walk.members.length] = position
   return true
 }
 
 /** A possessive may be two words: the miller’s. */
 function matchOwner(walk: Walk, piece: Piece, spot: number, next: number) {
-  if (piece.traits !== POSSESSIVE || !walk.isForward) return false
   const after = step(walk, spot)
   return (
     after !== NOWHERE &&
@@ -152,8 +153,7 @@ function matchOwner(walk: Walk, piece: Piece, spot: number, next: number) {
 }
 
 /** Her own. */
-function matchOwn(walk: Walk, piece: Piece, spot: number, next: number) {
-  if (piece.traits !== POSSESSIVE || !walk.isForward) return false
+function matchOwn(walk: Walk, spot: number, next: number) {
   const after = step(walk, spot)
   const { forms, formIds } = walk.stream
   return (
@@ -196,8 +196,7 @@ function matchNext(walk: Walk, piece: Piece, from: number, next: number) {
 }
 
 /** A passive verb has had its object already: he was taken in. */
-const hasObjectBefore = (walk: Walk, { phrase }: Piece) =>
-  phrase !== undefined &&
+const hasObjectBefore = (walk: Walk, phrase: Heads) =>
   walk.isForward &&
   isPassiveAt(walk.stream, walk.lead) &&
   ((phrase.classes ?? phrase.ranks) === undefined ||
@@ -208,6 +207,7 @@ function matchFrom(walk: Walk, index: number, from: number): boolean {
   const { pieces } = walk
   if (index >= pieces.length) return true
   const piece = pieces[index]
+  const { phrase } = piece
   if (piece.stretch) return matchStretch(walk, piece, from, index + 1)
   if (piece.isExcluded)
     return (
@@ -216,7 +216,7 @@ function matchFrom(walk: Walk, index: number, from: number): boolean {
     )
   return (
     matchNext(walk, piece, from, index + 1) ||
-    ((piece.isOptional || hasObjectBefore(walk, piece)) &&
+    ((piece.isOptional || (phrase !== undefined && hasObjectBefore(walk, phrase))) &&
       matchFrom(walk, index + 1, from))
   )
 }
@@ -224,9 +224,9 @@ function matchFrom(walk: Walk, index: number, from: number): boolean {
 function hasNear(stream: WordStream, lead: number, ranks: number[]) {
   const { gaps } = stream
   for (let at = lead; at > lead - NEAR_REACH && gaps[at] < STOP; at--)
-    if (ranks.includes(rankAt(stream, at - 1))) return true
+    if (holds(ranks, rankAt(stream, at - 1))) return true
   for (let at = lead + 1; at <= lead + NEAR_REACH && gaps[at] < STOP; at++)
-    if (ranks.includes(rankAt(stream, at))) return true
+    if (holds(ranks, rankAt(stream, at))) return true
   return false
 }
 

@@ -3,6 +3,8 @@ import type { Gate } from './gates'
 /** What may stand in one place of a pattern. Any one of its tests is enough. */
 export type Piece = {
   spellings?: string[]
+  /** The spellings' numbers in the dictionary. Set when the piece is opened. */
+  places?: number[]
   /** Lemmas in any inflection, if used in one of `lemmaRoles`. */
   ranks?: number[]
   /** These two are bits, in the order of ROLES. */
@@ -29,7 +31,7 @@ export type Piece = {
 /** With neither, any head will do. */
 export type Heads = { classes?: number; ranks?: number[] }
 
-/** A pattern is matched outwards from its lead, which is its rarest word. */
+/** A pattern is matched outwards from its lead, which is one of its words. */
 export type Pattern = {
   expression: number
   /** The nearest first. */
@@ -42,18 +44,22 @@ export type Pattern = {
 }
 
 /**
- * The patterns that a lemma leads. Each but the `lone` is tried only if a
- * partner, another of its words, stands within reach.
+ * The patterns that are looked for where a lemma stands: those of which it is
+ * the rarest word. The `lone` are tried there, and each of the rest only if a
+ * partner, another of its words, stands within reach. One of the two is its lead.
  */
-export type Lead = {
+export type Trigger = {
   lone: number[]
-  /** A partner's rank, negative if it stands before the lead, with its patterns. */
+  /**
+   * A partner's rank, negative if it stands before, with its patterns. Those
+   * that the partner leads are written as ~index.
+   */
   partners: [rank: number, patterns: number[]][]
   reachBefore: number
   reachAfter: number
-  /** What stands beside the lead in any pattern with a partner on that side. */
-  gateBefore: Gate
-  gateAfter: Gate
+  /** The partners' ranks modulo 32, as bits, which spare most look-ups. */
+  bitsBefore: number
+  bitsAfter: number
 }
 
 /** A pattern whose pieces are indexes of `pieces`. */
@@ -63,7 +69,7 @@ export type PackedPattern = Omit<Pattern, 'before' | 'lead' | 'after'> & {
   after: number[]
 }
 
-/** Pieces, patterns and leads are JSON, parsed only when a book has their words. */
+/** Pieces, patterns and triggers are JSON, parsed only when a book has their words. */
 export type PackedExpressions = {
   /** These three are by expression. */
   lemmas: string[]
@@ -78,9 +84,9 @@ export type PackedExpressions = {
   gatesBefore: Gate[]
   leadGates: Gate[]
   gatesAfter: Gate[]
-  /** By rank: an index of `leads`, where 0 stands for none. */
-  leadByRank: number[]
-  leads: string[]
+  /** By rank: an index of `triggers`, where 0 stands for none. */
+  triggerByRank: number[]
+  triggers: string[]
 }
 
 export const MOST_ASIDES = 2

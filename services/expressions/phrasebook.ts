@@ -2,25 +2,31 @@ import type { DictionaryEntry } from '@/services/dictionary/entry'
 import { describeSenses } from '@/services/dictionary/senses'
 
 import type {
-  Lead,
   PackedExpressions,
   PackedPattern,
   Pattern,
   Piece,
+  Trigger,
 } from './pattern'
 
-export type OpenLead = Omit<Lead, 'partners'> & {
+export type OpenTrigger = Omit<Trigger, 'partners'> & {
   partners: Map<number, number[]>
 }
+
+type PlaceOf = (spelling: string) => number
 
 /** Hermes reads a field ten times faster if all objects have the same ones. */
 type Uniform<Shape> = Record<keyof Shape, unknown>
 
-function openPiece(json: string): Piece {
+function openPiece(json: string, placeOf: PlaceOf): Piece {
   const piece: Piece = JSON.parse(json)
-  const { phrase } = piece
+  const { spellings, phrase } = piece
   return {
-    spellings: piece.spellings,
+    spellings,
+    // The matcher reads cannot as can, and then not.
+    places: spellings
+      ?.concat(spellings.includes('can') ? ['cannot'] : [])
+      .map(placeOf),
     ranks: piece.ranks,
     lemmaRoles: piece.lemmaRoles,
     roles: piece.roles,
@@ -37,15 +43,15 @@ function openPiece(json: string): Piece {
 }
 
 /** The expressions, each opened when it is first asked for. */
-export function openPhrasebook(packed: PackedExpressions) {
-  const { lemmas, ranks, details, leadByRank } = packed
+export function openPhrasebook(packed: PackedExpressions, placeOf: PlaceOf) {
+  const { lemmas, ranks, details, triggerByRank } = packed
   const pieces = new Array<Piece | undefined>(packed.pieces.length)
   const patterns = new Array<Pattern | undefined>(packed.patterns.length)
-  const leads = new Array<OpenLead | undefined>(packed.leads.length)
+  const triggers = new Array<OpenTrigger | undefined>(packed.triggers.length)
   let indexes: Map<string, number> | undefined
 
   const pieceAt = (index: number) =>
-    (pieces[index] ??= openPiece(packed.pieces[index]))
+    (pieces[index] ??= openPiece(packed.pieces[index], placeOf))
 
   function openPattern(index: number): Pattern {
     const pattern: PackedPattern = JSON.parse(packed.patterns[index])
@@ -59,9 +65,9 @@ export function openPhrasebook(packed: PackedExpressions) {
     } satisfies Uniform<Pattern>
   }
 
-  function openLead(index: number): OpenLead {
-    const lead: Lead = JSON.parse(packed.leads[index])
-    return Object.assign(lead, { partners: new Map(lead.partners) })
+  function openTrigger(index: number): OpenTrigger {
+    const trigger: Trigger = JSON.parse(packed.triggers[index])
+    return Object.assign(trigger, { partners: new Map(trigger.partners) })
   }
 
   function entryAt(index: number): DictionaryEntry {
@@ -86,9 +92,9 @@ export function openPhrasebook(packed: PackedExpressions) {
     leadGates: packed.leadGates,
     gatesAfter: packed.gatesAfter,
     patternAt: (index: number) => (patterns[index] ??= openPattern(index)),
-    leadOf(rank: number) {
-      const index = leadByRank[rank]
-      return index ? (leads[index] ??= openLead(index)) : undefined
+    triggerOf(rank: number) {
+      const index = triggerByRank[rank]
+      return index ? (triggers[index] ??= openTrigger(index)) : undefined
     },
   }
 }

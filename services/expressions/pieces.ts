@@ -6,7 +6,7 @@ import {
 } from '@/services/analysis/word-stream'
 import { nounClassesAt, rankAt } from '@/services/grammar/phrases'
 import { hasRoleAt, weighReadings } from '@/services/grammar/roles'
-import { closingTraitsOf, readingsAt, traitsAt } from '@/services/grammar/usage'
+import { closingTraitsOf, CONTRACTED, readingsAt, traitsAt } from '@/services/grammar/usage'
 import {
   ASIDE,
   BE,
@@ -19,28 +19,16 @@ import {
 
 import type { Heads, Piece } from './pattern'
 
-/** The words that a contraction can stand for. */
-export const CONTRACTED = new Map([
-  ["n't", ['not']],
-  ["'ll", ['will', 'shall']],
-  ["'d", ['had', 'would']],
-  ["'s", ['is', 'has']],
-  ["'m", ['am']],
-  ["'re", ['are']],
-  ["'ve", ['have']],
-])
-
 /** A contraction is matched as a word of its own, after the word that bears it. */
-export function contractionIn(form: Form) {
-  const { clitic } = form
-  if (clitic === '') return form.spelling === 'cannot' ? "n't" : undefined
-  return closingTraitsOf(form) & POSSESSIVE || !CONTRACTED.has(clitic)
-    ? undefined
-    : clitic
-}
-
 export const contractionOf = (stream: WordStream, position: number) =>
-  contractionIn(stream.forms[stream.formIds[position]])
+  stream.forms[stream.formIds[position]].contraction
+
+/** Twice as fast on Hermes as `includes`, for lists this short. */
+export function holds(list: number[], wanted: number) {
+  for (let i = 0, { length } = list; i < length; i++)
+    if (list[i] === wanted) return true
+  return false
+}
 
 export function fitsContraction(
   stream: WordStream,
@@ -63,9 +51,6 @@ export function fitsContraction(
   )
 }
 
-const spellingOf = ({ spelling }: Form) =>
-  spelling === 'cannot' ? 'can' : spelling
-
 /** The neighbours are asked only if the lemma has a role outside `roles`. */
 function hasRoleIn(stream: WordStream, position: number, roles: number) {
   if ((formAt(stream, position).roles & ~roles) === 0) return true
@@ -83,17 +68,16 @@ export const FITS = 1
 export const FITS_IN_ROLE = 2
 
 export function fitWord(stream: WordStream, position: number, piece: Piece) {
-  const { spellings, ranks, traits, roles } = piece
+  const { places, ranks, traits, roles } = piece
   const id = stream.lemmaIds[position]
   const form = stream.forms[stream.formIds[position]]
-  if (id >= FIRST_LEMMA_ID && spellings?.includes(spellingOf(form))) return FITS
+  if (places && holds(places, form.place) && id >= FIRST_LEMMA_ID) return FITS
   if (traits !== undefined) {
     const possessive = TRAITS[form.closingKind] & POSSESSIVE
     if ((traitsAt(stream, position) | possessive) & traits) return FITS
   }
-  const mayHaveRole =
-    roles !== undefined && (id === NAME || (form.roles & roles) !== 0)
-  return mayHaveRole || ranks?.includes(stream.lemmas.ranks[id])
+  return (roles !== undefined && (id === NAME || form.roles & roles)) ||
+    (ranks && holds(ranks, stream.lemmas.ranks[id]))
     ? FITS_IN_ROLE
     : FITS_NOT
 }
@@ -102,7 +86,7 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
   const { ranks, lemmaRoles = 0, roles } = piece
   return (
     (ranks !== undefined &&
-      ranks.includes(rankAt(stream, position)) &&
+      holds(ranks, rankAt(stream, position)) &&
       hasRoleIn(stream, position, lemmaRoles)) ||
     (roles !== undefined && hasRoleAt(stream, position, roles))
   )
@@ -129,7 +113,7 @@ export const fitsHead = (
 ) =>
   (classes === undefined && ranks === undefined) ||
   (nounClassesAt(stream, head) & (classes ?? 0)) !== 0 ||
-  ranks?.includes(rankAt(stream, head)) === true
+  (ranks !== undefined && holds(ranks, rankAt(stream, head)))
 
 /** Not, never, quite and -ly adverbs, but no particle such as forth or aside. */
 export function isAsideAt(stream: WordStream, position: number) {

@@ -14,6 +14,7 @@ import {
   kindOfRoles,
   NAME_KIND,
   NEGATIVE,
+  POSSESSIVE,
   TRAITS,
   UNKNOWN_KIND,
 } from './word-kinds'
@@ -70,6 +71,25 @@ export function closingKindOf({ clitic, spelling }: WordSpan, kind: number) {
   return isListed && !/one$|body$|other/.test(spelling)
     ? IS_KIND
     : POSSESSIVE_KIND
+}
+
+/** The words that a contraction can stand for. */
+export const CONTRACTED = new Map([
+  ["n't", ['not']],
+  ["'ll", ['will', 'shall']],
+  ["'d", ['had', 'would']],
+  ["'s", ['is', 'has']],
+  ["'m", ['am']],
+  ["'re", ['are']],
+  ["'ve", ['have']],
+])
+
+/** The word that is joined to this one: n't for didn’t and cannot, but nothing for a possessive. */
+export function contractionIn({ clitic, spelling }: WordSpan, closingKind: number) {
+  if (clitic === '') return spelling === 'cannot' ? "n't" : undefined
+  return TRAITS[closingKind] & POSSESSIVE || !CONTRACTED.has(clitic)
+    ? undefined
+    : clitic
 }
 
 /** Those of its closing kind, whether or not it is a name. */
