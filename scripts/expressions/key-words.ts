@@ -1,4 +1,6 @@
 import {
+  CLUE_REACH,
+  LONGEST_GAP,
   MOST_ASIDES,
   MOST_MODIFIERS,
   type Pattern,
@@ -10,6 +12,7 @@ import {
   DETERMINER,
   POSSESSIVE,
   PREPOSITION,
+  REFLEXIVE,
   TRAITS,
 } from '@/services/grammar/word-kinds'
 
@@ -52,7 +55,7 @@ const bearsNoContraction = (piece: Piece | undefined, lexicon: Lexicon) =>
 function mostWordsIn(piece: Piece) {
   const asides = piece.mayFollowAside ? MOST_ASIDES : 0
   if (piece.isExcluded) return 0
-  if (piece.stretch) return piece.stretch === 'gap' ? Infinity : MOST_MODIFIERS
+  if (piece.stretch) return piece.stretch === 'gap' ? LONGEST_GAP + 1 : MOST_MODIFIERS
   if (piece.phrase) return LONGEST_NOUN_PHRASE
   return asides + (piece.traits === POSSESSIVE ? MOST_MODIFIERS : 1)
 }
@@ -76,25 +79,45 @@ export function findLead(pieces: Piece[], lexicon: Lexicon) {
   return verb >= 0 && hasObject ? verb : costs.indexOf(Math.min(...costs))
 }
 
+type Words = Omit<Pattern, 'expression'>
+
 /** The words by which a pattern is found. A reach is negative to the left. */
 export type KeyWords = {
   trigger: number[]
   partner?: { ranks: number[]; reach: number; isLead: boolean }
+  clues?: number[]
 }
 
-/** The words besides the lead that must stand within some reach of it. */
-function otherWords({ before, lead, after }: Omit<Pattern, 'expression'>, lexicon: Lexicon) {
+/** The ranks that a piece asks for, if it takes nothing else: its words, or its phrase's heads. */
+function ranksAskedBy(piece: Piece, lexicon: Lexicon) {
+  const { phrase, traits, ...rest } = piece
+  if (rest.roles ?? rest.edge ?? rest.clause ?? rest.isOptional ?? rest.isExcluded) return []
+  if (traits && traits !== REFLEXIVE) return []
+  if (phrase && (phrase.classes || !phrase.ranks)) return []
+  return [
+    ...ranksIn(rest, lexicon),
+    ...(phrase?.ranks ?? []),
+    ...(traits ? lexicon.reflexives : []),
+  ]
+}
+
+/** The words besides the lead that a match has, and how far from it at most. */
+function otherWords({ before, lead, after }: Words, lexicon: Lexicon) {
   const inOrder = [...[...before].reverse(), lead, ...after]
   return [after, before].flatMap((side) => {
     let reach = 0
+    let isJoined = true
     return side.flatMap((piece) => {
       reach += mostWordsIn(piece)
-      const ranks = ranksIn(piece, lexicon)
+      if (piece.stretch === 'gap') isJoined = false
+      const ranks = ranksAskedBy(piece, lexicon)
       const hasPosition =
         !mayBeContracted(piece, lexicon) ||
         bearsNoContraction(inOrder[inOrder.indexOf(piece) - 1], lexicon)
-      return ranks.length > 0 && reach < Infinity && hasPosition
-        ? { ranks, reach: side === after ? reach : -reach }
+      // A head may stand on the other side of a passive, or beyond a comma.
+      const mayBePartner = isJoined && !piece.phrase
+      return ranks.length > 0 && hasPosition
+        ? { ranks, reach: side === after ? reach : -reach, mayBePartner }
         : []
     })
   })
@@ -106,9 +129,10 @@ const COST_OF_TRY = 30
 const ZIPF_SHARE = 0.1
 
 /** Of the ways to find a pattern, the one that should cost a book least. */
-export function findKeyWords(pattern: Omit<Pattern, 'expression'>, lexicon: Lexicon): KeyWords {
+export function findKeyWords(pattern: Words, lexicon: Lexicon): KeyWords {
   const lead = ranksIn(pattern.lead, lexicon)
-  const ways = otherWords(pattern, lexicon).flatMap(({ ranks, reach }) => [
+  const others = otherWords(pattern, lexicon)
+  const ways = others.filter((own) => own.mayBePartner).flatMap(({ ranks, reach }) => [
     { trigger: lead, partner: { ranks, reach, isLead: false } },
     { trigger: ranks, partner: { ranks: lead, reach: -reach, isLead: true } },
   ])
@@ -116,5 +140,14 @@ export function findKeyWords(pattern: Omit<Pattern, 'expression'>, lexicon: Lexi
     commonness(trigger) *
     Math.abs(partner.reach) *
     (1 + commonness(partner.ranks) * ZIPF_SHARE * COST_OF_TRY)
-  return ways.sort((a, b) => costOf(a) - costOf(b))[0] ?? { trigger: lead }
+  const way: KeyWords = ways.sort((a, b) => costOf(a) - costOf(b))[0] ?? { trigger: lead }
+
+  const [clues] = others
+    .filter(({ reach }) => Math.abs(reach) <= CLUE_REACH)
+    .map(({ ranks }) => ranks)
+    .concat(pattern.near ? [pattern.near] : [])
+    .filter((ranks) => ranks !== way.trigger && ranks !== way.partner?.ranks)
+    .filter((ranks) => commonness(ranks) * ZIPF_SHARE * CLUE_REACH * 2 < 1)
+    .sort((a, b) => commonness(a) - commonness(b))
+  return { ...way, clues }
 }

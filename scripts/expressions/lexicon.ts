@@ -1,5 +1,6 @@
 import type { CountedReading } from '@/scripts/dictionary/readings'
 import { roleBits } from '@/services/dictionary/entry'
+import { REFLEXIVE, TRAITS } from '@/services/grammar/word-kinds'
 
 /** A set of word kinds, as bits. */
 export type Kinds = bigint
@@ -16,6 +17,8 @@ export type Lexicon = {
   /** The spelling, and those that are only another way to write it. */
   variantsOf(spelling: string): string[]
   kindOf(spelling: string): number
+  /** The ranks of myself, itself and the rest. */
+  reflexives: number[]
   /** Those of every spelling of these lemmas. */
   kindsOfRanks(ranks: number[]): Kinds
   /** Those of every spelling that can have one of these roles, which are bits. */
@@ -82,6 +85,7 @@ export function makeLexicon(
     rankOf: (spelling) => ranks.get(spelling) ?? ranksOf(spelling)[0],
     variantsOf,
     kindOf,
+    reflexives: [...readings.keys()].filter((spelling) => TRAITS[kindOf(spelling)] & REFLEXIVE).flatMap(ranksOf),
     kindsOfRanks: (own) =>
       own.reduce((all, rank) => all | kindsByRank[rank], 0n),
     kindsInRoles: (roles) =>

@@ -73,17 +73,18 @@ function packTriggers(keyWords: KeyWords[]) {
 }
 
 /** Each piece is kept once, however many patterns have it. */
-function packPatterns(parsed: ReturnType<typeof parseAll>) {
+function packPatterns(parsed: ReturnType<typeof parseAll>, keyWords: KeyWords[]) {
   const indexes = new Map<string, number>()
   function indexOf(piece: Piece) {
     const json = JSON.stringify(piece)
     if (!indexes.has(json)) indexes.set(json, indexes.size)
     return indexes.get(json) ?? 0
   }
-  const patterns = parsed.map(({ pattern, expression }) =>
+  const patterns = parsed.map(({ pattern, expression }, index) =>
     JSON.stringify({
       ...pattern,
       expression,
+      clues: keyWords[index].clues,
       before: pattern.before.map(indexOf),
       lead: indexOf(pattern.lead),
       after: pattern.after.map(indexOf),
@@ -99,14 +100,15 @@ export function packExpressions(
   const parsed = parseAll(expressions, lexicon)
   const { gates, gateOf } = createGates()
   const patterns = parsed.map(({ pattern }) => pattern)
+  const keyWords = patterns.map((own) => findKeyWords(own, lexicon))
   return {
     lemmas: expressions.map(({ lemma }) => lemma),
     ranks: expressions.map(({ level }) => LEVEL_RANKS[level]),
     details: expressions.map(
       ({ writtenSenses, example }) => `${writtenSenses}|${example}`,
     ),
-    ...packPatterns(parsed),
-    ...packTriggers(patterns.map((own) => findKeyWords(own, lexicon))),
+    ...packPatterns(parsed, keyWords),
+    ...packTriggers(keyWords),
     gates,
     gatesBefore: patterns.map(({ before }) => gateOf(kindsBeside(before, false, lexicon))),
     leadGates: patterns.map(({ lead }) => gateOf(kindsFitting(lead, lexicon))),

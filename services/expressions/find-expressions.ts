@@ -1,5 +1,6 @@
 import { HYPHEN, type WordStream } from '@/services/analysis/word-stream'
 
+import { createSightings, mayHaveClue, type Sightings } from './clues'
 import { admits, EDGE, kindAtGates, UNTOLD } from './gates'
 import { matchPattern } from './match-pattern'
 import type { OpenTrigger } from './phrasebook'
@@ -22,6 +23,7 @@ export type Search = {
   triggers: (OpenTrigger | undefined)[]
   /** By form id. */
   kinds: number[]
+  sightings: Sightings
   /** Each lead's fullest match, in the order of the leads. They may overlap. */
   found: Match[]
 }
@@ -30,16 +32,14 @@ export const startSearch = (stream: WordStream): Search => ({
   stream,
   triggers: stream.lemmas.ranks.map(stream.dictionary.expressions.triggerOf),
   kinds: stream.forms.map(kindAtGates),
+  sightings: createSightings(stream),
   found: [],
 })
 
-function tryPattern({ stream, found }: Search, index: number, lead: number) {
-  let after = found.length
-  while (after > 0 && found[after - 1].lead > lead) after--
-  const isRival = after > 0 && found[after - 1].lead === lead
-  if (isRival && found[after - 1].pattern <= index) return
-
+function tryPattern({ stream, sightings, found }: Search, index: number, lead: number) {
   const pattern = stream.dictionary.expressions.patternAt(index)
+  const { clues } = pattern
+  if (clues && !mayHaveClue(stream, sightings, clues, lead)) return
   const members = matchPattern(stream, pattern, lead)
   if (members === undefined) return
   let first = lead
@@ -50,8 +50,11 @@ function tryPattern({ stream, found }: Search, index: number, lead: number) {
   }
   const { expression } = pattern
   const match = { expression, pattern: index, members, lead, first, last }
-  if (isRival) found[after - 1] = match
-  else if (after === found.length) found[after] = match
+  let after = found.length
+  while (after > 0 && found[after - 1].lead > lead) after--
+  if (after > 0 && found[after - 1].lead === lead) {
+    if (index < found[after - 1].pattern) found[after - 1] = match
+  } else if (after === found.length) found[after] = match
   else found.splice(after, 0, match)
 }
 

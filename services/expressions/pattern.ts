@@ -41,6 +41,8 @@ export type Pattern = {
   /** Ranks of which one must be near, and of which none may be. */
   near?: number[]
   notNear?: number[]
+  /** Ranks of which any match has one within CLUE_REACH of its lead. */
+  clues?: number[]
 }
 
 /**
@@ -93,3 +95,4 @@ export const MOST_ASIDES = 2
 export const MOST_MODIFIERS = 3
 export const LONGEST_GAP = 12
 export const NEAR_REACH = 8
+export const CLUE_REACH = 16

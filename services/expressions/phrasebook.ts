@@ -62,6 +62,7 @@ export function openPhrasebook(packed: PackedExpressions, placeOf: PlaceOf) {
       after: pattern.after.map(pieceAt),
       near: pattern.near,
       notNear: pattern.notNear,
+      clues: pattern.clues,
     } satisfies Uniform<Pattern>
   }
 
