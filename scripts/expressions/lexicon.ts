@@ -16,6 +16,8 @@ export type Lexicon = {
   rankOf(spelling: string): number
   /** The spelling, and those that are only another way to write it. */
   variantsOf(spelling: string): string[]
+  /** Whether it is a headword that has one of these roles, which are bits. */
+  isHeadwordIn(spelling: string, roles: number): boolean
   kindOf(spelling: string): number
   /** The ranks of myself, itself and the rest. */
   reflexives: number[]
@@ -32,6 +34,8 @@ const SAME_WORD = [
 ]
 /** Forms of one lemma and role that are no mere spellings: was and were. */
 const DISTINCT_FORMS = new Set(['be', 'have', 'do', 'will'])
+/** With the t of learnt. */
+const REGULAR_ENDING = /(ed|t|s)$/
 
 export function makeLexicon(
   readings: Map<string, CountedReading[]>,
@@ -42,8 +46,14 @@ export function makeLexicon(
     const { lemma, role } = readings.get(spelling)?.[0] ?? {}
     return `${lemma} ${role}`
   }
-  const isComparison = (spelling: string) =>
-    /(adjective|adverb)$/.test(signatureOf(spelling))
+  /** Tells apart the forms that share a signature: older from oldest, hung from hanged. */
+  function formOf(spelling: string) {
+    const signature = signatureOf(spelling)
+    if (/(adjective|adverb)$/.test(signature))
+      return /(e?r|e?st|worse)$/.exec(spelling)?.[0]
+    const isInflected = /(past|participle|plural)$/.test(signature)
+    return isInflected && !REGULAR_ENDING.test(spelling) ? spelling : undefined
+  }
   const bySignature = new Map<string, string[]>()
   for (const spelling of readings.keys()) {
     const signature = signatureOf(spelling)
@@ -74,9 +84,8 @@ export function makeLexicon(
     const same = SAME_WORD.find((words) => words.includes(spelling))
     const [lemma] = signatureOf(spelling).split(' ')
     if (same || DISTINCT_FORMS.has(lemma)) return same ?? [spelling]
-    const degreeOf = (word: string) => /(e?r|e?st|worse)$/.exec(word)?.[0]
     return (bySignature.get(signatureOf(spelling)) ?? [spelling]).filter(
-      (word) => !isComparison(word) || degreeOf(word) === degreeOf(spelling),
+      (word) => formOf(word) === formOf(spelling),
     )
   }
 
@@ -84,6 +93,10 @@ export function makeLexicon(
     ranksOf,
     rankOf: (spelling) => ranks.get(spelling) ?? ranksOf(spelling)[0],
     variantsOf,
+    isHeadwordIn: (spelling, roles) =>
+      (readings.get(spelling) ?? []).some(
+        ({ lemma, role }) => lemma === spelling && roleBits(role) & roles,
+      ),
     kindOf,
     reflexives: [...readings.keys()].filter((spelling) => TRAITS[kindOf(spelling)] & REFLEXIVE).flatMap(ranksOf),
     kindsOfRanks: (own) =>

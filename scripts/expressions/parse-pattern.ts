@@ -1,3 +1,4 @@
+import { roleBits, ROLES } from '@/services/dictionary/entry'
 import type { Pattern, Piece } from '@/services/expressions/pattern'
 import { CONTRACTED } from '@/services/grammar/usage'
 
@@ -65,6 +66,20 @@ function markAsides(side: Piece[], lead: Piece, isForward: boolean) {
   return side
 }
 
+/** So many words together leave no doubt of their parts of speech: plays no part. */
+const WORDS_BEYOND_DOUBT = 3
+
+/** The more words of its own an expression has, the less is asked of each one's role. */
+function relaxRoles(pieces: Piece[]) {
+  const own = pieces.filter(({ isContext }) => !isContext)
+  const { length } = own.filter(
+    ({ isOptional, stretch, phrase }) => !(isOptional ?? stretch ?? phrase),
+  )
+  for (const piece of own.filter(({ ranks }) => ranks))
+    if (length >= WORDS_BEYOND_DOUBT) piece.lemmaRoles = roleBits(...ROLES)
+    else if (length > 1 && isVerb(piece)) piece.isVouchedFor = true
+}
+
 function fullnessOf({
   isContext,
   isOptional,
@@ -100,6 +115,7 @@ export function parsePattern(text: string, lexicon: Lexicon): ParsedPattern[] {
     const after = markAsides(pieces.slice(at + 1), lead, true)
     if ([before, after].some((side) => side.at(-1)?.stretch === 'gap'))
       throw new Error('A gap needs a piece on both sides')
+    relaxRoles(pieces)
     return {
       pattern: { before, lead, after, near, notNear },
       fullness: pieces.reduce(

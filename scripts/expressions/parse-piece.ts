@@ -48,11 +48,13 @@ function parseHeads(names: string[], lexicon: Lexicon): Heads {
   return heads
 }
 
-/** A part of speech holds for the words listed before it: get,grow/v. */
+/** A part of speech also holds for the headwords before it that have it: get,grow/v. */
 function addChoices(piece: Piece, choices: string[], lexicon: Lexicon) {
   const lastPos = /\/(\w+)$/.exec(choices[choices.length - 1] ?? '')?.[1]
   for (const choice of choices) {
-    const [word, pos = lastPos] = choice.split('/')
+    const [word, ownPos] = choice.split('/')
+    const takesLast = lastPos && lexicon.isHeadwordIn(word, rolesOfPos(lastPos))
+    const pos = ownPos ?? (takesLast ? lastPos : undefined)
     if (Object.hasOwn(TRAIT_NAMES, word))
       piece.traits = (piece.traits ?? 0) | TRAIT_NAMES[word]
     else if (Object.hasOwn(ROLE_NAMES, word))

@@ -26,6 +26,8 @@ export type Piece = {
   isExcluded?: true
   /** Adverbs may part it from the piece nearer the lead, since the first of the two is a verb. */
   mayFollowAside?: true
+  /** Another word of the expression vouches for it, so a fair chance of its role is enough. */
+  isVouchedFor?: true
 }
 
 /** With neither, any head will do. */

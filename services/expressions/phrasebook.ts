@@ -39,6 +39,7 @@ function openPiece(json: string, placeOf: PlaceOf): Piece {
     isContext: piece.isContext,
     isExcluded: piece.isExcluded,
     mayFollowAside: piece.mayFollowAside,
+    isVouchedFor: piece.isVouchedFor,
   } satisfies Uniform<Piece>
 }
 

@@ -87,7 +87,8 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
   return (
     (ranks !== undefined &&
       holds(ranks, rankAt(stream, position)) &&
-      hasRoleIn(stream, position, lemmaRoles)) ||
+      (hasRoleIn(stream, position, lemmaRoles) ||
+ (piece.isVouchedFor === true && mayFitRole(stream, position, piece)))) ||
     (roles !== undefined && hasRoleAt(stream, position, roles))
   )
 }
@@ -95,7 +96,7 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
 /** The grammar often takes the verb of “Hand over” for a noun, so a phrase needs only this chance. */
 const LEAST_CHANCE_IN_PHRASE = 0.1
 
-/** Whether the lead of a phrase, whose other words all fit, can be in its role. */
+/** Whether a word of a phrase, whose other words all fit, can be in its role. */
 export const mayFitRole = (
   stream: WordStream,
   position: number,

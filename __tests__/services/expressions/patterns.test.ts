@@ -36,6 +36,9 @@ const PATTERNS = {
   'eye (watch)': 'eye/v',
   'steal (creep)': 'steal/v [into,away] {!money}',
   'let (rent)': '[BE] let/v {house room}',
+  'the deep': '[in,into,cross/v] the deep [END]',
+  'be hanged': 'BE hanged',
+  'play a part': 'play/v a,no part/n',
 }
 
 const dictionary = openDictionary(
@@ -111,6 +114,10 @@ it.each([
   ['She eyed the cake.', 'eye (watch)', 'eyed'],
   ['He stole away.', 'steal (creep)', 'stole'],
   ['The house is let at last.', 'let (rent)', 'let'],
+  ['It sank into the deep.', 'the deep', 'the deep'],
+  ['They crossed the deep.', 'the deep', 'the deep'],
+  ['He was hanged.', 'be hanged', 'was hanged'],
+  ['The love of money plays no part.', 'play a part', 'plays no part'],
 ])('%s holds %s', (text, lemma, marked) => {
   expect(found(text)).toEqual([[lemma, marked]])
 })
@@ -127,6 +134,7 @@ it.each([
   'They came at all hours.',
   'He stole away the money.',
   'The dog is let out.',
+  'The lamp was hung.',
   'He came in, spite of all.',
   'No sooner. Better than that.',
   'It was in Spite of Bergen.',
