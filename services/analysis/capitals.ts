@@ -47,7 +47,7 @@ export type Capital = {
 /** A text's capitalised words. The two lists are of their uses, in order. */
 export type Survey = {
   bySpelling: Map<string, Capital>
-  byFormId: (Capital | undefined)[]
+  byFormId: Map<number, Capital>
   positions: number[]
   places: number[]
 }
@@ -99,7 +99,8 @@ function addCapital(stream: WordStream, survey: Survey, form: Form) {
     }
     survey.bySpelling.set(spelling, capital)
   }
-  return (survey.byFormId[form.id] = capital)
+  survey.byFormId.set(form.id, capital)
+  return capital
 }
 
 function followsDeterminer(stream: WordStream, position: number) {
@@ -139,7 +140,7 @@ export function surveyCapital(
 ) {
   const { gaps } = stream
   const { positions, places, byFormId } = survey
-  const capital = byFormId[form.id] ?? addCapital(stream, survey, form)
+  const capital = byFormId.get(form.id) ?? addCapital(stream, survey, form)
   const index = positions.length
   let gap = gaps[position]
   let place = OPENING
@@ -147,7 +148,7 @@ export function surveyCapital(
   const mayContinue = gap <= HYPHEN || (gap === STOP && !capital.isGrammar)
   if (mayContinue && positions[index - 1] === position - 1) {
     const formBefore = stream.forms[stream.formIds[position - 1]]
-    const before = byFormId[formBefore.id] as Capital
+    const before = byFormId.get(formBefore.id) as Capital
     if (gap === STOP && before.isShortened) gap = gaps[position] = SPACE
     if (gap <= HYPHEN && formBefore.clitic === '' && !before.isGrammar) {
       place = placeAfter(before, places[index - 1], capital)

@@ -26,19 +26,28 @@ const AFTER_VERB = wordSet(
 )
 const LAST_COMMON_RANK = 2000
 
-/** By lemma id: whether the text has some form of it in lower case. */
-function findLowerCase({ forms, lemmas }: WordStream) {
+/** By the id of each capital's lemma: whether the text has some form of it in lower case. */
+function findLowerCase(
+  { forms, formIds, lemmas }: WordStream,
+  capitals: Capital[],
+  isSentence: boolean,
+) {
   const { ranks, ids } = lemmas
-  const seen = new Array<boolean>(ranks.length).fill(false)
-  for (let i = 0, { length } = forms; i < length; i++) {
-    const { capitalised, lemmaId, rank } = forms[i]
+  const seen = new Map<number, boolean>()
+  for (const { form } of capitals)
+    if (form.lemmaId !== NAME && !(isSentence && form.rank))
+      seen.set(form.lemmaId, false)
+  if (seen.size === 0) return seen
+
+  const used = isSentence ? Array.from(formIds, (id) => forms[id]) : forms
+  for (let i = 0, { length } = used; i < length; i++) {
+    const { capitalised, lemmaId, rank } = used[i]
     if (capitalised) continue
-    seen[lemmaId] = true
+    if (seen.has(lemmaId)) seen.set(lemmaId, true)
     // A shared spelling vouches for its own headword too: rose, for Roses.
     if (rank !== undefined && rank !== ranks[lemmaId])
-      seen[ids.get(rank) ?? lemmaId] = true
+      seen.set(ids.get(rank) ?? lemmaId, true)
   }
-  seen[NAME] = false
   return seen
 }
 
@@ -85,12 +94,12 @@ export function judgeCapitals(
   known: BookNames | undefined,
   isSentence: boolean,
 ) {
-  const inLowerCase = findLowerCase(stream)
   const capitals = [...survey.bySpelling.values()]
+  const inLowerCase = findLowerCase(stream, capitals, isSentence)
   for (const capital of capitals) {
     const { form, counts } = capital
     const isListed = form.rank !== undefined
-    if (inLowerCase[form.lemmaId] || (isSentence && isListed))
+    if (inLowerCase.get(form.lemmaId) || (isSentence && isListed))
       capital.verdict = weighUses(capital, stream.gaps.length)
     else
       capital.verdict =

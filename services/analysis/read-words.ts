@@ -15,6 +15,7 @@ import {
   type Scanner,
   startChapter,
 } from './scanner'
+import { createVocabulary, sharedVocabulary, type Vocabulary } from './vocabulary'
 import { chapterAt, type WordStream } from './word-stream'
 
 /** By chapter: start, end, start, end… of the text marked as another language. */
@@ -34,8 +35,8 @@ type Options = {
 }
 
 /** The work is in generators, which yield the share done between small steps. */
-function* scanTexts(texts: string[], dictionary: Dictionary) {
-  const scanner = createScanner(texts, dictionary)
+function* scanTexts(texts: string[], dictionary: Dictionary, vocabulary: Vocabulary) {
+  const scanner = createScanner(texts, dictionary, vocabulary)
   const length = texts.reduce((sum, text) => sum + text.length, 0)
   let done = 0
   for (const text of texts) {
@@ -87,7 +88,7 @@ function markNames(
   const { formIds, lemmaIds } = stream
   for (let i = from; i < to; i++) {
     const position = positions[i]
-    const capital = byFormId[formIds[position]] as Capital
+    const capital = byFormId.get(formIds[position]) as Capital
     if (isName(stream, capital, places[i], position)) lemmaIds[position] = NAME
   }
 }
@@ -122,13 +123,13 @@ function* decideWords(
   dictionary: Dictionary,
   { names: known, foreignSpans, isSentence }: Options,
 ) {
-  const scanner = yield* scanTexts(texts, dictionary)
+  const scanner = yield* scanTexts(texts, dictionary, isSentence ? sharedVocabulary(dictionary) : createVocabulary())
   const { stream, doubtCount } = scanner
   foreignSpans?.forEach((spans = [], index) => markSpans(stream, index, spans))
 
   const survey: Survey = {
     bySpelling: new Map(),
-    byFormId: new Array(stream.forms.length),
+    byFormId: new Map(),
     positions: [],
     places: [],
   }

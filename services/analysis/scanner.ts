@@ -1,8 +1,8 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
 import { addForm } from './forms'
-import { createLemmaTable } from './lemma-table'
-import { type OpenRun, readRun, type Run } from './runs'
+import { readRun } from './runs'
+import type { Vocabulary } from './vocabulary'
 import {
   type Form,
   PARAGRAPH,
@@ -15,7 +15,7 @@ import {
 import { listedWord, RUN_CHARACTERS } from './words'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
-export type Scanner = {
+export type Scanner = Pick<Vocabulary, 'entries' | 'runs'> & {
   stream: WordStream
   /** The positions of the doubtful forms. */
   doubts: Int32Array
@@ -24,9 +24,6 @@ export type Scanner = {
   /** Where to go on in the chapter, and the marks since its last word. */
   offset: number
   gap: number
-  /** By piece, which is the text between two spaces, or a run within it. */
-  entries: Map<string, number>
-  runs: (Run | OpenRun)[]
 }
 
 /**
@@ -61,30 +58,34 @@ function endOfRun(text: string, from: number) {
   return end
 }
 
+const none = new Int32Array(0)
+const noGaps = new Uint8Array(0)
+
 export function createScanner(
   texts: string[],
   dictionary: Dictionary,
+  { forms, lemmas, entries, runs }: Vocabulary,
 ): Scanner {
-  const none = new Int32Array(0)
   return {
     stream: {
       texts,
       dictionary,
-      forms: [],
-      lemmas: createLemmaTable(),
+      forms,
+      lemmas,
       chapterStarts: [],
       formIds: none,
       offsets: none,
       lemmaIds: none,
-      gaps: new Uint8Array(0),
+      gaps: noGaps,
+      roles: undefined,
     },
     doubts: none,
     doubtCount: 0,
     count: 0,
     offset: 0,
     gap: PARAGRAPH,
-    entries: new Map(),
-    runs: [],
+    entries,
+    runs,
   }
 }
 

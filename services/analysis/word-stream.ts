@@ -44,6 +44,7 @@ export type Form = Omit<WordSpan, 'offset'> & {
 export type WordStream = {
   texts: string[]
   dictionary: Dictionary
+  /** For a single sentence, these two also hold those of other sentences. */
   forms: Form[]
   lemmas: LemmaTable
   /** Each chapter's first position, and last the number of positions. */
@@ -57,7 +58,7 @@ export type WordStream = {
   /** One more, which is the gap after the last word. */
   gaps: Uint8Array
   /** Filled by `roleIndexAt`. */
-  roles?: Uint8Array
+  roles: Uint8Array | undefined
 }
 
 export const formAt = ({ forms, formIds }: WordStream, position: number) =>

@@ -1,4 +1,4 @@
-import { HYPHEN, type WordStream } from '@/services/analysis/word-stream'
+import { type Form, HYPHEN, type WordStream } from '@/services/analysis/word-stream'
 
 import { createSightings, mayHaveClue, type Sightings } from './clues'
 import { admits, EDGE, kindAtGates, UNTOLD } from './gates'
@@ -16,25 +16,38 @@ export type Match = {
   last: number
 }
 
-/** The matches found so far, with what finds more. */
-export type Search = {
-  stream: WordStream
+/** What a search needs to know of a stream's lemmas and forms. */
+type Tables = {
   /** By lemma id. */
   triggers: (OpenTrigger | undefined)[]
   /** By form id. */
   kinds: number[]
+}
+
+/** The matches found so far, with what finds more. */
+export type Search = Tables & {
+  stream: WordStream
   sightings: Sightings
   /** Each lead's fullest match, in the order of the leads. They may overlap. */
   found: Match[]
 }
 
-export const startSearch = (stream: WordStream): Search => ({
-  stream,
-  triggers: stream.lemmas.ranks.map(stream.dictionary.expressions.triggerOf),
-  kinds: stream.forms.map(kindAtGates),
-  sightings: createSightings(stream),
-  found: [],
-})
+/** Sentences share their forms, and so their tables. */
+const tablesByForms = new WeakMap<Form[], Tables>()
+
+export function startSearch(stream: WordStream): Search {
+  const { forms, lemmas, dictionary } = stream
+  let tables = tablesByForms.get(forms)
+  if (!tables) tablesByForms.set(forms, (tables = { triggers: [], kinds: [] }))
+  const { triggers, kinds } = tables
+  const { triggerOf } = dictionary.expressions
+  for (let id = triggers.length; id < lemmas.ranks.length; id++)
+    triggers[id] = triggerOf(lemmas.ranks[id])
+  for (let id = kinds.length; id < forms.length; id++)
+    kinds[id] = kindAtGates(forms[id])
+  const sightings = createSightings(stream)
+  return { triggers, kinds, stream, sightings, found: [] }
+}
 
 function tryPattern({ stream, sightings, found }: Search, index: number, lead: number) {
   const pattern = stream.dictionary.expressions.patternAt(index)
