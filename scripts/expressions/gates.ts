@@ -24,7 +24,7 @@ import { type Kinds, kindsOf, type Lexicon } from './lexicon'
  * A gate must admit whatever the matcher would take in its place, so these
  * rules follow match-pattern.ts. A test holds the two together.
  */
-const ANYTHING = (1n << BigInt(TRAITS.length)) - 1n
+export const ANYTHING = (1n << BigInt(TRAITS.length)) - 1n
 const EDGES = kindsOf([EDGE])
 
 const withTraits = (traits: number) =>
@@ -87,5 +87,7 @@ export function createGates() {
       gates.push(Number(BigInt.asIntN(32, left)))
     return gate
   }
+  // The first is OPEN_GATE.
+  gateOf(ANYTHING)
   return { gates, gateOf }
 }

@@ -4,7 +4,7 @@ import { type Checkpoint, stage } from '@/services/pacing'
 
 import type { BookLemma } from './book-lemma'
 import type { BookNames } from './book-names'
-import { FIRST_LEMMA_ID } from './lemma-table'
+import { FIRST_LEMMA_ID, lemmaOfId } from './lemma-table'
 import { type ForeignSpans, readWords } from './read-words'
 import { tallyUses } from './tally'
 
@@ -45,8 +45,9 @@ export async function analyseBook(
   const { forms, formIds } = stream
   const { records: lemmas, counts: tokenCounts } = await tallyUses(
     {
-      headwords: stream.lemmas.headwords,
-      firstCountedId: FIRST_LEMMA_ID,
+      firstId: FIRST_LEMMA_ID,
+      lastId: dictionary.size + stream.unrecognised.lemmas.length,
+      lemmaOf: (id) => lemmaOfId(stream, id),
       chapterStarts: stream.chapterStarts,
       ids: stream.lemmaIds,
       offsets: stream.offsets,

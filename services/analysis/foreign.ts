@@ -1,8 +1,7 @@
 import { isGrammarWord } from './capitals'
-import { FIRST_LEMMA_ID, FOREIGN } from './lemma-table'
+import { FOREIGN, rankAt } from './lemma-table'
 import { wordSet } from './word-lists'
 import { type Form, formAt, HYPHEN, type WordStream } from './word-stream'
-import type { WordSpan } from './words'
 
 /** Common in French, German, Italian, Spanish or Latin, and all but unknown in English. */
 const SURE = wordSet(
@@ -37,7 +36,7 @@ const LAST_PLAIN_RANK = 1000
 /** Words looked at on each side, which bounds the work in text with no stops. */
 const REACH = 8
 
-const isSure = ({ spelling, clitic, rank }: Form | WordSpan) =>
+const isSure = ({ spelling, clitic, rank }: Form) =>
   (clitic === '' && SURE.has(spelling)) ||
   (rank === undefined && ELIDED.test(spelling))
 
@@ -45,8 +44,8 @@ export const isForeignSpelling = (spelling: string) =>
   SURE.has(spelling) || DOUBTFUL.has(spelling)
 
 /** Whether the company of this word is worth a look. */
-export const mayBeForeign = (word: WordSpan) =>
-  DOUBTFUL.has(word.spelling) || isSure(word)
+export const mayBeForeign = (form: Form) =>
+  DOUBTFUL.has(form.spelling) || isSure(form)
 
 const isAccented = ({ written }: Form) => ACCENT.test(written)
 
@@ -81,12 +80,8 @@ function isPlainEnglish(stream: WordStream, position: number) {
 
 /** An unrecognised word stays what it is, since it is never taught. */
 function markForeign(stream: WordStream, from: number, to: number) {
-  const { lemmaIds, lemmas } = stream
-  for (let position = from; position < to; position++) {
-    const id = lemmaIds[position]
-    if (id >= FIRST_LEMMA_ID && lemmas.ranks[id] > 0)
-      lemmaIds[position] = FOREIGN
-  }
+  for (let position = from; position < to; position++)
+    if (rankAt(stream, position) > 0) stream.lemmaIds[position] = FOREIGN
 }
 
 /**

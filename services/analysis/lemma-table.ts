@@ -1,39 +1,38 @@
-import type { Dictionary } from '@/services/dictionary/dictionary'
+import type { WordStream } from './word-stream'
 
-/** The ids of what is not counted. Their rank is 0, and their lemma empty. */
+/**
+ * A listed lemma's id is its rank. Those of unrecognised lemmas follow the last
+ * rank, and these three stand for what is not counted.
+ */
 export const NAME = 0
 /** Part of a foreign phrase, though it spells an English word. */
-export const FOREIGN = 1
-export const NUMBER = 2
-export const FIRST_LEMMA_ID = 3
+export const FOREIGN = -1
+export const NUMBER = -2
+export const FIRST_LEMMA_ID = 1
 
-/** A text's lemmas, numbered as they are met. An id means nothing in another text. */
-export type LemmaTable = {
-  /** These two are by id. An unrecognised lemma's rank is 0. */
-  headwords: string[]
-  ranks: number[]
-  /** By rank, or by spelling for an unrecognised lemma. */
-  ids: Map<number | string, number>
+/** A text's unrecognised lemmas, numbered as they are met. */
+export type LemmaTable = { lemmas: string[]; ids: Map<string, number> }
+
+export const createLemmaTable = (): LemmaTable => ({ lemmas: [], ids: new Map() })
+
+/** The id of an unrecognised lemma; a new one if need be. */
+export function unrecognisedId({ unrecognised, dictionary }: WordStream, lemma: string) {
+  let id = unrecognised.ids.get(lemma)
+  if (id === undefined)
+    unrecognised.ids.set(lemma, (id = dictionary.size + unrecognised.lemmas.push(lemma)))
+  return id
 }
 
-export const createLemmaTable = (): LemmaTable => ({
-  headwords: ['', '', ''],
-  ranks: [0, 0, 0],
-  ids: new Map(),
-})
+/** 0 unless the word is counted as a listed lemma. */
+export function rankAt({ lemmaIds, dictionary }: WordStream, position: number) {
+  const id = lemmaIds[position]
+  return id >= FIRST_LEMMA_ID && id <= dictionary.size ? id : 0
+}
 
-/** The id of a rank's lemma, or of an unrecognised one; a new id if need be. */
-export function lemmaIdOf(
-  { headwords, ranks, ids }: LemmaTable,
-  key: number | string,
-  dictionary: Dictionary,
-) {
-  let id = ids.get(key)
-  if (id === undefined) {
-    const isRank = typeof key === 'number'
-    ids.set(key, (id = ranks.length))
-    ranks[id] = isRank ? key : 0
-    headwords[id] = isRank ? dictionary.lemmaAt(key) : key
-  }
-  return id
+/** Empty for what is not counted. */
+export function lemmaOfId({ unrecognised, dictionary }: WordStream, id: number) {
+  if (id < FIRST_LEMMA_ID) return ''
+  return id <= dictionary.size
+    ? dictionary.lemmaAt(id)
+    : unrecognised.lemmas[id - dictionary.size - 1]
 }

@@ -28,11 +28,10 @@ const LAST_COMMON_RANK = 2000
 
 /** By the id of each capital's lemma: whether the text has some form of it in lower case. */
 function findLowerCase(
-  { forms, formIds, lemmas }: WordStream,
+  { forms, formIds }: WordStream,
   capitals: Capital[],
   isSentence: boolean,
 ) {
-  const { ranks, ids } = lemmas
   const seen = new Map<number, boolean>()
   for (const { form } of capitals)
     if (form.lemmaId !== NAME && !(isSentence && form.rank))
@@ -45,8 +44,7 @@ function findLowerCase(
     if (capitalised) continue
     if (seen.has(lemmaId)) seen.set(lemmaId, true)
     // A shared spelling vouches for its own headword too: rose, for Roses.
-    if (rank !== undefined && rank !== ranks[lemmaId])
-      seen.set(ids.get(rank) ?? lemmaId, true)
+    if (rank !== undefined && rank !== lemmaId) seen.set(rank, true)
   }
   return seen
 }

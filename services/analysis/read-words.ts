@@ -1,10 +1,10 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
+import { chooseReading } from '@/services/grammar/roles'
 import type { Checkpoint } from '@/services/pacing'
 
 import type { BookNames } from './book-names'
 import { type Capital, type Survey, surveyCapital } from './capitals'
 import { markPhraseAround, markSpans } from './foreign'
-import { chooseLemma } from './homographs'
 import { FIRST_LEMMA_ID, NAME } from './lemma-table'
 import { isNamePart } from './name-parts'
 import { isName, judgeCapitals } from './names'
@@ -93,6 +93,7 @@ function markNames(
   }
 }
 
+/** A shared form's lemma is chosen by its neighbours, then by frequency. */
 function chooseLemmas(
   stream: WordStream,
   contested: number[],
@@ -103,7 +104,7 @@ function chooseLemmas(
   for (let i = from; i < to; i++) {
     const position = contested[i]
     if (lemmaIds[position] >= FIRST_LEMMA_ID)
-      lemmaIds[position] = chooseLemma(stream, position)
+      lemmaIds[position] = chooseReading(stream, position, true).rank
   }
 }
 

@@ -1,5 +1,5 @@
 import { isApostrophe, restoreWord } from './dropped-letters'
-import { addForm } from './forms'
+import { addFormOf } from './forms'
 import {
   type Form,
   HYPHEN,
@@ -54,7 +54,7 @@ function toRun(stream: WordStream, text: string, spans: WordSpan[]): Run {
     const isMarked = end < text.length && text[end] !== '-'
     if (isMarked && (clitic === "'s" || TAKES_APOSTROPHE.test(spelling)))
       end += OWN_APOSTROPHE.exec(text.slice(end, end + 3))?.[0].length ?? 0
-    return { form: addForm(stream, span), offset, gap }
+    return { form: addFormOf(stream, span), offset, gap }
   })
   return { words, gapAfter: gapOf(text.slice(end), false) }
 }
@@ -86,7 +86,7 @@ export function readRun(
   const { dictionary } = stream
   const spans = findWords(text, dictionary)
   if (spans.length === 1 && spans[0].length === text.length)
-    return addForm(stream, spans[0])
+    return addFormOf(stream, spans[0])
 
   const restored =
     spans[0]?.offset === 0 ? undefined : restoredSpans(stream, text)

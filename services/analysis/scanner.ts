@@ -12,7 +12,7 @@ import {
   STOP,
   type WordStream,
 } from './word-stream'
-import { listedWord, RUN_CHARACTERS } from './words'
+import { placeOfRun, RUN_CHARACTERS } from './words'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
 export type Scanner = Pick<Vocabulary, 'entries' | 'runs'> & {
@@ -64,14 +64,14 @@ const noGaps = new Uint8Array(0)
 export function createScanner(
   texts: string[],
   dictionary: Dictionary,
-  { forms, lemmas, entries, runs }: Vocabulary,
+  { forms, unrecognised, entries, runs }: Vocabulary,
 ): Scanner {
   return {
     stream: {
       texts,
       dictionary,
       forms,
-      lemmas,
+      unrecognised,
       chapterStarts: [],
       formIds: none,
       offsets: none,
@@ -160,8 +160,11 @@ function addEntry(scanner: Scanner, piece: string): number {
     const word = entries.get(head) ?? addEntry(scanner, head)
     if (word >= 0) entry = word | gapAfter
   } else if (length > 0) {
-    const listed = listedWord(piece, stream.dictionary)
-    if (listed !== undefined) entry = addForm(stream, listed).id << GAP_BITS
+    const lower = piece.toLowerCase()
+    const place = placeOfRun(lower, stream.dictionary)
+    const rank = stream.dictionary.rankAt(place)
+    if (place !== 0)
+      entry = addForm(stream, piece, lower, place, rank, '').id << GAP_BITS
     else if (endOfRun(piece, 0) === length) entry = entryOfRun(scanner, piece)
   }
   entries.set(piece, entry)

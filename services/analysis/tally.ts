@@ -4,10 +4,10 @@ import { type BookLemma, MAX_SENTENCE_REFS } from './book-lemma'
 
 /** The uses of some lemmas or expressions, as columns in book order. */
 export type Uses = {
-  /** By id. */
-  headwords: string[]
   /** Lower ids are not counted. */
-  firstCountedId: number
+  firstId: number
+  lastId: number
+  lemmaOf(id: number): string
   /** Each chapter's first use, and last the number of uses. */
   chapterStarts: number[]
   ids: ArrayLike<number>
@@ -18,13 +18,15 @@ export type Uses = {
 /** The lemmas' lists share typed arrays, since Hermes is slow to grow small ones. */
 type Tally = {
   /** These four are by id. The totals leave out the chapter being counted. */
-  totals: number[]
-  inChapter: number[]
-  rowCounts: number[]
-  lastRows: number[]
+  totals: Int32Array
+  inChapter: Int32Array
+  rowCounts: Int32Array
+  lastRows: Int32Array
   /** The ids met in the chapter being counted. */
-  met: number[]
+  met: Int32Array
   metCount: number
+  /** The ids of the chapters before, in order of first use. */
+  used: number[]
   /** By id: chapterIndex, offset, length… with room for its first uses. */
   refs: Int32Array
   /** chapterIndex, count, where the id's row before is… */
@@ -41,7 +43,7 @@ const COUNTING_SHARE = 0.7
 
 function count(
   tally: Tally,
-  { ids, offsets, lengthAt }: Uses,
+  { firstId, ids, offsets, lengthAt }: Uses,
   chapterIndex: number,
   from: number,
   to: number,
@@ -52,6 +54,7 @@ function count(
   let { metCount } = tally
   for (let use = from; use < to; use++) {
     const id = ids[use]
+    if (id < firstId) continue
     const here = inChapter[id]++
     if (here >= mostRefs) continue
     if (here === 0) met[metCount++] = id
@@ -66,7 +69,7 @@ function count(
 }
 
 /** Gives each id met in the chapter its row, and returns the chapter's count. */
-function closeChapter(tally: Tally, firstCountedId: number, chapterIndex: number) {
+function closeChapter(tally: Tally, chapterIndex: number) {
   const { totals, inChapter, rowCounts, lastRows, met, metCount } = tally
   let { rows, freeRow } = tally
   const needed = freeRow + metCount * WIDTH
@@ -82,10 +85,10 @@ function closeChapter(tally: Tally, firstCountedId: number, chapterIndex: number
     rows[freeRow + 1] = here
     rows[freeRow + 2] = lastRows[id]
     lastRows[id] = freeRow
-    rowCounts[id]++
+    if (rowCounts[id]++ === 0) tally.used.push(id)
     totals[id] += here
     inChapter[id] = 0
-    if (id >= firstCountedId) counted += here
+    counted += here
   }
   tally.metCount = 0
   tally.rows = rows
@@ -129,11 +132,10 @@ function toBookLemma(
   return { lemma, countTotal, countByChapter, sentenceRefs }
 }
 
-/** One record for each id that is used, in their order, and each chapter's count. */
+/** One record for each id, in order of first use, and each chapter's count. */
 export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
-  const { headwords, firstCountedId, chapterStarts } = uses
-  const blanks: number[][] = []
-  const zeros = () => listOf(headwords.length, blanks)
+  const { lastId, chapterStarts } = uses
+  const zeros = () => new Int32Array(lastId + 1)
   const tally: Tally = {
     totals: zeros(),
     inChapter: zeros(),
@@ -141,7 +143,8 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
     lastRows: zeros(),
     met: zeros(),
     metCount: 0,
-    refs: new Int32Array(headwords.length * REFS_WIDTH),
+    used: [],
+    refs: new Int32Array((lastId + 1) * REFS_WIDTH),
     rows: new Int32Array(0),
     freeRow: 0,
   }
@@ -154,18 +157,19 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
       await checkpoint((COUNTING_SHARE * from) / useCount)
       count(tally, uses, chapter, from, Math.min(from + USES_PER_STEP, end))
     }
-    counts.push(closeChapter(tally, firstCountedId, chapter))
+    counts.push(closeChapter(tally, chapter))
   }
 
   const records: BookLemma[] = []
+  const blanks: number[][] = []
+  const { used } = tally
   await inSlices(
-    headwords.length,
+    used.length,
     RECORDS_PER_STEP,
     stage(checkpoint, COUNTING_SHARE, 1),
     (from, to) => {
-      for (let id = from; id < to; id++)
-        if (tally.totals[id] > 0 && id >= firstCountedId)
-          records.push(toBookLemma(headwords[id], id, tally, blanks))
+      for (let i = from; i < to; i++)
+        records[i] = toBookLemma(uses.lemmaOf(used[i]), used[i], tally, blanks)
     },
   )
   return { records, counts }

@@ -7,7 +7,7 @@ import type { Form } from './word-stream'
 /** What has been worked out about the words met so far, wherever they stand. */
 export type Vocabulary = {
   forms: Form[]
-  lemmas: LemmaTable
+  unrecognised: LemmaTable
   /** By piece, which is the text between two spaces, or a run within it. */
   entries: Map<string, number>
   runs: (Run | OpenRun)[]
@@ -15,7 +15,7 @@ export type Vocabulary = {
 
 export const createVocabulary = (): Vocabulary => ({
   forms: [],
-  lemmas: createLemmaTable(),
+  unrecognised: createLemmaTable(),
   entries: new Map(),
   runs: [],
 })

@@ -27,7 +27,8 @@ export type Form = Omit<WordSpan, 'offset'> & {
   /** Its kind for the word before it, and for the word after: I’ll is I, then will. */
   kind: number
   closingKind: number
-  contraction: string | undefined
+  /** The word that is joined to it, such as n't, if any. */
+  contraction: string
   /** Those that it can have, as bits in the order of ROLES. */
   roles: number
   /** Whether the neighbours choose its lemma. */
@@ -37,7 +38,7 @@ export type Form = Omit<WordSpan, 'offset'> & {
   /** Whether any rule looks at its uses one by one. */
   isDoubtful: boolean
   /** Filled when first needed. */
-  readings: Reading[] | undefined
+  readings: Reading[] | null
 }
 
 /** A text with each of its words decided. Names and numbers keep a position. */
@@ -46,14 +47,14 @@ export type WordStream = {
   dictionary: Dictionary
   /** For a single sentence, these two also hold those of other sentences. */
   forms: Form[]
-  lemmas: LemmaTable
+  unrecognised: LemmaTable
   /** Each chapter's first position, and last the number of positions. */
   chapterStarts: number[]
   /** These four are by position, in book order. */
   formIds: Int32Array
   /** Within the chapter's text. */
   offsets: Int32Array
-  /** Indexes of `lemmas`, or NAME, FOREIGN or NUMBER. */
+  /** See lemma-table.ts. */
   lemmaIds: Int32Array
   /** One more, which is the gap after the last word. */
   gaps: Uint8Array

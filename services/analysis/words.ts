@@ -69,6 +69,9 @@ function normalise(word: string) {
     .replace(/œ/g, 'oe')
 }
 
+export const isCapitalised = (word: string, spelling: string) =>
+  word[0] !== spelling[0] && word[0] !== word[0].toLowerCase()
+
 const spanOf = (
   word: string,
   offset: number,
@@ -84,13 +87,16 @@ const spanOf = (
   clitic,
   place,
   rank,
-  capitalised: word[0] !== spelling[0] && word[0] !== word[0].toLowerCase(),
+  capitalised: isCapitalised(word, spelling),
 })
 
-/** Most of a book's runs are one listed word, which needs no pattern. */
-export function listedWord(text: string, dictionary: Dictionary, offset = 0) {
+/** Most of a book's runs are one listed word, which needs no pattern. Otherwise 0. */
+export const placeOfRun = (lower: string, dictionary: Dictionary) =>
+  lower.length > 1 ? dictionary.placeOf(lower) : 0
+
+function listedWord(text: string, dictionary: Dictionary, offset: number) {
   const lower = text.toLowerCase()
-  const place = lower.length > 1 ? dictionary.placeOf(lower) : 0
+  const place = placeOfRun(lower, dictionary)
   return place === 0
     ? undefined
     : spanOf(text, offset, lower, '', place, dictionary.rankAt(place))

@@ -22,7 +22,7 @@ export function createSightings({ lemmaIds }: WordStream): Sightings {
 
 /** False only if none of the ranks is within reach of `lead`. */
 export function mayHaveClue(
-  { lemmaIds, lemmas: { ranks } }: WordStream,
+  { lemmaIds }: WordStream,
   sightings: Sightings,
   clues: number[],
   lead: number,
@@ -31,7 +31,7 @@ export function mayHaveClue(
   const lastSlot = ends.length - 1
   const end = Math.min(lead + CLUE_REACH + 1, lemmaIds.length)
   let { next } = sightings
-  while (next < end) ends[ranks[lemmaIds[next]] & lastSlot] = ++next
+  while (next < end) ends[lemmaIds[next] & lastSlot] = ++next
   sightings.next = next
 
   const first = lead > CLUE_REACH ? lead - CLUE_REACH : 0

@@ -21,6 +21,7 @@ export async function countExpressions(
   )
 
   const matches = finishSearch(search)
+  const { lemmas } = stream.dictionary.expressions
   let use = 0
   const chapterStarts = stream.chapterStarts.map((position) => {
     while (use < matches.length && matches[use].first < position) use++
@@ -28,8 +29,9 @@ export async function countExpressions(
   })
   const { records } = await tallyUses(
     {
-      headwords: stream.dictionary.expressions.lemmas,
-      firstCountedId: 0,
+      firstId: 0,
+      lastId: lemmas.length - 1,
+      lemmaOf: (id) => lemmas[id],
       chapterStarts,
       ids: matches.map(({ expression }) => expression),
       offsets: matches.map(({ first }) => stream.offsets[first]),

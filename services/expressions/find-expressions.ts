@@ -1,9 +1,9 @@
 import { type Form, HYPHEN, type WordStream } from '@/services/analysis/word-stream'
 
 import { createSightings, mayHaveClue, type Sightings } from './clues'
-import { admits, EDGE, kindAtGates, UNTOLD } from './gates'
+import { admits, EDGE, kindAtGates, OPEN_GATE, UNTOLD } from './gates'
 import { matchPattern } from './match-pattern'
-import type { OpenTrigger } from './phrasebook'
+import { CANDIDATE_LENGTH, type Candidates } from './pattern'
 
 /** An expression in a text. Positions are those of its stream. */
 export type Match = {
@@ -16,37 +16,28 @@ export type Match = {
   last: number
 }
 
-/** What a search needs to know of a stream's lemmas and forms. */
-type Tables = {
-  /** By lemma id. */
-  triggers: (OpenTrigger | undefined)[]
+/** The matches found so far, with what finds more. */
+export type Search = {
+  stream: WordStream
   /** By form id. */
   kinds: number[]
-}
-
-/** The matches found so far, with what finds more. */
-export type Search = Tables & {
-  stream: WordStream
+  gates: number[]
   sightings: Sightings
   /** Each lead's fullest match, in the order of the leads. They may overlap. */
   found: Match[]
 }
 
-/** Sentences share their forms, and so their tables. */
-const tablesByForms = new WeakMap<Form[], Tables>()
+/** Sentences share their forms, and so these. */
+const kindsByForms = new WeakMap<Form[], number[]>()
 
 export function startSearch(stream: WordStream): Search {
-  const { forms, lemmas, dictionary } = stream
-  let tables = tablesByForms.get(forms)
-  if (!tables) tablesByForms.set(forms, (tables = { triggers: [], kinds: [] }))
-  const { triggers, kinds } = tables
-  const { triggerOf } = dictionary.expressions
-  for (let id = triggers.length; id < lemmas.ranks.length; id++)
-    triggers[id] = triggerOf(lemmas.ranks[id])
+  const { forms, dictionary } = stream
+  const kinds = kindsByForms.get(forms) ?? []
+  kindsByForms.set(forms, kinds)
   for (let id = kinds.length; id < forms.length; id++)
     kinds[id] = kindAtGates(forms[id])
-  const sightings = createSightings(stream)
-  return { triggers, kinds, stream, sightings, found: [] }
+  const { gates } = dictionary.expressions
+  return { stream, kinds, gates, sightings: createSightings(stream), found: [] }
 }
 
 function tryPattern({ stream, sightings, found }: Search, index: number, lead: number) {
@@ -71,64 +62,66 @@ function tryPattern({ stream, sightings, found }: Search, index: number, lead: n
   else found.splice(after, 0, match)
 }
 
-/** Tries those of a trigger's patterns whose gates admit the lead and its neighbours. */
-function tryPatterns(
+/** Tries the candidates for this partner whose gates admit the lead and its neighbours. */
+function tryCandidates(
   search: Search,
-  patterns: number[],
+  candidates: Candidates,
   position: number,
   partner: number,
+  partnerRank: number,
 ) {
-  const { stream, kinds } = search
+  const { stream, kinds, gates } = search
   const { formIds, gaps } = stream
-  const { gates, gatesBefore, leadGates, gatesAfter } =
-    stream.dictionary.expressions
-  for (let i = 0; i < patterns.length; i++) {
-    const listed = patterns[i]
-    const index = listed < 0 ? ~listed : listed
+  for (let i = 0, { length } = candidates; i < length; i += CANDIDATE_LENGTH) {
+    if (candidates[i] !== partnerRank) continue
+    const listed = candidates[i + 1]
     const lead = listed < 0 ? partner : position
-    const own = kinds[formIds[lead]]
-    // The lead's own contraction may be what follows it.
-    const after =
-      own === UNTOLD
-        ? own
-        : gaps[lead + 1] > HYPHEN
-          ? EDGE
-          : kinds[formIds[lead + 1]]
-    if (!admits(gates, gatesAfter[index], after)) continue
-    const before = gaps[lead] > HYPHEN ? EDGE : kinds[formIds[lead - 1]]
-    if (
-      admits(gates, gatesBefore[index], before) &&
-      admits(gates, leadGates[index], own)
-    )
-      tryPattern(search, index, lead)
+    let gate = candidates[i + 2]
+    if (gate !== OPEN_GATE) {
+      const after = gaps[lead + 1] > HYPHEN ? EDGE : kinds[formIds[lead + 1]]
+      // The lead's own contraction may be what follows it.
+      if (!admits(gates, gate, after) && kinds[formIds[lead]] !== UNTOLD) continue
+    }
+    gate = candidates[i + 3]
+    if (gate !== OPEN_GATE) {
+      const before = gaps[lead] > HYPHEN ? EDGE : kinds[formIds[lead - 1]]
+      if (!admits(gates, gate, before)) continue
+    }
+    gate = candidates[i + 4]
+    if (gate === OPEN_GATE || admits(gates, gate, kinds[formIds[lead]]))
+      tryPattern(search, listed < 0 ? ~listed : listed, lead)
   }
 }
 
 /** Finds the expressions whose trigger stands in a stretch of positions. */
 export function searchStretch(search: Search, from: number, to: number) {
-  const { stream, triggers } = search
-  const { lemmaIds, gaps } = stream
-  const { ranks } = stream.lemmas
+  const { lemmaIds, gaps, dictionary } = search.stream
+  const { triggerByRank, triggerAt } = dictionary.expressions
+  const rankCount = triggerByRank.length
   // Hermes keeps only a function's own variables in registers.
   const joined = HYPHEN
   for (let position = from; position < to; position++) {
-    const trigger = triggers[lemmaIds[position]]
-    if (trigger === undefined) continue
+    const id = lemmaIds[position]
+    const index = id > 0 && id < rankCount ? triggerByRank[id] : 0
+    if (index === 0) continue
+    const trigger = triggerAt(index)
     const { bitsBefore, bitsAfter, lone } = trigger
 
     const end = position + trigger.reachAfter
     for (let at = position + 1; at <= end && gaps[at] <= joined; at++) {
-      const rank = ranks[lemmaIds[at]]
-      const patterns = (bitsAfter >> rank) & 1 && trigger.partners.get(rank)
-      if (patterns) tryPatterns(search, patterns, position, at)
+      const rank = lemmaIds[at]
+      if (((bitsAfter >> rank) & 1) === 0) continue
+      const { after } = trigger
+      tryCandidates(search, after[rank & (after.length - 1)], position, at, rank)
     }
     const start = position - trigger.reachBefore
     for (let at = position; at > start && gaps[at--] <= joined; ) {
-      const rank = ranks[lemmaIds[at]]
-      const patterns = (bitsBefore >> rank) & 1 && trigger.partners.get(-rank)
-      if (patterns) tryPatterns(search, patterns, position, at)
+      const rank = lemmaIds[at]
+      if (((bitsBefore >> rank) & 1) === 0) continue
+      const { before } = trigger
+      tryCandidates(search, before[rank & (before.length - 1)], position, at, rank)
     }
-    if (lone.length > 0) tryPatterns(search, lone, position, position)
+    if (lone !== null) tryCandidates(search, lone, position, position, 0)
   }
 }
 

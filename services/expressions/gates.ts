@@ -15,6 +15,9 @@ import {
  */
 export type Gate = number
 
+/** It admits every kind, so it need not be asked. */
+export const OPEN_GATE = 0
+
 export const GATE_LENGTH = Math.ceil(KIND_NAMES.length / 32)
 
 /** Punctuation, or the edge of the sentence. */
@@ -26,7 +29,7 @@ export const UNTOLD = NAME_KIND
 export const kindAtGates = (form: Form) =>
   form.place === 0 ||
   form.clitic !== '' ||
-  form.contraction !== undefined ||
+  form.contraction !== '' ||
   ((form.capitalised || form.mayBeNamePart) &&
     TRAITS[form.kind] & (PREPOSITION | AUXILIARY))
     ? UNTOLD

@@ -11,7 +11,6 @@ import {
   nounPhraseHead,
   NOWHERE,
   opensClause,
-  rankAt,
   subjectOf,
 } from '@/services/grammar/phrases'
 import { traitsAt } from '@/services/grammar/usage'
@@ -120,7 +119,7 @@ function matchAt(
   if (spot === NOWHERE) return piece.edge === true
   const position = spot >> 1
   if (spot & 1) {
-    const contraction = contractionOf(stream, position) ?? ''
+    const contraction = contractionOf(stream, position)
     if (!fitsContraction(stream, position, contraction, piece)) return false
     if (!matchFrom(walk, next, spot)) return false
   } else {
@@ -222,11 +221,11 @@ function matchFrom(walk: Walk, index: number, from: number): boolean {
 }
 
 function hasNear(stream: WordStream, lead: number, ranks: number[]) {
-  const { gaps } = stream
+  const { gaps, lemmaIds } = stream
   for (let at = lead; at > lead - NEAR_REACH && gaps[at] < STOP; at--)
-    if (holds(ranks, rankAt(stream, at - 1))) return true
+    if (holds(ranks, lemmaIds[at - 1])) return true
   for (let at = lead + 1; at <= lead + NEAR_REACH && gaps[at] < STOP; at++)
-    if (holds(ranks, rankAt(stream, at))) return true
+    if (holds(ranks, lemmaIds[at])) return true
   return false
 }
 

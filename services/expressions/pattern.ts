@@ -1,5 +1,3 @@
-import type { Gate } from './gates'
-
 /** What may stand in one place of a pattern. Any one of its tests is enough. */
 export type Piece = {
   spellings?: string[]
@@ -53,18 +51,24 @@ export type Pattern = {
  * partner, another of its words, stands within reach. One of the two is its lead.
  */
 export type Trigger = {
-  lone: number[]
-  /**
-   * A partner's rank, negative if it stands before, with its patterns. Those
-   * that the partner leads are written as ~index.
-   */
-  partners: [rank: number, patterns: number[]][]
   reachBefore: number
   reachAfter: number
   /** The partners' ranks modulo 32, as bits, which spare most look-ups. */
   bitsBefore: number
   bitsAfter: number
+  lone: Candidates | null
+  /** By the partner's rank, modulo their length, which is a power of two. */
+  before: Candidates[]
+  after: Candidates[]
 }
+
+/**
+ * Five numbers for each pattern, flat since a book reads them 100,000 times:
+ * its partner's rank or 0, its index (~index if the partner leads), and the
+ * gates after, before and at its lead.
+ */
+export type Candidates = number[]
+export const CANDIDATE_LENGTH = 5
 
 /** A pattern whose pieces are indexes of `pieces`. */
 export type PackedPattern = Omit<Pattern, 'before' | 'lead' | 'after'> & {
@@ -84,10 +88,6 @@ export type PackedExpressions = {
   /** Where two overlap, the earlier wins. */
   patterns: string[]
   gates: number[]
-  /** These three are by pattern. */
-  gatesBefore: Gate[]
-  leadGates: Gate[]
-  gatesAfter: Gate[]
   /** By rank: an index of `triggers`, where 0 stands for none. */
   triggerByRank: number[]
   triggers: string[]

@@ -9,10 +9,6 @@ import type {
   Trigger,
 } from './pattern'
 
-export type OpenTrigger = Omit<Trigger, 'partners'> & {
-  partners: Map<number, number[]>
-}
-
 type PlaceOf = (spelling: string) => number
 
 /** Hermes reads a field ten times faster if all objects have the same ones. */
@@ -48,7 +44,7 @@ export function openPhrasebook(packed: PackedExpressions, placeOf: PlaceOf) {
   const { lemmas, ranks, details, triggerByRank } = packed
   const pieces = new Array<Piece | undefined>(packed.pieces.length)
   const patterns = new Array<Pattern | undefined>(packed.patterns.length)
-  const triggers = new Array<OpenTrigger | undefined>(packed.triggers.length)
+  const triggers = new Array<Trigger | undefined>(packed.triggers.length)
   let indexes: Map<string, number> | undefined
 
   const pieceAt = (index: number) =>
@@ -65,11 +61,6 @@ export function openPhrasebook(packed: PackedExpressions, placeOf: PlaceOf) {
       notNear: pattern.notNear,
       clues: pattern.clues,
     } satisfies Uniform<Pattern>
-  }
-
-  function openTrigger(index: number): OpenTrigger {
-    const trigger: Trigger = JSON.parse(packed.triggers[index])
-    return Object.assign(trigger, { partners: new Map(trigger.partners) })
   }
 
   function entryAt(index: number): DictionaryEntry {
@@ -90,14 +81,11 @@ export function openPhrasebook(packed: PackedExpressions, placeOf: PlaceOf) {
     indexOf: (lemma: string) =>
       (indexes ??= new Map(lemmas.map((own, at) => [own, at]))).get(lemma),
     gates: packed.gates,
-    gatesBefore: packed.gatesBefore,
-    leadGates: packed.leadGates,
-    gatesAfter: packed.gatesAfter,
+    patternCount: patterns.length,
     patternAt: (index: number) => (patterns[index] ??= openPattern(index)),
-    triggerOf(rank: number) {
-      const index = triggerByRank[rank]
-      return index ? (triggers[index] ??= openTrigger(index)) : undefined
-    },
+    triggerByRank,
+    triggerAt: (index: number) =>
+      (triggers[index] ??= JSON.parse(packed.triggers[index]) as Trigger),
   }
 }
 

@@ -1,10 +1,10 @@
-import { FIRST_LEMMA_ID, NAME } from '@/services/analysis/lemma-table'
+import { FIRST_LEMMA_ID, NAME, rankAt } from '@/services/analysis/lemma-table'
 import {
   type Form,
   formAt,
   type WordStream,
 } from '@/services/analysis/word-stream'
-import { nounClassesAt, rankAt } from '@/services/grammar/phrases'
+import { nounClassesAt } from '@/services/grammar/phrases'
 import { hasRoleAt, weighReadings } from '@/services/grammar/roles'
 import { closingTraitsOf, CONTRACTED, readingsAt, traitsAt } from '@/services/grammar/usage'
 import {
@@ -77,7 +77,7 @@ export function fitWord(stream: WordStream, position: number, piece: Piece) {
     if ((traitsAt(stream, position) | possessive) & traits) return FITS
   }
   return (roles !== undefined && (id === NAME || form.roles & roles)) ||
-    (ranks && holds(ranks, stream.lemmas.ranks[id]))
+    (ranks && holds(ranks, id))
     ? FITS_IN_ROLE
     : FITS_NOT
 }
@@ -86,7 +86,7 @@ export function fitsRole(stream: WordStream, position: number, piece: Piece) {
   const { ranks, lemmaRoles = 0, roles } = piece
   return (
     (ranks !== undefined &&
-      holds(ranks, rankAt(stream, position)) &&
+      holds(ranks, stream.lemmaIds[position]) &&
       (hasRoleIn(stream, position, lemmaRoles) ||
  (piece.isVouchedFor === true && mayFitRole(stream, position, piece)))) ||
     (roles !== undefined && hasRoleAt(stream, position, roles))
@@ -114,7 +114,7 @@ export const fitsHead = (
 ) =>
   (classes === undefined && ranks === undefined) ||
   (nounClassesAt(stream, head) & (classes ?? 0)) !== 0 ||
-  (ranks !== undefined && holds(ranks, rankAt(stream, head)))
+  (ranks !== undefined && holds(ranks, stream.lemmaIds[head]))
 
 /** Not, never, quite and -ly adverbs, but no particle such as forth or aside. */
 export function isAsideAt(stream: WordStream, position: number) {

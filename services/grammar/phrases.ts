@@ -1,4 +1,4 @@
-import { NAME } from '@/services/analysis/lemma-table'
+import { NAME, rankAt } from '@/services/analysis/lemma-table'
 import {
   formAt,
   HYPHEN,
@@ -37,9 +37,6 @@ const SUBJECT_REACH = 14
 /** Whether a word runs on from the one before it, with no punctuation between. */
 export const runsOn = ({ gaps }: WordStream, position: number) =>
   gaps[position] <= HYPHEN
-
-export const rankAt = ({ lemmas, lemmaIds }: WordStream, position: number) =>
-  lemmas.ranks[lemmaIds[position]]
 
 export const closingTraitsAt = (stream: WordStream, position: number) =>
   TRAITS[closingKindAt(stream, position)]

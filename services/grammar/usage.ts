@@ -1,10 +1,9 @@
-import { NAME } from '@/services/analysis/lemma-table'
+import { NAME, NUMBER } from '@/services/analysis/lemma-table'
 import {
   type Form,
   QUOTE,
   type WordStream,
 } from '@/services/analysis/word-stream'
-import { isNumber, type WordSpan } from '@/services/analysis/words'
 import { type Role, roleBits, ROLES } from '@/services/dictionary/entry'
 import { packFacts, SUSPECT } from '@/services/dictionary/spelling-facts'
 
@@ -45,7 +44,7 @@ const GUESS_BY_ENDING = new Map(
 const NO_GUESS = guess(['noun'], UNKNOWN_KIND)
 
 /** An unlisted word is judged by its ending. */
-function guessFor({ spelling, clitic }: Form | WordSpan) {
+function guessFor({ spelling, clitic }: Form) {
   const word = spelling + clitic
   return (
     GUESS_BY_ENDING.get(word.slice(-1)) ??
@@ -56,14 +55,13 @@ function guessFor({ spelling, clitic }: Form | WordSpan) {
 }
 
 /** In place of the dictionary's facts, for an unlisted word. */
-export function guessFacts(word: WordSpan) {
-  const { kind, bits } = guessFor(word)
-  const isNumeral = word.rank === undefined && isNumber(word.spelling)
-  return packFacts(isNumeral ? NUMBER_KIND : kind, bits, SUSPECT)
+export function guessFacts(form: Form) {
+  const { kind, bits } = guessFor(form)
+  return packFacts(form.lemmaId === NUMBER ? NUMBER_KIND : kind, bits, SUSPECT)
 }
 
 /** A word's kind for the word after it, if it has a contraction or a possessive. */
-export function closingKindOf({ clitic, spelling }: WordSpan, kind: number) {
+export function closingKindOf({ clitic, spelling, kind }: Form) {
   if (clitic !== "'s") return kindOfListed(clitic) ?? kind
   // After a pronoun ’s is a verb; after anything else, most likely a possessive.
   if (spelling === 'let') return kind
@@ -85,11 +83,9 @@ export const CONTRACTED = new Map([
 ])
 
 /** The word that is joined to this one: n't for didn’t and cannot, but nothing for a possessive. */
-export function contractionIn({ clitic, spelling }: WordSpan, closingKind: number) {
-  if (clitic === '') return spelling === 'cannot' ? "n't" : undefined
-  return TRAITS[closingKind] & POSSESSIVE || !CONTRACTED.has(clitic)
-    ? undefined
-    : clitic
+export function contractionIn({ clitic, spelling, closingKind }: Form) {
+  if (clitic === '') return spelling === 'cannot' ? "n't" : ''
+  return TRAITS[closingKind] & POSSESSIVE || !CONTRACTED.has(clitic) ? '' : clitic
 }
 
 /** Those of its closing kind, whether or not it is a name. */

@@ -1,5 +1,5 @@
 import type { BookNames } from '@/services/analysis/book-names'
-import { NAME } from '@/services/analysis/lemma-table'
+import { NAME, rankAt } from '@/services/analysis/lemma-table'
 import { readSentence } from '@/services/analysis/read-words'
 import { formAt, type WordStream } from '@/services/analysis/word-stream'
 import type { Dictionary } from '@/services/dictionary/dictionary'
@@ -14,7 +14,7 @@ import {
   type Match,
   spanOf,
 } from '@/services/expressions/find-expressions'
-import { nounPhraseAfter, NOWHERE, rankAt } from '@/services/grammar/phrases'
+import { nounPhraseAfter, NOWHERE } from '@/services/grammar/phrases'
 import { chooseReading, weighReadings } from '@/services/grammar/roles'
 
 import { chooseSense } from './choose-sense'
@@ -150,7 +150,7 @@ export function openSentence(
         return {
           ...spanAt(stream, position),
           lemma: rankAt(stream, position)
-            ? stream.lemmas.headwords[id]
+            ? dictionary.lemmaAt(id)
             : undefined,
           expression: match && expressions[match.expression],
         }

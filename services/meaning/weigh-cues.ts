@@ -1,3 +1,4 @@
+import { lemmaOfId } from '@/services/analysis/lemma-table'
 import { formAt, type WordStream } from '@/services/analysis/word-stream'
 import {
   classBit,
@@ -37,7 +38,7 @@ const BY_DISTANCE = [
 const FURTHER_CUE = 0.5
 
 const isWord = (stream: WordStream, position: number, word: string) =>
-  stream.lemmas.headwords[stream.lemmaIds[position]] === word ||
+  lemmaOfId(stream, stream.lemmaIds[position]) === word ||
   formAt(stream, position).spelling.replace(/^upon$/, 'on') === word
 
 function weighWord(use: Use, word: string) {

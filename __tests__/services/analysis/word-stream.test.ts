@@ -1,4 +1,4 @@
-import { FOREIGN, NAME, NUMBER } from '@/services/analysis/lemma-table'
+import { FOREIGN, lemmaOfId, NAME, NUMBER } from '@/services/analysis/lemma-table'
 import { readSentence, readWords } from '@/services/analysis/read-words'
 import {
   chapterAt,
@@ -17,8 +17,8 @@ import { analyse } from './support'
 
 const SPECIAL = { [NAME]: 'NAME', [FOREIGN]: 'FOREIGN', [NUMBER]: 'NUMBER' }
 
-const decided = ({ lemmaIds, lemmas }: WordStream) =>
-  [...lemmaIds].map((id) => SPECIAL[id] ?? lemmas.headwords[id]).join(' ')
+const decided = (stream: WordStream) =>
+  [...stream.lemmaIds].map((id) => SPECIAL[id] ?? lemmaOfId(stream, id)).join(' ')
 
 it.each([
   ['Presently Mr. Reed saw 12 geese.', 'presently NAME NAME see NUMBER goose'],
