@@ -39,7 +39,9 @@ const commonness = (ranks: number[]) =>
 /** Such a word may have no position of its own. */
 const mayBeContracted = ({ spellings, ranks }: Piece, lexicon: Lexicon) =>
   CONTRACTED_WORDS.some((word) =>
-    spellings ? spellings.includes(word) : ranks?.includes(lexicon.rankOf(word)),
+    spellings
+      ? spellings.includes(word)
+      : ranks?.includes(lexicon.rankOf(word)),
   )
 
 /** No contraction is joined to at, a or one's, so the will after them is a word. */
@@ -47,15 +49,20 @@ const bearsNoContraction = (piece: Piece | undefined, lexicon: Lexicon) =>
   piece !== undefined &&
   !piece.isOptional &&
   !piece.isExcluded &&
-  (piece.spellings?.map((word) => TRAITS[lexicon.kindOf(word)]) ?? [piece.traits]).every(
-    (traits) => [PREPOSITION, DETERMINER, POSSESSIVE].includes(traits ?? 0),
+  (
+    piece.spellings?.map((word) => TRAITS[lexicon.kindOf(word)]) ?? [
+      piece.traits,
+    ]
+  ).every((traits) =>
+    [PREPOSITION, DETERMINER, POSSESSIVE].includes(traits ?? 0),
   ) &&
   !(piece.ranks ?? piece.roles ?? piece.phrase)
 
 function mostWordsIn(piece: Piece) {
   const asides = piece.mayFollowAside ? MOST_ASIDES : 0
   if (piece.isExcluded) return 0
-  if (piece.stretch) return piece.stretch === 'gap' ? LONGEST_GAP + 1 : MOST_MODIFIERS
+  if (piece.stretch)
+    return piece.stretch === 'gap' ? LONGEST_GAP + 1 : MOST_MODIFIERS
   if (piece.phrase) return LONGEST_NOUN_PHRASE
   return asides + (piece.traits === POSSESSIVE ? MOST_MODIFIERS : 1)
 }
@@ -69,7 +76,8 @@ export function findLead(pieces: Piece[], lexicon: Lexicon) {
   const costs = pieces.map((piece, at) =>
     piece.isContext || (barrier >= 0 && at > barrier)
       ? Infinity
-      : commonness(ranksIn(piece, lexicon)) + (mayBeContracted(piece, lexicon) ? 100 : 0),
+      : commonness(ranksIn(piece, lexicon)) +
+        (mayBeContracted(piece, lexicon) ? 100 : 0),
   )
   // A passive is told by its verb, so a verb that takes an object leads.
   const verb = pieces.findIndex((own, at) => isVerb(own) && costs[at] < 1)
@@ -91,7 +99,14 @@ export type KeyWords = {
 /** The ranks that a piece asks for, if it takes nothing else: its words, or its phrase's heads. */
 function ranksAskedBy(piece: Piece, lexicon: Lexicon) {
   const { phrase, traits, ...rest } = piece
-  if (rest.roles ?? rest.edge ?? rest.clause ?? rest.isOptional ?? rest.isExcluded) return []
+  if (
+    rest.roles ??
+    rest.edge ??
+    rest.clause ??
+    rest.isOptional ??
+    rest.isExcluded
+  )
+    return []
   if (traits && traits !== REFLEXIVE) return []
   if (phrase && (phrase.classes || !phrase.ranks)) return []
   return [
@@ -132,15 +147,19 @@ const ZIPF_SHARE = 0.1
 export function findKeyWords(pattern: Words, lexicon: Lexicon): KeyWords {
   const lead = ranksIn(pattern.lead, lexicon)
   const others = otherWords(pattern, lexicon)
-  const ways = others.filter((own) => own.mayBePartner).flatMap(({ ranks, reach }) => [
-    { trigger: lead, partner: { ranks, reach, isLead: false } },
-    { trigger: ranks, partner: { ranks: lead, reach: -reach, isLead: true } },
-  ])
+  const ways = others
+    .filter((own) => own.mayBePartner)
+    .flatMap(({ ranks, reach }) => [
+      { trigger: lead, partner: { ranks, reach, isLead: false } },
+      { trigger: ranks, partner: { ranks: lead, reach: -reach, isLead: true } },
+    ])
   const costOf = ({ trigger, partner }: (typeof ways)[number]) =>
     commonness(trigger) *
     Math.abs(partner.reach) *
     (1 + commonness(partner.ranks) * ZIPF_SHARE * COST_OF_TRY)
-  const way: KeyWords = ways.sort((a, b) => costOf(a) - costOf(b))[0] ?? { trigger: lead }
+  const way: KeyWords = ways.sort((a, b) => costOf(a) - costOf(b))[0] ?? {
+    trigger: lead,
+  }
 
   const [clues] = others
     .filter(({ reach }) => Math.abs(reach) <= CLUE_REACH)

@@ -98,7 +98,9 @@ export function makeLexicon(
         ({ lemma, role }) => lemma === spelling && roleBits(role) & roles,
       ),
     kindOf,
-    reflexives: [...readings.keys()].filter((spelling) => TRAITS[kindOf(spelling)] & REFLEXIVE).flatMap(ranksOf),
+    reflexives: [...readings.keys()]
+      .filter((spelling) => TRAITS[kindOf(spelling)] & REFLEXIVE)
+      .flatMap(ranksOf),
     kindsOfRanks: (own) =>
       own.reduce((all, rank) => all | kindsByRank[rank], 0n),
     kindsInRoles: (roles) =>

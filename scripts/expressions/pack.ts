@@ -34,7 +34,10 @@ function parseAll(expressions: WrittenExpression[], lexicon: Lexicon) {
 }
 
 /** Each piece is kept once, however many patterns have it. */
-function packPatterns(parsed: ReturnType<typeof parseAll>, keyWords: KeyWords[]) {
+function packPatterns(
+  parsed: ReturnType<typeof parseAll>,
+  keyWords: KeyWords[],
+) {
   const indexes = new Map<string, number>()
   function indexOf(piece: Piece) {
     const json = JSON.stringify(piece)

@@ -73,7 +73,8 @@ const WORDS_BEYOND_DOUBT = 3
 function relaxRoles(pieces: Piece[]) {
   const own = pieces.filter(({ isContext }) => !isContext)
   const { length } = own.filter(
-    ({ isOptional, stretch, phrase }) => !(isOptional ?? stretch ?? phrase),
+    ({ isOptional, stretch, phrase, roles }) =>
+      !(isOptional ?? stretch ?? phrase ?? roles),
   )
   for (const piece of own.filter(({ ranks }) => ranks))
     if (length >= WORDS_BEYOND_DOUBT) piece.lemmaRoles = roleBits(...ROLES)

@@ -5,7 +5,11 @@ import {
   SHARED,
   SUSPECT,
 } from '@/services/dictionary/spelling-facts'
-import { closingKindOf, contractionIn, guessFacts } from '@/services/grammar/usage'
+import {
+  closingKindOf,
+  contractionIn,
+  guessFacts,
+} from '@/services/grammar/usage'
 
 import { mayBeForeign } from './foreign'
 import { NAME, NUMBER, unrecognisedId } from './lemma-table'

@@ -13,13 +13,22 @@ export const FIRST_LEMMA_ID = 1
 /** A text's unrecognised lemmas, numbered as they are met. */
 export type LemmaTable = { lemmas: string[]; ids: Map<string, number> }
 
-export const createLemmaTable = (): LemmaTable => ({ lemmas: [], ids: new Map() })
+export const createLemmaTable = (): LemmaTable => ({
+  lemmas: [],
+  ids: new Map(),
+})
 
 /** The id of an unrecognised lemma; a new one if need be. */
-export function unrecognisedId({ unrecognised, dictionary }: WordStream, lemma: string) {
+export function unrecognisedId(
+  { unrecognised, dictionary }: WordStream,
+  lemma: string,
+) {
   let id = unrecognised.ids.get(lemma)
   if (id === undefined)
-    unrecognised.ids.set(lemma, (id = dictionary.size + unrecognised.lemmas.push(lemma)))
+    unrecognised.ids.set(
+      lemma,
+      (id = dictionary.size + unrecognised.lemmas.push(lemma)),
+    )
   return id
 }
 
@@ -30,7 +39,10 @@ export function rankAt({ lemmaIds, dictionary }: WordStream, position: number) {
 }
 
 /** Empty for what is not counted. */
-export function lemmaOfId({ unrecognised, dictionary }: WordStream, id: number) {
+export function lemmaOfId(
+  { unrecognised, dictionary }: WordStream,
+  id: number,
+) {
   if (id < FIRST_LEMMA_ID) return ''
   return id <= dictionary.size
     ? dictionary.lemmaAt(id)

@@ -15,7 +15,11 @@ import {
   type Scanner,
   startChapter,
 } from './scanner'
-import { createVocabulary, sharedVocabulary, type Vocabulary } from './vocabulary'
+import {
+  createVocabulary,
+  sharedVocabulary,
+  type Vocabulary,
+} from './vocabulary'
 import { chapterAt, type WordStream } from './word-stream'
 
 /** By chapter: start, end, start, end… of the text marked as another language. */
@@ -35,7 +39,11 @@ type Options = {
 }
 
 /** The work is in generators, which yield the share done between small steps. */
-function* scanTexts(texts: string[], dictionary: Dictionary, vocabulary: Vocabulary) {
+function* scanTexts(
+  texts: string[],
+  dictionary: Dictionary,
+  vocabulary: Vocabulary,
+) {
   const scanner = createScanner(texts, dictionary, vocabulary)
   const length = texts.reduce((sum, text) => sum + text.length, 0)
   let done = 0
@@ -124,7 +132,11 @@ function* decideWords(
   dictionary: Dictionary,
   { names: known, foreignSpans, isSentence }: Options,
 ) {
-  const scanner = yield* scanTexts(texts, dictionary, isSentence ? sharedVocabulary(dictionary) : createVocabulary())
+  const scanner = yield* scanTexts(
+    texts,
+    dictionary,
+    isSentence ? sharedVocabulary(dictionary) : createVocabulary(),
+  )
   const { stream, doubtCount } = scanner
   foreignSpans?.forEach((spans = [], index) => markSpans(stream, index, spans))
 

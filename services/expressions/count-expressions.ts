@@ -2,7 +2,12 @@ import { tallyUses } from '@/services/analysis/tally'
 import type { WordStream } from '@/services/analysis/word-stream'
 import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
-import { finishSearch, searchStretch, spanOf, startSearch } from './find-expressions'
+import {
+  finishSearch,
+  searchStretch,
+  spanOf,
+  startSearch,
+} from './find-expressions'
 
 const WORDS_PER_STEP = 10_000
 const SEARCHING_SHARE = 0.9

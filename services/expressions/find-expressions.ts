@@ -1,4 +1,8 @@
-import { type Form, HYPHEN, type WordStream } from '@/services/analysis/word-stream'
+import {
+  type Form,
+  HYPHEN,
+  type WordStream,
+} from '@/services/analysis/word-stream'
 
 import { createSightings, mayHaveClue, type Sightings } from './clues'
 import { admits, EDGE, kindAtGates, OPEN_GATE, UNTOLD } from './gates'
@@ -9,7 +13,7 @@ import { CANDIDATE_LENGTH, type Candidates } from './pattern'
 export type Match = {
   expression: number
   pattern: number
-  /** Its own words, without an object or adverb that stands among them. */
+  /** Its own words, without an object, adverb or adjective that stands among them. */
   members: number[]
   lead: number
   first: number
@@ -40,17 +44,24 @@ export function startSearch(stream: WordStream): Search {
   return { stream, kinds, gates, sightings: createSightings(stream), found: [] }
 }
 
-function tryPattern({ stream, sightings, found }: Search, index: number, lead: number) {
+function tryPattern(
+  { stream, sightings, found }: Search,
+  index: number,
+  lead: number,
+) {
   const pattern = stream.dictionary.expressions.patternAt(index)
   const { clues } = pattern
   if (clues && !mayHaveClue(stream, sightings, clues, lead)) return
-  const members = matchPattern(stream, pattern, lead)
-  if (members === undefined) return
+  const words = matchPattern(stream, pattern, lead)
+  if (words === undefined) return
+  let members = words
   let first = lead
   let last = lead
-  for (let own = 1; own < members.length; own++) {
-    if (members[own] < first) first = members[own]
-    if (members[own] > last) last = members[own]
+  for (let i = 1; i < words.length; i++) {
+    const position = words[i] < 0 ? ~words[i] : words[i]
+    if (words[i] < 0) members = words.filter((own) => own >= 0)
+    if (position < first) first = position
+    if (position > last) last = position
   }
   const { expression } = pattern
   const match = { expression, pattern: index, members, lead, first, last }
@@ -80,7 +91,8 @@ function tryCandidates(
     if (gate !== OPEN_GATE) {
       const after = gaps[lead + 1] > HYPHEN ? EDGE : kinds[formIds[lead + 1]]
       // The lead's own contraction may be what follows it.
-      if (!admits(gates, gate, after) && kinds[formIds[lead]] !== UNTOLD) continue
+      if (!admits(gates, gate, after) && kinds[formIds[lead]] !== UNTOLD)
+        continue
     }
     gate = candidates[i + 3]
     if (gate !== OPEN_GATE) {
@@ -112,14 +124,26 @@ export function searchStretch(search: Search, from: number, to: number) {
       const rank = lemmaIds[at]
       if (((bitsAfter >> rank) & 1) === 0) continue
       const { after } = trigger
-      tryCandidates(search, after[rank & (after.length - 1)], position, at, rank)
+      tryCandidates(
+        search,
+        after[rank & (after.length - 1)],
+        position,
+        at,
+        rank,
+      )
     }
     const start = position - trigger.reachBefore
-    for (let at = position; at > start && gaps[at--] <= joined; ) {
+    for (let at = position; at > start && gaps[at--] <= joined;) {
       const rank = lemmaIds[at]
       if (((bitsBefore >> rank) & 1) === 0) continue
       const { before } = trigger
-      tryCandidates(search, before[rank & (before.length - 1)], position, at, rank)
+      tryCandidates(
+        search,
+        before[rank & (before.length - 1)],
+        position,
+        at,
+        rank,
+      )
     }
     if (lone !== null) tryCandidates(search, lone, position, position, 0)
   }

@@ -35,6 +35,7 @@ import {
   fitWord,
   holds,
   isAsideAt,
+  isLemmaOf,
   mayFitRole,
 } from './pieces'
 
@@ -47,7 +48,7 @@ type Walk = {
   lead: number
   pieces: Piece[]
   isForward: boolean
-  /** The positions of the expression's own words, added as a match unwinds. */
+  /** The positions of the expression's own words, added as a match unwinds; ~position for one that only fills a role. */
   members: number[]
 }
 
@@ -118,6 +119,7 @@ function matchAt(
     return true
   if (spot === NOWHERE) return piece.edge === true
   const position = spot >> 1
+  let isOwn = true
   if (spot & 1) {
     const contraction = contractionOf(stream, position)
     if (!fitsContraction(stream, position, contraction, piece)) return false
@@ -130,14 +132,19 @@ function matchAt(
     const isOwner = piece.traits === POSSESSIVE && walk.isForward
     if (fit === FITS_NOT) return isOwner && matchOwner(walk, piece, spot, next)
     const { length } = walk.members
-    if (!matchFrom(walk, next, spot) && !(isOwner && matchOwn(walk, spot, next)))
+    if (
+      !matchFrom(walk, next, spot) &&
+      !(isOwner && matchOwn(walk, spot, next))
+    )
       return false
     if (fit !== FITS && !fitsRole(stream, position, piece)) {
       walk.members.length = length
       return false
     }
+    isOwn = fit === FITS || isLemmaOf(stream, position, piece)
   }
-  if (!piece.isContext) walk.members[walk.members.length] = position
+  if (!piece.isContext)
+    walk.members[walk.members.length] = isOwn ? position : ~position
   return true
 }
 
@@ -215,7 +222,8 @@ function matchFrom(walk: Walk, index: number, from: number): boolean {
     )
   return (
     matchNext(walk, piece, from, index + 1) ||
-    ((piece.isOptional || (phrase !== undefined && hasObjectBefore(walk, phrase))) &&
+    ((piece.isOptional ||
+      (phrase !== undefined && hasObjectBefore(walk, phrase))) &&
       matchFrom(walk, index + 1, from))
   )
 }
@@ -229,7 +237,7 @@ function hasNear(stream: WordStream, lead: number, ranks: number[]) {
   return false
 }
 
-/** The positions of the expression's own words, if the pattern fits around `lead`. */
+/** The expression's `members` as a Walk has them, if the pattern fits around `lead`. */
 export function matchPattern(
   stream: WordStream,
   pattern: Pattern,

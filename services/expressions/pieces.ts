@@ -1,12 +1,13 @@
 import { FIRST_LEMMA_ID, NAME, rankAt } from '@/services/analysis/lemma-table'
-import {
-  type Form,
-  formAt,
-  type WordStream,
-} from '@/services/analysis/word-stream'
+import { formAt, type WordStream } from '@/services/analysis/word-stream'
 import { nounClassesAt } from '@/services/grammar/phrases'
 import { hasRoleAt, weighReadings } from '@/services/grammar/roles'
-import { closingTraitsOf, CONTRACTED, readingsAt, traitsAt } from '@/services/grammar/usage'
+import {
+  closingTraitsOf,
+  CONTRACTED,
+  readingsAt,
+  traitsAt,
+} from '@/services/grammar/usage'
 import {
   ASIDE,
   BE,
@@ -82,13 +83,19 @@ export function fitWord(stream: WordStream, position: number, piece: Piece) {
     : FITS_NOT
 }
 
+export const isLemmaOf = (
+  stream: WordStream,
+  position: number,
+  { ranks }: Piece,
+) => ranks !== undefined && holds(ranks, stream.lemmaIds[position])
+
 export function fitsRole(stream: WordStream, position: number, piece: Piece) {
-  const { ranks, lemmaRoles = 0, roles } = piece
+  const { lemmaRoles = 0, roles } = piece
   return (
-    (ranks !== undefined &&
-      holds(ranks, stream.lemmaIds[position]) &&
+    (isLemmaOf(stream, position, piece) &&
       (hasRoleIn(stream, position, lemmaRoles) ||
- (piece.isVouchedFor === true && mayFitRole(stream, position, piece)))) ||
+        (piece.isVouchedFor === true &&
+          mayFitRole(stream, position, piece)))) ||
     (roles !== undefined && hasRoleAt(stream, position, roles))
   )
 }

@@ -85,7 +85,9 @@ export const CONTRACTED = new Map([
 /** The word that is joined to this one: n't for didn’t and cannot, but nothing for a possessive. */
 export function contractionIn({ clitic, spelling, closingKind }: Form) {
   if (clitic === '') return spelling === 'cannot' ? "n't" : ''
-  return TRAITS[closingKind] & POSSESSIVE || !CONTRACTED.has(clitic) ? '' : clitic
+  return TRAITS[closingKind] & POSSESSIVE || !CONTRACTED.has(clitic)
+    ? ''
+    : clitic
 }
 
 /** Those of its closing kind, whether or not it is a name. */

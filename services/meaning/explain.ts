@@ -149,9 +149,7 @@ export function openSentence(
         const match = matchAt(position)
         return {
           ...spanAt(stream, position),
-          lemma: rankAt(stream, position)
-            ? dictionary.lemmaAt(id)
-            : undefined,
+          lemma: rankAt(stream, position) ? dictionary.lemmaAt(id) : undefined,
           expression: match && expressions[match.expression],
         }
       }),

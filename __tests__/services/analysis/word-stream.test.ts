@@ -1,4 +1,9 @@
-import { FOREIGN, lemmaOfId, NAME, NUMBER } from '@/services/analysis/lemma-table'
+import {
+  FOREIGN,
+  lemmaOfId,
+  NAME,
+  NUMBER,
+} from '@/services/analysis/lemma-table'
 import { readSentence, readWords } from '@/services/analysis/read-words'
 import {
   chapterAt,
@@ -18,7 +23,9 @@ import { analyse } from './support'
 const SPECIAL = { [NAME]: 'NAME', [FOREIGN]: 'FOREIGN', [NUMBER]: 'NUMBER' }
 
 const decided = (stream: WordStream) =>
-  [...stream.lemmaIds].map((id) => SPECIAL[id] ?? lemmaOfId(stream, id)).join(' ')
+  [...stream.lemmaIds]
+    .map((id) => SPECIAL[id] ?? lemmaOfId(stream, id))
+    .join(' ')
 
 it.each([
   ['Presently Mr. Reed saw 12 geese.', 'presently NAME NAME see NUMBER goose'],

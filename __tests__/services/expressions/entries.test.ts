@@ -1,9 +1,12 @@
 import { readExpressions } from '@/scripts/expressions/entries'
 import { readSentence } from '@/services/analysis/read-words'
 import { formAt } from '@/services/analysis/word-stream'
-import { searchStretch, startSearch } from '@/services/expressions/find-expressions'
-import { matchPattern } from '@/services/expressions/match-pattern'
 import { dictionary } from '@/services/dictionary/bundled'
+import {
+  searchStretch,
+  startSearch,
+} from '@/services/expressions/find-expressions'
+import { matchPattern } from '@/services/expressions/match-pattern'
 import { openSentence } from '@/services/meaning/explain'
 
 const expressions = readExpressions('dictionary/expressions')

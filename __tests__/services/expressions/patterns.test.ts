@@ -37,6 +37,7 @@ const PATTERNS = {
   'steal (creep)': 'steal/v [into,away] {!money}',
   'let (rent)': '[BE] let/v {house room}',
   'the deep': '[in,into,cross/v] the deep [END]',
+  'take a fancy to': 'take/v a ADJ? fancy to',
   'be hanged': 'BE hanged',
   'play a part': 'play/v a,no part/n',
 }
@@ -142,6 +143,13 @@ it.each([
   expect(found(text)).toEqual([])
 })
 
+it('spans a word that only fills a role, without owning it', () => {
+  const text = 'She took a great fancy to him.'
+  const [match] = findExpressions(readSentence(text, dictionary))
+  expect(match).toMatchObject({ first: 1, last: 5 })
+  expect([...match.members].sort()).toEqual([1, 2, 4, 5])
+})
+
 it('counts a book’s expressions by chapter, apart from its words', async () => {
   const { expressions, totalTokens } = await analyseBook(
     ['we won in spite of it', '', 'we won in', 'spite of it, in spite of all'],
@@ -175,6 +183,7 @@ it.each([
   const lexicon = {
     ranksOf: () => [9],
     rankOf: () => 9,
+    isHeadwordIn: () => true,
     variantsOf: (word) => [word],
   }
   expect(() => parsePattern(pattern, lexicon)).toThrow(problem)
