@@ -67,10 +67,10 @@ export function packExpressions(
     ...findKeyWords(pattern, lexicon),
     index,
     gates: [
-      kindsBeside(pattern.after, true, lexicon),
-      kindsBeside(pattern.before, false, lexicon),
       // A lemma has been found already, but not one spelling of it.
       pattern.lead.spellings ? kindsFitting(pattern.lead, lexicon) : ANYTHING,
+      kindsBeside(pattern.after, true, lexicon),
+      kindsBeside(pattern.before, false, lexicon),
     ].map(gateOf),
   }))
   return {

@@ -3,11 +3,16 @@ import type { Candidates, Trigger } from '@/services/expressions/pattern'
 
 import type { KeyWords } from './key-words'
 
-/** A pattern's index, with its key words and the gates after, before and at its lead. */
+/** A pattern's index, with its key words and the gates at, after and before its lead. */
 export type Findable = KeyWords & { index: number; gates: Gate[] }
+
+const SLOTS_PER_PARTNER = 3
+
+const orNull = (list: Candidates) => (list.length > 0 ? list : null)
 
 const candidate = ({ index, partner, gates }: Findable, rank: number) => [
   rank,
+  Math.abs(partner?.reach ?? 0),
   partner?.isLead ? ~index : index,
   ...gates,
 ]
@@ -17,13 +22,14 @@ function packSide(patterns: Findable[], direction: number) {
   const reachOf = ({ partner }: Findable) => (partner?.reach ?? 0) * direction
   const own = patterns.filter((pattern) => reachOf(pattern) > 0)
   const ranks = new Set(own.flatMap(({ partner }) => partner?.ranks ?? []))
-  const length = ranks.size && 2 ** Math.ceil(Math.log2(ranks.size))
+  const length =
+    ranks.size && 2 ** Math.ceil(Math.log2(ranks.size * SLOTS_PER_PARTNER))
   const lists = Array.from({ length }, (): Candidates => [])
   for (const pattern of own)
     for (const rank of new Set(pattern.partner?.ranks))
       lists[rank % length].push(...candidate(pattern, rank))
   return {
-    lists,
+    lists: lists.map(orNull),
     reach: Math.max(0, ...own.map(reachOf)),
     bits: [...ranks].reduce((bits, rank) => bits | (1 << rank), 0),
   }
@@ -38,7 +44,7 @@ function toTrigger(patterns: Findable[]): Trigger {
     reachAfter: after.reach,
     bitsBefore: before.bits,
     bitsAfter: after.bits,
-    lone: lone.length > 0 ? lone : null,
+    lone: orNull(lone),
     before: before.lists,
     after: after.lists,
   }

@@ -81,27 +81,29 @@ function tryCandidates(
   partner: number,
   partnerRank: number,
 ) {
-  const { stream, kinds, gates } = search
-  const { formIds, gaps } = stream
+  const distance = partner > position ? partner - position : position - partner
   for (let i = 0, { length } = candidates; i < length; i += CANDIDATE_LENGTH) {
-    if (candidates[i] !== partnerRank) continue
-    const listed = candidates[i + 1]
+    if (candidates[i] !== partnerRank || candidates[i + 1] < distance) continue
+    const listed = candidates[i + 2]
     const lead = listed < 0 ? partner : position
-    let gate = candidates[i + 2]
+    const { stream, kinds, gates } = search
+    const { formIds, gaps } = stream
+    let gate = candidates[i + 3]
+    if (gate !== OPEN_GATE && !admits(gates, gate, kinds[formIds[lead]]))
+      continue
+    gate = candidates[i + 4]
     if (gate !== OPEN_GATE) {
       const after = gaps[lead + 1] > HYPHEN ? EDGE : kinds[formIds[lead + 1]]
       // The lead's own contraction may be what follows it.
       if (!admits(gates, gate, after) && kinds[formIds[lead]] !== UNTOLD)
         continue
     }
-    gate = candidates[i + 3]
+    gate = candidates[i + 5]
     if (gate !== OPEN_GATE) {
       const before = gaps[lead] > HYPHEN ? EDGE : kinds[formIds[lead - 1]]
       if (!admits(gates, gate, before)) continue
     }
-    gate = candidates[i + 4]
-    if (gate === OPEN_GATE || admits(gates, gate, kinds[formIds[lead]]))
-      tryPattern(search, listed < 0 ? ~listed : listed, lead)
+    tryPattern(search, listed < 0 ? ~listed : listed, lead)
   }
 }
 
@@ -123,29 +125,17 @@ export function searchStretch(search: Search, from: number, to: number) {
     for (let at = position + 1; at <= end && gaps[at] <= joined; at++) {
       const rank = lemmaIds[at]
       if (((bitsAfter >> rank) & 1) === 0) continue
-      const { after } = trigger
-      tryCandidates(
-        search,
-        after[rank & (after.length - 1)],
-        position,
-        at,
-        rank,
-      )
+      const candidates = trigger.after[rank & (trigger.after.length - 1)]
+      if (candidates) tryCandidates(search, candidates, position, at, rank)
     }
     const start = position - trigger.reachBefore
-    for (let at = position; at > start && gaps[at--] <= joined;) {
+    for (let at = position - 1; at >= start && gaps[at + 1] <= joined; at--) {
       const rank = lemmaIds[at]
       if (((bitsBefore >> rank) & 1) === 0) continue
-      const { before } = trigger
-      tryCandidates(
-        search,
-        before[rank & (before.length - 1)],
-        position,
-        at,
-        rank,
-      )
+      const candidates = trigger.before[rank & (trigger.before.length - 1)]
+      if (candidates) tryCandidates(search, candidates, position, at, rank)
     }
-    if (lone !== null) tryCandidates(search, lone, position, position, 0)
+    if (lone) tryCandidates(search, lone, position, position, 0)
   }
 }
 

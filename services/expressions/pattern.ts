@@ -58,17 +58,17 @@ export type Trigger = {
   bitsAfter: number
   lone: Candidates | null
   /** By the partner's rank, modulo their length, which is a power of two. */
-  before: Candidates[]
-  after: Candidates[]
+  before: (Candidates | null)[]
+  after: (Candidates | null)[]
 }
 
 /**
- * Five numbers for each pattern, flat since a book reads them 100,000 times:
- * its partner's rank or 0, its index (~index if the partner leads), and the
- * gates after, before and at its lead.
+ * Six numbers for each pattern, flat since a book reads them 100,000 times: its
+ * partner's rank and reach or 0, its index (~index if the partner leads), and
+ * the gates at, after and before its lead.
  */
 export type Candidates = number[]
-export const CANDIDATE_LENGTH = 5
+export const CANDIDATE_LENGTH = 6
 
 /** A pattern whose pieces are indexes of `pieces`. */
 export type PackedPattern = Omit<Pattern, 'before' | 'lead' | 'after'> & {
