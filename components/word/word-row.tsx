@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { spokenAs, Tappable } from '@/components/ui/tappable'
 import { Caption, Headword } from '@/components/ui/text'
 import { commonCopy } from '@/constants/copy/common'
-import { expressionsCopy, nameOf } from '@/constants/copy/expressions'
+import { expressionsCopy } from '@/constants/copy/expressions'
 import { headwordOf, isUnfamiliarSense } from '@/services/dictionary/entry'
 import type { WordState } from '@/services/storage/records'
 
@@ -41,8 +41,9 @@ export function WordRow({
   children,
 }: Props) {
   const spoken = [
-    nameOf(lemma),
+    headwordOf(lemma),
     times,
+    isUnfamiliarSense(lemma) ? expressionsCopy.sense : undefined,
     gloss,
     state && commonCopy.states[state],
   ]
