@@ -48,3 +48,28 @@ test("a damaged book's screen deletes it", async ({ app, page }) => {
   await app.tap('削除する')
   await expect(app.text('本を取り込んでください')).toBeVisible()
 })
+
+test('an answer that cannot be saved says so, stores nothing and can be given again', async ({
+  app,
+  page,
+}) => {
+  await app.start()
+  await app.importBook()
+  await app.study()
+  const lemma = await app.byId('headword').innerText()
+  // `add` is refused for the profile, which exists, after the new word has gone in.
+  const put = await page.evaluateHandle(() => {
+    const { put, add } = IDBObjectStore.prototype
+    IDBObjectStore.prototype.put = add
+    return put
+  })
+  await app.tap('覚える')
+  await expect(app.text('保存できませんでした')).toBeVisible()
+  await expect(app.byId('headword')).toHaveText(lemma)
+  expect(await app.stored('words')).toEqual([])
+
+  await put.evaluate((own) => void (IDBObjectStore.prototype.put = own))
+  await app.answer('覚える')
+  expect(await app.stored('words')).toMatchObject([{ lemma }])
+  expect(await app.profile()).toMatchObject({ newAddedToday: 1 })
+})

@@ -35,6 +35,14 @@ export async function openDisk(): Promise<Disk> {
         ])
       }),
     write: (store, key, value) => put(`${store}/${key}`, value),
+    writeTogether: (writes) =>
+      table('readwrite', (records) => {
+        for (const { store, key, json } of writes)
+          if (json === undefined) records.delete(`${store}/${key}`)
+          else records.put(json, `${store}/${key}`)
+        records.transaction.commit()
+        return promisifyRequest(records.transaction)
+      }),
     clear: removeUnder,
     // IndexedDB's files are the browser's to look after.
     async eraseRemoved() {},

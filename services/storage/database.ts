@@ -26,7 +26,7 @@ function parse<Value>(schema: v.GenericSchema<Value>, json: string) {
   }
 }
 
-/** Checked records and all-or-nothing changes, over a disk that has neither. */
+/** Checked records and all-or-nothing changes, over a disk that may have neither. */
 export function openDatabase(device: Disk, onDamage: () => void) {
   const disk = withDiskFailures(device)
   let needsRollback = true
@@ -109,11 +109,19 @@ export function openDatabase(device: Disk, onDamage: () => void) {
   const tryRollBack = () =>
     rollBack().catch((error: unknown) => logError('undo a change', error))
 
-  /** MMKV has no transactions, so the old values are journalled first. */
   async function commit(changes: Change[]) {
     await rollBack()
     if (changes.length === 1) return put(changes[0])
+    if (disk.writeTogether)
+      return disk.writeTogether(
+        changes.map(({ store, key, value }) => ({
+          store,
+          key,
+          json: JSON.stringify(value),
+        })),
+      )
 
+    // MMKV has no transactions, so the old values are journalled first.
     const journal: Journal = []
     for (const { store, key } of changes)
       journal.push({ store, key, before: await disk.read(store, key) })

@@ -26,12 +26,16 @@ export type StoreName =
 export const isBackedUp = (store: StoreName) =>
   BACKED_UP_STORES.some((name) => name === store)
 
+export type Write = { store: StoreName; key: string; json: string | undefined }
+
 /** Keyed stores of strings: MMKV on a phone, IndexedDB in a browser. A failure rejects. */
 export type Disk = {
   read(store: StoreName, key: string): Promise<string | undefined>
   readAll(store: StoreName): Promise<[key: string, value: string][]>
   /** Undefined removes the key. */
   write(store: StoreName, key: string, value: string | undefined): Promise<void>
+  /** All or nothing, on a disk that has transactions. */
+  writeTogether?(writes: Write[]): Promise<void>
   /** Empties a store and overwrites what it held. */
   clear(store: StoreName): Promise<void>
   /** Overwrites what was removed from the private stores. */
