@@ -76,7 +76,7 @@ export function TapArea({ onPress, ...props }: AreaProps) {
   )
 }
 
-type WordProps = Omit<TextProps, 'onPress'> & {
+type WordProps = Omit<TextProps, 'onPress' | 'className'> & {
   onPress: (pageY: number) => void
 }
 
@@ -85,6 +85,8 @@ export function TapWord({ onPress, ...props }: WordProps) {
   return (
     <Text
       role='none'
+      // It takes no class, and a card has a hundred of them.
+      cssInterop={false}
       onPress={(event) =>
         acceptTap(event, false) && onPress(event.nativeEvent.pageY)
       }

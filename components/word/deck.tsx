@@ -4,15 +4,13 @@ import { View } from 'react-native'
 /** Lets the card in front be painted first. */
 const PREPARE_AFTER_MS = 150
 
-const HIDDEN = { display: 'none' } as const
-
 type Props<Card> = {
   card: Card
   next: Card | undefined
   children: (card: Card) => ReactNode
 }
 
-/** Builds the next card out of sight while this one is read, so that an answer only uncovers it. */
+/** Builds and lays out the next card unseen while this one is read, so that an answer only uncovers it. */
 export function Deck<Card extends { lemma: string }>(props: Props<Card>) {
   const { card, next, children } = props
   const [prepared, setPrepared] = useState<Card>()
@@ -27,8 +25,10 @@ export function Deck<Card extends { lemma: string }>(props: Props<Card>) {
       {cards.map((own) => (
         <View
           key={own.lemma}
-          className='absolute inset-0'
-          style={own === card ? undefined : HIDDEN}>
+          collapsable={false}
+          aria-hidden={own !== card}
+          pointerEvents={own === card ? 'auto' : 'none'}
+          className={`absolute inset-0 ${own === card ? 'visible' : 'invisible'}`}>
           {children(own)}
         </View>
       ))}

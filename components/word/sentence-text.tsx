@@ -44,6 +44,22 @@ export function Highlight({
   )
 }
 
+type WordProps = Pick<Spot, 'sentence' | 'word'> &
+  Pick<LookUp, 'onOpen'> & { isMarked: boolean; isLookedUp: boolean }
+
+/** A look-up or an answer draws again only the words whose mark it changes. */
+const MarkedWord = memo(function MarkedWord(props: WordProps) {
+  const { sentence, word, isMarked, isLookedUp, onOpen } = props
+  return (
+    <TapWord
+      testID={isMarked ? 'lacked-word' : undefined}
+      style={[isMarked && marks.lacked, isLookedUp && marks.lookedUp]}
+      onPress={(pageY) => onOpen({ sentence, word, pageY })}>
+      {sentence.text.slice(word.start, word.end)}
+    </TapWord>
+  )
+})
+
 type Props = {
   sentence: CardSentence
   lookUp: LookUp
@@ -65,19 +81,19 @@ function tappableWords(
   let done = start
   for (const word of sentence.words) {
     if (!isWithin(word, { start, end })) continue
-    const isMarked = lacked.includes(word)
     const isLookedUp = phrase
       ? word.expression === chosen.expression && isWithin(word, phrase)
       : word === chosen
     pieces.push(
       sentence.text.slice(done, word.start),
-      <TapWord
+      <MarkedWord
         key={word.start}
-        testID={isMarked ? 'lacked-word' : undefined}
-        style={[isMarked && marks.lacked, isLookedUp && marks.lookedUp]}
-        onPress={(pageY) => onOpen({ sentence, word, pageY })}>
-        {sentence.text.slice(word.start, word.end)}
-      </TapWord>,
+        sentence={sentence}
+        word={word}
+        isMarked={lacked.includes(word)}
+        isLookedUp={isLookedUp}
+        onOpen={onOpen}
+      />,
     )
     done = word.end
   }
