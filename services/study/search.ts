@@ -81,6 +81,19 @@ function judgeBy(query: string, dictionary: Dictionary) {
   }
 }
 
+const glossesIn = new WeakMap<Dictionary, Map<string, string>>()
+
+/** Kept, since each keystroke asks for every gloss and unpacking an entry is slow. */
+function glossReader(dictionary: Dictionary) {
+  const glosses = glossesIn.get(dictionary) ?? new Map<string, string>()
+  glossesIn.set(dictionary, glosses)
+  return (lemma: string) => {
+    const gloss = glosses.get(lemma) ?? dictionary.find(lemma)?.gloss ?? ''
+    glosses.set(lemma, gloss)
+    return gloss
+  }
+}
+
 /** Matches English against the lemma or its forms, and Japanese against the gloss. */
 export function searchWords<Item extends { lemma: string }>(
   items: Item[],
@@ -95,8 +108,9 @@ export function searchWords<Item extends { lemma: string }>(
     const ways = [
       ...new Set([typed.trim(), wide, toHiragana(wide), toKatakana(wide)]),
     ]
+    const glossOf = glossReader(dictionary)
     return items.filter(({ lemma }) => {
-      const gloss = dictionary.find(lemma)?.gloss ?? ''
+      const gloss = glossOf(lemma)
       return ways.some((way) => gloss.includes(way))
     })
   }
