@@ -36,7 +36,7 @@ function installStopwatch() {
       })
     })
   }
-  watch.waitFor(/カバー率 \d/)
+  watch.waitFor(/カバー率 \d|知らない単語 \d/)
 }
 
 /** Slows the CPU, and times from an input, or the page's start, to the frame that shows a text. */
@@ -51,9 +51,14 @@ export async function startStopwatch(page, slowdown) {
       stall: window.stopwatch.longestTask,
     }))
   return {
-    launch: () => page.goto('/').then(read),
+    launch: (address) => page.goto(address).then(read),
     async time(act, shown) {
-      await page.waitForTimeout(700)
+      // A reader looks before tapping, and meanwhile the app comes to rest.
+      await page.waitForTimeout(250)
+      await page.evaluate(
+        () =>
+          new Promise((idle) => requestIdleCallback(idle, { timeout: 1000 })),
+      )
       await page.evaluate((pattern) => window.stopwatch.waitFor(pattern), shown)
       await act()
       return read()

@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs'
 
 import { fillLibrary, LIBRARY_SIZES } from '../../scripts/support/fill-library'
 import { createMemoryDisk } from '../../scripts/support/memory-disk'
-import { test } from '../support/app'
+import { expect, test } from '../support/app'
 import { seed } from '../support/database'
 import { startStopwatch } from './stopwatch'
+import { WALKS } from './timed-walks'
 
 const SLOWDOWN = 4
 const ROUNDS = 3
@@ -18,100 +19,68 @@ test.beforeAll(() => {
 
 test.describe.configure({ mode: 'serial', timeout: 900_000 })
 
-/** Each step's name, its action, and a text that shows it done. */
-const stepsOf = (app, page) => [
-  [
-    'Book detail',
-    () => app.byId('book-card').first().getByRole('button').first().click(),
-    /知らない単語 \d/,
-  ],
-  ['Set current chapter', () => app.tap(/を設定$/), /選んでください/],
-  ['', () => app.tap('戻る')],
-  ['Unrecognised words', () => app.tap('辞書にない語・名前'), /名前にする/],
-  ['', () => app.tap('戻る').then(() => app.tap('この本の単語を検索'))],
-  [
-    'Search in the book',
-    () => page.getByRole('searchbox').fill('con'),
-    /知っている/,
-  ],
-  ['', () => app.tap('戻る')],
-  [
-    'Chapter preview',
-    () => app.tap(/^次の.*を予習$/),
-    /知っている選ぶ|学習中$/,
-  ],
-  ['', () => app.tap('戻る')],
-  ['Whole-book list', () => app.tap('本全体を学習'), /知っている選ぶ|学習中$/],
-  [
-    '"Already know"',
-    () => page.getByRole('checkbox', { name: '知っている' }).first().click(),
-    /あと\d/,
-  ],
-  ['First card', () => app.tap(/語を学習$/), /この本に\d/],
-  ['"Know it"', () => app.tap('知っている'), /^2 \/ /],
-  ['"Learn"', () => app.tap('覚える'), /^3 \/ /],
-  ['', () => app.tap('戻る')],
-  ['Back to the new coverage', () => app.tap('戻る'), /あと\d/],
-  ['Back to the Library', () => app.tap('戻る'), /あと\d/],
-  ['Review', () => app.openTab('復習'), /意味を見る/],
-  ['Reveal', () => app.tap('意味を見る'), /もう一度/],
-  ['Grade', () => app.tap(/^思い出せた/), /意味を見る/],
-  ['Word list', () => app.openTab('単語'), /[a-z]{3}.*(中|済み)$/],
-  [
-    'Search in the words',
-    () => page.getByRole('searchbox').fill('con'),
-    /con.*(中|済み)$/,
-  ],
-  [
-    'Search in Japanese',
-    () => page.getByRole('searchbox').fill('する'),
-    /する.*(中|済み)$/,
-  ],
-  ['Word detail', () => app.byId('word-row').first().click(), /単語を削除/],
-  ['', () => app.tap('閉じる')],
-  ['Stats', () => app.openTab('記録'), /直近12週間/],
-  ['Settings', () => app.openTab('設定'), /目標カバー率/],
-  ['Export screen', () => app.tap('単語の書き出し'), /を書き出します/],
-  ['Export of every word', () => app.tap('書き出す'), /^書き出す$/],
-]
-
-const medianOf = (times) =>
-  Math.round(times.sort((a, b) => a - b)[times.length >> 1])
+const medianOf = (times) => times.toSorted((a, b) => a - b)[times.length >> 1]
 const table = {}
-const report = (row, column, times) =>
-  ((table[row] ??= {})[column] = medianOf(times))
+const report = (row, column, figure) => ((table[row] ??= {})[column] = figure)
 
 test.afterAll(() => console.table(table))
 
+async function seedLibrary(page, size) {
+  const disk = createMemoryDisk()
+  await fillLibrary(
+    disk,
+    JSON.parse(readFileSync(`${FOLDER}/prepared.json`, 'utf8')),
+    size,
+  )
+  const records = (store) =>
+    Object.fromEntries(
+      [...disk.stores.get(store)].map(([key, json]) => [
+        `${store}/${key}`,
+        JSON.parse(json),
+      ]),
+    )
+  for (const store of disk.stores.keys()) await seed(page, records(store))
+
+  // Halfway through, cards have all their sentences; and no round meets the limit.
+  const book = records('books')['books/book-0']
+  await seed(page, {
+    'books/book-0': { ...book, currentChapterIndex: book.chapterCount >> 1 },
+    'profile/profile': {
+      ...records('profile')['profile/profile'],
+      dailyNewLimit: 100,
+    },
+  })
+}
+
 for (const [name, size] of Object.entries(LIBRARY_SIZES))
   test(`screens, ${name} library`, async ({ app, page }) => {
-    const disk = createMemoryDisk()
-    await fillLibrary(
-      disk,
-      JSON.parse(readFileSync(`${FOLDER}/prepared.json`, 'utf8')),
-      size,
-    )
-    for (const [store, records] of disk.stores)
-      await seed(
-        page,
-        Object.fromEntries(
-          [...records].map(([key, json]) => [
-            `${store}/${key}`,
-            JSON.parse(json),
-          ]),
-        ),
-      )
-
+    await seedLibrary(page, size)
     const stopwatch = await startStopwatch(page, SLOWDOWN)
-    const times = { Launch: [] }
+    const times = {}
+    const note = (step, { ms }) => (times[step] ??= []).push(ms)
+    const time = async (step, act, shown) =>
+      note(step, await stopwatch.time(act, shown))
+
     for (let round = 0; round < ROUNDS; round++) {
-      times.Launch.push((await stopwatch.launch()).ms)
-      for (const [step, act, shown] of stepsOf(app, page))
-        if (shown)
-          (times[step] ??= []).push((await stopwatch.time(act, shown)).ms)
-        else await act()
+      note('Launch', await stopwatch.launch('/'))
+      for (const walk of WALKS) await walk({ app, page, time })
+      note('Launch into a book', await stopwatch.launch('/book/book-0'))
+      await seed(page, { 'content/book-1/lemmas/stamp': 'stale' })
+      note('Launch into a stale book', await stopwatch.launch('/book/book-1'))
+      await expect
+        .poll(() => app.stored('content/book-1/lemmas'))
+        .toContainEqual(expect.stringMatching(/^\d+\//))
     }
-    for (const step in times) report(step, `${name} (ms)`, times[step])
+    for (const step in times) {
+      const ms = medianOf(times[step])
+      report(step, 'taps', times[step].length)
+      report(step, `${name} (ms)`, Math.round(ms))
+      report(
+        step,
+        `${name} (× Reveal)`,
+        +(ms / medianOf(times.Reveal)).toFixed(1),
+      )
+    }
   })
 
 for (const format of ['txt', 'epub', 'pdf'])
@@ -125,6 +94,6 @@ for (const format of ['txt', 'epub', 'pdf'])
       () => app.pick(file),
       /取り込みました/,
     )
-    report(`Import, ${format}`, 'small (ms)', [ms])
-    report(`Import, ${format}`, 'longest stall (ms)', [stall])
+    report(`Import, ${format}`, 'small (ms)', Math.round(ms))
+    report(`Import, ${format}`, 'longest stall (ms)', Math.round(stall))
   })
