@@ -6,11 +6,11 @@ import { joinGlosses, partsOfSpeechOf } from '@/services/dictionary/senses'
 import { type ExportFormat, toWordTable } from '@/services/export/word-table'
 import { openSentence } from '@/services/meaning/explain'
 import { createCheckpoint } from '@/services/pacing'
-import type { Word } from '@/services/storage/records'
+import type { Sentence, Word } from '@/services/storage/records'
 import { entryOf } from '@/services/study/word-states'
 
 import { shelvedContent } from './flash-cards'
-import { recallSentences } from './sentences'
+import { openKeptSentences, recallSentences } from './sentences'
 
 /** Read together, since most of a word's time goes in waiting for the disk. */
 const WORDS_PER_STEP = 50
@@ -21,9 +21,12 @@ const hasChoice = (
   inPhrases: Set<string>,
 ) => senses.length > 1 || [lemma, ...forms].some((own) => inPhrases.has(own))
 
-async function toRow(word: Word, inPhrases: Set<string>) {
+async function toRow(
+  word: Word,
+  sentences: Sentence[],
+  inPhrases: Set<string>,
+) {
   const entry = entryOf(word, dictionary)
-  const sentences = await recallSentences(word)
   const names = (await shelvedContent(word.sourceBookId))?.names
   const senses = orderSenses(
     entry,
@@ -44,6 +47,7 @@ export async function exportWords(
   words: Word[],
   format: ExportFormat,
   onProgress?: (share: number) => void,
+  onBook?: (bookId: string | undefined) => void,
 ) {
   const byBook = new Map<string | undefined, Word[]>()
   for (const word of words) {
@@ -55,14 +59,17 @@ export async function exportWords(
   const inPhrases = new Set(
     dictionary.expressions.lemmas.flatMap(wordsOfExpression),
   )
+  const readKept = await openKeptSentences()
+  const rowOf = async (word: Word) =>
+    toRow(word, await recallSentences(word, readKept), inPhrases)
   const rows = []
-  for (const group of byBook.values())
+  for (const [bookId, group] of byBook) {
+    onBook?.(bookId)
     for (let from = 0; from < group.length; from += WORDS_PER_STEP) {
       await checkpoint(rows.length / words.length)
       const step = group.slice(from, from + WORDS_PER_STEP)
-      rows.push(
-        ...(await Promise.all(step.map((word) => toRow(word, inPhrases)))),
-      )
+      rows.push(...(await Promise.all(step.map(rowOf))))
     }
+  }
   return toWordTable(rows, format)
 }

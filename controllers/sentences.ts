@@ -45,11 +45,21 @@ export const shelvedSentences = async (word: Word) =>
 export const readKeptSentence = (lemma: string) =>
   storage().database.get('kept-sentences', lemma, KeptSentenceSchema)
 
+/** `readKeptSentence` for many words, with one read of the disk. */
+export async function openKeptSentences(): Promise<typeof readKeptSentence> {
+  const { database } = storage()
+  const kept = await database.getAll('kept-sentences', KeptSentenceSchema)
+  return async (lemma) => kept.get(lemma)
+}
+
 /** For review, word detail and export: one sentence, or none. */
-export async function recallSentences(word: Word): Promise<Sentence[]> {
+export async function recallSentences(
+  word: Word,
+  readKept = readKeptSentence,
+): Promise<Sentence[]> {
   const sentences = await shelvedSentences(word)
   if (sentences.length > 0) return sentences
-  const kept = await readKeptSentence(word.lemma)
+  const kept = await readKept(word.lemma)
   // One from a book still on the shelf was left by a deletion that was cut off.
   return kept && !findBook(kept.bookId) ? [kept.sentence] : []
 }

@@ -1,3 +1,4 @@
+import { word } from '../__tests__/support/words'
 import { expect, test } from './support/app'
 import { LONG_BOOK } from './support/books'
 import { seed } from './support/database'
@@ -37,7 +38,7 @@ test('a format 1 library opens with its words and reviews, and offers the name n
   await expect(app.text(/^reed$/)).toBeVisible()
 })
 
-test('stale counts are rebuilt with progress, on the shelf and in the book', async ({
+test('stale counts are rebuilt with progress, on the shelf, in the book, in a review and in an export', async ({
   app,
   page,
 }) => {
@@ -52,14 +53,24 @@ test('stale counts are rebuilt with progress, on the shelf and in the book', asy
   const slowDown = (rate) =>
     browser.send('Emulation.setCPUThrottlingRate', { rate })
 
-  for (const address of ['/', `/book/${id}`]) {
-    await seed(page, { [`${index}/stamp`]: 'stale' })
+  const figures = app.text(/\d\.\d%/).first()
+  const dueAt = '2020-01-01T00:00:00.000Z'
+  const due = word('lantern', { state: 'learning', dueAt, sourceBookId: id })
+
+  for (const [address, result, button] of [
+    ['/', figures],
+    [`/book/${id}`, figures],
+    ['/review', app.byId('sentence')],
+    ['/export', app.button('書き出す'), '書き出す'],
+  ]) {
+    await seed(page, { [`${index}/stamp`]: 'stale', 'words/lantern': due })
     await slowDown(4)
     await page.goto(address)
+    if (button) await app.tap(button)
     await expect(progress).toBeVisible()
     await slowDown(1)
     await expect(progress).toBeHidden()
-    await expect(app.text(/\d\.\d%/).first()).toBeVisible()
+    await expect(result).toBeVisible()
     await expect
       .poll(() => app.stored(index))
       .toContainEqual(expect.stringMatching(/^\d+\//))

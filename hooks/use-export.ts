@@ -8,6 +8,7 @@ import { EXPORT_FORMATS, type ExportFormat } from '@/services/export/word-table'
 import { announce } from '@/utils/toast.helpers'
 
 import { useToday } from './use-clock'
+import { useRebuildPercent } from './use-open-book'
 import { useWordsByBook } from './use-words-by-book'
 
 /** Each step of the progress draws the screen again, which costs more than the rows between. */
@@ -18,6 +19,8 @@ export function useExport() {
   const [format, setFormat] = useState<ExportFormat>('csv')
   /** The share written, while an export runs. */
   const [progress, setProgress] = useState<number>()
+  const [openBookId, setOpenBookId] = useState<string>()
+  const rebuildPercent = useRebuildPercent(openBookId)
   const today = useToday()
 
   async function share() {
@@ -26,8 +29,11 @@ export function useExport() {
       await shareFile({
         ...EXPORT_FORMATS[format],
         name: `words-${today}.${format}`,
-        text: await exportWords(words, format, (share) =>
-          setProgress(Math.floor(share * STEPS) / STEPS),
+        text: await exportWords(
+          words,
+          format,
+          (share) => setProgress(Math.floor(share * STEPS) / STEPS),
+          setOpenBookId,
         ),
       })
     } catch (error) {
@@ -38,5 +44,15 @@ export function useExport() {
   }
 
   const count = words.length
-  return { books, bookId, setBookId, format, setFormat, count, progress, share }
+  return {
+    books,
+    bookId,
+    setBookId,
+    format,
+    setFormat,
+    count,
+    progress,
+    rebuildPercent,
+    share,
+  }
 }

@@ -18,7 +18,7 @@ export const useShelvedBook = (bookId: string | undefined) =>
   useStore(shelfStore, ({ books }) => books.find(({ id }) => id === bookId))
 
 /** Undefined unless the book's words are being counted again. */
-export const useRebuildPercent = (bookId: string) =>
+export const useRebuildPercent = (bookId = '') =>
   useStore(
     rebuildStore,
     ({ [bookId]: share }) => share && Math.floor(share * 100),

@@ -1,3 +1,4 @@
+import { RebuildProgress } from '@/components/book/rebuild-progress'
 import { Button } from '@/components/ui/button'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Row } from '@/components/ui/row'
@@ -20,6 +21,7 @@ export default function ExportScreen() {
     setFormat,
     count,
     progress,
+    rebuildPercent,
     share,
   } = useExport()
   const busy = progress !== undefined
@@ -31,6 +33,9 @@ export default function ExportScreen() {
       onBack={goBack}
       footer={
         <>
+          {rebuildPercent !== undefined && (
+            <RebuildProgress percent={rebuildPercent} />
+          )}
           <Body className='text-center'>{exportCopy.count(count)}</Body>
           {busy && <ProgressBar label={exportCopy.running} share={progress} />}
           <Button

@@ -1,9 +1,10 @@
 import { memo } from 'react'
 
+import { WaitingForBook } from '@/components/book/rebuild-progress'
 import { GradeButtons } from '@/components/review/grade-buttons'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { Busy, Notice } from '@/components/ui/notice'
+import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { TapArea } from '@/components/ui/tappable'
@@ -14,6 +15,7 @@ import { WordCard } from '@/components/word/word-card'
 import { commonCopy } from '@/constants/copy/common'
 import { reviewCopy } from '@/constants/copy/review'
 import { useRecallCard } from '@/hooks/use-flash-card'
+import { useRebuildPercent } from '@/hooks/use-open-book'
 import { useReview } from '@/hooks/use-review'
 import type { Word } from '@/services/storage/records'
 
@@ -26,7 +28,8 @@ type CardProps = {
 const ReviewCard = memo(function ReviewCard(props: CardProps) {
   const { word, revealed, onReveal } = props
   const shown = useRecallCard(word, !revealed)
-  if (!shown) return <Busy />
+  const percent = useRebuildPercent(word.sourceBookId)
+  if (!shown) return <WaitingForBook percent={percent} />
   return (
     <>
       <ScrollBody>

@@ -1,15 +1,12 @@
 import { Stack, useLocalSearchParams } from 'expo-router'
-import { View } from 'react-native'
 
-import { RebuildProgress } from '@/components/book/rebuild-progress'
+import { WaitingForBook } from '@/components/book/rebuild-progress'
 import { TroubleScreen } from '@/components/trouble-screen'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
-import { Busy, Notice } from '@/components/ui/notice'
+import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
-import { Caption } from '@/components/ui/text'
 import { bookCopy } from '@/constants/copy/book'
 import { commonCopy, troubleCopy } from '@/constants/copy/common'
-import { storageCopy } from '@/constants/copy/storage'
 import { useBookDeletion } from '@/hooks/use-book-deletion'
 import {
   OpenBookContext,
@@ -38,14 +35,7 @@ function LoadingBook() {
   const percent = useRebuildPercent(useLocalSearchParams<{ id: string }>().id)
   return (
     <Screen grouped title={commonCopy.loading} onBack={goBack}>
-      {percent === undefined ? (
-        <Busy />
-      ) : (
-        <View className='flex-1 justify-center gap-3 p-6'>
-          <RebuildProgress percent={percent} />
-          <Caption>{storageCopy.rebuildingHint}</Caption>
-        </View>
-      )}
+      <WaitingForBook percent={percent} />
     </Screen>
   )
 }
