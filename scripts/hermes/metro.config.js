@@ -15,7 +15,7 @@ const REPLACEMENTS = new Map([
 /** Expo's and React Native's networking would bring in all of both. */
 const NETWORKING = /^\.\.?\/(fetch$|Network\/(?!FormData)|Blob\/|WebSocket\/)/
 
-config.cacheVersion = 'hermes-0.12-b'
+config.cacheVersion = 'hermes-0.12/2'
 config.serializer.getModulesRunBeforeMainModule = () => []
 config.transformer.babelTransformerPath = resolve(__dirname, 'transformer.js')
 config.resolver.resolveRequest = (context, name, platform) =>

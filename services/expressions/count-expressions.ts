@@ -3,14 +3,18 @@ import type { WordStream } from '@/services/analysis/word-stream'
 import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
 import {
-  finishSearch,
+  type Match,
   searchStretch,
   spanOf,
   startSearch,
 } from './find-expressions'
+import { settleOverlaps } from './overlaps'
 
 const WORDS_PER_STEP = 10_000
-const SEARCHING_SHARE = 0.9
+const MATCHES_PER_STEP = 5000
+/** The share done after each pass. */
+const SEARCHED = 0.9
+const SETTLED = 0.93
 
 /** A record for each expression that a book uses. */
 export async function countExpressions(
@@ -21,11 +25,18 @@ export async function countExpressions(
   await inSlices(
     stream.lemmaIds.length,
     WORDS_PER_STEP,
-    stage(checkpoint, 0, SEARCHING_SHARE),
+    stage(checkpoint, 0, SEARCHED),
     (from, to) => searchStretch(search, from, to),
   )
 
-  const matches = finishSearch(search)
+  const matches: Match[] = []
+  await inSlices(
+    search.found.length,
+    MATCHES_PER_STEP,
+    stage(checkpoint, SEARCHED, SETTLED),
+    (from, to) => settleOverlaps(search.found, matches, from, to),
+  )
+
   const { lemmas } = stream.dictionary.expressions
   let use = 0
   const chapterStarts = stream.chapterStarts.map((position) => {
@@ -45,7 +56,7 @@ export async function countExpressions(
         return end - start
       },
     },
-    stage(checkpoint, SEARCHING_SHARE, 1),
+    stage(checkpoint, SETTLED, 1),
   )
   return records
 }

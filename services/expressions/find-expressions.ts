@@ -7,6 +7,7 @@ import {
 import { createSightings, mayHaveClue, type Sightings } from './clues'
 import { admits, EDGE, kindAtGates, OPEN_GATE, UNTOLD } from './gates'
 import { matchPattern } from './match-pattern'
+import { settleOverlaps } from './overlaps'
 import { CANDIDATE_LENGTH, type Candidates } from './pattern'
 
 /** An expression in a text. Positions are those of its stream. */
@@ -139,38 +140,11 @@ export function searchStretch(search: Search, from: number, to: number) {
   }
 }
 
-/** Only so many earlier matches can reach as far as a new one. */
-const RIVALS = 3
-
-const sharesWord = (a: Match, b: Match) =>
-  a.members.some((own) => b.members.includes(own))
-
-/** Of two matches that share a word, the one with the fuller pattern stays. */
-function addMatch(matches: Match[], match: Match) {
-  const { length } = matches
-  let beaten: number[] | undefined
-  for (let i = length - 1; i >= 0 && i >= length - RIVALS; i--) {
-    const rival = matches[i]
-    if (rival.last < match.first || !sharesWord(rival, match)) continue
-    if (rival.pattern <= match.pattern) return
-    beaten = [...(beaten ?? []), i]
-  }
-  if (beaten) for (const index of beaten) matches.splice(index, 1)
-  matches[matches.length] = match
-}
-
-/** The matches of a search, none of which share a word. */
-export function finishSearch({ found }: Search) {
-  const matches: Match[] = []
-  for (let i = 0; i < found.length; i++) addMatch(matches, found[i])
-  return matches
-}
-
 /** Every expression of a short text. */
 export function findExpressions(stream: WordStream) {
   const search = startSearch(stream)
   searchStretch(search, 0, stream.lemmaIds.length)
-  return finishSearch(search)
+  return settleOverlaps(search.found, [])
 }
 
 /** Where a match stands in its text. */
