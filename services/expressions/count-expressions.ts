@@ -10,7 +10,8 @@ import {
 } from './find-expressions'
 import { settleOverlaps } from './overlaps'
 
-const WORDS_PER_STEP = 10_000
+/** Few, since the first steps also open the patterns that they meet. */
+const WORDS_PER_STEP = 2500
 const MATCHES_PER_STEP = 5000
 /** The share done after each pass. */
 const SEARCHED = 0.9

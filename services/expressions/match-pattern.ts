@@ -28,6 +28,7 @@ import {
 import {
   contractionOf,
   FITS,
+  FITS_IN_ROLE,
   FITS_NOT,
   fitsContraction,
   fitsHead,
@@ -53,15 +54,16 @@ type Walk = {
 }
 
 /** The next spot, or NOWHERE at punctuation stronger than `mostGap`. */
-function step({ stream, isForward }: Walk, spot: number, mostGap = HYPHEN) {
+function step({ stream, isForward }: Walk, spot: number, mostGap: number) {
+  const { forms, formIds, gaps } = stream
   const position = spot >> 1
   if (isForward) {
-    if (!(spot & 1) && contractionOf(stream, position)) return spot + 1
-    return stream.gaps[position + 1] > mostGap ? NOWHERE : position * 2 + 2
+    if (!(spot & 1) && forms[formIds[position]].contraction) return spot + 1
+    return gaps[position + 1] > mostGap ? NOWHERE : position * 2 + 2
   }
   if (spot & 1) return spot - 1
-  if (stream.gaps[position] > mostGap) return NOWHERE
-  return contractionOf(stream, position - 1) ? spot - 1 : spot - 2
+  if (gaps[position] > mostGap) return NOWHERE
+  return forms[formIds[position - 1]].contraction ? spot - 1 : spot - 2
 }
 
 const isAside = ({ stream }: Walk, spot: number) =>
@@ -150,7 +152,7 @@ function matchAt(
 
 /** A possessive may be two words: the miller’s. */
 function matchOwner(walk: Walk, piece: Piece, spot: number, next: number) {
-  const after = step(walk, spot)
+  const after = step(walk, spot, HYPHEN)
   return (
     after !== NOWHERE &&
     isModifierAt(walk.stream, spot >> 1) &&
@@ -160,7 +162,7 @@ function matchOwner(walk: Walk, piece: Piece, spot: number, next: number) {
 
 /** Her own. */
 function matchOwn(walk: Walk, spot: number, next: number) {
-  const after = step(walk, spot)
+  const after = step(walk, spot, HYPHEN)
   const { forms, formIds } = walk.stream
   return (
     after !== NOWHERE &&
@@ -181,7 +183,7 @@ function matchStretch(walk: Walk, piece: Piece, from: number, next: number) {
       if (matchAt(walk, walk.pieces[next], spot, beyond, next + 1)) return true
       spot = beyond
     } else {
-      spot = step(walk, spot)
+      spot = step(walk, spot, HYPHEN)
       if (spot === NOWHERE || !isModifierAt(walk.stream, spot >> 1)) break
     }
   }
@@ -190,12 +192,12 @@ function matchStretch(walk: Walk, piece: Piece, from: number, next: number) {
 
 /** Tries a piece next to `from`, past any adverbs that follow a verb. */
 function matchNext(walk: Walk, piece: Piece, from: number, next: number) {
-  let spot = step(walk, from)
+  let spot = step(walk, from, HYPHEN)
   if (matchAt(walk, piece, from, spot, next)) return true
   if (!piece.mayFollowAside) return false
   for (let left = MOST_ASIDES; left > 0; left--) {
     if (spot === NOWHERE || !isAside(walk, spot)) return false
-    spot = step(walk, spot)
+    spot = step(walk, spot, HYPHEN)
     if (spot !== NOWHERE && matchAt(walk, piece, from, spot, next)) return true
   }
   return false
@@ -243,7 +245,10 @@ export function matchPattern(
   pattern: Pattern,
   lead: number,
 ) {
-  const fit = fitWord(stream, lead, pattern.lead)
+  // Its trigger has found the lead's lemma, but not one spelling of it.
+  const fit = pattern.lead.places
+    ? fitWord(stream, lead, pattern.lead)
+    : FITS_IN_ROLE
   if (fit === FITS_NOT) return undefined
   const members = [lead]
   const walk = { stream, lead, members, pieces: pattern.after, isForward: true }
