@@ -108,6 +108,11 @@ function matchPhrase(
   )
 }
 
+/** Whether a piece from `next` on needs a word, which it cannot have beyond an edge. */
+const needsMore = ({ pieces }: Walk, next: number) =>
+  next < pieces.length &&
+  pieces.slice(next).some((piece) => !piece.isExcluded && !piece.isOptional)
+
 /** Tries a piece at `spot`, which is next to `from`, and then the pieces from `next`. */
 function matchAt(
   walk: Walk,
@@ -119,7 +124,7 @@ function matchAt(
   const { stream } = walk
   if (piece.phrase && matchPhrase(walk, piece.phrase, from, spot, next))
     return true
-  if (spot === NOWHERE) return piece.edge === true
+  if (spot === NOWHERE) return piece.edge === true && !needsMore(walk, next)
   const position = spot >> 1
   let isOwn = true
   if (spot & 1) {
