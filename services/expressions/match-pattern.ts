@@ -111,7 +111,9 @@ function matchPhrase(
 /** Whether a piece from `next` on needs a word, which it cannot have beyond an edge. */
 const needsMore = ({ pieces }: Walk, next: number) =>
   next < pieces.length &&
-  pieces.slice(next).some((piece) => !piece.isExcluded && !piece.isOptional)
+  pieces
+    .slice(next)
+    .some((own) => !(own.edge ?? own.isExcluded ?? own.isOptional))
 
 /** Tries a piece at `spot`, which is next to `from`, and then the pieces from `next`. */
 function matchAt(

@@ -38,6 +38,8 @@ const PATTERNS = {
   'let (rent)': '[BE] let/v {house room}',
   'the deep': '[in,into,cross/v] the deep [END]',
   'take a fancy to': 'take/v a ADJ? fancy to',
+  'says I': 'says I [END,to] [END,me]',
+  'what of': 'what of [END] [NOUN]',
   'be hanged': 'BE hanged',
   'play a part': 'play/v a,no part/n',
 }
@@ -117,6 +119,7 @@ it.each([
   ['The house is let at last.', 'let (rent)', 'let'],
   ['It sank into the deep.', 'the deep', 'the deep'],
   ['They crossed the deep.', 'the deep', 'the deep'],
+  ['Well, says I, go.', 'says I', 'says I'],
   ['He was hanged.', 'be hanged', 'was hanged'],
   ['The love of money plays no part.', 'play a part', 'plays no part'],
 ])('%s holds %s', (text, lemma, marked) => {
@@ -136,6 +139,7 @@ it.each([
   'He stole away the money.',
   'The dog is let out.',
   'The lamp was hung.',
+  'What of, then?',
   'He came in, spite of all.',
   'No sooner. Better than that.',
   'It was in Spite of Bergen.',
