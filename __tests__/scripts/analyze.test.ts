@@ -126,3 +126,41 @@ describe('the command', () => {
     })
   })
 })
+
+describe('meanings', () => {
+  it('lists the unknown expressions with their allowed sentences', () => {
+    const text = `${BOOK.replace('lit a', 'could not put up with a')} He put up with it.`
+    const file = fileWith('phrases.txt', text)
+    const found = (level: string) =>
+      JSON.parse(
+        analyze(file, '--level', level, '--json').stdout,
+      ).expressions.find(({ lemma }) => lemma === 'put up with')
+    expect(found('1000')).toMatchObject({
+      count: 2,
+      examples: [{ chapterIndex: 0, start: 21, end: 32 }],
+    })
+    expect(found('20000')).toBeUndefined()
+  })
+
+  it('explains each use that a file lists', () => {
+    const text = 'An owl saw Mr. Pell in spite of it.'
+    const uses = [3, 15, 23].map((start) => ({ text, start }))
+    const file = fileWith('uses.json', JSON.stringify(uses))
+    expect(
+      JSON.parse(analyze('--explain', file, '--json').stdout),
+    ).toMatchObject([
+      { kind: 'word', lemma: 'owl', pos: 'n', sure: true },
+      { kind: 'name' },
+      { kind: 'expression', lemma: 'in spite of' },
+    ])
+  })
+
+  it('says what --explain wants of a file that is not that', () => {
+    const file = fileWith('bad.json', '[{ "text": "Hi", "start": 9 }]')
+    const { status, stderr } = analyze('--explain', file)
+    expect([status, stderr]).toEqual([
+      2,
+      expect.stringContaining('past the text'),
+    ])
+  })
+})
