@@ -125,12 +125,18 @@ export function subjectOf(stream: WordStream, verb: number) {
 }
 
 const PERSON = classBit('person')
+const TIME = classBit('time')
+const CALENDAR_NAME =
+  /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?|january|february|july|(?:septem|octo|novem|decem)ber|christmas|easter)$/
 
 /** What the noun or pronoun can stand for, as bits. */
-export const nounClassesAt = (stream: WordStream, position: number) =>
-  stream.lemmaIds[position] === NAME || traitsAt(stream, position) & PERSONAL
+export function nounClassesAt(stream: WordStream, position: number) {
+  if (stream.lemmaIds[position] === NAME)
+    return CALENDAR_NAME.test(formAt(stream, position).spelling) ? TIME : PERSON
+  return traitsAt(stream, position) & PERSONAL
     ? PERSON
     : stream.dictionary.nounClassesAt(rankAt(stream, position))
+}
 
 /** Whether a clause starts here: that, or a pronoun that can only be a subject. */
 export function opensClause(stream: WordStream, position: number) {

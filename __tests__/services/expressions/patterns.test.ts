@@ -128,6 +128,7 @@ it.each([
 
 it.each([
   'She ran into the house.',
+  'The feast ran into Monday.',
   'She laid a hand over it.',
   'It was his own house.',
   'She shut her eyes.',
