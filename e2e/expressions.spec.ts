@@ -35,9 +35,10 @@ test('an expression is studied, reviewed, listed and exported', async ({
   await expect(app.byId('sentence')).toHaveText([NOISE, 'He puts up with her.'])
   expect(await app.answer('覚える')).toEqual(['put up with'])
   await expect(app.byId('coverage-change')).toHaveText('100.0% → 100.0%')
+  await expect(page.getByLabel('復習に追加した表現 1個')).toBeVisible()
   expect((await app.profile()).newAddedToday).toBe(1)
 
-  await app.tap('追加した単語を復習する')
+  await app.tap('追加した表現を復習する')
   await expect(app.byId('headword')).toHaveText('put up with')
   await expect(app.byId('sentence')).toHaveText(NOISE)
   await app.grade('思い出せた')
@@ -108,7 +109,9 @@ test('an unfamiliar sense is kept apart from the plain word', async ({
   await app.tap('この本の単語を検索')
   await page.getByRole('searchbox').fill('design')
   await expect(app.byId('row-lemma')).toHaveText(['design', 'design'])
-  await app.press(app.pile('design（意外な意味）', '選ぶ'))
+  await app.press(
+    page.getByRole('checkbox', { name: /^design（.*たくらみ.*）：選ぶ$/ }),
+  )
   await expect(app.pile('design', '選ぶ')).not.toBeChecked()
   await app.tap('選んだ1語を学習')
   await app.answer('覚える')

@@ -117,7 +117,7 @@ test('the same book from another file is added with a notice', async ({
     name: SAMPLE_EPUB.name,
     bytes: Buffer.concat([SAMPLE_EPUB.bytes, Buffer.alloc(1)]),
   })
-  await expect(app.text('同じ題名の本が本棚にあります')).toBeVisible()
+  await expect(app.text('同じタイトルの本が本棚にあります')).toBeVisible()
 })
 
 test('an empty text file is called empty', async ({ app }) => {

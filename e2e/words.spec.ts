@@ -57,7 +57,7 @@ test('the word list filters and searches, and a word can be reset, marked known 
   expect(await stateNow()).toBe('learning')
   await app.tap('未学習に戻す')
   await expect.poll(stateNow).toBe('new')
-  await app.tap('習得済みにする')
+  await app.tap('知っている')
   await expect.poll(stateNow).toBe('known')
   await app.tap('単語を削除')
   await app.tap('削除する')

@@ -48,6 +48,7 @@ export function useWordDetail() {
 
   const { lemma, state, sourceBookId, sourceChapterIndex } = shown.word
   const source = { bookId: sourceBookId, chapterIndex: sourceChapterIndex }
+  const name = nameOf(lemma, shown.card.entry.gloss)
   function close() {
     question?.onCancel?.()
     open(undefined)
@@ -59,14 +60,14 @@ export function useWordDetail() {
       reported(studyActions.answer(shown.card.entry, 'learn', source)),
     onReset: () =>
       ask({
-        ...wordsCopy.resetWarning(nameOf(lemma)),
+        ...wordsCopy.resetWarning(name),
         destructive: true,
         onConfirm: () => reported(wordActions.reset(lemma)),
       }),
     onMarkKnown: () => reported(wordActions.markKnown(lemma)),
     onRemove: () =>
       ask({
-        ...wordsCopy.removeWarning(nameOf(lemma)),
+        ...wordsCopy.removeWarning(name),
         destructive: true,
         async onConfirm() {
           if ((await reported(wordActions.remove(lemma))).ok) close()

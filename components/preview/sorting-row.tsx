@@ -37,7 +37,7 @@ export const SortingRow = memo(function SortingRow(props: SortingRowProps) {
             <Chip
               key={own}
               repeatable
-              label={`${nameOf(lemma)}：${previewCopy.piles[own]}`}
+              label={`${nameOf(lemma, gloss)}：${previewCopy.piles[own]}`}
               text={previewCopy.piles[own]}
               selected={pile === own}
               onPress={() => onSort(lemma, pile === own ? undefined : own)}

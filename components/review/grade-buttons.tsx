@@ -11,14 +11,14 @@ type Props = { stage: number; onGrade: (grade: Grade) => void }
 
 export function GradeButtons({ stage, onGrade }: Props) {
   return (
-    <View className='flex-row gap-2'>
+    <View className='flex-row flex-wrap gap-2'>
       {GRADES.map((grade) => (
         <Button
           key={grade}
           label={reviewCopy.grades[grade]}
           detail={reviewCopy.after(nextStep(stage, grade).minutes)}
           tone={grade === 'good' ? 'primary' : 'secondary'}
-          className='min-h-14 flex-1'
+          className='min-h-14 min-w-[31%] grow px-1'
           onPress={() => onGrade(grade)}
         />
       ))}

@@ -6,15 +6,16 @@ import { Figures } from '@/components/ui/figures'
 import { Section } from '@/components/ui/section'
 import { Caption, Figure, Headword, Title } from '@/components/ui/text'
 import { RowGloss } from '@/components/word/word-row'
-import { commonCopy } from '@/constants/copy/common'
 import { expressionsCopy } from '@/constants/copy/expressions'
-import { summaryCopy } from '@/constants/copy/study'
+import { previewCopy, summaryCopy } from '@/constants/copy/study'
 import { headwordOf, isExpression } from '@/services/dictionary/entry'
 import type { Coverage } from '@/services/study/coverage'
+import type { ListKind } from '@/services/study/lists'
 
 type AddedWord = { lemma: string; gloss: string }
 
 type Props = {
+  kind: ListKind
   added: AddedWord[]
   knew: number
   hadExpressions: boolean
@@ -26,6 +27,7 @@ type Props = {
 
 export function SessionSummary(props: Props) {
   const { added, knew, hadExpressions, unit, percentBefore, coverage } = props
+  const { count } = previewCopy.lists[props.kind]
   return (
     <>
       <Card className='items-center gap-2'>
@@ -42,18 +44,18 @@ export function SessionSummary(props: Props) {
       </Card>
       <Figures
         items={[
-          { label: summaryCopy.added, value: commonCopy.words(added.length) },
-          { label: summaryCopy.knew, value: commonCopy.words(knew) },
+          { label: summaryCopy.added(props.kind), value: count(added.length) },
+          { label: summaryCopy.knew(props.kind), value: count(knew) },
         ]}
       />
     </>
   )
 }
 
-export function AddedWords({ words }: { words: AddedWord[] }) {
+export function AddedWords({ kind, added }: Pick<Props, 'kind' | 'added'>) {
   return (
-    <Section title={summaryCopy.added}>
-      {words.map(({ lemma, gloss }) => (
+    <Section title={summaryCopy.added(kind)}>
+      {added.map(({ lemma, gloss }) => (
         <View key={lemma} accessible className='px-4 py-2.5'>
           <Headword testID='added-lemma'>{headwordOf(lemma)}</Headword>
           <RowGloss lemma={lemma} gloss={gloss} />

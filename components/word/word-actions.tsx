@@ -26,12 +26,12 @@ export function WordActions(props: Props) {
   return (
     <>
       {state === 'new' && atLimit && <LimitBanner />}
-      <View className='mt-2 flex-row gap-3'>
-        <Button tone='tinted' className='flex-1' {...restart} />
+      <View className='mt-2 flex-row flex-wrap gap-3'>
+        <Button tone='tinted' className='min-w-[45%] grow' {...restart} />
         <Button
-          label={wordsCopy.markKnown}
+          label={studyCopy.know}
           tone='tinted'
-          className='flex-1'
+          className='min-w-[45%] grow'
           disabled={state === 'known'}
           onPress={onMarkKnown}
         />

@@ -18,6 +18,6 @@ export const expressionsCopy = {
   notCounted: `${TITLE}は、カバー率には数えません。`,
 }
 
-/** Where no gloss stands beside it, a sense must not pass for the plain word. */
-export const nameOf = (lemma: string) =>
-  headwordOf(lemma) + (isUnfamiliarSense(lemma) ? `（${SENSE}）` : '')
+/** Out of its row, a sense must not pass for the plain word or for another of its senses. */
+export const nameOf = (lemma: string, gloss: string) =>
+  headwordOf(lemma) + (isUnfamiliarSense(lemma) ? `（${gloss}）` : '')

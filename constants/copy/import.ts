@@ -95,7 +95,7 @@ export const importCopy = {
   pagesWithoutText: '読み取れないページがあります',
   pagesWithoutTextBody: (count: number, of: number) =>
     `全${formatCount(of)}ページのうち${formatCount(count)}ページには、文字のデータがありません。画像になっている文章は、単語にも例文にも入りません。`,
-  namesake: '同じ題名の本が本棚にあります',
+  namesake: '同じタイトルの本が本棚にあります',
   namesakeBody: (fileName: string) =>
     `先に「${fileName}」から取り込まれています。今回の本は別の1冊として加えました。要らないほうは、本の画面から削除できます。`,
   save: '保存して開く',

@@ -124,10 +124,12 @@ export const studyCopy = {
   stop: 'ここまでにする',
 }
 
+const NOUNS = { words: '単語', expressions: '表現' }
+
 export const summaryCopy = {
   title: 'おつかれさまでした',
-  added: '復習に追加した単語',
-  knew: '知っていた単語',
+  added: (kind: ListKind) => `復習に追加した${NOUNS[kind]}`,
+  knew: (kind: ListKind) => `知っていた${NOUNS[kind]}`,
   coverageOf: (unit: string) => `この${unit}のカバー率`,
   change: (before: number, after: number) =>
     `${formatPercent(before)} → ${formatPercent(after)}`,
@@ -135,7 +137,7 @@ export const summaryCopy = {
     '追加した単語は、復習で2回続けて思い出せるとカバー率に入ります。',
   studyOn: '続けて学習',
   left: (unit: string, counted: string) => `この${unit}にあと${counted}`,
-  review: '追加した単語を復習する',
+  review: (kind: ListKind) => `追加した${NOUNS[kind]}を復習する`,
   done: '完了',
 }
 

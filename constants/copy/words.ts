@@ -16,7 +16,6 @@ export const wordsCopy = {
     confirm: '未学習に戻す',
   }),
   isName: '名前にしたため復習しません',
-  markKnown: '習得済みにする',
   remove: '単語を削除',
   removeWarning: (lemma: string) => ({
     title: 'この単語を削除しますか？',

@@ -96,12 +96,12 @@ function Summary({ place, session }: { place: Place; session: Session }) {
           {summary.added.length > 0 && (
             <Row
               icon='repeat'
-              title={summaryCopy.review}
+              title={summaryCopy.review(summary.kind)}
               onPress={() => router.dismissTo(ROUTES.review)}
             />
           )}
         </Section>
-        <AddedWords words={summary.added} />
+        <AddedWords {...summary} />
         {atLimit && <LimitBanner />}
       </ScrollBody>
     </Screen>
