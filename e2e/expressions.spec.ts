@@ -98,7 +98,7 @@ test("a book's search finds an expression as the book has it", async ({
   await app.tap('この本の単語を検索')
   await page.getByRole('searchbox').fill('called off')
   await app.press(app.pile('call off', '選ぶ'))
-  await app.tap('選んだ1語を学習')
+  await app.tap('選んだ1個を学習')
   await expect(app.byId('headword')).toHaveText('call off')
 })
 
@@ -113,7 +113,7 @@ test('an unfamiliar sense is kept apart from the plain word', async ({
     page.getByRole('checkbox', { name: /^design（.*たくらみ.*）：選ぶ$/ }),
   )
   await expect(app.pile('design', '選ぶ')).not.toBeChecked()
-  await app.tap('選んだ1語を学習')
+  await app.tap('選んだ1個を学習')
   await app.answer('覚える')
   await expect(app.byId('added-lemma')).toHaveText('design')
   await expect(app.text(/^意外な意味：.*たくらみ/)).toBeVisible()

@@ -2,6 +2,7 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 
 import { searchCopy } from '@/constants/copy/study'
 import { dictionary } from '@/services/dictionary/bundled'
+import { kindOf } from '@/services/study/lists'
 import { explainMiss, searchWords } from '@/services/study/search'
 import { isMarked } from '@/services/study/session'
 
@@ -38,7 +39,7 @@ export function useBookSearch() {
   )
   const marked = words.filter(({ lemma }) => isMarked(lemma, reader))
   return {
-    ...useWordSorting(scope, marked),
+    ...useWordSorting(scope, marked, kindOf(marked)),
     typed,
     setTyped,
     query,

@@ -9,24 +9,21 @@ import {
 import type { StudyAnswer } from '@/controllers/study'
 import { dictionary } from '@/services/dictionary/bundled'
 import { isExpression } from '@/services/dictionary/entry'
-import { countUnstarted, type ListKind } from '@/services/study/lists'
+import { countUnstarted, kindOf } from '@/services/study/lists'
 import { pickSession } from '@/services/study/session'
 
 import { readingAction, returnToBook } from './chapter-actions'
 import { useKeyExpressions } from './use-key-expressions'
 import { type Scope, useScope } from './use-scope'
 
-const kindOf = ({ list }: Session): ListKind =>
-  list.every(({ lemma }) => isExpression(lemma)) ? 'expressions' : 'words'
-
 /** The way to the list that the session was not from, while that has something to start. */
-function useOtherList(scope: Scope, session: Session) {
+function useOtherList(scope: Scope, { list }: Session) {
   const { source, unit, coverage } = scope
   const lists = {
     words: coverage.keyWords,
     expressions: useKeyExpressions(scope),
   }
-  const kind = kindOf(session) === 'words' ? 'expressions' : 'words'
+  const kind = kindOf(list) === 'words' ? 'expressions' : 'words'
   const waiting = countUnstarted(lists[kind])
   if (waiting === 0) return undefined
   const { title, count } = previewCopy.lists[kind]
@@ -50,7 +47,7 @@ export function useSessionSummary(session: Session) {
   const read = readingAction(scope)
   return {
     summary: {
-      kind: kindOf(session),
+      kind: kindOf(list),
       added: answered('learn').map((lemma) => ({
         lemma,
         gloss: dictionary.find(lemma)?.gloss ?? '',

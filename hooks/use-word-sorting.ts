@@ -24,7 +24,7 @@ const PILE_STATES = { know: 'known', study: 'new' } as const
 export function useWordSorting(
   scope: Scope,
   list: CountedWord[],
-  kind: ListKind = 'words',
+  kind: ListKind,
 ) {
   const { content, source, reader, coverage, wordsLeftToday } = scope
   const [opened, setOpened] = useState<CountedWord>()

@@ -1,3 +1,4 @@
+import { isExpression } from '@/services/dictionary/entry'
 import type { BookContent } from '@/services/storage/book-content'
 
 import { countsIn } from './chapters'
@@ -7,6 +8,12 @@ import { type KeyWord, measureCoverage, type Reader } from './coverage'
 export const LIST_KINDS = ['words', 'expressions'] as const
 
 export type ListKind = (typeof LIST_KINDS)[number]
+
+/** A search can mix the two, and then counts as words. */
+export const kindOf = (list: { lemma: string }[]): ListKind =>
+  list.length > 0 && list.every(({ lemma }) => isExpression(lemma))
+    ? 'expressions'
+    : 'words'
 
 /** Chosen and ordered as key words are. They have no coverage, and so no target. */
 export const keyExpressions = (
