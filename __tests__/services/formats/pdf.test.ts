@@ -306,6 +306,7 @@ describe('lines', () => {
     ['THE LANTERN SWUNG', 'THE LANTERN SWUNG'],
     ['never,', 'never,'],
     ['Zorbik', 'Zorbik'],
+    ['I am a very old man', 'I am a very old man'],
   ])('closes up the letter-spaced "%s"', async (text, closed) => {
     expect(
       await textOfPages([LEAD, { text, spacing: 1.5 }, 'over the door.']),

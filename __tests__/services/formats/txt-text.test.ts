@@ -91,6 +91,11 @@ it.each([
     'He came home late.',
   ],
   [
+    'marks that touch two words',
+    'He took bread{12}and butter.[3]Then he left the har[Pg 13]bour.',
+    'He took bread and butter. Then he left the harbour.',
+  ],
+  [
     'page marks that touch a word',
     'He took bread and\n{12}butter, and the [13]kettle.',
     'He took bread and butter, and the kettle.',
@@ -193,6 +198,16 @@ describe('text saved from a printed web page', () => {
       'page counts alone',
       (page: number, text: string) =>
         `3/4/24, 9:15 PM   The Mill\n${text}\nfile:///C:/mill.html   ${page}/4\n\n`,
+    ],
+    [
+      'no blank line between pages',
+      (page: number, text: string) =>
+        `2024/05/03 21:14 The Mill\n${text}\nhttps://example.com/a ${page}/4\n`,
+    ],
+    [
+      'the page count in the header',
+      (page: number, text: string) =>
+        `The Mill   Page ${page} of 4\n\n${text}\n\nfile:///C:/mill.htm  2024/05/03\n`,
     ],
   ])('loses its headers and footers, given %s', async (_, print) => {
     expect(

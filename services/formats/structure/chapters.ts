@@ -58,10 +58,15 @@ export function gatherChapters(
   const chapters: Passage[] = []
   const folded = new Set<Section | undefined>()
   let carried: Block[] = []
-  for (const passage of passages) {
+  for (const [i, passage] of passages.entries()) {
     const { section, blocks, isPutBack } = passage
     const current = chapters[chapters.length - 1]
     const isGroup = kept(section.children).length > 0
+    const headsGroup =
+      !section.numbered &&
+      !section.name &&
+      blocks.length === 1 &&
+      passages[i + 1]?.section.children.length > 0
     // A line such as "Dedication" that was not dropped only looked like a heading.
     const runsOn =
       section.source === 'named' && isMatterName(section.name) && !isPutBack
@@ -74,7 +79,9 @@ export function gatherChapters(
     else if (
       !isPutBack &&
       sizeOf(blocks) < LONG_PROSE &&
-      (isGroup || blocks.every(({ text }) => looksLikeTitle(text)))
+      (isGroup ||
+        headsGroup ||
+        blocks.every(({ text }) => looksLikeTitle(text)))
     ) {
       // A part's epigraph is read just before its first chapter.
       carried = carried.concat(blocks)

@@ -41,7 +41,9 @@ const formOf = ({ numbered }: NumberedLine) =>
 /** Sorts the numbered lines into series by their form, and picks the chapters. */
 export function findCounts(book: Survey): Counts {
   const numbered = book.lines.filter(isNumbered)
-  const forms = groupBy(numbered, formOf)
+  const forms = groupBy(numbered, formOf).map((form) =>
+    form.filter((line, i) => !repeats(line, form[i - 1])),
+  )
   const lists = forms.flatMap((form) => listsIn(form, book))
   const listed = new Set(lists.flat())
   const series = forms
@@ -111,8 +113,7 @@ function listsIn(form: NumberedLine[], { prose }: Survey): NumberedLine[][] {
 
 /** Keeps the lines that count on from a neighbour, allowing one missing or misprinted. */
 function counted(form: NumberedLine[]): NumberedLine[] {
-  if (isChapterHeading(form[0]?.numbered))
-    return form.filter((line, i) => !repeats(line, form[i - 1]))
+  if (isChapterHeading(form[0]?.numbered)) return form
   const numbers = form.map(({ numbered }) => numbered.number)
   const steps = (from: number, to: number) =>
     [1, 2].includes(numbers[to] - numbers[from])
@@ -121,9 +122,11 @@ function counted(form: NumberedLine[]): NumberedLine[] {
       numbers[i + 1] - numbers[i - 1] === 2 ||
       [1, 2].some((reach) => steps(i - reach, i) || steps(i, i + reach)),
   )
-  return kept.some(({ numbered }) => numbered.word || numbered.number <= 2)
-    ? kept
-    : []
+  if (!kept.some(({ numbered }) => numbered.word || numbered.number <= 2))
+    return []
+  // "Day 2" may be followed by "Day 9".
+  const rises = numbers.slice(1).every((number, i) => number > numbers[i])
+  return rises && kept[0].numbered.word ? form : kept
 }
 
 /** A running head, or "Chapter 3 Exercises" after chapter 3. */

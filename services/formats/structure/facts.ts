@@ -15,12 +15,7 @@ import {
   opensCount,
 } from '@/services/formats/structure/numbered-heading'
 import type { Section } from '@/services/formats/structure/shapes'
-import {
-  comparable,
-  isListItem,
-  isNotice,
-  isProse,
-} from '@/services/formats/text/shape'
+import { comparable, isNotice, isProse } from '@/services/formats/text/shape'
 
 /** What is known of a section and its place in the book. */
 export type Facts = Section & {
@@ -105,7 +100,7 @@ export function gatherFacts(
       ['', title, author].map(comparable).includes(comparable(own))
     // Verse has few full stops, so under a title of its own any text counts.
     const counts = ({ text, headingLevel }: Block) =>
-      !isListItem(text) && (mayBeTitlePage ? isProse(text) : !headingLevel)
+      mayBeTitlePage ? isProse(text) : !headingLevel
     const enough = mayBeTitlePage
       ? Math.min(LONG_PROSE, chapterSize / 2)
       : Math.min(LONG_PROSE / 2, chapterSize / 8, pieceSize / 4)
@@ -137,7 +132,10 @@ export function gatherFacts(
       hasEnoughProse: hasEnoughProse[i],
       isOutsideNumbering:
         isNumberedBook && (i < firstCounted || i > lastCounted),
-      isBeyondMatter: i < front || i > back,
+      isBeyondMatter:
+        i < front ||
+        i > back ||
+        (name === 'phrase' && /^epilog/i.test(sections[i - 1]?.title ?? '')),
       isUnderMatter: underMatter.has(section),
       isAmidStory: i > first && i < last,
     }
@@ -153,9 +151,9 @@ function lastSureMatter(
   let found = -1
   let passed = 0
   for (const [i, section] of sections.entries()) {
-    const { name, numbered, title, size, source } = section
+    const { name, title, size, source } = section
     if (mayBeStory(section)) {
-      if (numbered || name || (passed += size) > reach) break
+      if (name || (passed += size) > reach) break
     } else if (
       name === 'page' ||
       name === 'apparatus' ||

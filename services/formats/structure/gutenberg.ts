@@ -31,7 +31,7 @@ export function setGutenbergAside(draft: Draft) {
 
   let start = 0
   blocks.slice(0, Math.min(end - 1, HEADER_BLOCKS)).forEach(({ text }, i) => {
-    if (text.length < MAX_CREDIT_LENGTH && START.test(text)) start = i + 1
+    if (START.test(text)) start = i + 1
   })
   if (start === 0 && end === blocks.length) return
 
@@ -41,7 +41,6 @@ export function setGutenbergAside(draft: Draft) {
     .filter(({ text }) => text.length < MAX_CREDIT_LENGTH && CREDIT.test(text))
   for (const block of [...header, ...credits, ...blocks.slice(end)])
     block.aside = 'gutenberg'
-  draft.outline = draft.outline.filter(({ at }) => at >= start && at < end)
 
   // The "Title" field runs on into the subtitle; the first line does not.
   const [, title, author] = BANNER.exec(header[0]?.text ?? '') ?? []

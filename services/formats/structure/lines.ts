@@ -18,7 +18,6 @@ import type {
 import {
   comparable,
   couldBeTitle,
-  isProse,
   isRunningProse,
   looksLikeTitle,
   opensWithQuote,
@@ -28,7 +27,6 @@ import type { Checkpoint } from '@/services/pacing'
 
 const MAX_NUMBERED_SENTENCE = 80
 const MAX_CONTENTS_BLOCKS = 400
-const MIN_TITLE_LENGTH = 4
 
 export const CONTENTS = /^\W*(?:(?:table of )?contents|目次)\W*$/i
 
@@ -44,7 +42,7 @@ export async function survey(
   let numberedCount = 0
   await inSteps(blocks, checkpoint, (block, at) => {
     const line = lineOf(block, at)
-    isSentence.push(!line && isProse(block.text))
+    isSentence.push(!line)
     if (line) lines.push(line)
     if (line?.numbered && ++numberedCount > MAX_HEADINGS)
       throw new Refusal('file-too-large')
@@ -63,7 +61,7 @@ export async function survey(
 }
 
 function lineOf(block: Block, at: number): Line | undefined {
-  const { text, aside, headingLevel, opensFile } = block
+  const { text, aside, headingLevel, opensFile, gapAbove = 0 } = block
   if (text.length > MAX_HEADING_LENGTH || (aside && aside !== 'japanese'))
     return undefined
   // Dialogue makes up most short paragraphs.
@@ -85,7 +83,7 @@ function lineOf(block: Block, at: number): Line | undefined {
     headingLevel ||
     opensWithQuote(text) ||
     looksLikeTitle(text) ||
-    (couldBeTitle(text) && !startsLowerCase(text))
+    (couldBeTitle(text) && (!startsLowerCase(text) || gapAbove > 1 || at === 0))
   const name = isTitle || opensFile ? nameOf(text) : undefined
   return name || isTitle ? { ...block, at, name } : undefined
 }
@@ -110,11 +108,7 @@ function matchContents(lines: Line[], blocks: Block[]) {
       first.at > heading.at + keys.length
         ? whole
         : keys.slice(0, first.at - heading.at - 1).join('')
-    if (
-      key.length >= MIN_TITLE_LENGTH &&
-      !opensWithQuote(first.text) &&
-      above.includes(key)
-    )
+    if (!opensWithQuote(first.text) && above.includes(key))
       first.inContents = 'announced'
     else if (second && first.at <= heading.at + keys.length) {
       first.inContents = 'entry'

@@ -23,6 +23,12 @@ const THE_BOOK =
 /** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
 const TAIL = `(?:(?: (?:by|and)\\b| (?:to|on) ${THE_BOOK}| ?[:.,(–—-]| [a-z]\\b| \\d| [ivx]+\\b).*)?`
 
+const EXCERPT =
+  '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?: (?:from|of)\\b.*|:.*)?'
+const TEASER =
+  '.*(?:read on|keep reading|turn the page|continue reading) for .*(?:excerpt|extract|preview|peek|first chapter).*|.*\\b(?:teaser|sneak peek)\\b.*'
+const LINK = '(?:prev(?:ious)?|next|back to|top|(?:table of )?contents|index)'
+
 const whole = (...patterns: string[]) =>
   new RegExp(`^(?:${patterns.join('|')})$`)
 
@@ -30,8 +36,8 @@ const NAMES: [HeadingName, RegExp][] = [
   [
     'story',
     whole(
-      '(?:the |bonus |extended )?(?:(?:pro|epi)log(?:ue)?|prelude|interlude|finale|coda)\\b.*',
-      '(?:side|bonus|extra|special|final) (?:story|chapter)\\b.*',
+      '(?:the |bonus |extended )?(?:(?:pro|epi)log(?:ue)?|prelude|interlude|intermission|omake|finale|coda)\\b.*',
+      '(?:side|after|bonus|extra|special|final)(?: ?(?:story|chapter|episode|scene)\\b| \\d|:).*',
       'conclusion|プロローグ|エピローグ|[序終]章.*|番外編.*',
     ),
   ],
@@ -43,7 +49,7 @@ const NAMES: [HeadingName, RegExp][] = [
       '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|frontispiece|front ?matter|back ?matter',
       '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|dedication|epigraph',
       'also (?:by|available)\\b.*|by the same author.*|(?:content|trigger) warnings?',
-      '(?:previous|prev|next) (?:chapter|page)\\b.*|back to (?:top|contents)',
+      `(?:previous|prev|next) (?:chapter|page)\\b.*|${LINK}(?:\\W+${LINK})+`,
       '表紙|奥付|扉|目次|もくじ',
     ),
   ],
@@ -54,7 +60,7 @@ const NAMES: [HeadingName, RegExp][] = [
       `${OWNER}(?:notes?|introduction|afterword)${TAIL}`,
       `(?:about|meet|(?:an? )?notes? (?:on|about|from)) ${THE_BOOK}`,
       "(?:an? )?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|comprehension|teacher's) (?:guide|questions|notes|check).*",
-      '.*(?:read on|keep reading|turn the page|continue reading) for .*(?:excerpt|extract|preview|peek|first chapter).*|.*\\b(?:teaser|sneak peek)\\b.*',
+      TEASER,
       `(?:activities|exercises?|answer keys?|(?:before|while|after) (?:reading|you read)|key ?words|new words|vocabulary|word ?list|(?:suggested )?further reading)${TAIL}`,
       '.{0,8}(?:まえがき|あとがき|はじめに|解説|あらすじ|使い方|ワードリスト|単語|語注|語句|注釈|訳注|[和対全語]訳|問題|解答).{0,8}|注',
     ),
@@ -64,7 +70,7 @@ const NAMES: [HeadingName, RegExp][] = [
     whole(
       `(?:an? |the )?(?:introduction|introductory|afterword|appendix|appendices|chronology)${TAIL}`,
       'notes|index|references|commentary|synopsis|(?:plot )?summary|errata|advertisements?|answers|solutions|questions|quiz|activity(?: \\d.*)?',
-      '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?: (?:from|of)\\b.*|:.*)?',
+      EXCERPT,
       'credits|permissions|disclaimer|licen[cs]e|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters|people in (?:the|this) story',
       '(?:the \\w+ )?to the readers?|(?:letter|epistle) dedicatory|dedicatory (?:letter|epistle)',
     ),
@@ -97,6 +103,12 @@ const lookUp = remembered((title) => {
 /** "Chapter 3" or "Preface", but not a title that could be any phrase. */
 export const namesHeading = (text: string) =>
   isPlainlyNumbered(parseNumberedHeading(text)) || nameOf(text) !== undefined
+
+const PREVIEW = whole(EXCERPT, TEASER)
+
+/** Pages of another book, which read as story does. */
+export const announcesPreview = (title: string) =>
+  PREVIEW.test(title.toLowerCase())
 
 export const isMatterName = (name?: HeadingName) =>
   name !== undefined && name !== 'story'

@@ -32,7 +32,7 @@ export const GROUP_WORDS = ['volume', 'vol', 'book', 'part', 'act', '部']
 const CHAPTER_WORDS = ['chapter', 'chap', 'ch', '章', '話']
 /** Counted through a book, but never its chapters. */
 const OTHER_COUNTS =
-  /^(?:the|page|fig|figure|plate|table|map|(?:foot|end)?note|question|exercise|activity|answer|appendix|track)$/i
+  /^(?:the|page|fig|figure|plate|table|map|(?:foot|end)?note|question|exercise|activit(?:y|ie)|quiz|answer|appendix|track)s?$/i
 
 export const MAX_HEADING_LENGTH = 320
 const MAX_LEAD_LENGTH = 80
@@ -103,7 +103,9 @@ function withWord(word: string, numeral: string, gap: string, rest: string) {
 }
 
 function withoutWord(numeral: string, gap: string, rest: string) {
-  if (startsLowerCase(numeral)) return undefined
+  // "two." ends a sentence.
+  if (startsLowerCase(numeral) && gap && notationOf(numeral) === 'words')
+    return undefined
   if (rest === '') return heading('', numeral, '')
   if (!/^['"‘“]?[A-Z]/.test(rest) || gap === '') return undefined
   // "I AM BORN" and "One Day" need punctuation to be a number and a title.
@@ -132,8 +134,7 @@ export const isChapterHeading = (heading?: NumberedHeading) =>
 export const isPlainlyNumbered = (heading?: NumberedHeading) =>
   heading?.word === '' || isChapterHeading(heading) || isGroupHeading(heading)
 
-export const opensCount = (heading?: NumberedHeading) =>
-  heading?.number === 1 && !isGroupHeading(heading)
+export const opensCount = (heading?: NumberedHeading) => heading?.number === 1
 
 export const countsOn = (before?: NumberedHeading, after?: NumberedHeading) =>
   before !== undefined &&

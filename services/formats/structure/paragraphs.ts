@@ -18,14 +18,17 @@ import {
 const MAX_SUB_HEADING = 60
 const MIN_WRAPPED_LINE = 45
 const MAX_VERSE_LINE = 70
+/** A sentence ends inside the line, or goes on after it. */
+const MID_SPEECH = / [a-z]+[.!?] |,['"’”]?$/
 
 /** The English paragraphs under a title, without its heading lines and sub-headings. */
 export function paragraphsOf(title: string, blocks: Block[]): Block[] {
   const kept: Block[] = []
   let lastLine = ''
-  for (const block of blocks.slice(headingLength(title, blocks))) {
+  const body = blocks.slice(headingLength(title, blocks))
+  for (const [i, block] of body.entries()) {
     const text = hasJapanese(block.text) ? englishOf(block.text) : block.text
-    if (text === '' || isSubHeading(block)) continue
+    if (text === '' || isSubHeading(block, lastLine, body[i + 1])) continue
     const previous = kept[kept.length - 1]
     if (
       previous &&
@@ -64,9 +67,29 @@ function headingLength(title: string, blocks: Block[]): number {
   return length < 0 ? blocks.length : length
 }
 
-function isSubHeading({ text, headingLevel }: Block): boolean {
-  if (headingLevel) return !isProse(text)
-  if (text.length > MAX_SUB_HEADING || opensWithQuote(text)) return false
+function isSubHeading(
+  { text, headingLevel }: Block,
+  above: string,
+  next?: Block,
+): boolean {
+  // A sign or a telegram that the story quotes.
+  if (above.endsWith(':')) return false
+  // Converters give a heading's tag to any line in large type.
+  if (headingLevel)
+    return (
+      looksLikeTitle(text) ||
+      !(
+        isProse(text) ||
+        MID_SPEECH.test(text) ||
+        startsLowerCase(next?.text ?? '')
+      )
+    )
+  if (
+    text.length > MAX_SUB_HEADING ||
+    opensWithQuote(text) ||
+    startsLowerCase(text)
+  )
+    return false
   if (isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text)) return true
   const numbered = parseNumberedHeading(text)
   if (!numbered || !isPlainlyNumbered(numbered)) return false

@@ -7,6 +7,7 @@ import {
 } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import type { Section, Verdict } from '@/services/formats/structure/shapes'
+import { asksQuestions } from '@/services/formats/structure/wording'
 import {
   comparable,
   isListItem,
@@ -74,13 +75,13 @@ function titleOf(
 function fileBoxes({ blocks }: Section, leftOutIn: LeftOutIn) {
   blocks.forEach((label, at) => {
     const { text } = label
-    if (at === 0 || label.aside || !couldBeLabel(text)) return
-    const box = blocks.slice(at, endOfList(blocks, at + 1))
+    if (at === 0 || !couldBeLabel(text)) return
+    const box = blocks.slice(at, endOfList(blocks, at))
     const items = box.filter((block) => isListItem(block.text))
     const name = nameOf(parseNumberedHeading(text)?.rest ?? text)
     const isBox =
       (isMatterName(name) && name !== 'phrase' && name !== 'end') ||
-      items.filter((item) => item.text.endsWith('?')).length > 1 ||
+      asksQuestions(box) ||
       (looksLikeTitle(text) &&
         items.length > 1 &&
         at + box.length === blocks.length)
@@ -96,15 +97,16 @@ const couldBeLabel = (text: string) =>
   !isProse(text) &&
   !isListItem(text)
 
-function endOfList(blocks: Block[], from: number) {
-  let end = from
+function endOfList(blocks: Block[], label: number) {
+  let end = label + 1
   for (
-    let i = from;
+    let i = end;
     i < blocks.length && i <= end + MAX_LINES_BETWEEN_ITEMS;
     i++
   ) {
     const { text, aside, headingLevel } = blocks[i]
-    if (aside || isListItem(text)) end = i + 1
+    // Under a Japanese line, more Japanese may be the story's translation.
+    if (aside ? !blocks[label].aside : isListItem(text)) end = i + 1
     else if (headingLevel || opensWithQuote(text) || isRunningProse(text)) break
   }
   return end

@@ -104,8 +104,7 @@ function nest(sections: Section[], chapterSize: number) {
   /** Titles with next to no text, just above a first chapter. */
   const overCounts = new Set(
     sections.filter(
-      ({ title, name, numbered, size }, i) =>
-        title !== '' &&
+      ({ name, numbered, size }, i) =>
         !name &&
         !isPlainlyNumbered(numbered) &&
         size < chapterSize / 3 &&
@@ -142,7 +141,7 @@ const rankOf = (heading?: NumberedHeading) =>
 /** Matter must not take along story that follows it: it ends where the layout starts afresh. */
 function freshStarts(
   { at, blocks, name, title }: Section,
-  { isSetApart }: Survey,
+  { isSetApart, prose, size }: Survey,
   titles: Map<number, string>,
   titleKey: string,
 ): number[] {
@@ -160,12 +159,18 @@ function freshStarts(
   const followsSignature = (i: number) =>
     titles.has(at + i - 2) && isDate(blocks[i - 1].text)
 
+  /** Notes at the back may fill many files, but the story follows a preface. */
+  const endsWithFile = (i: number) =>
+    name === 'page' ||
+    title === '' ||
+    (isMatterName(name) && prose(at, at + i) > 0 && size(at) > size() / 2)
+
   return blocks.flatMap((block, i) => {
     if (i === 0) return []
     const isFresh =
       Boolean(block.isMatter) !== Boolean(blocks[i - 1].isMatter)
         ? block.isMatter || isSetApart(block)
-        : (block.opensFile && (name === 'page' || title === '')) ||
+        : (block.opensFile && endsWithFile(i)) ||
           (isMatterName(name) &&
             (isTitleLikeHead(block, i) || followsSignature(i)))
     return isFresh ? [at + i] : []

@@ -50,6 +50,8 @@ export type TextHeadings = {
 const CHAPTER_GAP = 5
 /** Numbers that begin this early and leave no half of a book whole are its chapters. */
 const OPENING_SHARE = 0.1
+/** Parts that leave this much of a book whole belong to one of its stories. */
+const ONE_STORY_IN_PARTS = 0.6
 
 export function findTextHeadings(book: Survey): TextHeadings {
   const counts = findCounts(book)
@@ -133,17 +135,15 @@ function titlesThatRule(
       largestShare(chapters, size) < 0.5)
   )
     return []
-  const titles = findTitles(
-    free.filter(({ text, numbered }) => !(numbered && isProse(text))),
-    book,
-  )
+  const titles = findTitles(free, book)
   const opened = others.filter(({ at }) => {
     const next = titles.find((title) => title.at > at)
     return next && prose(at, next.at) < LONG_PROSE
   })
-  return opened.length >= others.length * 0.75 &&
-    largestShare(titles, size) <
-      0.9 * largestShare(inReadingOrder([...chapters, ...others]), size)
+  const undivided = largestShare(inReadingOrder([...chapters, ...others]), size)
+  return (opened.length >= others.length * 0.75 ||
+    undivided > ONE_STORY_IN_PARTS) &&
+    largestShare(titles, size) < 0.9 * undivided
     ? titles
     : []
 }
@@ -199,13 +199,12 @@ function extraHeadings(
   const looks = new Set(
     [model, ...groups].filter((line) => line && isSetApart(line)).map(lookOf),
   )
-  const lines = placesOf(book.lines)
   // The story may close with a chapter that has no heading at all.
-  const untitled = blocks.flatMap(({ gapAbove = 0 }, at) =>
+  const untitled = blocks.flatMap(({ text, gapAbove = 0 }, at) =>
     gapAbove >= CHAPTER_GAP &&
     gapAbove === model?.gapAbove &&
     at > numbered[numbered.length - 1].at &&
-    !lines.has(at)
+    isProse(text)
       ? [{ text: '', at }]
       : [],
   )
@@ -250,7 +249,12 @@ function namedHeadings(
     const { at, name, text, headingLevel = 0, opensFile } = line
     if (name === 'story' || opensFile) return true
     if (at < first || (last === 0 && prose(0, at) === 0)) return true
-    if (labels.has(text) || prose(last, at) === 0) return false
+    if (
+      labels.has(text) ||
+      prose(last, at) === 0 ||
+      blocks[at - 1].text.endsWith(':')
+    )
+      return false
     if (name === 'end') return isSetApart(line) || prose(at, at + 2) === 0
     return (
       headingLevel <= level &&

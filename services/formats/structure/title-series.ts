@@ -29,6 +29,9 @@ const MAX_SHARE_OF_ONE_TEXT = 0.9
 /** Converters split a long file by size; such pieces are not chapters. */
 const SPLIT_BY_SIZE = 100_000
 
+/** Any bracket, but for a pair round a whole title. */
+const STAGE_DIRECTION = /.\[|^\[(?![^.]+\]$)/
+
 const caseOf = (text: string) =>
   isDate(text) ? 'date' : isUpperCase(text) ? 'capitals' : 'mixed'
 
@@ -58,7 +61,10 @@ export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
 export function standsAsTitle(line: Line, { blocks, isSetApart }: Survey) {
   const { text, at } = line
   if (line.numbered?.rest === '' || text.endsWith(':')) return false
-  if (/[,:]$/.test(blocks[at - 1]?.text.slice(-1) ?? '') || text.includes('['))
+  if (
+    /[,:]$/.test(blocks[at - 1]?.text.slice(-1) ?? '') ||
+    STAGE_DIRECTION.test(text)
+  )
     return false
   if (startsLowerCase(blocks[at + 1]?.text ?? '')) return false
   return (

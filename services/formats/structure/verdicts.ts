@@ -1,15 +1,26 @@
 import type { Draft } from '@/services/formats/draft'
 import { type Facts, gatherFacts } from '@/services/formats/structure/facts'
 import { MAX_PAGE } from '@/services/formats/structure/measure'
-import type { HeadingName } from '@/services/formats/structure/named-heading'
+import {
+  announcesPreview,
+  type HeadingName,
+} from '@/services/formats/structure/named-heading'
 import type { Section, Verdict } from '@/services/formats/structure/shapes'
-import { isProse } from '@/services/formats/text/shape'
+import {
+  hasDialogue,
+  isExercise,
+  readsAsMatter,
+} from '@/services/formats/structure/wording'
+import { isListItem, isProse } from '@/services/formats/text/shape'
 
 type Rule = [
   verdict: 'story' | 'matter',
   reason: string,
   applies: (section: Facts) => unknown,
 ]
+
+/** Of a usual chapter. */
+const SHORT_CHAPTER = 0.6
 
 /** The first rule that applies decides. */
 const RULES: Rule[] = [
@@ -34,7 +45,18 @@ const RULES: Rule[] = [
     'marked as front or back matter',
     (section) => section.isMarkedAsMatter,
   ],
+  [
+    'matter',
+    'a list of questions',
+    ({ chapters, blocks }) => chapters < SHORT_CHAPTER && isExercise(blocks),
+  ],
   ['story', 'numbered in a series', ({ numbered }) => numbered],
+  [
+    'story',
+    'has dialogue, whatever its heading',
+    ({ title, isBeyondMatter, blocks }) =>
+      !isBeyondMatter && !announcesPreview(title) && hasDialogue(blocks),
+  ],
   [
     'matter',
     'its heading and place outweigh its size',
@@ -74,10 +96,16 @@ function evidenceAgainst(section: Facts) {
 }
 
 /** The larger the piece, the more it takes to drop it. */
-function evidenceNeeded({ chapters, share, size }: Facts) {
+function evidenceNeeded({
+  chapters,
+  share,
+  size,
+  blocks,
+  isBeyondMatter,
+}: Facts) {
   if (chapters < 1 / 3 && size < MAX_PAGE) return 1
-  if (chapters < 0.6 && size < 2 * MAX_PAGE) return 2
-  return share < 0.1 ? 3 : 4
+  if (chapters < SHORT_CHAPTER && size < 2 * MAX_PAGE) return 2
+  return share < 0.1 && (isBeyondMatter || readsAsMatter(blocks)) ? 3 : 4
 }
 
 /** Step 2: gives each section its one verdict. Nothing else tells story from matter. */
@@ -89,7 +117,9 @@ export function judgeSections(sections: Section[], draft: Draft): Verdict[] {
   const hasStory = sections.some(
     ({ blocks }, i) =>
       verdicts[i].isStory &&
-      blocks.some(({ text, aside }) => !aside && isProse(text)),
+      blocks.some(
+        ({ text, aside }) => !aside && isProse(text) && !isListItem(text),
+      ),
   )
   return hasStory ? verdicts : sections.map(() => ALL_THERE_IS)
 }

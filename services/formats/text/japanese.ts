@@ -12,6 +12,8 @@ const GLOSS = new RegExp(
   ` ?[(\\[【《〔][^()[\\]【《〔A-Za-z]*[${SIGNS}][^()[\\]【《〔]{0,60}?[)\\]】》〕]`,
   'g',
 )
+/** What stands between a sentence and its translation. */
+const DIVIDER = /^ ?[/|→] | [/|→(] ?$/g
 const NAME_AFTER_SENTENCE = /([.!?]['"’”]?)(?: [A-Z][a-z]*){1,2}$/
 const PART_OF_SPEECH = /(?:\b(?:n|v|adj|adv)\.|[:—-])$/
 /** With fewer words and no full stop, English beside Japanese is a headword or a name. */
@@ -28,7 +30,7 @@ export function englishOf(text: string): string {
     return unglossed
   const stretches = unglossed
     .split(RUN)
-    .map((stretch) => stretch.trim())
+    .map((stretch) => stretch.replace(DIVIDER, '').trim())
     .map((stretch) =>
       isTranslated ? stretch.replace(NAME_AFTER_SENTENCE, '$1') : stretch,
     )

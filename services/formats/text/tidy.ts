@@ -32,11 +32,14 @@ const plainForm = remembered((run) => ({
   hasLooseAccent: /[\u0300-\u036f\u3099\u309a]/.test(run),
 }))
 
-/** The space before a mark stays if a word follows the mark directly. */
-const withoutMark = (mark: string, at: number, text: string) =>
-  mark[0] === ' ' && /[^\s.,;:!?)’”]/.test(text.charAt(at + mark.length))
-    ? ' '
-    : ''
+/** A mark parts the words that it touches. Only Gutenberg's "[Pg 12]" falls inside one. */
+function withoutMark(mark: string, at: number, text: string) {
+  const before = mark[0] === ' ' ? ' ' : text.charAt(at - 1)
+  const after = text.slice(at + mark.length, at + mark.length + 2)
+  const endsWord =
+    /[ .,;:!?]/.test(before) || (/[a-z]/i.test(before) && !mark.includes('Pg'))
+  return endsWord && /^['"‘“(]?[A-Za-z\dÀ-ÿ]/.test(after) ? ' ' : ''
+}
 
 /**
  * Turns a paragraph's raw text into the one line that `ChapterText` asks for.

@@ -16,6 +16,14 @@ const MAX_INITIALS = 3
 const LONGEST_WORD = 30
 const MIN_BREAKS_TO_JUDGE = 10
 
+const RARE_RANK = 20_000
+/** Makes one word likelier than two common ones. */
+const COST_OF_A_WORD = 6
+
+const costOf = (word: string) =>
+  COST_OF_A_WORD +
+  Math.log1p(dictionary.lookUp(word.toLowerCase()) ?? RARE_RANK)
+
 const endsWithHyphen = (text: string) =>
   text.endsWith('-') || text.endsWith('\u2010')
 
@@ -75,25 +83,25 @@ export async function learnSpelling(
     return initial + (isOwnWord ? ' ' : '') + text
   }
 
-  /** "T H E E N D" is the fewest words that its letters spell. */
+  /** "T H E E N D" is the likeliest words that its letters spell. */
   function closeUp(spaced: string): string {
     const [, run, punctuation] = /^(.*?)( [.,;:!?])?$/.exec(spaced) ?? []
     const letters = run.replace(/ /g, '')
-    const best: (string[] | undefined)[] = [[]]
+    const best: ({ words: string[]; cost: number } | undefined)[] = [
+      { words: [], cost: 0 },
+    ]
     for (let end = 1; end <= letters.length; end++)
       for (let start = Math.max(0, end - LONGEST_WORD); start < end; start++) {
         const word = letters.slice(start, end)
         const before = best[start]
         const fits = word.length > 1 ? isWord(word) : 'aAI'.includes(word)
-        if (
-          before &&
-          fits &&
-          before.length + 1 < (best[end]?.length ?? Infinity)
-        )
-          best[end] = [...before, word]
+        if (!before || !fits) continue
+        const cost = before.cost + costOf(word)
+        if (cost < (best[end]?.cost ?? Infinity))
+          best[end] = { words: [...before.words, word], cost }
       }
     const words =
-      best[letters.length] ??
+      best[letters.length]?.words ??
       (letters.length > MAX_INITIALS ? [letters] : [run])
     return words.join(' ') + (punctuation?.trim() ?? '')
   }

@@ -1,3 +1,4 @@
+import { looksLikeTitle } from '@/services/formats/text/shape'
 import type { Stanza } from '@/services/formats/txt/stanzas'
 
 const OPENING =
@@ -7,6 +8,10 @@ const MAX_ASIDE_PARAGRAPHS = 13
 const MAX_NESTING = 4
 const NUMBERED_NOTE = /^\s*\[(?:\d+|[A-Z*])\] /
 const CHAPTER_LINE = /^ *chapter [\divxlc]+\.?$/im
+
+/** "[3]" or "[3] The Mill", which would otherwise pass for a note or its mark. */
+export const isBracketedHeading = (text: string) =>
+  /^\s*\[\d{1,3}\](?: [A-Z][^.\n]*)?$/.test(text) && looksLikeTitle(text.trim())
 
 /** Takes the aside that `text` opens with, emptying the next paragraphs if it runs on. */
 function takeAside(text: string, following: Stanza[]) {
@@ -36,7 +41,7 @@ export function takeAsides(paragraphs: Stanza[], index: number): string[] {
   if (!isStarred && !paragraph.lines.some((line) => line.includes('[')))
     return []
   let rest = paragraph.lines.join('\n')
-  if (isStarred || NUMBERED_NOTE.test(rest)) {
+  if (isStarred || (NUMBERED_NOTE.test(rest) && !isBracketedHeading(rest))) {
     paragraph.isNote = true
     return []
   }

@@ -1,3 +1,4 @@
+import { groupBy } from '@/services/formats/add-to-group'
 import { inSteps } from '@/services/formats/in-steps'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
@@ -7,12 +8,12 @@ import {
 } from '@/services/formats/txt/stanzas'
 import type { Checkpoint } from '@/services/pacing'
 
-const PAGE_COUNT = /^(?:\S+\s+)?(?:page )?\d{1,4} ?(?:\/| of ) ?\d{1,4}$/i
+const PAGE_COUNT = /(?:^|\s)(\d{1,4}) ?(?:\/| of ) ?(\d{1,4})$/
+const PAGE_COUNT_LENGTH = 13
 /** A browser prints the date and the title above, and the address and the page below. */
 const MARGIN_LINES = 3
 /** Form feeds further apart than this divide chapters, not pages. */
 const MAX_PAGE_LINES = 150
-const MAX_MARGIN_LENGTH = 300
 
 const RUNNING_TEXT = /^[a-z]+ |[a-z][-,.!?]['"’”]?$/
 
@@ -22,6 +23,14 @@ const BROWSER_MARK = /#\/#|# of #|:\/\/|www\./
 const keyOf = (line: string) =>
   line.trim().replace(/\d+/g, '#').replace(/\s+/g, ' ')
 
+type PageCount = { at: number; page: number; of: number }
+
+/** Pages count up to one total, unlike a diary's "6/2" and "6/9". */
+const pageBreaks = (counts: PageCount[]) =>
+  groupBy(counts, ({ of }) => of)
+    .filter((same) => same.every(({ page, of }) => page <= of))
+    .flatMap((same) => (same.length > 1 ? same.map(({ at }) => at) : []))
+
 /** Removes the lines that recur beside most page breaks of a web page saved from print. */
 export async function withoutPageMargins(
   stanzas: Stanza[],
@@ -29,31 +38,30 @@ export async function withoutPageMargins(
 ) {
   const lines: string[] = []
   const formFeeds: number[] = []
-  const pageCounts: number[] = []
+  const pageCounts: PageCount[] = []
   await inSteps(
     stanzas,
     checkpoint,
     (stanza) => {
       if (stanza.opensPage) formFeeds.push(lines.length)
-      for (const line of stanza.lines) lines.push(line)
-      if (
-        PAGE_COUNT.test(
-          lines[lines.length - 1].slice(0, MAX_MARGIN_LENGTH).trim(),
-        )
-      )
-        pageCounts.push(lines.length)
+      for (const line of stanza.lines) {
+        lines.push(line)
+        const count = PAGE_COUNT.exec(line.trimEnd().slice(-PAGE_COUNT_LENGTH))
+        if (count)
+          pageCounts.push({ at: lines.length, page: +count[1], of: +count[2] })
+      }
     },
     lineCount,
   )
   const breaks =
-    formFeeds.length > 0 ? [...formFeeds, lines.length] : pageCounts
+    formFeeds.length > 0 ? [...formFeeds, lines.length] : pageBreaks(pageCounts)
   if (breaks.length < 2 || lines.length > breaks.length * MAX_PAGE_LINES)
     return stanzas
 
   const beside = new Map<number, string>()
   const counts = new Map<string, number>()
   await inSteps(
-    [0, ...breaks],
+    [...new Set([0, ...breaks, lines.length])],
     () => checkpoint(1),
     (at) => {
       const keys = new Set<string>()

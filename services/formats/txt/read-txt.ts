@@ -4,7 +4,7 @@ import { inSteps } from '@/services/formats/in-steps'
 import { MAX_TEXT_BYTES } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
 import { tidy } from '@/services/formats/text/tidy'
-import { takeAsides } from '@/services/formats/txt/asides'
+import { isBracketedHeading, takeAsides } from '@/services/formats/txt/asides'
 import { decodeText } from '@/services/formats/txt/decode-text'
 import { chooseJoiner } from '@/services/formats/txt/join-lines'
 import { withoutPageMargins } from '@/services/formats/txt/page-margins'
@@ -37,7 +37,10 @@ export const readTxt: DraftReader = async (bytes, checkpoint) => {
       const notes = takeAsides(paragraphs, i)
       const { lines, gapAbove, isNote } = paragraph
       const underline = underlineOf(lines)
-      const text = tidy(underline ? lines[0] : joinLines(lines))
+      const raw = underline ? lines[0] : joinLines(lines)
+      const text = isBracketedHeading(raw)
+        ? `[${tidy(raw.trim().slice(1))}`
+        : tidy(raw)
       const heading = MARKDOWN_HEADING.exec(text)
       add({
         text: heading?.[2] ?? text,

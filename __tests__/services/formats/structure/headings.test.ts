@@ -569,8 +569,8 @@ describe('titles alone', () => {
     ],
     ['are not one file and a short one', epub('a*3|@b/3'), 'part=ab'],
     [
-      'are not lines in lower case',
-      txt('^the rain|a/2|^the sun|b/2|^the fog|c/2'),
+      'are not lines in lower case that do not stand apart',
+      txt('the rain|a/2|the sun|b/2|the fog|c/2'),
       'part=abc',
     ],
     [
@@ -675,7 +675,9 @@ describe('titles alone', () => {
     ],
     [
       'are not directions or labels',
-      txt('^[Exit]|a/2|^ANN:|b/2|^[Rain]|c/2|^TOM:|d/2|^[Fog]|e/2|^MIRA:|f/2'),
+      txt(
+        '^[Exit.]|a/2|^ANN:|b/2|^[Rain.]|c/2|^TOM:|d/2|^[Fog.]|e/2|^MIRA:|f/2',
+      ),
       'part=abcdef',
     ],
     [

@@ -22,6 +22,21 @@ it.each([
     'Chapter 1|He wrote.|mix|iv|He left.',
     'He wrote.\nmix iv He left.',
   ],
+  [
+    'no sign that the story quotes',
+    'Chapter 1|It said:|KEEP OUT|He left.',
+    'It said:\nKEEP OUT\nHe left.',
+  ],
+  [
+    'no numbered sentence that opens a chapter',
+    'Chapter 1|1. He came home.|She left.',
+    '1. He came home.\nShe left.',
+  ],
+  [
+    'no story in a heading tag',
+    'Chapter 1|He came.|#### Come at once. Mother is ill|“Go!”|#### Then the cat|left.',
+    'He came.\nCome at once. Mother is ill\n“Go!”\nThen the cat left.',
+  ],
   ['a title page', 'The Mill|by Ann Pell|He came.', 'He came.'],
   ['no opening cry', 'Help!|He came.', 'Help!\nHe came.'],
   [

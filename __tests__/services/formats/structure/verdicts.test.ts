@@ -3,6 +3,11 @@ import { epub, gives, listed, txt } from './books'
 
 const QUESTIONS = '1. Who was x-man?|2. Why did he go?|3. Where is it?'
 const JAPANESE = '渡し守は雨が降り出す前に、濡れた箱を北の門のそばへ運んだ。'
+const ESSAY = times(
+  30,
+  () =>
+    'The x-man published this novel in 1880, and its readers have loved it ever since.',
+).join(':')
 const NUMBERED = 'Chapter 1:a|Chapter 2:b|Chapter 3:c'
 const CHAPTERS = 'Chapter 1=a|Chapter 2=b|Chapter 3=c'
 const TITLED = 'Rain:a|Sun:b|Fog:c'
@@ -408,7 +413,7 @@ describe('matter is left out:', () => {
     [
       'an introduction of a chapter’s size in a long book',
       listed(
-        `Introduction:x|${times(11, (n) => `Song ${'ABDEFGHJKMN'[n - 1]}:a`).join('|')}`,
+        `Introduction:${ESSAY}|${times(11, (n) => `Song ${'ABDEFGHJKMN'[n - 1]}:a`).join('|')}`,
       ),
       times(11, (n) => `Song ${'ABDEFGHJKMN'[n - 1]}=a`).join('|'),
     ],
@@ -430,8 +435,13 @@ describe('matter is left out:', () => {
       CHAPTERS,
     ],
     [
-      'a preface’s second file',
-      epub('# Preface|x|@y|@# 1|a*2|@# 2|b*2', 'Preface=1|1=3|2=4'),
+      'a preface whose heading has a file to itself',
+      epub('# Preface|@y|@# 1|a*2|@# 2|b*2', 'Preface=1|1=3|2=4'),
+      '1=a|2=b',
+    ],
+    [
+      'an afterword’s second file',
+      epub('# 1|a*3|@# 2|b*3|@# Afterword|x|@y', '1=1|2=2|Afterword=3'),
       '1=a|2=b',
     ],
     [
