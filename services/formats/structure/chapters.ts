@@ -91,7 +91,7 @@ export function gatherChapters(
     carried = []
   }
   if (carried.length > 0)
-    (chapters[chapters.length - 1] ??= {
+    (chapters[Math.max(0, chapters.length - 1)] ??= {
       ...passages[0],
       blocks: [],
     }).blocks.push(...carried)
