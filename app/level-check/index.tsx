@@ -14,13 +14,13 @@ export default function LevelCheckScreen() {
   const { word, progress, answer, undo, result, confirm } = useLevelCheck()
   // Both answers look alike, so that neither is suggested.
   const answers = (
-    <View className='flex-row gap-3'>
+    <View className='flex-row flex-wrap gap-3'>
       {[false, true].map((knows) => (
         <Button
           key={`${knows}`}
           label={knows ? levelCopy.yes : levelCopy.no}
           tone='tinted'
-          className='min-h-14 flex-1'
+          className='min-h-14 min-w-[47%] grow px-1'
           onPress={() => answer(knows)}
         />
       ))}

@@ -47,10 +47,10 @@ export function SenseLine({ pos, gloss, leads, testID }: LineProps) {
   )
 }
 
-export function PlainMeaning({ lemma, gloss }: PlainWord) {
+export function PlainMeaning({ lemma, gloss, isUsual }: PlainWord) {
   return (
     <Caption testID='plain-meaning' className='text-gray-600'>
-      {cardCopy.plainMeaning(lemma)}：
+      {cardCopy.plainMeaning(lemma, isUsual)}：
       <Text className='font-medium text-gray-900'>{gloss}</Text>
     </Caption>
   )

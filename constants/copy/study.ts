@@ -16,7 +16,8 @@ export const cardCopy = {
   unfold: '全文を表示',
   fold: '短く表示',
   phrase: '熟語',
-  plainMeaning: (lemma: string) => `${lemma} のふつうの意味`,
+  plainMeaning: (lemma: string, isUsual: boolean) =>
+    `${lemma} の${isUsual ? 'ふつう' : 'ほか'}の意味`,
   meaningHere: (gloss: string) => `この文での意味：${gloss}`,
   sentences: '例文',
   earliest: '最初の例文',
@@ -58,7 +59,7 @@ export const previewCopy = {
     words: {
       title: '単語',
       count: commonCopy.words,
-      hint: `「${PICK}」を押した単語だけを学習できます。ここでの「${KNOW}」は、今日の新出語に数えません。`,
+      hint: `「${PICK}」を押すと、その単語だけを学習します。ここでの「${KNOW}」は、今日の新出語に数えません。`,
       fromTop: '上から順に単語を学習',
       noneLeft: '新しく学習する単語はありません',
       empty: '知らない単語はありません',
@@ -136,7 +137,7 @@ export const summaryCopy = {
   projectedHint:
     '追加した単語は、復習で2回続けて思い出せるとカバー率に入ります。',
   studyOn: '続けて学習',
-  left: (unit: string, counted: string) => `この${unit}にあと${counted}`,
+  left: (unit: string, counted: string) => `この${unit}の未学習は${counted}`,
   review: (kind: ListKind) => `追加した${NOUNS[kind]}を復習する`,
   done: '完了',
 }

@@ -76,10 +76,19 @@ describe('senses', () => {
     expect(familiarMeaning(want, dictionary)).toEqual({
       lemma: 'want',
       gloss: dictionary.find('want').senses[0].gloss,
+      isUsual: true,
     })
     expect(
       familiarMeaning(dictionary.find('put up with'), dictionary),
     ).toBeUndefined()
+  })
+
+  it('never call a rarer sense the usual one', () => {
+    const means = { lemma: 'means (method)', ...describeSenses('n 手段、方法') }
+    expect(familiarMeaning(means, dictionary)).toMatchObject({
+      gloss: expect.stringContaining('財力'),
+      isUsual: false,
+    })
   })
 })
 

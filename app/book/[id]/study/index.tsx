@@ -87,6 +87,7 @@ function Summary({ place, session }: { place: Place; session: Session }) {
       }>
       <ScrollBody>
         <SessionSummary {...summary} />
+        {atLimit && <LimitBanner />}
         {offer && <LevelOffer {...offer} />}
         <Section>
           {studyOn && (
@@ -102,7 +103,6 @@ function Summary({ place, session }: { place: Place; session: Session }) {
           )}
         </Section>
         <AddedWords {...summary} />
-        {atLimit && <LimitBanner />}
       </ScrollBody>
     </Screen>
   )
