@@ -138,6 +138,32 @@ describe('chapters:', () => {
       ),
       asChapters(TITLED),
     ],
+    [
+      'a spelled number may have a full stop',
+      txt('One.|a|Two.|b|Three.|c'),
+      'One.=a|Two.=b|Three.=c',
+    ],
+    [
+      'dates that stand apart outrank more frequent signatures',
+      txt(
+        times(
+          3,
+          (n) =>
+            `^${n} June|a/2|Judy ${'ABD'[n - 1]}|a/2|Tom ${'EFG'[n - 1]}|^^Ann ${'HJK'[n - 1]}:|a/2`,
+        ).join('|'),
+      ),
+      '1 June=a|2 June=a|3 June=a',
+    ],
+    [
+      'the one that is due ends a list just above it',
+      txt('1|a|2|b|3|c|1|2|3|4|d|5|e'),
+      '1=a|2=b|3=c|4=d|5=e',
+    ],
+    [
+      'a title before a second one is no group',
+      txt('1|a|2|b|Judy|3|c|1|d|2|e|Tom|3|f').replace('Judy', 'JUDY'),
+      '1=a|2=b|3=c|1=d|2=e|3=f',
+    ],
   ])('%s', gives)
 })
 
@@ -163,6 +189,23 @@ it.each([
       `${START}|Chapter 1|${'She read it at Project Gutenberg one day. '.repeat(20)}|a|Chapter 2|b`,
     ),
     'She read it',
+  ],
+  [
+    'questions that no label heads',
+    txt(
+      'Chapter 1|a|And these were the things that the miller wanted so much to know|1. Who came?|2. Why?|b|Chapter 2|c',
+    ),
+    '1. Who came?',
+  ],
+  [
+    'questions in dialogue after a sign',
+    txt('Chapter 1|a|Keep Out|Who came?|Why?|1. Milk|b|Chapter 2|c'),
+    'Who came?',
+  ],
+  [
+    'a credit in a file that is not Gutenberg’s',
+    txt('Chapter 1|Produced by the mill, it was good flour.|a'),
+    'good flour',
   ],
   [
     'all of a file whose chapter has only a list',
