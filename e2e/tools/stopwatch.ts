@@ -14,7 +14,8 @@ function installStopwatch() {
 
   watch.waitFor = (pattern) => {
     watch.longestTask = 0
-    watch.elapsed = new Promise((resolve) => {
+    watch.elapsed = new Promise((resolve, reject) => {
+      setTimeout(() => reject(new Error(`Never saw ${pattern}`)), 60_000)
       const shows = ({ type, target, addedNodes }) =>
         (type === 'childList' ? [...addedNodes] : [target]).some((node) =>
           pattern.test(node.textContent),
@@ -35,6 +36,8 @@ function installStopwatch() {
         characterData: true,
       })
     })
+    // Only a wait that is read may fail the run.
+    watch.elapsed.catch(() => {})
   }
   watch.waitFor(/カバー率 \d|知らない単語 \d/)
 }

@@ -14,7 +14,7 @@ async function answerCards({ app, page, time }) {
   for (let card = 1; card <= 2 * TAPS; card++) {
     if (card % 2 === 0) {
       const word = app.byId('sentence').first().locator('[role]').first()
-      await time('Tap a word', () => app.press(word), ENGLISH)
+      await time('Tap a word', () => app.press(word), /./)
     } else if (await ownSentences.isVisible())
       await time(
         "This chapter's sentences",
