@@ -8,6 +8,7 @@ import type { WrittenExpression } from './entries'
 import { ANYTHING, createGates, kindsBeside, kindsFitting } from './gates'
 import { findKeyWords, type KeyWords } from './key-words'
 import type { Lexicon } from './lexicon'
+import { packMembership } from './membership'
 import { parsePattern } from './parse-pattern'
 import { packTriggers } from './triggers'
 
@@ -82,5 +83,9 @@ export function packExpressions(
     ...packPatterns(parsed, findable),
     ...packTriggers(findable),
     gates,
+    membershipByRank: packMembership(
+      parsed.map(({ pattern }) => pattern),
+      lexicon,
+    ),
   }
 }

@@ -1,14 +1,26 @@
 import {
   type Form,
+  formAt,
   HYPHEN,
   type WordStream,
 } from '@/services/analysis/word-stream'
+import {
+  FIRST_OPEN_KIND,
+  NUMERAL,
+  PREPOSITION,
+  TRAITS,
+} from '@/services/grammar/word-kinds'
 
 import { createSightings, mayHaveClue, type Sightings } from './clues'
 import { admits, EDGE, kindAtGates, OPEN_GATE, UNTOLD } from './gates'
 import { matchPattern } from './match-pattern'
 import { settleOverlaps } from './overlaps'
-import { CANDIDATE_LENGTH, type Candidates } from './pattern'
+import {
+  ACROSS_CLAUSES,
+  CANDIDATE_LENGTH,
+  type Candidates,
+  IN_CLAUSE,
+} from './pattern'
 
 /** An expression in a text. Positions are those of its stream. */
 export type Match = {
@@ -145,6 +157,29 @@ export function findExpressions(stream: WordStream) {
   const search = startSearch(stream)
   searchStretch(search, 0, stream.lemmaIds.length)
   return settleOverlaps(search.found, [])
+}
+
+/** False only if no expression has this word. Far quicker than finding them all. */
+export function mayBeInExpression(stream: WordStream, position: number) {
+  const { lemmaIds, gaps, dictionary } = stream
+  const { kind, clitic } = formAt(stream, position)
+  // A pattern may name a function word or a possessive only by its kind.
+  if (
+    clitic !== '' ||
+    kind < FIRST_OPEN_KIND ||
+    TRAITS[kind] & (PREPOSITION | NUMERAL)
+  )
+    return true
+  const membership = dictionary.expressions.membershipByRank[lemmaIds[position]]
+  if (membership !== IN_CLAUSE) return membership === ACROSS_CLAUSES
+
+  let from = position
+  while (gaps[from] <= HYPHEN) from--
+  let to = position + 1
+  while (gaps[to] <= HYPHEN) to++
+  const search = startSearch(stream)
+  searchStretch(search, from, to)
+  return search.found.some(({ members }) => members.includes(position))
 }
 
 /** Where a match stands in its text. */

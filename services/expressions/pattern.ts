@@ -91,7 +91,12 @@ export type PackedExpressions = {
   /** By rank: an index of `triggers`, where 0 stands for none. */
   triggerByRank: number[]
   triggers: string[]
+  /** By rank: IN_CLAUSE or ACROSS_CLAUSES, and 0 for a lemma that is part of no expression. */
+  membershipByRank: number[]
 }
+
+export const IN_CLAUSE = 1
+export const ACROSS_CLAUSES = 2
 
 export const MOST_ASIDES = 2
 export const MOST_MODIFIERS = 3

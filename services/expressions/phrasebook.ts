@@ -83,6 +83,7 @@ export function openPhrasebook(packed: PackedExpressions, placeOf: PlaceOf) {
     gates: packed.gates,
     patternCount: patterns.length,
     patternAt: (index: number) => (patterns[index] ??= openPattern(index)),
+    membershipByRank: packed.membershipByRank,
     triggerByRank,
     triggerAt: (index: number) =>
       (triggers[index] ??= JSON.parse(packed.triggers[index]) as Trigger),

@@ -12,10 +12,11 @@ import {
 import {
   findExpressions,
   type Match,
+  mayBeInExpression,
   spanOf,
 } from '@/services/expressions/find-expressions'
 import { nounPhraseAfter, NOWHERE } from '@/services/grammar/phrases'
-import { chooseReading, weighReadings } from '@/services/grammar/roles'
+import { weighReadings } from '@/services/grammar/roles'
 
 import { chooseSense } from './choose-sense'
 
@@ -52,13 +53,14 @@ function explainWord(
   position: number,
   entry: DictionaryEntry,
 ): Meaning {
-  const readings = weighReadings(stream, position).filter(
-    ({ reading }) => reading.rank === entry.frequencyRank,
-  )
+  const readings = weighReadings(stream, position)
   const chanceOf = (pos: PartOfSpeech) =>
     readings.reduce(
       (sum, { reading, chance }) =>
-        POS_OF_ROLE[reading.role] === pos ? sum + chance : sum,
+        reading.rank === entry.frequencyRank &&
+        POS_OF_ROLE[reading.role] === pos
+          ? sum + chance
+          : sum,
       0,
     )
   const place = {
@@ -68,7 +70,7 @@ function explainWord(
     objectAfter: position,
   }
   const { sense, sure } = chooseSense(entry.senses, place, chanceOf)
-  const reading = chooseReading(stream, position)
+  const { reading } = readings.reduce((a, b) => (b.chance > a.chance ? b : a))
   return {
     kind: 'word',
     ...spanAt(stream, position),
@@ -114,10 +116,12 @@ export function openSentence(
   names?: BookNames,
 ) {
   const stream = readSentence(text, dictionary, names)
-  const matches = findExpressions(stream)
+  let matches: Match[] | undefined
   const { lemmas: expressions } = dictionary.expressions
   const matchAt = (position: number) =>
-    matches.find(({ members }) => members.includes(position))
+    (matches ??= findExpressions(stream)).find(({ members }) =>
+      members.includes(position),
+    )
 
   function positionOf(offset: number) {
     let position = stream.offsets.length - 1
@@ -140,7 +144,11 @@ export function openSentence(
 
     /** The word at `offset`, or the expression that it is part of. */
     explain(offset: number): Explanation {
-      const match = matchAt(positionOf(offset))
+      const position = positionOf(offset)
+      const match =
+        position >= 0 &&
+        (matches || mayBeInExpression(stream, position)) &&
+        matchAt(position)
       return match ? explainMatch(stream, match) : explainAlone(offset)
     },
 

@@ -1,5 +1,4 @@
-import { lemmaOfId } from '@/services/analysis/lemma-table'
-import { formAt, type WordStream } from '@/services/analysis/word-stream'
+import { type WordStream } from '@/services/analysis/word-stream'
 import {
   classBit,
   type Construction,
@@ -37,11 +36,15 @@ const BY_DISTANCE = [
 /** Cues overlap, so each further one counts for less. */
 const FURTHER_CUE = 0.5
 
-const isWord = (stream: WordStream, position: number, word: string) =>
-  lemmaOfId(stream, stream.lemmaIds[position]) === word ||
-  formAt(stream, position).spelling.replace(/^upon$/, 'on') === word
+/** A cue's word by its place, which for a headword is its lemma's id too. */
+const placeOf = ({ stream }: Use, word: string) =>
+  stream.dictionary.placeOf(word) || NaN
 
-function weighWord(use: Use, word: string) {
+const isWord = (stream: WordStream, position: number, place: number) =>
+  (stream.lemmaIds[position] === place && place <= stream.dictionary.size) ||
+  stream.forms[stream.formIds[position]].place === place
+
+function weighWord(use: Use, word: number) {
   const { stream, first, last } = use
   let nearest = Infinity
   for (let at = 0; at < stream.lemmaIds.length; at++) {
@@ -54,7 +57,7 @@ function weighWord(use: Use, word: string) {
     : (BY_DISTANCE.find(([reach]) => nearest <= reach)?.[1] ?? 0)
 }
 
-function standsBefore(use: Use, word: string) {
+function standsBefore(use: Use, word: number) {
   const { stream, first } = use
   const opener = openerOf(use)
   const from = opener === NOWHERE ? first : opener
@@ -69,11 +72,14 @@ function weighCue(use: Use, cue: string) {
     const [holds, ifSo, ifNot] = CONSTRUCTION_CUES[word as Construction]
     return holds(use) ? ifSo : ifNot
   }
-  if (cue[0] !== '<' && cue[0] !== '>') return weighWord(use, cue)
-  const holds =
-    cue[0] === '<'
-      ? standsBefore(use, word)
-      : followersOf(use).some((at) => isWord(use.stream, at, word))
+  if (cue[0] !== '<' && cue[0] !== '>') return weighWord(use, placeOf(use, cue))
+  const holds = (word === 'on' ? [word, 'upon'] : [word])
+    .map((own) => placeOf(use, own))
+    .some((place) =>
+      cue[0] === '<'
+        ? standsBefore(use, place)
+        : followersOf(use).some((at) => isWord(use.stream, at, place)),
+    )
   return holds ? WEIGHTS.beside : 0
 }
 
