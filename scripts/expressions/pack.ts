@@ -85,6 +85,7 @@ export function packExpressions(
     gates,
     membershipByRank: packMembership(
       parsed.map(({ pattern }) => pattern),
+      findable,
       lexicon,
     ),
   }

@@ -38,9 +38,9 @@ function findLowerCase(
       seen.set(form.lemmaId, false)
   if (seen.size === 0) return seen
 
-  const used = isSentence ? Array.from(formIds, (id) => forms[id]) : forms
-  for (let i = 0, { length } = used; i < length; i++) {
-    const { capitalised, lemmaId, rank } = used[i]
+  const { length } = isSentence ? formIds : forms
+  for (let i = 0; i < length; i++) {
+    const { capitalised, lemmaId, rank } = forms[isSentence ? formIds[i] : i]
     if (capitalised) continue
     if (seen.has(lemmaId)) seen.set(lemmaId, true)
     // A shared spelling vouches for its own headword too: rose, for Roses.

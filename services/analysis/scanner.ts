@@ -15,7 +15,7 @@ import {
 import { placeOfRun, RUN_CHARACTERS } from './words'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
-export type Scanner = Pick<Vocabulary, 'entries' | 'runs'> & {
+export type Scanner = Omit<Vocabulary, 'forms' | 'unrecognised'> & {
   stream: WordStream
   /** The positions of the doubtful forms. */
   doubts: Int32Array
@@ -51,6 +51,20 @@ for (const [marks, gap] of [
 ] as const)
   for (const mark of marks) GAP_BY_CODE[mark.charCodeAt(0)] = gap
 
+/**
+ * A short piece of these characters is read as the digits of one exact number,
+ * which finds it in a table without making and hashing a string.
+ */
+const ALPHABET = `abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPRSTUVWY'’-,.;“”`
+/** Odd, so that every digit moves the low bits, which choose the slot. */
+const BASE = 59
+const LAST_EXACT = Number.MAX_SAFE_INTEGER
+/** By character code: 0 for a space, -1 for a line's end, Infinity for a rarer character. */
+const DIGITS = new Float32Array(0x10000).fill(Infinity)
+for (let i = 0; i < ALPHABET.length; i++) DIGITS[ALPHABET.charCodeAt(i)] = i + 1
+DIGITS[' '.charCodeAt(0)] = 0
+DIGITS['\n'.charCodeAt(0)] = -1
+
 function endOfRun(text: string, from: number) {
   const { length } = text
   let end = from
@@ -64,7 +78,7 @@ const noGaps = new Uint8Array(0)
 export function createScanner(
   texts: string[],
   dictionary: Dictionary,
-  { forms, unrecognised, entries, runs }: Vocabulary,
+  { forms, unrecognised, entries, runs, numberBySlot, entryBySlot }: Vocabulary,
 ): Scanner {
   return {
     stream: {
@@ -86,6 +100,8 @@ export function createScanner(
     gap: PARAGRAPH,
     entries,
     runs,
+    numberBySlot,
+    entryBySlot,
   }
 }
 
@@ -216,18 +232,34 @@ function addMixed(
   }
 }
 
-/** Hermes splits a string ten times faster than it can be read by character. */
-function scanLine(scanner: Scanner, line: string, text: string) {
-  const { entries, doubts } = scanner
+/** Reads on to the first space from `until`. */
+export function scan(scanner: Scanner, text: string, until: number) {
+  const { entries, doubts, numberBySlot, entryBySlot } = scanner
   const { forms, formIds, offsets, lemmaIds, gaps } = scanner.stream
   // Hermes keeps only a function's own variables in registers.
   const gapBits = GAP_BITS
   const gapMask = (1 << GAP_BITS) - 1
+  const digits = DIGITS
+  const base = BASE
+  const lastSlot = numberBySlot.length - 1
+  const { length } = text
   let { count, offset, gap } = scanner
-  const pieces = line.split(' ')
-  for (let i = 0, { length } = pieces; i < length; i++) {
-    const piece = pieces[i]
-    const entry = entries.get(piece) ?? addEntry(scanner, piece)
+  while (offset < until) {
+    let end = offset
+    let number = 0
+    let digit = 0
+    for (; end < length && (digit = digits[text.charCodeAt(end)]) > 0; end++)
+      number = number * base + digit
+    const slot = number & lastSlot
+    let entry = entryBySlot[slot]
+    if (numberBySlot[slot] !== number) {
+      const piece = text.slice(offset, end)
+      entry = entries.get(piece) ?? addEntry(scanner, piece)
+      if (number <= LAST_EXACT && numberBySlot[slot] < 0) {
+        numberBySlot[slot] = number
+        entryBySlot[slot] = entry
+      }
+    }
     if (entry >= 0) {
       // `addWord` written out, for nine words in ten.
       const id = entry >> gapBits
@@ -242,25 +274,16 @@ function scanLine(scanner: Scanner, line: string, text: string) {
     } else {
       scanner.count = count
       scanner.gap = gap
-      if (entry === MIXED) addMixed(scanner, piece, text, offset)
+      if (entry === MIXED)
+        addMixed(scanner, text.slice(offset, end), text, offset)
       else addRun(scanner, entry, text, offset)
       count = scanner.count
       gap = scanner.gap
     }
-    offset += piece.length + 1
+    if (digit < 0) gap |= PARAGRAPH
+    offset = end + 1
   }
   scanner.count = count
   scanner.offset = offset
   scanner.gap = gap
-}
-
-/** Reads on to the first separator from `until`. */
-export function scan(scanner: Scanner, text: string, until: number) {
-  const end = endOfRun(text, until)
-  const lines = text.slice(scanner.offset, end).split('\n')
-  for (let i = 0; i < lines.length; i++) {
-    if (i > 0) scanner.gap |= PARAGRAPH
-    scanLine(scanner, lines[i], text)
-  }
-  scanner.offset = end
 }

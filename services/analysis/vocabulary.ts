@@ -10,13 +10,20 @@ export type Vocabulary = {
   unrecognised: LemmaTable
   /** By piece, which is the text between two spaces, or a run within it. */
   entries: Map<string, number>
+  /** The same for short pieces, as a table by the number that they spell. */
+  numberBySlot: Float64Array
+  entryBySlot: Int32Array
   runs: (Run | OpenRun)[]
 }
+
+const SLOTS = 0x10000
 
 export const createVocabulary = (): Vocabulary => ({
   forms: [],
   unrecognised: createLemmaTable(),
   entries: new Map(),
+  numberBySlot: new Float64Array(SLOTS).fill(-1),
+  entryBySlot: new Int32Array(SLOTS),
   runs: [],
 })
 

@@ -80,12 +80,15 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     unpackReadings(readings, readingBounds[place - 1], readingBounds[place])
 
   function entryAt(rank: number): DictionaryEntry {
-    const [senses, example] = details
+    const [written, example] = details
       .slice(detailBounds[rank - 1], detailBounds[rank])
       .split('|')
+    const { senses, gloss, pos } = describeSenses(written)
     return {
       lemma: lemmas[rank - 1],
-      ...describeSenses(senses),
+      senses,
+      gloss,
+      pos,
       frequencyRank: rank,
       forms: forms.slice(formBounds[rank - 1], formBounds[rank]),
       example,

@@ -171,12 +171,15 @@ export function mayBeInExpression(stream: WordStream, position: number) {
   )
     return true
   const membership = dictionary.expressions.membershipByRank[lemmaIds[position]]
-  if (membership !== IN_CLAUSE) return membership === ACROSS_CLAUSES
+  if (!membership) return false
+  if (membership === ACROSS_CLAUSES) return true
 
   let from = position
-  while (gaps[from] <= HYPHEN) from--
   let to = position + 1
-  while (gaps[to] <= HYPHEN) to++
+  if (membership === IN_CLAUSE) {
+    while (gaps[from] <= HYPHEN) from--
+    while (gaps[to] <= HYPHEN) to++
+  }
   const search = startSearch(stream)
   searchStretch(search, from, to)
   return search.found.some(({ members }) => members.includes(position))

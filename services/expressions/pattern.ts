@@ -91,12 +91,14 @@ export type PackedExpressions = {
   /** By rank: an index of `triggers`, where 0 stands for none. */
   triggerByRank: number[]
   triggers: string[]
-  /** By rank: IN_CLAUSE or ACROSS_CLAUSES, and 0 for a lemma that is part of no expression. */
+  /** By rank: one of the three below, or 0 for a lemma that is part of no expression. */
   membershipByRank: number[]
 }
 
-export const IN_CLAUSE = 1
-export const ACROSS_CLAUSES = 2
+/** Where the triggers are of the patterns that hold a lemma. */
+export const AS_TRIGGER = 1
+export const IN_CLAUSE = 2
+export const ACROSS_CLAUSES = 3
 
 export const MOST_ASIDES = 2
 export const MOST_MODIFIERS = 3

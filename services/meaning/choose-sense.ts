@@ -5,6 +5,8 @@ import { weighCues } from './weigh-cues'
 
 /** The chance from which a sentence is labelled with its sense. */
 const SURE_FROM = 0.8
+/** The senses of a less likely part of speech cannot lead, so their cues are not read. */
+const LEAST_CHANCE = 0.05
 
 /**
  * The likeliest sense. The grammar gives the chance of each part of speech, and
@@ -12,16 +14,21 @@ const SURE_FROM = 0.8
  */
 export function chooseSense(
   senses: Sense[],
-  place: Omit<Use, 'pos'>,
+  { stream, first, last, objectAfter }: Omit<Use, 'pos'>,
   chanceOf: (pos: PartOfSpeech) => number,
 ) {
   if (senses.length === 1) return { sense: senses[0], sure: true }
   const hasRival = (sense: Sense) =>
     senses.some((other) => other !== sense && other.pos === sense.pos)
   const odds = senses.map((sense) =>
-    hasRival(sense) && chanceOf(sense.pos) > 0
+    hasRival(sense) && chanceOf(sense.pos) > LEAST_CHANCE
       ? sense.share *
-        Math.exp(weighCues({ ...place, pos: sense.pos }, sense.cues))
+        Math.exp(
+          weighCues(
+            { stream, first, last, objectAfter, pos: sense.pos },
+            sense.cues,
+          ),
+        )
       : sense.share,
   )
   const oddsOf = (pos: PartOfSpeech) =>

@@ -71,9 +71,11 @@ function explainWord(
   }
   const { sense, sure } = chooseSense(entry.senses, place, chanceOf)
   const { reading } = readings.reduce((a, b) => (b.chance > a.chance ? b : a))
+  const { start, end } = spanAt(stream, position)
   return {
     kind: 'word',
-    ...spanAt(stream, position),
+    start,
+    end,
     entry,
     pos:
       reading.rank === entry.frequencyRank

@@ -84,19 +84,7 @@ function weighCue(use: Use, cue: string) {
 }
 
 /** A sense's classes for one noun are alternatives, so they are weighed as one cue. */
-function weighClasses(
-  { stream }: Use,
-  cues: string[],
-  prefix: string,
-  findNoun: () => number,
-) {
-  const wanted = cues
-    .filter((cue) => cue.startsWith(prefix))
-    .reduce(
-      (bits, cue) => bits | classBit(cue.slice(prefix.length) as NounClass),
-      0,
-    )
-  const noun = wanted === 0 ? NOWHERE : findNoun()
+function weighClasses({ stream }: Use, wanted: number, noun: number) {
   const classes = noun === NOWHERE ? 0 : nounClassesAt(stream, noun)
   if (classes === 0) return 0
   return classes & wanted ? WEIGHTS.classHolds : WEIGHTS.classFails
@@ -104,17 +92,30 @@ function weighClasses(
 
 /** What the sentence adds to the log-odds of a sense with these cues. */
 export function weighCues(use: Use, cues: string[]) {
-  const weights = [
-    ...cues
-      .filter((cue) => !cue.includes('@'))
-      .map((cue) => weighCue(use, cue)),
-    weighClasses(use, cues, '@', () => partnerOf(use)),
-    weighClasses(use, cues, '<@', () => subjectOf(use.stream, use.first)),
-  ].sort((a, b) => b - a)
-  const support = weights
-    .filter((weight) => weight > 0)
-    .reduce((sum, weight, index) => sum + weight * FURTHER_CUE ** index, 0)
+  const supports: number[] = []
+  let doubt = 0
+  function add(weight: number) {
+    if (weight > 0) supports.push(weight)
+    else doubt = Math.min(doubt, weight)
+  }
+
+  let ofPartner = 0
+  let ofSubject = 0
+  for (const cue of cues) {
+    if (cue[0] === '@') ofPartner |= classBit(cue.slice(1) as NounClass)
+    else if (cue[1] === '@') ofSubject |= classBit(cue.slice(2) as NounClass)
+    else add(weighCue(use, cue))
+  }
+  if (ofPartner) add(weighClasses(use, ofPartner, partnerOf(use)))
+  if (ofSubject)
+    add(weighClasses(use, ofSubject, subjectOf(use.stream, use.first)))
+
+  if (supports.length === 0) return doubt
   // A sense's cues are alternatives too, so one that fails matters less beside one that holds.
-  const doubt = Math.min(0, ...weights)
-  return support + (support > 0 ? doubt * FURTHER_CUE : doubt)
+  return supports
+    .sort((a, b) => b - a)
+    .reduce(
+      (sum, weight, index) => sum + weight * FURTHER_CUE ** index,
+      doubt * FURTHER_CUE,
+    )
 }

@@ -29,6 +29,21 @@ it('are each found in their own example', () => {
   )
 })
 
+it('are found by a tap on each of their words, as in the whole sentence', () => {
+  const missed = expressions.flatMap(({ example }) =>
+    openSentence(example, dictionary)
+      .words()
+      .filter(
+        ({ start, expression }) =>
+          expression &&
+          openSentence(example, dictionary).explain(start).kind !==
+            'expression',
+      )
+      .map(({ start }) => `${example} at ${start}`),
+  )
+  expect(missed).toEqual([])
+})
+
 it('are known from the band of their level', () => {
   const BANDS = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000]
   const strays = expressions.filter(({ lemma, level }) => {
