@@ -31,7 +31,7 @@ function parseAll(expressions: WrittenExpression[], lexicon: Lexicon) {
     }),
   )
   if (problems.length > 0) throw new Error(problems.join('\n'))
-  return parsed.sort((a, b) => b.fullness - a.fullness)
+  return parsed.sort((a, b) => b.fullness - a.fullness || a.choices - b.choices)
 }
 
 /** Each piece is kept once, however many patterns have it. */

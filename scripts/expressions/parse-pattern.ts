@@ -10,6 +10,8 @@ export type ParsedPattern = {
   pattern: Omit<Pattern, 'expression'>
   /** The higher wins where two overlap. */
   fullness: number
+  /** Of two as full, the one that lists fewer alternatives is the better fit. */
+  choices: number
 }
 
 const CONTRACTION =
@@ -119,6 +121,10 @@ export function parsePattern(text: string, lexicon: Lexicon): ParsedPattern[] {
     relaxRoles(pieces)
     return {
       pattern: { before, lead, after, near, notNear },
+      choices: texts
+        .filter((_, at) => !pieces[at].isContext)
+        .join(' ')
+        .split(',').length,
       fullness: pieces.reduce(
         (sum, own) => sum + fullnessOf(own),
         near ? 1 : 0,

@@ -38,12 +38,23 @@ const ROLE_NAMES: Record<string, number> = {
 
 const unique = <Item>(items: Item[]) => [...new Set(items)]
 
+/** A noun's plural may be counted under an entry of its own: woods, troops. */
+const pluralRanks = (noun: string, lexicon: Lexicon) =>
+  lexicon.isHeadwordIn(`${noun}s`, roleBits('plural'))
+    ? [lexicon.rankOf(`${noun}s`)]
+    : []
+
 function parseHeads(names: string[], lexicon: Lexicon): Heads {
   const heads: Heads = {}
   for (const name of names) {
     const nounClass = NOUN_CLASSES.find((own) => `@${own}` === name)
     if (nounClass) heads.classes = (heads.classes ?? 0) | classBit(nounClass)
-    else heads.ranks = [...(heads.ranks ?? []), ...lexicon.ranksOf(name)]
+    else
+      heads.ranks = [
+        ...(heads.ranks ?? []),
+        ...lexicon.ranksOf(name),
+        ...pluralRanks(name, lexicon),
+      ]
   }
   return heads
 }
@@ -69,7 +80,11 @@ function addChoices(piece: Piece, choices: string[], lexicon: Lexicon) {
       piece.spellings = unique([...(piece.spellings ?? []), ...variants])
     } else {
       if (!rolesOfPos(pos)) throw new Error(`Unknown part of speech "${pos}"`)
-      piece.ranks = unique([...(piece.ranks ?? []), lexicon.rankOf(word)])
+      piece.ranks = unique([
+        ...(piece.ranks ?? []),
+        lexicon.rankOf(word),
+        ...(pos === 'n' ? pluralRanks(word, lexicon) : []),
+      ])
       piece.lemmaRoles = (piece.lemmaRoles ?? 0) | rolesOfPos(pos)
     }
   }
