@@ -20,7 +20,7 @@ export default function LevelCheckScreen() {
           key={`${knows}`}
           label={knows ? levelCopy.yes : levelCopy.no}
           tone='tinted'
-          className='min-h-14 min-w-[47%] grow px-1'
+          className='min-h-14 min-w-[46%] grow px-1'
           onPress={() => answer(knows)}
         />
       ))}
