@@ -34,12 +34,13 @@ const isNounOrVerb = (rank: number | undefined, { mainPosAt }: Dictionary) =>
 function lookUpPlural(spelling: string, dictionary: Dictionary) {
   if (spelling.length < SHORTEST_PLURAL || !PLURAL.test(spelling))
     return undefined
-  const rank =
-    dictionary.rankOf(spelling.slice(0, -1)) ??
-    (spelling.endsWith('es')
-      ? dictionary.rankOf(spelling.replace(IES, 'y').replace(ES, '$1'))
-      : undefined)
-  return isNounOrVerb(rank, dictionary) ? rank : undefined
+  const place =
+    dictionary.placeOf(spelling.slice(0, -1)) ||
+    dictionary.placeOf(spelling.replace(IES, 'y').replace(ES, '$1'))
+  if (place === 0) return undefined
+  return dictionary
+    .readingsAt(place)
+    .find(({ role }) => role === 'noun' || role === 'verb')?.rank
 }
 
 /** Any noun or verb takes -ed: bonneted, kind-hearted, quick-witted. */

@@ -8,29 +8,30 @@ const RARE_SHARE = 0.25
 
 /** Reads `v6 流す {tear blood}；n4* 小屋`, and throws on anything else. */
 export function parseSenses(column: string): Sense[] {
-  const matches = column.split('；').map((text) => {
+  let total = 0
+  const senses = column.split('；').map((text): Sense => {
     const match = SENSE.exec(text)
     if (match === null) throw new Error(`Bad sense "${text}"`)
-    return match
+    const tenths = Number(match[2]) || RARE_SHARE
+    total += tenths
+    return {
+      pos: match[1] as PartOfSpeech,
+      gloss: match[4],
+      share: tenths,
+      cues: match[5]?.split(' ') ?? [],
+      hasExample: match[3] !== '',
+    }
   })
-  const tenths = matches.map((match) => Number(match[2]) || RARE_SHARE)
-  const total = tenths.reduce((sum, share) => sum + share)
-  const starred = matches.findIndex((match) => match[3] !== '')
-  return matches.map(([, pos, , , gloss, cues], index) => ({
-    pos: pos as PartOfSpeech,
-    gloss,
-    share: tenths[index] / total,
-    cues: cues?.split(' ') ?? [],
-    hasExample: index === Math.max(starred, 0),
-  }))
+  for (const sense of senses) sense.share /= total
+  senses[0].hasExample ||= !senses.some(({ hasExample }) => hasExample)
+  return senses
 }
 
 export const joinGlosses = (senses: Sense[]) =>
   senses.map(({ gloss }) => gloss).join('；')
 
-export const partsOfSpeechOf = (senses: Sense[]) => [
-  ...new Set(senses.map(({ pos }) => pos)),
-]
+export const partsOfSpeechOf = (senses: Sense[]) =>
+  senses.map(({ pos }) => pos).filter((pos, at, all) => all.indexOf(pos) === at)
 
 /** The fields of an entry that follow from its written senses. */
 export function describeSenses(column: string) {

@@ -146,3 +146,6 @@ it('marks each word in the form that the book uses', async () => {
     'geese didn’t miller moss heavy café',
   )
 })
+
+describe('an unlisted plural of another spelling, or of a minor noun', () =>
+  gives([['the goloshes and eatables', 'the galosh and eatable']]))

@@ -5,7 +5,7 @@ const pairs = (list: string) => list.split(', ').map((pair) => pair.split(' '))
 
 it.each(
   pairs(
-    'goose geese, woman women, potato potatoes, lady ladies, stomach stomachs, go gone, lie lying, ' +
+    'goose geese, other others, few fewer, woman women, potato potatoes, lady ladies, stomach stomachs, go gone, lie lying, ' +
       'admit admitted, visit visited, travel travelled, travel traveled, panic panicking, ' +
       'singe singeing, see seeing, big bigger, happy happiest, mere merest, ' +
       'color coloured, center centres, apologize apologising, distress distressed, ' +
