@@ -3,7 +3,12 @@ import { chooseReading } from '@/services/grammar/roles'
 import type { Checkpoint } from '@/services/pacing'
 
 import type { BookNames } from './book-names'
-import { type Capital, type Survey, surveyCapital } from './capitals'
+import {
+  type Capital,
+  isGrammarWord,
+  type Survey,
+  surveyCapital,
+} from './capitals'
 import { markPhraseAround, markSpans } from './foreign'
 import { FIRST_LEMMA_ID, NAME } from './lemma-table'
 import { isNamePart } from './name-parts'
@@ -60,7 +65,12 @@ function* scanTexts(
   return scanner
 }
 
-type Sorted = { survey: Survey; contested: number[]; lastForeign: number }
+type Sorted = {
+  survey: Survey
+  contested: number[]
+  lastForeign: number
+  isSentence: boolean
+}
 
 /** Settles what needs no knowledge of the whole book, and sorts out the rest. */
 function sortDoubts(
@@ -69,13 +79,16 @@ function sortDoubts(
   from: number,
   to: number,
 ) {
-  const { survey, contested } = sorted
+  const { survey, contested, isSentence } = sorted
   const { forms, formIds, texts, offsets, lemmaIds } = stream
   for (let i = from; i < to; i++) {
     const position = doubts[i]
     const form = forms[formIds[position]]
     if (form.isContested) contested.push(position)
-    if (form.capitalised && form.spelling !== 'i')
+    // A lone sentence's opening The or When is a word, whatever else the book does.
+    const isPlainOpener =
+      isSentence && position === 0 && isGrammarWord(form, stream)
+    if (form.capitalised && form.spelling !== 'i' && !isPlainOpener)
       surveyCapital(stream, survey, form, position)
     if (form.mayBeForeign && position > sorted.lastForeign)
       sorted.lastForeign = markPhraseAround(stream, position)
@@ -147,7 +160,7 @@ function* decideWords(
     places: [],
   }
   const contested: number[] = []
-  const sorted = { survey, contested, lastForeign: -1 }
+  const sorted = { survey, contested, lastForeign: -1, isSentence }
   yield* inSteps(doubtCount, [SCANNED, SORTED], (from, to) =>
     sortDoubts(scanner, sorted, from, to),
   )

@@ -39,7 +39,8 @@ export type Search = {
   /** By form id. */
   kinds: number[]
   gates: number[]
-  sightings: Sightings
+  /** Made when first needed. */
+  sightings: Sightings | undefined
   /** Each lead's fullest match, in the order of the leads. They may overlap. */
   found: Match[]
 }
@@ -54,17 +55,17 @@ export function startSearch(stream: WordStream): Search {
   for (let id = kinds.length; id < forms.length; id++)
     kinds[id] = kindAtGates(forms[id])
   const { gates } = dictionary.expressions
-  return { stream, kinds, gates, sightings: createSightings(stream), found: [] }
+  return { stream, kinds, gates, sightings: undefined, found: [] }
 }
 
-function tryPattern(
-  { stream, sightings, found }: Search,
-  index: number,
-  lead: number,
-) {
+function tryPattern(search: Search, index: number, lead: number) {
+  const { stream, found } = search
   const pattern = stream.dictionary.expressions.patternAt(index)
   const { clues } = pattern
-  if (clues && !mayHaveClue(stream, sightings, clues, lead)) return
+  if (clues) {
+    search.sightings ??= createSightings(stream)
+    if (!mayHaveClue(stream, search.sightings, clues, lead)) return
+  }
   const words = matchPattern(stream, pattern, lead)
   if (words === undefined) return
   let members = words
