@@ -93,13 +93,9 @@ function listsIn(form: NumberedLine[], { prose }: Survey): NumberedLine[][] {
   let latest: NumberedLine | undefined
   const follows = (before: NumberedLine | undefined, i: number) =>
     countsOn(before?.numbered, form[i]?.numbered)
-  /** The chapter that is due, though it also continues a list just above it. */
-  const resumes = (i: number) =>
-    follows(latest, i) && under[i] > thin && !follows(latest, i + 1)
 
   for (let from = 0, to = 1; from < form.length; from = to++) {
-    while (under[to - 1] <= thin && follows(form[to - 1], to) && !resumes(to))
-      to++
+    while (under[to - 1] <= thin && follows(form[to - 1], to)) to++
     const isBare = prose(form[from].at, form[to - 1].at) === 0
     const isShortChapters =
       follows(latest, from) ||
@@ -154,7 +150,6 @@ function groupsAnother(
   const { numbered } = members[0]
   if (numbered.word === '') return false
   return series.some((inner) => {
-    if (inner.length <= members.length) return false
     const reach = median(sizesUnder(inner, prose)) / CHAPTER_TO_SUMMARY
     const opening = members.filter(({ at }) => {
       const first = inner.find((line) => line.at > at)

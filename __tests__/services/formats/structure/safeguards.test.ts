@@ -15,9 +15,7 @@ describe('chapters:', () => {
   it.each([
     [
       'titles that stand apart outrank more frequent signatures',
-      txt(
-        '^Rain|a/2|Judy|a/2|Tom|a/2|^Sun|b/2|Judy|b/2|Tom|b/2|^Fog|c/2|Judy|c/2',
-      ),
+      txt('^Rain|a|^Sun|b/2|Judy|b/2|Tom|b/2|^Fog|c/2|Ann|c/2|Sam|c/2|Bob|c/2'),
       'Rain=a|Sun=b|Fog=c',
     ],
     [
@@ -44,11 +42,6 @@ describe('chapters:', () => {
       'one with only an epilogue under it has none either',
       listed('Rain:a|Sun:b/6|>Epilogue:c'),
       'Rain=a|Sun=b|Epilogue=c',
-    ],
-    [
-      'a number alone is a title',
-      listed('Rain:a|Sun:b|42:ISBN 1.'),
-      'Rain=a|Sun=b',
     ],
     [
       'parts are not the outermost count',
@@ -144,25 +137,26 @@ describe('chapters:', () => {
       'One.=a|Two.=b|Three.=c',
     ],
     [
-      'dates that stand apart outrank more frequent signatures',
+      'one with only questions under it has no sub-sections',
+      listed('Part 1:a/6|>Think:1. Who?:2. Why?:3. How?|Part 2:b'),
+      'Part 1=a|Part 2=b',
+    ],
+    [
+      'one with no text is none',
+      listed('Chapter 1:a|Chapter 2|>1|>2|Chapter 3:c'),
+      'Chapter 1=a|Chapter 3=c',
+    ],
+    [
+      'a short last one may hold an address',
+      listed('Chapter 1:a|Chapter 2:b|Chapter 3:c/6:He typed www.example.com.'),
+      CHAPTERS,
+    ],
+    [
+      'a foreword set like them does not take the story after the contents',
       txt(
-        times(
-          3,
-          (n) =>
-            `^${n} June|a/2|Judy ${'ABD'[n - 1]}|a/2|Tom ${'EFG'[n - 1]}|^^Ann ${'HJK'[n - 1]}:|a/2`,
-        ).join('|'),
+        'The Mill|^^^Foreword|x|Contents|Chapter 1|Chapter 2|Chapter 3|z*2|^^^Chapter 1|a|^^^Chapter 2|b|^^^Chapter 3|c',
       ),
-      '1 June=a|2 June=a|3 June=a',
-    ],
-    [
-      'the one that is due ends a list just above it',
-      txt('1|a|2|b|3|c|1|2|3|4|d|5|e'),
-      '1=a|2=b|3=c|4=d|5=e',
-    ],
-    [
-      'a title before a second one is no group',
-      txt('1|a|2|b|Judy|3|c|1|d|2|e|Tom|3|f').replace('Judy', 'JUDY'),
-      '1=a|2=b|3=c|1=d|2=e|3=f',
+      `冒頭=z|${CHAPTERS}`,
     ],
   ])('%s', gives)
 })
@@ -172,6 +166,12 @@ it.each([
     'a first sentence that the contents quote',
     epub('He came home.|a|@b', '1. He came home.=1|2. Rain=2'),
     'He came home.',
+  ],
+  ['a signature above a second chapter', txt('1|a|Judy|2|b|1|c|2|d'), 'Judy'],
+  [
+    'numbered steps inside a chapter, which are not the contents',
+    txt('Chapter 1|a|Chapter 2|b|Step 1: Dig|Step 2: Sow|Step 3: Reap|c'),
+    'Step 1: Dig',
   ],
   [
     'a last section’s few words',
@@ -240,6 +240,18 @@ it.each([
   ],
 ])('drops %s', async (_, file) => {
   expect(await textOf(file)).toBe('He came.\nShe left.')
+})
+
+it('drops a page whose title is a lone number', async () => {
+  expect(await textOf(listed(`${TITLED}|42:ISBN 1.`))).not.toContain('ISBN')
+})
+
+it('repeats no story in a long notice that has no prose', async () => {
+  const notice = times(300, () => 'All rights reserved by the miller.')
+  const book = await read(listed(`${TITLED}|Copyright:${notice.join(':')}`))
+  expect(textsOf(book).join().match(/a-man/g)).toEqual(
+    (await textOf(listed(TITLED))).match(/a-man/g),
+  )
 })
 
 it('drops a title in a heading tag, though lower case follows', async () => {
