@@ -491,6 +491,21 @@ it.each([
     '<p>He came<span class="pagenum"> 12 </span>home.</p>',
     'He came home.',
   ],
+  ...[
+    '<span class="pagenum">[Pg 12]</span>',
+    '<span epub:type="pagebreak" title="12"/>',
+    '<a epub:type="noteref" href="#n">1</a>',
+    '<sup>1</sup><sup>2</sup>',
+  ].map((mark) => [
+    `${mark} between words and inside one`,
+    `<p>He came${mark}home.${mark}She left the har${mark}bour${mark}.</p>`,
+    'He came home. She left the harbour.',
+  ]),
+  ...['caption', 'sidenote', 'pagenum'].map((name) => [
+    `a sentence, but no label, under the class "${name}"`,
+    `<p>He came.</p><p class="${name}">The old mill</p><p class="${name}">p. 12.</p><div class="${name}"><p>She <i>never</i><br/>left it.</p><p>Nor did he.</p></div>`,
+    'He came.\nShe never left it.\nNor did he.',
+  ]),
   [
     'a note inside its paragraph',
     '<p>He came<span epub:type="footnote">He dies.</span> home.</p>',
@@ -513,6 +528,14 @@ it.each([
   ],
 ])('reads %s', async (_, body, text) => {
   expect(await textOf(makeEpub({ files: [{ body }] }))).toBe(text)
+})
+
+it('lists a side note’s sentence that would break into a paragraph', async () => {
+  const body = '<p>He came<span class="sidenote">He is late.</span>home.</p>'
+  expect(await read(makeEpub({ files: [{ body }] }))).toMatchObject({
+    chapters: [{ text: 'He came home.' }],
+    leftOut: [{ title: '注', words: 3 }],
+  })
 })
 
 describe('a style sheet', () => {
@@ -584,6 +607,9 @@ it('gives the places of phrases in another language, unless the whole text claim
     ),
   ).toEqual([18, 21, 22, 26])
   expect(await spansOf('<p lang="ja">He came.</p>')).toBeUndefined()
+  expect(
+    await spansOf('<p>He came home late. <span lang="ja">帰った。</span></p>'),
+  ).toBeUndefined()
 })
 
 it('cuts parts where each file is a scanned page', async () => {

@@ -96,6 +96,16 @@ it.each([
     'He took bread and butter. Then he left the harbour.',
   ],
   [
+    'page marks of any form between two words',
+    'He came[Pg 12]home<13>and sat <14> by[Pg 15]Ann.',
+    'He came home and sat by Ann.',
+  ],
+  [
+    'marks inside a word',
+    "The har{12}bour at Pem<13>berley was Ann[3]'s, and 1 < 2 > 0.",
+    "The harbour at Pemberley was Ann's, and 1 < 2 > 0.",
+  ],
+  [
     'page marks that touch a word',
     'He took bread and\n{12}butter, and the [13]kettle.',
     'He took bread and butter, and the kettle.',

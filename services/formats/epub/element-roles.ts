@@ -5,6 +5,8 @@ import { remembered } from '@/services/formats/remembered'
 export type Role =
   /** Not part of the book's text: styles, ruby, page numbers, captions. */
   | 'skipped'
+  /** A page number or a caption by its class name alone, which story may have too. */
+  | 'label'
   | 'note'
   /** A note by its class name alone, which converters also give to story. */
   | 'note-like'
@@ -48,8 +50,12 @@ const CLASSES: [Role, RegExp][] = [
   [
     'skipped',
     anyWord(
-      '(?:x-ebookmaker-)?page-?(?:num|no|number) lnum line-?(?:num|number) fnanchor noteref footnote-?(?:ref|link) caption sidenote',
+      'lnum line-?(?:num|number) fnanchor noteref footnote-?(?:ref|link)',
     ),
+  ],
+  [
+    'label',
+    anyWord('(?:x-ebookmaker-)?page-?(?:num|no|number) caption sidenote'),
   ],
   ['note-like', anyWord('footnotes? tnote transnote')],
 ]

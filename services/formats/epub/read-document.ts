@@ -23,17 +23,20 @@ import {
   MAX_PARAGRAPH_LENGTH,
 } from '@/services/formats/text/long-paragraph'
 import {
+  countWords,
   endsSentence,
   hasWords,
   isInitial,
+  isProse,
   startsLowerCase,
 } from '@/services/formats/text/shape'
-import { tidy } from '@/services/formats/text/tidy'
+import { gapAtMark, tidy } from '@/services/formats/text/tidy'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
 /** What holds for the text inside an element. */
 type Scope = {
   isSkipped?: boolean
+  isLabel?: boolean
   isInnerNote?: boolean
   note?: 'note' | 'note-like'
   isMatter?: boolean
@@ -45,6 +48,8 @@ type Scope = {
 
 const CHARACTERS_PER_STEP = 64 * 1024
 const SUBTITLE_LEVEL = 6
+/** More than "p. 12." has. */
+const MIN_SENTENCE_WORDS = 3
 const NOTE_MARK = /^\s*[[(]?(?:\d{1,4}|[*†‡§]+|[a-z])[\])]?\s*$/
 const BLANK_LINE = /\n[ \t\r]*\n/
 
@@ -65,11 +70,45 @@ export async function readDocument(
   let markStart = -1
   /** The text of a note that stands inside the open paragraph. */
   let innerNote = ''
+  let label = ''
+  let followsMark = false
   let foreign: string[] = []
   let dropCap = ''
   let drawnHeading = ''
 
+  function addText(piece: string) {
+    if (scope.isInnerNote) return void (innerNote += piece)
+    if (followsMark && !(markStart >= 0 && NOTE_MARK.test(piece)))
+      text += gapAtMark(text, piece)
+    followsMark = false
+    if (scope.isForeign) foreign.push(piece)
+    if (!scope.isPreformatted) text += piece
+    else
+      piece.split(BLANK_LINE).forEach((paragraph, i) => {
+        if (i > 0) endBlock()
+        text += paragraph
+      })
+    if (text.length > MAX_PARAGRAPH_LENGTH) {
+      const cuts = cutLongParagraph(text)
+      text = cuts.pop() ?? ''
+      markStart = -1
+      cuts.forEach(addBlock)
+    }
+  }
+
+  /** A sentence is kept: as story, or as a note where it would break into a paragraph. */
+  function endLabel() {
+    if (label === '') return
+    const line = tidy(label)
+    if (!isProse(line) || countWords(line) < MIN_SENTENCE_WORDS)
+      keepOfSkipped(label)
+    else if (text.trim() === '') addText(`${label} `)
+    else innerNote += ` ${label}`
+    label = ''
+  }
+
   function endBlock() {
+    endLabel()
     const raw = text.trim() || drawnHeading
     text = drawnHeading = ''
     markStart = -1
@@ -121,6 +160,7 @@ export async function readDocument(
 
   function enter(tag: string, role: Role | undefined): Scope {
     if (role === 'skipped') return { ...scope, isSkipped: true }
+    if (role === 'label') return { ...scope, isLabel: true }
     if (role === 'note' || role === 'note-like')
       return BLOCK_TAGS.has(tag)
         ? { ...scope, note: role }
@@ -144,7 +184,8 @@ export async function readDocument(
           throw new Refusal('file-too-large')
         if (BLOCK_TAGS.has(tag)) endBlock()
         else if (tag === 'br') {
-          if (!scope.headingLevel && breaksParagraph(text)) endBlock()
+          if (scope.isLabel) label += ' '
+          else if (!scope.headingLevel && breaksParagraph(text)) endBlock()
           else text = `${text.trimEnd()} `
         } else if (
           markStart < 0 &&
@@ -172,20 +213,8 @@ export async function readDocument(
       },
       ontext(piece) {
         if (scope.isSkipped) return keepOfSkipped(piece)
-        if (scope.isInnerNote) return void (innerNote += piece)
-        if (scope.isForeign) foreign.push(piece)
-        if (!scope.isPreformatted) text += piece
-        else
-          piece.split(BLANK_LINE).forEach((paragraph, i) => {
-            if (i > 0) endBlock()
-            text += paragraph
-          })
-        if (text.length > MAX_PARAGRAPH_LENGTH) {
-          const cuts = cutLongParagraph(text)
-          text = cuts.pop() ?? ''
-          markStart = -1
-          cuts.forEach(addBlock)
-        }
+        if (scope.isLabel) label += piece
+        else addText(piece)
       },
       onclosetag(tag) {
         if (BLOCK_TAGS.has(tag)) endBlock()
@@ -197,11 +226,16 @@ export async function readDocument(
             NOTE_MARK.test(text.slice(markStart))
           ) {
             text = before + (/\s/.test(text.slice(markStart)) ? ' ' : '')
+            followsMark = true
             noteMarks++
           }
           markStart = -1
         }
-        scope = outer.pop() ?? {}
+        const parent = outer.pop() ?? {}
+        if (!parent.isLabel) endLabel()
+        if (scope.isSkipped || scope.isLabel || scope.isInnerNote)
+          followsMark = true
+        scope = parent
       },
     },
     {

@@ -90,7 +90,9 @@ function isSubHeading(
     startsLowerCase(text)
   )
     return false
-  if (isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text)) return true
+  // Capitals right under a heading are the rest of it. Later they may be a shout or a sign.
+  if (above === '' && isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text))
+    return true
   const numbered = parseNumberedHeading(text)
   if (!numbered || !isPlainlyNumbered(numbered)) return false
   return numbered.notation === 'words'

@@ -4,6 +4,8 @@ const SMALL_WORD =
 const MAX_TITLE_LENGTH = 160
 const MAX_PLAIN_TITLE_LENGTH = 60
 
+export const LONGEST_WORD = 30
+
 export const countWords = (line: string) => line.split(' ').length
 
 export const endsSentence = (text: string) => SENTENCE_END.test(text.slice(-5))

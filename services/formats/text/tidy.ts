@@ -1,4 +1,6 @@
+import { dictionary } from '@/services/dictionary/bundled'
 import { remembered } from '@/services/formats/remembered'
+import { LONGEST_WORD } from '@/services/formats/text/shape'
 
 /** Anything but ordinary ASCII, curly quotes and dashes, with the spaces after it. */
 const UNUSUAL_RUN = /[^ -)+-Z\]a-z—’“”][^!-)+-Z\]a-z—’“”]{0,30}/g
@@ -16,7 +18,7 @@ const EMPHASIS_OR_NOTE_SIGN = /[_*¹²³⁰⁴-⁹†‡]/g
 
 const MISTYPED_CONTRACTION = /^[A-Za-z][`´′‘‛](?:s|t|d|m|re|ve|ll)\b/
 const BRACKETED_MARK =
-  / ?[[{](?:\d{0,4}|(?:Pg|Page|p\.) ?[\divxlc]+)[\]}]|\[[A-Z]\](?![a-z])| ?\(\)/g
+  / ?[[{](?:\d{0,4}|(?:Pg|Page|p\.) ?[\divxlc]+)[\]}]|\[[A-Z]\](?![a-z])| ?\(\)| ?<\d{1,4}>/g
 
 const plainForm = remembered((run) => ({
   text: run
@@ -32,14 +34,34 @@ const plainForm = remembered((run) => ({
   hasLooseAccent: /[\u0300-\u036f\u3099\u309a]/.test(run),
 }))
 
-/** A mark parts the words that it touches. Only Gutenberg's "[Pg 12]" falls inside one. */
-function withoutMark(mark: string, at: number, text: string) {
-  const before = mark[0] === ' ' ? ' ' : text.charAt(at - 1)
-  const after = text.slice(at + mark.length, at + mark.length + 2)
-  const endsWord =
-    /[ .,;:!?]/.test(before) || (/[a-z]/i.test(before) && !mark.includes('Pg'))
-  return endsWord && /^['"‘“(]?[A-Za-z\dÀ-ÿ]/.test(after) ? ' ' : ''
+const isWord = (text: string) =>
+  dictionary.lemmaOf(text.toLowerCase()) !== undefined
+
+/** "har" and "bour" spell a word, and neither "Pem" nor "berley" is one. */
+function isInsideWord(before: string, after: string) {
+  const head = /[A-Za-zÀ-ÿ]+$/.exec(before)?.[0]
+  const tail = /^'?[a-zà-ÿ]+/.exec(after)?.[0]
+  if (!head || !tail) return false
+  return (
+    tail[0] === "'" || isWord(head + tail) || !(isWord(head) || isWord(tail))
+  )
 }
+
+/** What a page or note mark leaves: it parts the words that it touches, but not one word. */
+export function gapAtMark(before: string, after: string) {
+  const end = before.slice(-LONGEST_WORD)
+  return /[A-Za-zÀ-ÿ .,;:!?”]$/.test(end) &&
+    /^['"‘“(]?[A-Za-z\dÀ-ÿ]/.test(after) &&
+    !isInsideWord(end, after)
+    ? ' '
+    : ''
+}
+
+const withoutMark = (mark: string, at: number, text: string) =>
+  gapAtMark(
+    mark[0] === ' ' ? ' ' : text.substring(at - LONGEST_WORD, at),
+    text.slice(at + mark.length, at + mark.length + LONGEST_WORD),
+  )
 
 /**
  * Turns a paragraph's raw text into the one line that `ChapterText` asks for.
@@ -52,7 +74,7 @@ export function tidy(raw: string): string {
         .map((part) => part.trim())
         .join(' ')
     : raw
-  let mayHaveMark = false
+  let mayHaveMark = line.includes('<')
   let hasLooseAccent = false
   let text = line.replace(UNUSUAL_RUN, (run, at: number) => {
     const plain = plainForm(run)

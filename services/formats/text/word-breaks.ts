@@ -1,5 +1,6 @@
 import { dictionary } from '@/services/dictionary/bundled'
 import { inSteps } from '@/services/formats/in-steps'
+import { LONGEST_WORD } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
 export type PrintedLine = { text: string; dropCap?: string }
@@ -13,7 +14,6 @@ const TAIL = /^[A-Za-zÀ-ÿ]+/
 const LETTER_SPACED =
   /(^|[ “‘"(])([A-Za-z](?: [A-Za-z]){2,}(?![A-Za-z'’])(?: [.,;:!?])?)/g
 const MAX_INITIALS = 3
-const LONGEST_WORD = 30
 const MIN_BREAKS_TO_JUDGE = 10
 
 const RARE_RANK = 20_000

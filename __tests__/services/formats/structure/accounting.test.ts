@@ -95,7 +95,7 @@ function asEpub(parts: Part[]) {
         heading: `<h${level}>${text}</h${level}>`,
         caption: `<figcaption>${text}</figcaption>`,
         hidden: `<p hidden="">${text}</p>`,
-        'running-head': `<span class="pagenum">${text}</span>`,
+        'running-head': `<span epub:type="pagebreak">${text}</span>`,
         note: `<aside epub:type="footnote">${text}</aside>`,
       }[kind] ?? `<p>${text}</p>`
   }
@@ -191,6 +191,13 @@ describe('a piece that is put back', () => {
     const book = await read(txt('Chapter 1|a|Chapter 2|b|^Afterword|z/12'))
     expect(sketchOf(await putBack(book, ['Afterword']))).toBe(
       'Chapter 1=a|Chapter 2=b|Afterword=z',
+    )
+  })
+
+  it('is its own chapter, however like a title it looks', async () => {
+    const book = await read(listed('Dedication:For My Mother|1:a|2:b'))
+    expect(sketchOf(await putBack(book, ['Dedication']))).toBe(
+      'Dedication=|1=a|2=b',
     )
   })
 

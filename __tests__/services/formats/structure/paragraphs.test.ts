@@ -60,6 +60,11 @@ it.each([
     'He came.\n5. Buy Milk',
   ],
   [
+    'capitals under a heading, but no shout or sign after them',
+    'Chapter 1|THE MILL|IN WINTER|He came.|KEEP OUT|She left.|HELP',
+    'He came.\nKEEP OUT\nShe left.\nHELP',
+  ],
+  [
     'no shout, nor a long sign',
     `Chapter 1|He came.|“STOP” HE SAID|${'NO WAY '.repeat(9)}OUT`,
     `He came.\n“STOP” HE SAID\n${'NO WAY '.repeat(9)}OUT`,
