@@ -1,18 +1,18 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-import { addForm } from './forms'
-import { readRun } from './runs'
-import type { Vocabulary } from './vocabulary'
 import {
-  type Form,
-  PARAGRAPH,
-  PAUSE,
-  QUOTE,
-  SPACE,
-  STOP,
-  type WordStream,
-} from './word-stream'
-import { placeOfRun, RUN_CHARACTERS } from './words'
+  addEntry,
+  BASE,
+  DIGITS,
+  endOfRun,
+  FIRST_RUN,
+  GAP_BITS,
+  GAP_BY_CODE,
+  LAST_EXACT,
+  MIXED,
+} from './entries'
+import type { Vocabulary } from './vocabulary'
+import { type Form, PARAGRAPH, SPACE, type WordStream } from './word-stream'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
 export type Scanner = Omit<Vocabulary, 'forms' | 'unrecognised'> & {
@@ -26,51 +26,8 @@ export type Scanner = Omit<Vocabulary, 'forms' | 'unrecognised'> & {
   gap: number
 }
 
-/**
- * The entry of a bare word, with or without marks after it, is its form's id
- * and then five bits for their gap. That of any other run is FIRST_RUN less its
- * index in `runs`. A MIXED piece has several runs or none, or opens with a mark.
- */
-const GAP_BITS = 5
-const MIXED = -1
-const FIRST_RUN = -2
-
 /** Prose has a word in every five or six characters. */
 const CHARACTERS_PER_WORD = 5
-
-const IN_RUN = -1
-/** By character code: the gap that a separator makes. */
-const GAP_BY_CODE = new Int8Array(0x10000).fill(PAUSE)
-for (const [, first, last = first] of RUN_CHARACTERS.matchAll(/(.)(?:-(.))?/g))
-  GAP_BY_CODE.fill(IN_RUN, first.charCodeAt(0), last.charCodeAt(0) + 1)
-for (const [marks, gap] of [
-  [' ', SPACE],
-  ['"“”„«»`', QUOTE],
-  ['.!?…', STOP],
-  ['\n', PARAGRAPH],
-] as const)
-  for (const mark of marks) GAP_BY_CODE[mark.charCodeAt(0)] = gap
-
-/**
- * A short piece of these characters is read as the digits of one exact number,
- * which finds it in a table without making and hashing a string.
- */
-const ALPHABET = `abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPRSTUVWY'’-,.;“”`
-/** Odd, so that every digit moves the low bits, which choose the slot. */
-const BASE = 59
-const LAST_EXACT = Number.MAX_SAFE_INTEGER
-/** By character code: 0 for a space, -1 for a line's end, Infinity for a rarer character. */
-const DIGITS = new Float32Array(0x10000).fill(Infinity)
-for (let i = 0; i < ALPHABET.length; i++) DIGITS[ALPHABET.charCodeAt(i)] = i + 1
-DIGITS[' '.charCodeAt(0)] = 0
-DIGITS['\n'.charCodeAt(0)] = -1
-
-function endOfRun(text: string, from: number) {
-  const { length } = text
-  let end = from
-  while (end < length && GAP_BY_CODE[text.charCodeAt(end)] === IN_RUN) end++
-  return end
-}
 
 const none = new Int32Array(0)
 const noGaps = new Uint8Array(0)
@@ -149,42 +106,6 @@ export function finishScan({ stream, count }: Scanner) {
   // One more, so that the last word has a gap after it too.
   stream.gaps = stream.gaps.subarray(0, count + 1)
   stream.gaps[count] = PARAGRAPH
-}
-
-function entryOfRun({ stream, runs }: Scanner, text: string) {
-  const run = readRun(stream, text)
-  return run.id === undefined
-    ? FIRST_RUN - (runs.push(run) - 1)
-    : run.id << GAP_BITS
-}
-
-/** Works out the entry of a piece that is met for the first time. */
-function addEntry(scanner: Scanner, piece: string): number {
-  const { stream, entries } = scanner
-  const { length } = piece
-  let end = length
-  let gapAfter = SPACE
-  for (; end > 0; end--) {
-    const gap = GAP_BY_CODE[piece.charCodeAt(end - 1)]
-    if (gap === IN_RUN) break
-    gapAfter |= gap
-  }
-
-  let entry = MIXED
-  if (end < length) {
-    const head = piece.slice(0, end)
-    const word = entries.get(head) ?? addEntry(scanner, head)
-    if (word >= 0) entry = word | gapAfter
-  } else if (length > 0) {
-    const lower = piece.toLowerCase()
-    const place = placeOfRun(lower, stream.dictionary)
-    const rank = stream.dictionary.rankAt(place)
-    if (place !== 0)
-      entry = addForm(stream, piece, lower, place, rank, '').id << GAP_BITS
-    else if (endOfRun(piece, 0) === length) entry = entryOfRun(scanner, piece)
-  }
-  entries.set(piece, entry)
-  return entry
 }
 
 function addWord(scanner: Scanner, form: Form, offset: number) {
