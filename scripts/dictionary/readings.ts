@@ -73,7 +73,9 @@ function plausibleReadings(all: Candidate[]): CountedReading[] {
     !generated ||
     totalUses(all.filter((other) => other.entry === entry)) >=
       totalUses(rivals) * PLAUSIBLE_SHARE
-  const isPlural = all.some(({ role, spelling }) => role === 'plural' && spelling.endsWith('s'))
+  const isPlural = all.some(
+    ({ role, spelling }) => role === 'plural' && spelling.endsWith('s'),
+  )
   const isRepeat = ({ entry, role }: Candidate, index: number) =>
     all.findIndex((one) => one.entry === entry && one.role === role) < index
   return all
