@@ -61,7 +61,10 @@ function formsAs(
 
   const own = make(baseRole(pos), [base], false)
   if (pos === 'n' || pos === 'num')
-    return [...own, ...listedOr('plural', entry.plurals, plurals(base, lists))]
+    return [
+      ...own,
+      ...listedOr('plural', entry.plurals, plurals(base, entry.example, lists)),
+    ]
   if (pos === 'v') {
     const { pasts, participles } = sortPasts(entry.pasts)
     const regular = withSuffix(base, 'ed', lists)
@@ -111,15 +114,16 @@ function sortPasts(listed: string[]) {
   }
 }
 
-/** Only a plural that a frequency list has met: SCOWL also holds autisms. */
-function plurals(noun: string, lists: WordLists) {
+/** Only a plural that a frequency list or the example has: SCOWL also holds autisms. */
+function plurals(noun: string, example: string, lists: WordLists) {
   const men = noun.replace(/man$/, 'men')
   if (men !== noun && lists.attested.has(men)) return [men]
   // A noun in -s is often a plural already: trousers, tidings.
   return withS(noun, lists).filter((form) => {
     const last = form.slice(form.lastIndexOf('-') + 1)
     return (
-      lists.inUse.has(last) && (!noun.endsWith('s') || lists.attested.has(last))
+      (lists.inUse.has(last) || example.toLowerCase().includes(form)) &&
+      (!noun.endsWith('s') || lists.attested.has(last))
     )
   })
 }
