@@ -15,7 +15,7 @@ module.exports = {
       // Babel takes a minute over pdf.js alone.
       transform: { '\\.(m?js|ts)$': '@swc/jest' },
       transformIgnorePatterns: [
-        '/node_modules/(?!.*(htmlparser2|entities|dom|pdfjs-dist|@exodus|jschardet|fast-check|pure-rand))',
+        '/node_modules/(?!.*(htmlparser2|entities|dom|css-select|css-what|nth-check|boolbase|pdfjs-dist|@exodus|jschardet|fast-check|pure-rand))',
       ],
     },
     {
@@ -28,7 +28,7 @@ module.exports = {
       },
       setupFiles: ['<rootDir>/__tests__/support/native-modules.js'],
       transformIgnorePatterns: [
-        '/node_modules/(?!.*(react-native|expo|flash-list|standard-navigation|htmlparser2|entities|dom|@exodus|jschardet))',
+        '/node_modules/(?!.*(react-native|expo|flash-list|standard-navigation|htmlparser2|entities|dom|css-select|css-what|nth-check|boolbase|@exodus|jschardet))',
       ],
     },
   ],

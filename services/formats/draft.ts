@@ -15,6 +15,8 @@ export type Block = {
   opensFile?: boolean
   /** EPUB: the markup calls this front or back matter. */
   isMatter?: boolean
+  /** EPUB: in an item of a list, whose number or bullet is not in the text. */
+  isListItem?: boolean
   /** EPUB: the phrases that the markup gives another language, in order. */
   foreign?: string[]
   /** PDF: the page that it starts on. */

@@ -35,6 +35,12 @@ export const MAX_PDF_PAGES = 10_000
 /** One page's contents or one font, inflated. Pictures are never inflated. */
 export const MAX_PDF_STREAM_BYTES = 32 * MB
 
+/**
+ * A page's contents inflate some 3 to 30 times, so a large stream that goes past
+ * this is refused early. A font may: its unused glyphs can be left as zeros.
+ */
+export const MAX_PDF_INFLATION = { times: 200, fromBytes: MB }
+
 /** Runs of text on one page. A page that sets each letter alone has 5,000. */
 export const MAX_PAGE_PIECES = 50_000
 

@@ -13,6 +13,7 @@ import {
   layOut,
   listPieces,
 } from '@/services/formats/structure/assemble-book'
+import { mendCutWords } from '@/services/formats/text/cut-words'
 import { fail, type Outcome, succeed } from '@/services/outcome'
 import { type Checkpoint, stage } from '@/services/pacing'
 
@@ -36,6 +37,7 @@ export async function readBook(
     await checkpoint(0)
     const read = await loadReader[format]()
     const draft = await read(bytes, stage(checkpoint, 0, 0.9))
+    await mendCutWords(draft.blocks, stage(checkpoint, 0.9, 0.9))
     // A PDF's headings are a guess from its layout, so only bookmarks give chapters.
     const layout = await layOut(
       draft,

@@ -507,6 +507,58 @@ it.each([
     'He came.\nShe never left it.\nNor did he.',
   ]),
   [
+    'a note mark between words that would spell another',
+    '<p>He went in<sup>3</sup>to see it, in<span epub:type="pagebreak"/>to the mill.</p>',
+    'He went in to see it, into the mill.',
+  ],
+  [
+    'a page mark inside a name',
+    '<p>She left Nether<span epub:type="pagebreak"/>field. Netherfield was let.</p>',
+    'She left Netherfield. Netherfield was let.',
+  ],
+  [
+    'a page number under any class',
+    '<p>He came <span id="page5">5</span>home <span id="page6">a</span> day late.</p>',
+    'He came home a day late.',
+  ],
+  [
+    'a paragraph that is marked as a page break',
+    '<p>He came.</p><p epub:type="pagebreak">She had left it.</p>',
+    'He came.\nShe had left it.',
+  ],
+  [
+    'words that link to their notes',
+    '<p>He saw <a href="#a">a</a> <a epub:type="noteref" href="#n">heron</a>.</p><aside epub:type="footnote" id="n">A bird.</aside>',
+    'He saw a heron.',
+  ],
+  [
+    'a note that only its links mark',
+    '<p>He came.<a id="r" href="#n">[1]</a></p><p><a id="n" href="#r">[1]</a> He dies.</p><p><a href="#toc">[2]</a> She left.</p>',
+    'He came.\nShe left.',
+  ],
+  ...['class="footnote"', 'epub:type="note"'].map((attribute) => [
+    `one letter under ${attribute}, beside a real note`,
+    `<p ${attribute}>Come at once.</p><p>He came.<sup>1</sup></p><div ${attribute}><p>FOOTNOTES</p><p>1. He dies.</p><p>So does she.</p></div>`,
+    'Come at once.\nHe came.',
+  ]),
+  [
+    'a story that is told in captions',
+    '<figure><figcaption>The heron flew home.</figcaption></figure>',
+    'The heron flew home.',
+  ],
+  [
+    'a picture’s sentence in a longer story',
+    '<p>He came to the mill at night.</p><figure><figcaption>He dies at last.</figcaption></figure>',
+    'He came to the mill at night.',
+  ],
+  [
+    'words that printed lines broke, inside a paragraph or at its end',
+    '<p>The har-<br/>bour was full of sail- or steam-driven boats, and the cap-</p><p>tain was late.</p>' +
+      '<p>So.</p>'.repeat(5),
+    'The harbour was full of sail- or steam-driven boats, and the captain was late.' +
+      '\nSo.'.repeat(5),
+  ],
+  [
     'a note inside its paragraph',
     '<p>He came<span epub:type="footnote">He dies.</span> home.</p>',
     'He came home.',
@@ -539,17 +591,36 @@ it('lists a side note’s sentence that would break into a paragraph', async () 
 })
 
 describe('a style sheet', () => {
-  const body = '<p>He came.</p><p id="x" class="a b">She left.</p>'
-  const textUnder = (css: string) =>
+  const body =
+    '<p>He came.</p><div class="d"><p id="x" class="a b" epub:type="z w">She left.</p></div>'
+  const textUnder = (css: string, media = '') =>
     textOf(
       makeEpub({
-        files: [{ body, head: '<link rel="stylesheet" href="s.css"/>' }],
-        entries: { 'OEBPS/s.css': css },
+        files: [
+          {
+            body,
+            head: `<link rel="stylesheet" media="${media}" href="s.css"/>`,
+          },
+        ],
+        entries: {
+          'OEBPS/s.css': css,
+          'OEBPS/t.css': '@import "s.css"; .a { display: none }',
+        },
       }),
     )
 
   it.each([
     '.b { display: none }',
+    'div.d P.a { DISPLAY : NONE }',
+    '.a.b { font-size: 0 }',
+    '.a { opacity: 0 }',
+    'body > p + div { visibility: hidden }',
+    '[epub|type~="w"] { display: none }',
+    '.a { display: none } p { display: block }',
+    '.a { display: none !important } #x { display: block }',
+    '.d { display: none } .a { display: block; visibility: visible }',
+    '@media screen { .a { display: none } }',
+    '@import url("t.css");',
     'h1, p.a { color: red; visibility: hidden }',
     '#x { position: absolute; left: -9999px }',
     '/* for readers */ .a { clip: rect(0, 0, 0, 0) }',
@@ -561,10 +632,40 @@ describe('a style sheet', () => {
     '@media amzn-mobi { .a { display: none } }',
     '.a { display: none } @media screen { .a { display: block } }',
     '.a { display: none } .b { display: block }',
+    '.d .a { display: block } .a { display: none }',
+    '.a { display: none; display: block }',
+    '.a { display: none } .a:target { display: block }',
+    '.d { visibility: hidden; font-size: 0 } .a { visibility: visible; font-size: 9pt }',
+    'p:empty, p:last-child, .a.c, body, [ { display: none }',
+    '.a { backface-visibility: hidden; font-size: 0.8em }',
     '.a::before, div.a, .c .a { display: none }',
     '.a { margin-left: -100px } /* .a { display: none } */',
   ])('hides nothing by %s', async (css) => {
     expect(await textUnder(css)).toBe('He came.\nShe left.')
+  })
+
+  it('hides nothing if it is for print', async () => {
+    expect(await textUnder('.a { display: none }', 'print')).toContain('She')
+  })
+
+  it('hides nothing on a page of fixed layout, which is a picture of its text', async () => {
+    const files = [
+      {
+        head: '<meta name="viewport" content="width=600, height=800"/>',
+        body: '<img src="p.png"/><p style="opacity: 0">He came.</p>',
+      },
+    ]
+    expect(await textOf(makeEpub({ files }))).toBe('He came.')
+  })
+
+  it('yields to an element’s own style', async () => {
+    const files = [
+      {
+        head: '<style>p { display: none }</style>',
+        body: '<p style="display: block">He came.</p><div style="display:none">No.</div>',
+      },
+    ]
+    expect(await textOf(makeEpub({ files }))).toBe('He came.')
   })
 
   it('does not cost a hidden heading or initial', async () => {

@@ -18,9 +18,18 @@ function declaring(size: number, path: string, epub = epubOf('He came.')) {
   return new Uint8Array(zip)
 }
 
+const PAGE_TEXT = '\nBT /F1 10 Tf 90 700 Td (He came.) Tj ET'
+const LARGE_PAGE = 3 * limits.MAX_PDF_INFLATION.fromBytes
+/** Too long to repeat within deflate's window, so it packs as a real page does. */
+const COMMENTS = Buffer.from(times(20_000, (n) => `% ${n * n}\n`).join(''))
+
 /** Its cross-reference table is wrong, which pdf.js mends. */
-function inflatingPdf(filters: number) {
-  let data = Buffer.alloc(limits.MAX_PDF_STREAM_BYTES + 1, ' ')
+function inflatingPdf(
+  filters: number,
+  size: number,
+  fill: string | Buffer = ' ',
+) {
+  let data = Buffer.concat([Buffer.alloc(size, fill), Buffer.from(PAGE_TEXT)])
   for (let i = 0; i < filters; i++) data = deflateSync(data)
   const stream = `/Filter [${'/FlateDecode '.repeat(filters)}] /Length ${data.length} >>\nstream\n${data.toString('latin1')}`
   const pdf = Buffer.from(makePdf({ pages: [[]] })).toString('latin1')
@@ -154,9 +163,23 @@ export const OVERSIZED: [
   [
     'a page that inflates past the limit',
     'file-too-large',
-    () => inflatingPdf(1),
+    () => inflatingPdf(1, limits.MAX_PDF_STREAM_BYTES, COMMENTS),
   ],
-  ['the same, deflated twice', 'file-too-large', () => inflatingPdf(2)],
+  [
+    'a large page that packs as usual',
+    'read',
+    () => inflatingPdf(1, LARGE_PAGE, COMMENTS),
+  ],
+  [
+    'one that packs a thousandfold',
+    'file-too-large',
+    () => inflatingPdf(1, LARGE_PAGE),
+  ],
+  [
+    'the same, deflated twice',
+    'file-too-large',
+    () => inflatingPdf(2, LARGE_PAGE),
+  ],
   [
     'too many pages',
     'file-too-large',

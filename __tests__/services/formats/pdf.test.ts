@@ -326,6 +326,42 @@ describe('lines', () => {
     ).toBe('It said danger in red.')
   })
 
+  it('reads once what is printed again later, as a line or a word', async () => {
+    expect(
+      await textOfPages([
+        { text: 'It said danger in red, and that', y: top },
+        { text: 'that was all.', y: top - 12 },
+        { text: 'danger', x: left + 48.3, y: top },
+        { text: 'that was all.', x: left + 0.4, y: top - 12.4 },
+      ]),
+    ).toBe('It said danger in red, and that that was all.')
+  })
+
+  it.each([1.5, 3])(
+    'keeps a name apart from the words beside it, at a spacing of %d',
+    async (spacing) => {
+      expect(
+        await textOfPages([
+          LEAD,
+          { text: 'Zorvath came to the har-', spacing },
+          'bour.',
+        ]),
+      ).toBe(`${LEAD} Zorvath came to the harbour.`)
+    },
+  )
+
+  it('leaves out the numbers of lines', async () => {
+    const lines = wrapped(prose('miller', 3))
+    expect(
+      await textOfPages(
+        lines.flatMap((text, i) => [
+          { text: `${5 * (i + 1)}`, x: left - 30, y: top - 12 * i, size: 7 },
+          { text, y: top - 12 * i },
+        ]),
+      ),
+    ).toBe(prose('miller', 3))
+  })
+
   it('starts a paragraph at an indent or a gap', async () => {
     const lines = ['mill.', 'ford.', 'weir.', 'boat.'].map(
       (end) => `${LEAD} ${end}`,

@@ -106,6 +106,26 @@ it.each([
     "The harbour at Pemberley was Ann's, and 1 < 2 > 0.",
   ],
   [
+    'a note mark between words that would spell another',
+    'He went in[3]to see it, in[Pg 4]to the mill.',
+    'He went in to see it, into the mill.',
+  ],
+  [
+    'a mark inside a name that the book spells elsewhere',
+    'She left Nether[Pg 9]field. Netherfield was let.',
+    'She left Netherfield. Netherfield was let.',
+  ],
+  [
+    'rarer marks',
+    'He¹took†the[^1]old{xii}road[pg 3]to[4a]town※1.',
+    'He took the old road to town.',
+  ],
+  [
+    'the hyphens of lines that were joined',
+    'The har- bour was well- known- no more.',
+    'The harbour was well- known- no more.',
+  ],
+  [
     'page marks that touch a word',
     'He took bread and\n{12}butter, and the [13]kettle.',
     'He took bread and butter, and the kettle.',
@@ -150,6 +170,16 @@ it('loses only the note or caption in a file with one paragraph a line', async (
       ),
     ),
   ).toBe(story.join('\n'))
+})
+
+it('takes a line between two rules for a title', async () => {
+  const titles = ['The Mill', 'A Letter from Town', 'Home']
+  const { chapters } = await read(
+    paragraphs(
+      ...titles.flatMap((title) => [`-----\n${title}\n-----`, prose('miller')]),
+    ),
+  )
+  expect(chapters.map(({ title }) => title)).toEqual(titles)
 })
 
 it('joins the lines of a double-spaced file', async () => {
@@ -218,6 +248,24 @@ describe('text saved from a printed web page', () => {
       'the page count in the header',
       (page: number, text: string) =>
         `The Mill   Page ${page} of 4\n\n${text}\n\nfile:///C:/mill.htm  2024/05/03\n`,
+    ],
+    [
+      'the page count first in the footer',
+      (page: number, text: string) =>
+        `The Mill   https://example.com/a\n\n${text}\n\n${page} of 4    5/3/24, 9:14 PM\n`,
+    ],
+    [
+      'a Japanese browser’s page count',
+      (page: number, text: string) =>
+        `The Mill   ${page}/4 ページ\n\n${text}\n\nhttp://example.com/a  2024/05/03\n`,
+    ],
+    [
+      'a line that names each page',
+      (page: number, text: string) => `--- Page ${page} ---\n${text}\n`,
+    ],
+    [
+      'a publisher’s footer',
+      (page: number, text: string) => `${text}\n© Mill Press   ${page}\n\f`,
     ],
   ])('loses its headers and footers, given %s', async (_, print) => {
     expect(

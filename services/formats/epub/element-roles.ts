@@ -1,12 +1,14 @@
-import { hidesText } from '@/services/formats/epub/style-sheet'
 import { remembered } from '@/services/formats/remembered'
 
 /** What an element means for the text inside it. */
 export type Role =
-  /** Not part of the book's text: styles, ruby, page numbers, captions. */
+  /** Not part of the book's text: styles, ruby, line numbers. */
   | 'skipped'
-  /** A page number or a caption by its class name alone, which story may have too. */
+  /** A page number or a side note, which story may be marked as too. */
   | 'label'
+  | 'caption'
+  /** A note's mark, or the word that the note is about. */
+  | 'reference'
   | 'note'
   /** A note by its class name alone, which converters also give to story. */
   | 'note-like'
@@ -25,16 +27,16 @@ export const BLOCK_TAGS = words(
 )
 
 const SKIPPED_TAGS = words(
-  'title script style rt rp figcaption math audio video noscript template desc',
+  'title script style rt rp math audio video noscript template desc',
 )
 
 /** The EPUB 3 Structural Semantics Vocabulary and its DPUB-ARIA twin. */
 const TYPES: [Role, RegExp][] = [
-  [
-    'skipped',
-    anyWord('noteref pagebreak backlink annoref page-list landmarks'),
-  ],
-  ['note', anyWord('footnote endnote rearnote note annotation')],
+  ['skipped', anyWord('backlink page-list landmarks')],
+  ['label', anyWord('pagebreak')],
+  ['reference', anyWord('noteref annoref')],
+  ['note', anyWord('footnote endnote rearnote annotation')],
+  ['note-like', anyWord('note')],
   ['story', anyWord('prologue epilogue chapter conclusion')],
   ['heading', anyWord('title subtitle fulltitle bridgehead ordinal')],
   [
@@ -47,12 +49,8 @@ const TYPES: [Role, RegExp][] = [
 
 /** Class names that publishers and converters use where EPUB 2 has no types. */
 const CLASSES: [Role, RegExp][] = [
-  [
-    'skipped',
-    anyWord(
-      'lnum line-?(?:num|number) fnanchor noteref footnote-?(?:ref|link)',
-    ),
-  ],
+  ['skipped', anyWord('lnum line-?(?:num|number)')],
+  ['reference', anyWord('fnanchor noteref footnote-?(?:ref|link)')],
   [
     'label',
     anyWord('(?:x-ebookmaker-)?page-?(?:num|no|number) caption sidenote'),
@@ -71,8 +69,8 @@ export function roleOf(
 ): Role | undefined {
   if (SKIPPED_TAGS.has(tag) || attributes.hidden !== undefined) return 'skipped'
   if (tag === 'hgroup') return 'heading'
-  const { style, class: className } = attributes
-  if (style && hidesText(style)) return 'skipped'
+  if (tag === 'figcaption') return 'caption'
+  const className = attributes.class
   const type = attributes['epub:type'] ?? attributes.role
   return (
     (type ? typeRole(type) : undefined) ??

@@ -2,6 +2,7 @@ import { createBlockList } from '@/services/formats/block-list'
 import type { Block, DraftReader } from '@/services/formats/draft'
 import { openArchive, readEntry } from '@/services/formats/epub/archive'
 import { refuseEncrypted, refuseScrambled } from '@/services/formats/epub/drm'
+import { keepStory, noNotes } from '@/services/formats/epub/notes'
 import { type Place, readOutline } from '@/services/formats/epub/outline'
 import { readPackage } from '@/services/formats/epub/package'
 import { joinPrintedLines } from '@/services/formats/epub/printed-lines'
@@ -13,10 +14,6 @@ import { Refusal } from '@/services/formats/refusal'
 import { sizeOf, sum } from '@/services/formats/structure/measure'
 import { startsLowerCase } from '@/services/formats/text/shape'
 import { stage } from '@/services/pacing'
-
-const PARAGRAPHS_PER_NOTE = 3
-/** A transcriber's few remarks need no mark. */
-const UNREFERENCED_NOTES = 3
 
 /** A book made from a scan has a file for each page, and pages start mid-sentence. */
 const arePages = (firstBlocks: Block[]) =>
@@ -35,8 +32,7 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
   const { blocks } = list
   const places = new Map<ZipEntry, Place>()
   const firstBlocks: Block[] = []
-  const noteLike: Block[][] = []
-  let noteMarks = 0
+  const notes = noNotes()
   let bytesRead = 0
   for (const { entry, isAside } of epub.spine) {
     if (places.has(entry)) continue
@@ -47,9 +43,10 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
     )
     refuseScrambled(archive, markup)
     const start = blocks.length
-    const document = await readDocument(
+    const anchors = await readDocument(
       markup,
       list,
+      notes,
       await styleSheetsOf(
         markup,
         entry,
@@ -59,16 +56,14 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
     )
     bytesRead += entry.size
 
-    places.set(entry, { start, anchors: document.anchors })
-    noteLike.push(document.noteLike)
-    noteMarks += document.noteMarks
+    places.set(entry, { start, anchors })
     if (blocks[start]) firstBlocks.push(blocks[start])
     if (isAside) for (const block of blocks.slice(start)) block.isMatter = true
   }
   if (!arePages(firstBlocks))
     for (const block of firstBlocks) block.opensFile = true
 
-  keepUnreferenced(noteLike.flat(), noteMarks)
+  keepStory(blocks, notes)
   ignoreWrongLanguage(blocks)
 
   const done = stage(checkpoint, 1, 1)
@@ -77,13 +72,6 @@ export const readEpub: DraftReader = async (bytes, checkpoint) => {
     { title: epub.title, author: epub.author, blocks, outline },
     done,
   )
-}
-
-/** Far more note-like text than marks that could refer to it is story, such as stage directions. */
-function keepUnreferenced(noteLike: Block[], noteMarks: number) {
-  const unmarked = noteLike.filter(({ text }) => !/^\d|transcriber/i.test(text))
-  if (unmarked.length > noteMarks * PARAGRAPHS_PER_NOTE + UNREFERENCED_NOTES)
-    for (const block of unmarked) block.aside = undefined
 }
 
 /** Converters give the whole text the language of the computer that they ran on. */

@@ -1,15 +1,11 @@
 import type { TextItem } from 'pdfjs-dist/types/src/display/api'
 
+import { addToGroup } from '@/services/formats/add-to-group'
+import { type Piece, toPieces } from '@/services/formats/pdf/pieces'
 import { isInitial } from '@/services/formats/text/shape'
 
-/** One printed line. `y` is its baseline and grows upwards, in points. */
-export type Line = {
-  text: string
-  left: number
-  right: number
-  y: number
-  size: number
-  page: number
+/** One printed line. */
+export type Line = Piece & {
   /** A large initial printed beside this line. */
   dropCap?: string
   /** The raised marks that refer from this line to notes. */
@@ -23,24 +19,50 @@ const WORD_GAP = 0.18
 const SUPERSCRIPT_RISE = 0.2
 const DROP_CAP_SIZE = 1.7
 
+/** Columns that may share a baseline. */
+const LINES_IN_A_ROW = 4
+
+/** Bold and shadows are faked by printing the same text again, a hair to one side. */
+function reprints(piece: Line, line: Line): boolean {
+  const hair = piece.size / 4
+  if (
+    Math.abs(piece.y - line.y) > hair ||
+    piece.left < line.left - hair ||
+    piece.right > line.right + hair ||
+    piece.left + piece.right > 2 * line.right
+  )
+    return false
+  const { length } = line.text
+  const at = (length * (piece.left - line.left)) / (line.right - line.left)
+  const slack = 3 + length / 8
+  return line.text
+    .substring(at - slack, at + piece.text.length + slack)
+    .includes(piece.text)
+}
+
 /** Gathers a page's pieces of text into lines, in the order they were set. */
 export function toLines(items: TextItem[], page: number): Line[] {
   const lines: Line[] = []
+  const rows = new Map<number, Line[]>()
   let line: Line | undefined
   let pendingSpace = false
-  for (const { str, width, transform } of items) {
+  const isReprint = (piece: Line) =>
+    [-1, 0, 1].some((shift) =>
+      rows
+        .get(Math.round(piece.y) + shift)
+        ?.slice(-LINES_IN_A_ROW)
+        .some((earlier) => reprints(piece, earlier)),
+    )
+  for (const piece of toPieces(items, page)) {
+    const { text: str, left, y, size } = piece
     if (str === ' ') {
       pendingSpace = true
       continue
     }
-    const [a, b, c, d, e, f] = transform as number[]
-    const scale = Math.hypot(a, b)
-    // Slanted text is a watermark; quarter turns are pages scanned sideways.
-    if (Math.min(Math.abs(a), Math.abs(b)) > scale / 4 || scale === 0) continue
-    const left = (e * a + f * b) / scale
-    const y = (f * a - e * b) / scale
-    const size = Math.abs(a * d - b * c) / scale
-    const piece = { text: str, left, right: left + width, y, size, page }
+    if (isReprint(piece)) {
+      pendingSpace = false
+      continue
+    }
 
     if (line && isDropCap(line, piece)) {
       line = lines[lines.length - 1] = {
@@ -56,7 +78,7 @@ export function toLines(items: TextItem[], page: number): Line[] {
         size < line.size &&
         y - line.y > line.size * SUPERSCRIPT_RISE &&
         NOTE_MARK.test(str)
-      // Bold is sometimes faked by printing the same text twice.
+      // A reprinted word may come with the text that follows it.
       const repeated =
         left < line.right - size / 4 ? overlapOf(line.text, str) : 0
       if (isNoteMark) line.marks = [...(line.marks ?? []), ...str.split(',')]
@@ -67,7 +89,10 @@ export function toLines(items: TextItem[], page: number): Line[] {
         line.text += isApart ? ` ${str}` : str
       }
       line.right = piece.right
-    } else lines.push((line = piece))
+    } else {
+      lines.push((line = piece))
+      addToGroup(rows, Math.round(y), line)
+    }
     pendingSpace = false
   }
   return lines

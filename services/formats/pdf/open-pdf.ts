@@ -1,6 +1,9 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist'
 
-import { MAX_PDF_STREAM_BYTES } from '@/services/formats/limits'
+import {
+  MAX_PDF_INFLATION,
+  MAX_PDF_STREAM_BYTES,
+} from '@/services/formats/limits'
 import { BundledCharacterMaps } from '@/services/formats/pdf/character-maps'
 import { createInProcessPort } from '@/services/formats/pdf/in-process-port'
 import { loadPdfjs } from '@/services/formats/pdf/load-pdfjs'
@@ -30,8 +33,16 @@ export async function withPdf<Result>(
   })
   // pdf.js skips a stream that fails, so the refusal has to go round it.
   const tooLarge = new Promise<never>((_, refuse) => {
-    worker.WorkerMessageHandler.onInflate = (length) => {
-      if (length <= MAX_PDF_STREAM_BYTES) return
+    worker.WorkerMessageHandler.onInflate = ({
+      requested,
+      inflated,
+      consumed,
+      isFont,
+    }) => {
+      const { times, fromBytes } = MAX_PDF_INFLATION
+      const isBomb =
+        !isFont && inflated >= Math.max(fromBytes, consumed * times)
+      if (!isBomb && requested <= MAX_PDF_STREAM_BYTES) return
       const refusal = new Refusal('file-too-large')
       refuse(refusal)
       throw refusal

@@ -1,6 +1,5 @@
-import { dictionary } from '@/services/dictionary/bundled'
 import { remembered } from '@/services/formats/remembered'
-import { LONGEST_WORD } from '@/services/formats/text/shape'
+import { withoutMarks } from '@/services/formats/text/marks'
 
 /** Anything but ordinary ASCII, curly quotes and dashes, with the spaces after it. */
 const UNUSUAL_RUN = /[^ -)+-Z\]a-z—’“”][^!-)+-Z\]a-z—’“”]{0,30}/g
@@ -16,9 +15,8 @@ const ODD_HYPHEN = /[\u2010\u2011]/g
 const ODD_DASH = /\u2015/g
 const EMPHASIS_OR_NOTE_SIGN = /[_*¹²³⁰⁴-⁹†‡]/g
 
+const SIGN_BETWEEN_WORDS = /^[a-z.,;:!?][A-Za-z]/
 const MISTYPED_CONTRACTION = /^[A-Za-z][`´′‘‛](?:s|t|d|m|re|ve|ll)\b/
-const BRACKETED_MARK =
-  / ?[[{](?:\d{0,4}|(?:Pg|Page|p\.) ?[\divxlc]+)[\]}]|\[[A-Z]\](?![a-z])| ?\(\)| ?<\d{1,4}>/g
 
 const plainForm = remembered((run) => ({
   text: run
@@ -30,38 +28,10 @@ const plainForm = remembered((run) => ({
     .replace(ODD_DASH, '—')
     .replace(EMPHASIS_OR_NOTE_SIGN, ''),
   mayBeApostrophe: /^[`´′‘‛]$/.test(run),
-  mayBeMark: /[[{*]/.test(run),
+  mayBeMark: /[[{*※]/.test(run),
+  isNoteSign: /^[¹²³⁰⁴-⁹†‡]+$/.test(run),
   hasLooseAccent: /[\u0300-\u036f\u3099\u309a]/.test(run),
 }))
-
-const isWord = (text: string) =>
-  dictionary.lemmaOf(text.toLowerCase()) !== undefined
-
-/** "har" and "bour" spell a word, and neither "Pem" nor "berley" is one. */
-function isInsideWord(before: string, after: string) {
-  const head = /[A-Za-zÀ-ÿ]+$/.exec(before)?.[0]
-  const tail = /^'?[a-zà-ÿ]+/.exec(after)?.[0]
-  if (!head || !tail) return false
-  return (
-    tail[0] === "'" || isWord(head + tail) || !(isWord(head) || isWord(tail))
-  )
-}
-
-/** What a page or note mark leaves: it parts the words that it touches, but not one word. */
-export function gapAtMark(before: string, after: string) {
-  const end = before.slice(-LONGEST_WORD)
-  return /[A-Za-zÀ-ÿ .,;:!?”]$/.test(end) &&
-    /^['"‘“(]?[A-Za-z\dÀ-ÿ]/.test(after) &&
-    !isInsideWord(end, after)
-    ? ' '
-    : ''
-}
-
-const withoutMark = (mark: string, at: number, text: string) =>
-  gapAtMark(
-    mark[0] === ' ' ? ' ' : text.substring(at - LONGEST_WORD, at),
-    text.slice(at + mark.length, at + mark.length + LONGEST_WORD),
-  )
 
 /**
  * Turns a paragraph's raw text into the one line that `ChapterText` asks for.
@@ -80,12 +50,19 @@ export function tidy(raw: string): string {
     const plain = plainForm(run)
     mayHaveMark ||= plain.mayBeMark
     hasLooseAccent ||= plain.hasLooseAccent
+    if (
+      plain.isNoteSign &&
+      SIGN_BETWEEN_WORDS.test(
+        line.charAt(at - 1) + line.charAt(at + run.length),
+      )
+    )
+      return ' '
     return plain.mayBeApostrophe &&
       MISTYPED_CONTRACTION.test(line.substring(at - 1, at + 4))
       ? '’'
       : plain.text
   })
-  if (mayHaveMark) text = text.replace(BRACKETED_MARK, withoutMark)
+  if (mayHaveMark) text = withoutMarks(text)
   if (hasLooseAccent) text = text.normalize('NFC')
   while (text.includes('  ')) text = text.split('  ').join(' ')
   return text.trim()

@@ -12,13 +12,16 @@ const WORD = /[a-zà-ÿ]+(?:-[a-zà-ÿ]+)*/g
 const HEAD = /([A-Za-zÀ-ÿ]+)[-\u2010]$/
 const TAIL = /^[A-Za-zÀ-ÿ]+/
 const LETTER_SPACED =
-  /(^|[ “‘"(])([A-Za-z](?: [A-Za-z]){2,}(?![A-Za-z'’])(?: [.,;:!?])?)/g
+  /(^|[ “‘"(])([A-Za-z](?: [A-Za-z]){2,}(?![A-Za-z'’])(?: [.,;:!?-](?![A-Za-z]))?)/g
 const MAX_INITIALS = 3
 const MIN_BREAKS_TO_JUDGE = 10
 
 const RARE_RANK = 20_000
 /** Makes one word likelier than two common ones. */
 const COST_OF_A_WORD = 6
+
+/** A name, or half a word, costs as much as two words, and more for each letter. */
+const costOfUnknown = (word: string) => 20 + 3.5 * word.length
 
 const costOf = (word: string) =>
   COST_OF_A_WORD +
@@ -27,11 +30,11 @@ const costOf = (word: string) =>
 const endsWithHyphen = (text: string) =>
   text.endsWith('-') || text.endsWith('\u2010')
 
-/** Goes by how the book spells a word elsewhere, and then by the dictionary. */
-export async function learnSpelling(
+/** How often the book has each word whole, and the words that its lines break. */
+export async function countSpellings(
   lines: PrintedLine[],
   checkpoint: Checkpoint,
-): Promise<LineJoiner> {
+) {
   const counts = new Map<string, number>()
   const breaks: string[] = []
   await inSteps(lines, checkpoint, ({ text, dropCap }, i) => {
@@ -45,6 +48,15 @@ export async function learnSpelling(
     for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1)
   })
   const count = (word: string) => counts.get(word.toLowerCase()) ?? 0
+  return { count, breaks }
+}
+
+/** Goes by how the book spells a word elsewhere, and then by the dictionary. */
+export async function learnSpelling(
+  lines: PrintedLine[],
+  checkpoint: Checkpoint,
+): Promise<LineJoiner> {
+  const { count, breaks } = await countSpellings(lines, checkpoint)
   const isWord = (word: string) =>
     count(word) > 0 || dictionary.lemmaOf(word.toLowerCase()) !== undefined
   // Word processors break a line only at a hyphen that the author wrote.
@@ -85,24 +97,19 @@ export async function learnSpelling(
 
   /** "T H E E N D" is the likeliest words that its letters spell. */
   function closeUp(spaced: string): string {
-    const [, run, punctuation] = /^(.*?)( [.,;:!?])?$/.exec(spaced) ?? []
+    const [, run, punctuation] = /^(.*?)( [.,;:!?-])?$/.exec(spaced) ?? []
     const letters = run.replace(/ /g, '')
-    const best: ({ words: string[]; cost: number } | undefined)[] = [
-      { words: [], cost: 0 },
-    ]
+    if (letters.length <= MAX_INITIALS && !isWord(letters)) return spaced
+    const best = [{ words: [] as string[], cost: 0 }]
     for (let end = 1; end <= letters.length; end++)
       for (let start = Math.max(0, end - LONGEST_WORD); start < end; start++) {
         const word = letters.slice(start, end)
-        const before = best[start]
         const fits = word.length > 1 ? isWord(word) : 'aAI'.includes(word)
-        if (!before || !fits) continue
-        const cost = before.cost + costOf(word)
+        const cost = best[start].cost + (fits ? costOf : costOfUnknown)(word)
         if (cost < (best[end]?.cost ?? Infinity))
-          best[end] = { words: [...before.words, word], cost }
+          best[end] = { words: [...best[start].words, word], cost }
       }
-    const words =
-      best[letters.length]?.words ??
-      (letters.length > MAX_INITIALS ? [letters] : [run])
+    const { words } = best[letters.length]
     return words.join(' ') + (punctuation?.trim() ?? '')
   }
 

@@ -8,8 +8,11 @@ import {
 } from '@/services/formats/txt/stanzas'
 import type { Checkpoint } from '@/services/pacing'
 
-const PAGE_COUNT = /(?:^|\s)(\d{1,4}) ?(?:\/| of ) ?(\d{1,4})$/
-const PAGE_COUNT_LENGTH = 13
+/** "3/12" or "3 of 12" at either end of a line. */
+const PAGE_COUNT =
+  /(?:^|\s)(\d{1,4}) ?(?:\/| of ) ?(\d{1,4})(?:$| ?ページ|\s{2}|\t| \d+\/)/
+const PAGE_LINE = /^\W*page (\d{1,4})\W*$/i
+const END_LENGTH = 8
 /** A browser prints the date and the title above, and the address and the page below. */
 const MARGIN_LINES = 3
 /** Form feeds further apart than this divide chapters, not pages. */
@@ -18,12 +21,18 @@ const MAX_PAGE_LINES = 150
 const RUNNING_TEXT = /^[a-z]+ |[a-z][-,.!?]['"’”]?$/
 
 /** A book's own heads change with the chapter, and are found by their page numbers. */
-const BROWSER_MARK = /#\/#|# of #|:\/\/|www\./
+const BROWSER_MARK = /#\/#|# of #|:\/\/|www\.|page #|©/i
 
 const keyOf = (line: string) =>
   line.trim().replace(/\d+/g, '#').replace(/\s+/g, ' ')
 
 type PageCount = { at: number; page: number; of: number }
+
+function pageCountOf(line: string) {
+  if (!/\d/.test(line[0] + line.slice(-END_LENGTH))) return undefined
+  const [, page, of] = PAGE_COUNT.exec(line) ?? PAGE_LINE.exec(line) ?? []
+  return page ? { page: Number(page), of: Number(of ?? Infinity) } : undefined
+}
 
 /** Pages count up to one total, unlike a diary's "6/2" and "6/9". */
 const pageBreaks = (counts: PageCount[]) =>
@@ -46,9 +55,8 @@ export async function withoutPageMargins(
       if (stanza.opensPage) formFeeds.push(lines.length)
       for (const line of stanza.lines) {
         lines.push(line)
-        const count = PAGE_COUNT.exec(line.trimEnd().slice(-PAGE_COUNT_LENGTH))
-        if (count)
-          pageCounts.push({ at: lines.length, page: +count[1], of: +count[2] })
+        const count = pageCountOf(line.trim())
+        if (count) pageCounts.push({ at: lines.length, ...count })
       }
     },
     lineCount,
@@ -70,7 +78,10 @@ export async function withoutPageMargins(
         i < Math.min(lines.length, at + MARGIN_LINES);
         i++
       )
-        if (!parseNumberedHeading(lines[i].trim())?.word) {
+        if (
+          PAGE_LINE.test(lines[i]) ||
+          !parseNumberedHeading(lines[i].trim())?.word
+        ) {
           beside.set(i, keyOf(lines[i]))
           keys.add(keyOf(lines[i]))
         }

@@ -40,6 +40,13 @@ export async function splitParagraphs(
     stanzas,
     checkpoint,
     (stanza) => {
+      // A title may have a rule above it as well.
+      if (
+        stanza.lines.length === 3 &&
+        stanza.lines[0] === stanza.lines[2] &&
+        underlineOf(stanza.lines.slice(1))
+      )
+        stanza.lines.shift()
       if (isOneParagraph(stanza.lines)) paragraphs.push(stanza)
       else
         groupLines(stanza.lines).forEach((lines, i) =>

@@ -93,9 +93,9 @@ function asEpub(parts: Part[]) {
     files.at(-1).body +=
       {
         heading: `<h${level}>${text}</h${level}>`,
-        caption: `<figcaption>${text}</figcaption>`,
+        caption: `<img src="a.png" alt="${text}"/>`,
         hidden: `<p hidden="">${text}</p>`,
-        'running-head': `<span epub:type="pagebreak">${text}</span>`,
+        'running-head': `<nav epub:type="page-list">${text}</nav>`,
         note: `<aside epub:type="footnote">${text}</aside>`,
       }[kind] ?? `<p>${text}</p>`
   }
