@@ -78,7 +78,7 @@ export function buildAsset(
     details: details.join(''),
     detailBounds: boundsOf(details),
     mainPos: ranked
-      .map(({ pos }) => PARTS_OF_SPEECH.indexOf(pos[0]).toString(36))
+      .map(({ pos }) => String.fromCharCode(PARTS_OF_SPEECH.indexOf(pos[0])))
       .join(''),
     readings: packed.join(''),
     readingBounds: boundsOf(packed),

@@ -7,6 +7,7 @@ import {
   SHARED,
   SUSPECT,
 } from '@/services/dictionary/spelling-facts'
+import { contractionIn } from '@/services/grammar/usage'
 
 /** A reading about 400 times rarer than the likeliest is never worth choosing. */
 const HOPELESS_GAP = 6
@@ -20,11 +21,17 @@ const isContested = ([first, ...rivals]: Reading[]) =>
       weight - handicap > first.weight - first.handicap - HOPELESS_GAP,
   )
 
+const isSuspect = (spelling: string) =>
+  isForeignSpelling(spelling) ||
+  mayBeNamePart(spelling) ||
+  contractionIn({ spelling, clitic: '', closingKind: 0 }) !== ''
+
 export const factsOf = (spelling: string, kind: number, readings: Reading[]) =>
   packFacts(
     kind,
     roleBits(...readings.map(({ role }) => role)),
     (readings.some(({ rank }) => rank !== readings[0].rank) ? SHARED : 0) |
       (isContested(readings) ? CONTESTED : 0) |
-      (isForeignSpelling(spelling) || mayBeNamePart(spelling) ? SUSPECT : 0),
+      (isSuspect(spelling) ? SUSPECT : 0),
+    readings[0].rank,
   )

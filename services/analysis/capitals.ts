@@ -77,7 +77,8 @@ export function isGrammarWord(
   )
 }
 
-function addCapital(stream: WordStream, survey: Survey, form: Form) {
+function addCapital(stream: WordStream, survey: Survey, formId: number) {
+  const form = stream.forms[formId]
   const { spelling } = form
   let capital = survey.bySpelling.get(spelling)
   if (capital === undefined) {
@@ -99,7 +100,7 @@ function addCapital(stream: WordStream, survey: Survey, form: Form) {
     }
     survey.bySpelling.set(spelling, capital)
   }
-  survey.byFormId.set(form.id, capital)
+  survey.byFormId.set(formId, capital)
   return capital
 }
 
@@ -138,9 +139,10 @@ export function surveyCapital(
   form: Form,
   position: number,
 ) {
-  const { gaps } = stream
+  const { gaps, formIds } = stream
+  const formId = formIds[position]
   const { positions, places, byFormId } = survey
-  const capital = byFormId.get(form.id) ?? addCapital(stream, survey, form)
+  const capital = byFormId.get(formId) ?? addCapital(stream, survey, formId)
   const index = positions.length
   let gap = gaps[position]
   let place = OPENING
@@ -148,7 +150,7 @@ export function surveyCapital(
   const mayContinue = gap <= HYPHEN || (gap === STOP && !capital.isGrammar)
   if (mayContinue && positions[index - 1] === position - 1) {
     const formBefore = stream.forms[stream.formIds[position - 1]]
-    const before = byFormId.get(formBefore.id) as Capital
+    const before = byFormId.get(formIds[position - 1]) as Capital
     if (gap === STOP && before.isShortened) gap = gaps[position] = SPACE
     if (gap <= HYPHEN && formBefore.clitic === '' && !before.isGrammar) {
       place = placeAfter(before, places[index - 1], capital)

@@ -96,7 +96,7 @@ export function isApostrophe(text: string, offset: number) {
     return false
   // These open far more speeches than hand, hit or hour do.
   if (
-    /[,:;.!?] $|["“—]$/.test(before) &&
+    /(?:[,:;.!?] |["“—]|--)$/.test(before) &&
     /^(?:and|as|at|it|all|are|our)\b/i.test(after)
   )
     return false

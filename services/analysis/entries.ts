@@ -1,17 +1,9 @@
+import { type Entry, MIXED, PADDED } from './entry'
 import { addForm } from './forms'
-import { readRun } from './runs'
+import { entryOfRun } from './runs'
 import type { Scanner } from './scanner'
 import { PARAGRAPH, PAUSE, QUOTE, SPACE, STOP } from './word-stream'
-import { placeOfRun, RUN_CHARACTERS } from './words'
-
-/**
- * The entry of a bare word, with or without marks after it, is its form's id
- * and then five bits for their gap. That of any other run is FIRST_RUN less its
- * index in `runs`. A MIXED piece has several runs or none, or opens with a mark.
- */
-export const GAP_BITS = 5
-export const MIXED = -1
-export const FIRST_RUN = -2
+import { findUnlisted, findWords, RUN_CHARACTERS } from './words'
 
 const IN_RUN = -1
 /** By character code: the gap that a separator makes. */
@@ -26,37 +18,37 @@ for (const [marks, gap] of [
 ] as const)
   for (const mark of marks) GAP_BY_CODE[mark.charCodeAt(0)] = gap
 
-/**
- * A short piece of these characters is read as the digits of one exact number,
- * which finds it in a table without making and hashing a string.
- */
-const ALPHABET = `abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPRSTUVWY'’-,.;“”`
-/** Odd, so that every digit moves the low bits, which choose the slot. */
-export const BASE = 59
-export const LAST_EXACT = Number.MAX_SAFE_INTEGER
-/** By character code: 0 for a space, -1 for a line's end, Infinity for a rarer character. */
-export const DIGITS = new Float32Array(0x10000).fill(Infinity)
-for (let i = 0; i < ALPHABET.length; i++) DIGITS[ALPHABET.charCodeAt(i)] = i + 1
-DIGITS[' '.charCodeAt(0)] = 0
-DIGITS['\n'.charCodeAt(0)] = -1
+/** The commonest marks that have no space after them. Each is given one on either side. */
+export const PADDED_MARKS = ['\n', '—', '--', '“', '"']
+
+const REST_OF_RUN = new RegExp(`[${RUN_CHARACTERS}]*`, 'y')
 
 export function endOfRun(text: string, from: number) {
-  const { length } = text
-  let end = from
-  while (end < length && GAP_BY_CODE[text.charCodeAt(end)] === IN_RUN) end++
-  return end
+  REST_OF_RUN.lastIndex = from
+  REST_OF_RUN.test(text)
+  return REST_OF_RUN.lastIndex
 }
 
-function entryOfRun({ stream, runs }: Scanner, text: string) {
-  const run = readRun(stream, text)
-  return run.id === undefined
-    ? FIRST_RUN - (runs.push(run) - 1)
-    : run.id << GAP_BITS
+/** For a piece that does not end in a mark. */
+function readEntry(scanner: Scanner, piece: string): Entry {
+  const { dictionary } = scanner.stream
+  const lower = piece.toLowerCase()
+  const place = dictionary.placeOf(lower)
+  if (place !== 0)
+    return addForm(scanner, piece, lower, place, '', piece.length)
+  if (piece === '--') return PADDED | PAUSE
+
+  let spans = findUnlisted(piece, lower, dictionary)
+  if (spans === undefined) {
+    if (endOfRun(piece, 0) < piece.length) return MIXED
+    spans = findWords(piece, dictionary)
+  }
+  return entryOfRun(scanner, piece, spans)
 }
 
 /** Works out the entry of a piece that is met for the first time. */
-export function addEntry(scanner: Scanner, piece: string): number {
-  const { stream, entries } = scanner
+export function addEntry(scanner: Scanner, piece: string): Entry {
+  const { entries } = scanner
   const { length } = piece
   let end = length
   let gapAfter = SPACE
@@ -66,18 +58,16 @@ export function addEntry(scanner: Scanner, piece: string): number {
     gapAfter |= gap
   }
 
-  let entry = MIXED
-  if (end < length) {
+  let entry
+  if (end === 0)
+    entry = PADDED_MARKS.includes(piece) ? PADDED | gapAfter : MIXED
+  else if (end === length) entry = readEntry(scanner, piece)
+  else {
     const head = piece.slice(0, end)
-    const word = entries.get(head) ?? addEntry(scanner, head)
-    if (word >= 0) entry = word | gapAfter
-  } else if (length > 0) {
-    const lower = piece.toLowerCase()
-    const place = placeOfRun(lower, stream.dictionary)
-    const rank = stream.dictionary.rankAt(place)
-    if (place !== 0)
-      entry = addForm(stream, piece, lower, place, rank, '').id << GAP_BITS
-    else if (endOfRun(piece, 0) === length) entry = entryOfRun(scanner, piece)
+    entry = entries.get(head)
+    if (entry === undefined)
+      entries.set(head, (entry = readEntry(scanner, head)))
+    if (entry !== MIXED) entry |= gapAfter
   }
   entries.set(piece, entry)
   return entry

@@ -38,7 +38,9 @@ const REACH = 8
 
 const isSure = ({ spelling, clitic, rank }: Form) =>
   (clitic === '' && SURE.has(spelling)) ||
-  (rank === undefined && ELIDED.test(spelling))
+  (rank === undefined &&
+    (spelling[1] === "'" || spelling[2] === "'") &&
+    ELIDED.test(spelling))
 
 export const isForeignSpelling = (spelling: string) =>
   SURE.has(spelling) || DOUBTFUL.has(spelling)

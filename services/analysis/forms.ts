@@ -1,8 +1,8 @@
 import {
   CONTESTED,
   kindIn,
+  rankIn,
   rolesIn,
-  SHARED,
   SUSPECT,
 } from '@/services/dictionary/spelling-facts'
 import {
@@ -11,9 +11,11 @@ import {
   guessFacts,
 } from '@/services/grammar/usage'
 
+import { DOUBTFUL, type Entry, INDEX_SHIFT, MIXED, RUN } from './entry'
 import { mayBeForeign } from './foreign'
 import { NAME, NUMBER, unrecognisedId } from './lemma-table'
 import { mayBeNamePart } from './name-parts'
+import type { Scanner } from './scanner'
 import { unrecognisedLemma } from './unlisted-forms'
 import type { Form, WordStream } from './word-stream'
 import { isCapitalised, isNumber, type WordSpan } from './words'
@@ -24,21 +26,22 @@ function unlistedId(stream: WordStream, spelling: string) {
   return unrecognisedId(stream, unrecognisedLemma(spelling, stream.dictionary))
 }
 
-/** Hermes makes an object of constants in one step, and any other field by field. */
+/**
+ * Hermes makes an object of constants in one step, and any other field by field.
+ * It is quickest to read the first five.
+ */
 const blankForm = (): Form => ({
-  lemmaId: 0,
-  isDoubtful: false,
-  length: 0,
   kind: 0,
   closingKind: 0,
   place: 0,
   roles: 0,
   contraction: '',
-  id: 0,
+  lemmaId: 0,
+  rank: 0,
+  length: 0,
   written: '',
   spelling: '',
   clitic: '',
-  rank: 0,
   capitalised: false,
   isContested: false,
   mayBeForeign: false,
@@ -46,52 +49,64 @@ const blankForm = (): Form => ({
   readings: null,
 })
 
-/** Works out all that holds for a word wherever it stands. */
+/**
+ * Works out all that holds for a word wherever it stands, and gives its entry.
+ * Only an unlisted word needs its `rank`.
+ */
 export function addForm(
-  stream: WordStream,
+  { stream, lemmaIdByForm }: Scanner,
   written: string,
   spelling: string,
   place: number,
-  rank: number | undefined,
   clitic: string,
-) {
+  length: number,
+  rank?: number,
+): Entry {
   const { forms, dictionary } = stream
   const form = blankForm()
-  forms[(form.id = forms.length)] = form
+  const id = forms.length
+  forms[id] = form
   form.written = written
-  form.length = written.length
   form.spelling = spelling
-  form.clitic = clitic
   form.place = place
-  form.rank = rank
-  form.capitalised = isCapitalised(written, spelling)
-  form.lemmaId = rank ?? unlistedId(stream, spelling)
+  form.length = length
+  if (clitic !== '') form.clitic = clitic
 
-  const facts = place ? dictionary.facts[place] : guessFacts(form)
+  let facts = dictionary.facts[place]
+  let lemmaId
+  if (place !== 0) {
+    lemmaId = form.lemmaId = rankIn(facts)
+    form.rank = place > dictionary.size ? lemmaId : place
+  } else {
+    lemmaId = form.lemmaId = rank ?? unlistedId(stream, spelling)
+    form.rank = rank
+    facts = guessFacts(form)
+  }
+  lemmaIdByForm[id] = lemmaId
   form.kind = form.closingKind = kindIn(facts)
   form.roles = rolesIn(facts)
-  if (clitic !== '') form.closingKind = closingKindOf(form)
-  form.contraction = contractionIn(form)
-  if (rank && facts & SHARED) {
-    form.readings = dictionary.readingsAt(place)
-    form.lemmaId = form.readings[0].rank
-    form.isContested = (facts & CONTESTED) !== 0
+
+  let isDoubtful = false
+  if (written !== spelling && isCapitalised(written, spelling)) {
+    form.capitalised = true
+    isDoubtful = spelling !== 'i'
   }
-  if (facts & SUSPECT) {
+  if (clitic !== '') form.closingKind = closingKindOf(form)
+  if (facts & CONTESTED) isDoubtful = form.isContested = true
+  if (clitic !== '' || facts & SUSPECT) {
+    form.contraction = contractionIn(form)
     form.mayBeForeign = mayBeForeign(form)
     form.mayBeNamePart = !form.capitalised && mayBeNamePart(spelling)
+    isDoubtful ||= form.mayBeForeign || form.mayBeNamePart
   }
-  form.isDoubtful =
-    (form.capitalised && spelling !== 'i') ||
-    form.isContested ||
-    form.mayBeForeign ||
-    form.mayBeNamePart
-  return form
+  return (id << INDEX_SHIFT) | (isDoubtful ? DOUBTFUL : 0)
 }
 
-export function addFormOf(stream: WordStream, span: WordSpan) {
-  const { written, spelling, place, rank, clitic } = span
-  const form = addForm(stream, written, spelling, place, rank, clitic)
-  form.length = span.length
-  return form
+/** A word of a run has the form that it has on its own, if it is the whole of that. */
+export function entryOfSpan(scanner: Scanner, span: WordSpan): Entry {
+  const { written, spelling, place, rank, clitic, length } = span
+  const own = length === written.length && scanner.entries.get(written)
+  return typeof own === 'number' && (own & (RUN | MIXED)) === 0
+    ? own
+    : addForm(scanner, written, spelling, place, clitic, length, rank)
 }

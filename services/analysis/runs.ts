@@ -1,28 +1,18 @@
 import { isApostrophe, restoreWord } from './dropped-letters'
-import { addFormOf } from './forms'
-import {
-  type Form,
-  HYPHEN,
-  PAUSE,
-  QUOTE,
-  SPACE,
-  type WordStream,
-} from './word-stream'
-import { findWords, type WordSpan } from './words'
+import { type Entry, INDEX_SHIFT, RUN } from './entry'
+import { entryOfSpan } from './forms'
+import type { Scanner } from './scanner'
+import { HYPHEN, PAUSE, QUOTE, SPACE, type WordStream } from './word-stream'
+import { findWords, isCapitalised, type WordSpan } from './words'
 
-/** The words of a run of letters, digits, apostrophes and hyphens. */
-export type Run = {
-  /** Only a Form has one. Hermes is slow at the `in` operator. */
-  id?: undefined
-  /** `offset` is within the run. */
-  words: { form: Form; offset: number; gap: number }[]
-  /** What the run's last marks add to the gap after it. */
-  gapAfter: number
-}
+/**
+ * The words of a run of letters, digits, apostrophes and hyphens: the gap that
+ * its first marks make, then each word's offset in the run and its entry.
+ */
+export type Run = number[]
 
 /** A run that is read one way or another, by the text around it. */
-export type OpenRun = ((chapter: string, offset: number) => Run) &
-  Pick<Run, 'id'>
+export type OpenRun = (chapter: string, offset: number) => Run
 
 function once(read: () => Run) {
   let run: Run | undefined
@@ -45,18 +35,22 @@ function gapOf(marks: string, isBetweenWords: boolean) {
 const OWN_APOSTROPHE = /^['’]s\b|^['’](?=-|$)/i
 const TAKES_APOSTROPHE = /(?:s|in|^an|^o|^th|^wi)$/
 
-function toRun(stream: WordStream, text: string, spans: WordSpan[]): Run {
-  let end = 0
-  const words = spans.map((span, index) => {
-    const { offset, length, spelling, clitic } = span
-    const gap = gapOf(text.slice(end, offset), index > 0)
-    end = offset + length
-    const isMarked = end < text.length && text[end] !== '-'
-    if (isMarked && (clitic === "'s" || TAKES_APOSTROPHE.test(spelling)))
-      end += OWN_APOSTROPHE.exec(text.slice(end, end + 3))?.[0].length ?? 0
-    return { form: addFormOf(stream, span), offset, gap }
-  })
-  return { words, gapAfter: gapOf(text.slice(end), false) }
+function toRun(scanner: Scanner, text: string, spans: WordSpan[]): Run {
+  const run = [gapOf(text.slice(0, spans[0]?.offset), false)]
+  for (let i = 0; i < spans.length; i++) {
+    const span = spans[i]
+    const next: WordSpan | undefined = spans[i + 1]
+    let marks = text.slice(span.offset + span.length, next?.offset)
+    if (
+      marks !== '' &&
+      marks[0] !== '-' &&
+      (span.clitic === "'s" || TAKES_APOSTROPHE.test(span.spelling))
+    )
+      marks = marks.replace(OWN_APOSTROPHE, '')
+    const gapAfter = gapOf(marks, next !== undefined)
+    run.push(span.offset, entryOfSpan(scanner, span) | gapAfter)
+  }
+  return run
 }
 
 /** A mark, and the letters after it as far as any contraction: ’e in ’e’s, ’as in ’asn’t. */
@@ -78,25 +72,33 @@ function restoredSpans({ dictionary }: WordStream, text: string) {
   )
 }
 
-/** Applies the rules of language to a run. One bare word is a Form. */
-export function readRun(
-  stream: WordStream,
+function readRun(
+  scanner: Scanner,
   text: string,
-): Form | Run | OpenRun {
-  const { dictionary } = stream
-  const spans = findWords(text, dictionary)
-  if (spans.length === 1 && spans[0].length === text.length)
-    return addFormOf(stream, spans[0])
-
+  spans: WordSpan[],
+): Run | OpenRun {
   const restored =
-    spans[0]?.offset === 0 ? undefined : restoredSpans(stream, text)
-  if (restored === undefined) return toRun(stream, text, spans)
+    spans[0]?.offset === 0 ? undefined : restoredSpans(scanner.stream, text)
+  if (restored === undefined) return toRun(scanner, text, spans)
   // What spells no word cannot be a quoted one.
-  if (!spans[0]?.rank && !spans[0]?.capitalised)
-    return toRun(stream, text, restored)
+  const first: WordSpan | undefined = spans[0]
+  if (!first || !(first.rank || isCapitalised(first.written, first.spelling)))
+    return toRun(scanner, text, restored)
   // Each reading waits for a use, since a form in lower case is evidence.
-  const quoted = once(() => toRun(stream, text, spans))
-  const clipped = once(() => toRun(stream, text, restored))
+  const quoted = once(() => toRun(scanner, text, spans))
+  const clipped = once(() => toRun(scanner, text, restored))
   return (chapter, offset) =>
     isApostrophe(chapter, offset) ? clipped() : quoted()
+}
+
+/** The entry of a run that has these words. */
+export function entryOfRun(
+  scanner: Scanner,
+  text: string,
+  spans: WordSpan[],
+): Entry {
+  if (spans.length === 1 && spans[0].length === text.length)
+    return entryOfSpan(scanner, spans[0])
+  const index = scanner.runs.push(readRun(scanner, text, spans)) - 1
+  return (index << INDEX_SHIFT) | RUN
 }

@@ -1,18 +1,17 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
+import { addEntry, endOfRun, GAP_BY_CODE, PADDED_MARKS } from './entries'
 import {
-  addEntry,
-  BASE,
-  DIGITS,
-  endOfRun,
-  FIRST_RUN,
-  GAP_BITS,
-  GAP_BY_CODE,
-  LAST_EXACT,
+  DOUBTFUL,
+  type Entry,
+  GAP_MASK,
+  INDEX_SHIFT,
   MIXED,
-} from './entries'
+  PADDED,
+  RUN,
+} from './entry'
 import type { Vocabulary } from './vocabulary'
-import { type Form, PARAGRAPH, SPACE, type WordStream } from './word-stream'
+import { PARAGRAPH, type WordStream } from './word-stream'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
 export type Scanner = Omit<Vocabulary, 'forms' | 'unrecognised'> & {
@@ -35,7 +34,7 @@ const noGaps = new Uint8Array(0)
 export function createScanner(
   texts: string[],
   dictionary: Dictionary,
-  { forms, unrecognised, entries, runs, numberBySlot, entryBySlot }: Vocabulary,
+  { forms, unrecognised, lemmaIdByForm, entries, runs }: Vocabulary,
 ): Scanner {
   return {
     stream: {
@@ -55,10 +54,9 @@ export function createScanner(
     count: 0,
     offset: 0,
     gap: PARAGRAPH,
+    lemmaIdByForm,
     entries,
     runs,
-    numberBySlot,
-    entryBySlot,
   }
 }
 
@@ -108,30 +106,27 @@ export function finishScan({ stream, count }: Scanner) {
   stream.gaps[count] = PARAGRAPH
 }
 
-function addWord(scanner: Scanner, form: Form, offset: number) {
+/** Adds the word of a bare word's entry. */
+function addWord(scanner: Scanner, entry: Entry, offset: number) {
   const { stream } = scanner
   const position = scanner.count++
-  stream.formIds[position] = form.id
+  const id = entry >> INDEX_SHIFT
+  stream.formIds[position] = id
   stream.offsets[position] = offset
-  stream.lemmaIds[position] = form.lemmaId
+  stream.lemmaIds[position] = scanner.lemmaIdByForm[id]
   stream.gaps[position] = scanner.gap
-  if (form.isDoubtful) scanner.doubts[scanner.doubtCount++] = position
-  scanner.gap = SPACE
+  if (entry & DOUBTFUL) scanner.doubts[scanner.doubtCount++] = position
+  scanner.gap = entry & GAP_MASK
 }
 
 /** Adds the words of the run that starts at `offset` in a chapter's text. */
-function addRun(scanner: Scanner, entry: number, text: string, offset: number) {
-  if (entry >= 0)
-    return addWord(scanner, scanner.stream.forms[entry >> GAP_BITS], offset)
-  const run = scanner.runs[FIRST_RUN - entry]
-  const { words, gapAfter } =
-    typeof run === 'function' ? run(text, offset) : run
-  for (let i = 0; i < words.length; i++) {
-    const word = words[i]
-    scanner.gap |= word.gap
-    addWord(scanner, word.form, offset + word.offset)
-  }
-  scanner.gap |= gapAfter
+function addRun(scanner: Scanner, entry: Entry, text: string, offset: number) {
+  if ((entry & RUN) === 0) return addWord(scanner, entry, offset)
+  let run = scanner.runs[entry >> INDEX_SHIFT]
+  if (typeof run === 'function') run = run(text, offset)
+  scanner.gap |= run[0]
+  for (let i = 1; i < run.length; i += 2)
+    addWord(scanner, run[i + 1], offset + run[i])
 }
 
 function addMixed(
@@ -153,58 +148,56 @@ function addMixed(
   }
 }
 
-/** Reads on to the first space from `until`. */
-export function scan(scanner: Scanner, text: string, until: number) {
-  const { entries, doubts, numberBySlot, entryBySlot } = scanner
-  const { forms, formIds, offsets, lemmaIds, gaps } = scanner.stream
+function addPieces(scanner: Scanner, pieces: string[], text: string) {
+  const { entries, lemmaIdByForm, doubts } = scanner
+  const { formIds, offsets, lemmaIds, gaps } = scanner.stream
   // Hermes keeps only a function's own variables in registers.
-  const gapBits = GAP_BITS
-  const gapMask = (1 << GAP_BITS) - 1
-  const digits = DIGITS
-  const base = BASE
-  const lastSlot = numberBySlot.length - 1
-  const { length } = text
+  const indexShift = INDEX_SHIFT
+  const gapMask = GAP_MASK
+  const doubtful = DOUBTFUL
+  const noBareWord = RUN | PADDED | MIXED
   let { count, offset, gap } = scanner
-  while (offset < until) {
-    let end = offset
-    let number = 0
-    let digit = 0
-    for (; end < length && (digit = digits[text.charCodeAt(end)]) > 0; end++)
-      number = number * base + digit
-    const slot = number & lastSlot
-    let entry = entryBySlot[slot]
-    if (numberBySlot[slot] !== number) {
-      const piece = text.slice(offset, end)
-      entry = entries.get(piece) ?? addEntry(scanner, piece)
-      if (number <= LAST_EXACT && numberBySlot[slot] < 0) {
-        numberBySlot[slot] = number
-        entryBySlot[slot] = entry
-      }
-    }
-    if (entry >= 0) {
+  for (let i = 0, { length } = pieces; i < length; i++) {
+    const piece = pieces[i]
+    let entry = entries.get(piece)
+    if (entry === undefined) entry = addEntry(scanner, piece)
+    if ((entry & noBareWord) === 0) {
       // `addWord` written out, for nine words in ten.
-      const id = entry >> gapBits
-      const form = forms[id]
+      const id = entry >> indexShift
       formIds[count] = id
       offsets[count] = offset
-      lemmaIds[count] = form.lemmaId
+      lemmaIds[count] = lemmaIdByForm[id]
       if (gap !== 0) gaps[count] = gap
-      if (form.isDoubtful) doubts[scanner.doubtCount++] = count
-      count++
+      if ((entry & doubtful) !== 0) doubts[scanner.doubtCount++] = count
+      count += 1
       gap = entry & gapMask
+    } else if (entry & PADDED) {
+      gap |= entry & gapMask
+      offset -= 2
     } else {
       scanner.count = count
       scanner.gap = gap
-      if (entry === MIXED)
-        addMixed(scanner, text.slice(offset, end), text, offset)
+      if (entry === MIXED) addMixed(scanner, piece, text, offset)
       else addRun(scanner, entry, text, offset)
       count = scanner.count
-      gap = scanner.gap
+      gap = scanner.gap | (entry & gapMask)
     }
-    if (digit < 0) gap |= PARAGRAPH
-    offset = end + 1
+    offset += piece.length + 1
   }
   scanner.count = count
   scanner.offset = offset
   scanner.gap = gap
+}
+
+const NEXT_SPACE = /[ \n]|$/g
+
+/** Reads on to the first space from `until`. */
+export function scan(scanner: Scanner, text: string, until: number) {
+  NEXT_SPACE.lastIndex = until
+  const end = NEXT_SPACE.exec(text)?.index
+  let stretch = text.slice(scanner.offset, end)
+  for (const mark of PADDED_MARKS)
+    if (stretch.includes(mark)) stretch = stretch.split(mark).join(` ${mark} `)
+  addPieces(scanner, stretch.split(' '), text)
+  if (text[scanner.offset - 1] === '\n') scanner.gap |= PARAGRAPH
 }

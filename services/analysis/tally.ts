@@ -15,161 +15,128 @@ export type Uses = {
   lengthAt(use: number): number
 }
 
-/** The lemmas' lists share typed arrays, since Hermes is slow to grow small ones. */
-type Tally = {
-  /** These four are by id. The totals leave out the chapter being counted. */
-  totals: Int32Array
-  inChapter: Int32Array
-  rowCounts: Int32Array
-  lastRows: Int32Array
-  /** The ids met in the chapter being counted. */
-  met: Int32Array
-  metCount: number
-  /** The ids of the chapters before, in order of first use. */
-  used: number[]
-  /** By id: chapterIndex, offset, length… with room for its first uses. */
-  refs: Int32Array
-  /** chapterIndex, count, where the id's row before is… */
-  rows: Int32Array
-  freeRow: number
+/** Each id's uses as a chain, which is followed to make its record. */
+type Tally = Uses & {
+  /** By use: the id's next one, or the number of uses. */
+  nextUses: Int32Array
+  chapterByUse: Int32Array
+  /** These two are by id. */
+  lastUses: Int32Array
+  chapterCounts: Int32Array
+  /** Each id's first, in order. */
+  firstUses: number[]
+  /** By length: a list of zeros. */
+  blanks: number[][]
 }
 
-/** The numbers in a ref, and in a row. */
-const WIDTH = 3
-const REFS_WIDTH = MAX_SENTENCE_REFS * WIDTH
+const NO_USE = -1
+const REF_LENGTH = 3
 const USES_PER_STEP = 25_000
 const RECORDS_PER_STEP = 250
-const COUNTING_SHARE = 0.7
+const LINKED = 0.4
 
-function count(
-  tally: Tally,
-  { firstId, ids, offsets, lengthAt }: Uses,
-  chapterIndex: number,
-  from: number,
-  to: number,
-) {
-  const { totals, inChapter, met, refs } = tally
-  const mostRefs = MAX_SENTENCE_REFS
-  const width = WIDTH
-  let { metCount } = tally
+/** Links a stretch of one chapter's uses, and returns how many of them count. */
+function link(tally: Tally, chapterStart: number, from: number, to: number) {
+  const { firstId, ids, nextUses, lastUses, chapterCounts, firstUses } = tally
+  let uncounted = 0
   for (let use = from; use < to; use++) {
     const id = ids[use]
-    if (id < firstId) continue
-    const here = inChapter[id]++
-    if (here >= mostRefs) continue
-    if (here === 0) met[metCount++] = id
-    const earlier = totals[id] + here
-    if (earlier >= mostRefs) continue
-    const ref = (id * mostRefs + earlier) * width
-    refs[ref] = chapterIndex
-    refs[ref + 1] = offsets[use]
-    refs[ref + 2] = lengthAt(use)
+    if (id < firstId) {
+      uncounted += 1
+      continue
+    }
+    const last = lastUses[id]
+    lastUses[id] = use
+    if (last < chapterStart) {
+      chapterCounts[id] += 1
+      if (last === NO_USE) {
+        firstUses[firstUses.length] = use
+        continue
+      }
+    }
+    nextUses[last] = use
   }
-  tally.metCount = metCount
-}
-
-/** Gives each id met in the chapter its row, and returns the chapter's count. */
-function closeChapter(tally: Tally, chapterIndex: number) {
-  const { totals, inChapter, rowCounts, lastRows, met, metCount } = tally
-  let { rows, freeRow } = tally
-  const needed = freeRow + metCount * WIDTH
-  if (needed > rows.length) {
-    rows = new Int32Array(needed * 2)
-    rows.set(tally.rows)
-  }
-  let counted = 0
-  for (let i = 0; i < metCount; i++, freeRow += WIDTH) {
-    const id = met[i]
-    const here = inChapter[id]
-    rows[freeRow] = chapterIndex
-    rows[freeRow + 1] = here
-    rows[freeRow + 2] = lastRows[id]
-    lastRows[id] = freeRow
-    if (rowCounts[id]++ === 0) tally.used.push(id)
-    totals[id] += here
-    inChapter[id] = 0
-    counted += here
-  }
-  tally.metCount = 0
-  tally.rows = rows
-  tally.freeRow = freeRow
-  return counted
+  return to - from - uncounted
 }
 
 /** Hermes copies a list of the right length far faster than it makes or grows one. */
 const listOf = (length: number, blanks: number[][]) =>
   (blanks[length] ??= new Array<number>(length).fill(0)).concat()
 
-function toBookLemma(
-  lemma: string,
-  id: number,
-  { totals, rowCounts, lastRows, refs, rows }: Tally,
-  blanks: number[][],
-): BookLemma {
-  const countTotal = totals[id]
-  const firstRef = id * REFS_WIDTH
+function toBookLemma(tally: Tally, firstUse: number): BookLemma {
+  const { nextUses, chapterByUse, chapterStarts, offsets, lengthAt } = tally
+  const id = tally.ids[firstUse]
+  const lemma = tally.lemmaOf(id)
   // Half of a book's lemmas are used once, and a literal costs least of all.
-  if (countTotal === 1) {
-    const chapterIndex = refs[firstRef]
+  if (tally.lastUses[id] === firstUse) {
+    const chapterIndex = chapterByUse[firstUse]
     return {
       lemma,
-      countTotal,
+      countTotal: 1,
       countByChapter: [chapterIndex, 1],
-      sentenceRefs: [chapterIndex, refs[firstRef + 1], refs[firstRef + 2]],
+      sentenceRefs: [chapterIndex, offsets[firstUse], lengthAt(firstUse)],
     }
   }
 
-  let at = rowCounts[id] * 2
-  const countByChapter = listOf(at, blanks)
-  for (let row = lastRows[id]; at > 0; row = rows[row + 2]) {
-    countByChapter[--at] = rows[row + 1]
-    countByChapter[--at] = rows[row]
+  let length = tally.chapterCounts[id] * 2
+  const countByChapter = listOf(length, tally.blanks)
+  let countTotal = 0
+  for (let at = 0, use = firstUse; at < length; at += 2) {
+    const chapterIndex = chapterByUse[use]
+    const end = chapterStarts[chapterIndex + 1]
+    let count = 0
+    for (; use < end; use = nextUses[use]) count += 1
+    countByChapter[at] = chapterIndex
+    countByChapter[at + 1] = count
+    countTotal += count
   }
 
-  const length = Math.min(countTotal * WIDTH, REFS_WIDTH)
-  const sentenceRefs = listOf(length, blanks)
-  for (let i = 0; i < length; i++) sentenceRefs[i] = refs[firstRef + i]
+  length = Math.min(countTotal, MAX_SENTENCE_REFS) * REF_LENGTH
+  const sentenceRefs = listOf(length, tally.blanks)
+  for (let at = 0, use = firstUse; at < length; at += REF_LENGTH) {
+    sentenceRefs[at] = chapterByUse[use]
+    sentenceRefs[at + 1] = offsets[use]
+    sentenceRefs[at + 2] = lengthAt(use)
+    use = nextUses[use]
+  }
   return { lemma, countTotal, countByChapter, sentenceRefs }
 }
 
 /** One record for each id, in order of first use, and each chapter's count. */
 export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
   const { lastId, chapterStarts } = uses
-  const zeros = () => new Int32Array(lastId + 1)
+  const useCount = chapterStarts[chapterStarts.length - 1]
   const tally: Tally = {
-    totals: zeros(),
-    inChapter: zeros(),
-    rowCounts: zeros(),
-    lastRows: zeros(),
-    met: zeros(),
-    metCount: 0,
-    used: [],
-    refs: new Int32Array((lastId + 1) * REFS_WIDTH),
-    rows: new Int32Array(0),
-    freeRow: 0,
+    ...uses,
+    nextUses: new Int32Array(useCount).fill(useCount),
+    chapterByUse: new Int32Array(useCount),
+    lastUses: new Int32Array(lastId + 1).fill(NO_USE),
+    chapterCounts: new Int32Array(lastId + 1),
+    firstUses: [],
+    blanks: [],
   }
 
-  const useCount = chapterStarts[chapterStarts.length - 1]
-  const counts: number[] = []
-  for (let chapter = 0; chapter < chapterStarts.length - 1; chapter++) {
+  const counts = chapterStarts.slice(1).fill(0)
+  for (let chapter = 0; chapter < counts.length; chapter++) {
+    const start = chapterStarts[chapter]
     const end = chapterStarts[chapter + 1]
-    for (let from = chapterStarts[chapter]; from < end; from += USES_PER_STEP) {
-      await checkpoint((COUNTING_SHARE * from) / useCount)
-      count(tally, uses, chapter, from, Math.min(from + USES_PER_STEP, end))
+    tally.chapterByUse.fill(chapter, start, end)
+    for (let from = start; from < end; from += USES_PER_STEP) {
+      await checkpoint((LINKED * from) / useCount)
+      const to = Math.min(from + USES_PER_STEP, end)
+      counts[chapter] += link(tally, start, from, to)
     }
-    counts.push(closeChapter(tally, chapter))
   }
 
   const records: BookLemma[] = []
-  const blanks: number[][] = []
-  const { used } = tally
+  const { firstUses } = tally
   await inSlices(
-    used.length,
+    firstUses.length,
     RECORDS_PER_STEP,
-    stage(checkpoint, COUNTING_SHARE, 1),
+    stage(checkpoint, LINKED, 1),
     (from, to) => {
       for (let i = from; i < to; i++)
-        records[i] = toBookLemma(uses.lemmaOf(used[i]), used[i], tally, blanks)
+        records[i] = toBookLemma(tally, firstUses[i])
     },
   )
   return { records, counts }

@@ -1,8 +1,15 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-const ENDING = /^(..+?)(in|ings|i?eth|i?est|'st|'d|ed)$/
-const LAST_LETTERS = 'nshtd'
-const PLURAL = /[^s]s$/
+/** By their last two letters, the longest first. */
+const ENDINGS = new Map([
+  ['in', ['in']],
+  ['gs', ['ings']],
+  ['th', ['ieth', 'eth']],
+  ['st', ['iest', 'est', "'st"]],
+  ["'d", ["'d"]],
+  ['ed', ['ed']],
+])
+const SHORTEST_STEM = 2
 const IES = /ies$/
 const ES = /([sxzho])es$/
 const SHORTEST_PLURAL = 4
@@ -12,10 +19,12 @@ const SHORTEST_PLURAL = 4
  * whisperings have the stem of the verb's -ing form, doubled consonant and all.
  */
 export function lookUpUnlisted(spelling: string, dictionary: Dictionary) {
-  if (!LAST_LETTERS.includes(spelling[spelling.length - 1])) return undefined
-  const match = ENDING.exec(spelling)
-  if (match === null) return lookUpPlural(spelling, dictionary)
-  const [, stem, ending] = match
+  const ending = ENDINGS.get(spelling.slice(-2))?.find(
+    (own) =>
+      spelling.length - own.length >= SHORTEST_STEM && spelling.endsWith(own),
+  )
+  if (ending === undefined) return lookUpPlural(spelling, dictionary)
+  const stem = spelling.slice(0, -ending.length)
   const gerund = ending.startsWith('ie') ? `${stem}ying` : `${stem}ing`
   return (
     dictionary.readingsOf(gerund)?.find(({ role }) => role === 'gerund')
@@ -32,11 +41,12 @@ const isNounOrVerb = (rank: number | undefined, { mainPosAt }: Dictionary) =>
 
 /** Any noun or verb takes -s, though no list has met it so. */
 function lookUpPlural(spelling: string, dictionary: Dictionary) {
-  if (spelling.length < SHORTEST_PLURAL || !PLURAL.test(spelling))
-    return undefined
-  const place =
-    dictionary.placeOf(spelling.slice(0, -1)) ||
-    dictionary.placeOf(spelling.replace(IES, 'y').replace(ES, '$1'))
+  const { length } = spelling
+  if (length < SHORTEST_PLURAL || spelling[length - 1] !== 's') return undefined
+  if (spelling[length - 2] === 's') return undefined
+  let place = dictionary.placeOf(spelling.slice(0, -1))
+  if (place === 0 && spelling[length - 2] === 'e')
+    place = dictionary.placeOf(spelling.replace(IES, 'y').replace(ES, '$1'))
   if (place === 0) return undefined
   return dictionary
     .readingsAt(place)

@@ -1,5 +1,6 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
+import type { Entry } from './entry'
 import { createLemmaTable, type LemmaTable } from './lemma-table'
 import type { OpenRun, Run } from './runs'
 import type { Form } from './word-stream'
@@ -7,23 +8,19 @@ import type { Form } from './word-stream'
 /** What has been worked out about the words met so far, wherever they stand. */
 export type Vocabulary = {
   forms: Form[]
+  /** A copy of one of their fields, since to fetch a rare word's form misses the cache. */
+  lemmaIdByForm: number[]
   unrecognised: LemmaTable
-  /** By piece, which is the text between two spaces, or a run within it. */
-  entries: Map<string, number>
-  /** The same for short pieces, as a table by the number that they spell. */
-  numberBySlot: Float64Array
-  entryBySlot: Int32Array
+  /** By piece, or by a run within one. */
+  entries: Map<string, Entry>
   runs: (Run | OpenRun)[]
 }
 
-const SLOTS = 0x10000
-
 export const createVocabulary = (): Vocabulary => ({
   forms: [],
+  lemmaIdByForm: [],
   unrecognised: createLemmaTable(),
   entries: new Map(),
-  numberBySlot: new Float64Array(SLOTS).fill(-1),
-  entryBySlot: new Int32Array(SLOTS),
   runs: [],
 })
 

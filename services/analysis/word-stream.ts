@@ -20,8 +20,7 @@ export const PARAGRAPH = 16
 
 /** One distinct way of writing a word, with what holds wherever it stands. */
 export type Form = Omit<WordSpan, 'offset'> & {
-  /** Its index in `forms`. */
-  id: number
+  capitalised: boolean
   /** What it is unless its place says otherwise. */
   lemmaId: number
   /** Its kind for the word before it, and for the word after: I’ll is I, then will. */
@@ -35,8 +34,6 @@ export type Form = Omit<WordSpan, 'offset'> & {
   isContested: boolean
   mayBeForeign: boolean
   mayBeNamePart: boolean
-  /** Whether any rule looks at its uses one by one. */
-  isDoubtful: boolean
   /** Filled when first needed. */
   readings: Reading[] | null
 }

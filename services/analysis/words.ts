@@ -16,7 +16,6 @@ export type WordSpan = {
   place: number
   /** Of one of the spelling's lemmas; undefined if it is unrecognised. */
   rank: number | undefined
-  capitalised: boolean
 }
 
 /** Latin letters by range: \p{L} is six times slower on Hermes. */
@@ -72,104 +71,137 @@ function normalise(word: string) {
 export const isCapitalised = (word: string, spelling: string) =>
   word[0] !== spelling[0] && word[0] !== word[0].toLowerCase()
 
-const spanOf = (
+/** Hermes makes an object of constants in one step, and any other field by field. */
+function spanOf(
   word: string,
   offset: number,
   spelling: string,
   clitic: string,
+) {
+  const span: WordSpan = {
+    offset: 0,
+    length: 0,
+    written: '',
+    spelling: '',
+    clitic: '',
+    place: 0,
+    rank: 0,
+  }
+  span.offset = offset
+  span.length = clitic === "'s" ? word.length - 2 : word.length
+  span.written = word
+  span.spelling = spelling
+  span.clitic = clitic
+  return span
+}
+
+/** The words found so far in a text. */
+type Found = { spans: WordSpan[]; dictionary: Dictionary }
+
+function addListed(
+  { spans, dictionary }: Found,
+  span: WordSpan,
   place: number,
-  rank: number | undefined,
-): WordSpan => ({
-  offset,
-  length: clitic === "'s" ? word.length - 2 : word.length,
-  written: word,
-  spelling,
-  clitic,
-  place,
-  rank,
-  capitalised: isCapitalised(word, spelling),
-})
-
-/** Most of a book's runs are one listed word, which needs no pattern. Otherwise 0. */
-export const placeOfRun = (lower: string, dictionary: Dictionary) =>
-  lower.length > 1 ? dictionary.placeOf(lower) : 0
-
-function listedWord(text: string, dictionary: Dictionary, offset: number) {
-  const lower = text.toLowerCase()
-  const place = placeOfRun(lower, dictionary)
-  return place === 0
-    ? undefined
-    : spanOf(text, offset, lower, '', place, dictionary.rankAt(place))
+) {
+  span.place = place
+  span.rank = dictionary.rankAt(place)
+  spans[spans.length] = span
 }
 
 /** The words in a text, names, initials and numbers among them. */
 export function findWords(text: string, dictionary: Dictionary): WordSpan[] {
-  const spans: WordSpan[] = []
+  const found: Found = { spans: [], dictionary }
   WORD.lastIndex = 0
   for (let match; WORD.lastIndex < text.length && (match = WORD.exec(text));)
-    addWord(match[0], match.index, dictionary, spans)
-  return spans
+    addWord(found, match[0], match.index)
+  return found.spans
 }
 
-function addWord(
-  word: string,
-  offset: number,
+const PLAIN_WORD = /^[A-Za-z]+(?:-[A-Za-z]+)?$/
+
+/** The same with fewer steps, if the text is one word of plain letters that is known to be unlisted. */
+export function findUnlisted(
+  text: string,
+  lower: string,
   dictionary: Dictionary,
-  spans: WordSpan[],
 ) {
+  if (!PLAIN_WORD.test(text)) return undefined
+  const found: Found = { spans: [], dictionary }
+  addUnlisted(found, text, 0, lower, '')
+  return found.spans
+}
+
+function addWord(found: Found, word: string, offset: number) {
+  const { placeOf } = found.dictionary
   let spelling = normalise(word)
   let clitic = ''
-  let place = dictionary.placeOf(spelling)
+  let place = placeOf(spelling)
 
   if (place === 0 && spelling.includes("'")) {
     clitic = CLITICS.exec(spelling)?.[0] ?? ''
     spelling = spelling.slice(0, spelling.length - clitic.length)
     if (clitic[0] === 'n') spelling = NEGATED.get(spelling) ?? spelling
-    place = dictionary.placeOf(spelling)
+    place = placeOf(spelling)
   }
-  if (place === 0 && spelling.includes('-')) {
-    // Older books hyphenate what is now one word: to-day, up-stairs.
-    const joined = spelling.split('-').join('')
-    place = dictionary.placeOf(joined)
-    if (place !== 0) spelling = joined
-    else {
-      const parts = partsOf(word, offset, dictionary)
-      if (!areSyllables(parts)) return parts.forEach((part) => spans.push(part))
-    }
-  }
-  // List marks and stammers are no words. An initial is part of a name.
-  if (spelling.length < 2 && spelling !== 'a' && spelling !== 'i') {
-    if (!/^[a-z]/.test(word))
-      spans.push(spanOf(word, offset, spelling, clitic, place, undefined))
-    return
-  }
-  if (place === 0 && word !== 'St' && LOOSE_ENDINGS.has(spelling)) return
-
-  const rank =
-    dictionary.rankAt(place) ?? lookUpUnlisted(spelling + clitic, dictionary)
-  spans.push(spanOf(word, offset, spelling, clitic, place, rank))
+  if (place === 0) addUnlisted(found, word, offset, spelling, clitic)
+  else addListed(found, spanOf(word, offset, spelling, clitic), place)
 }
 
-function partsOf(compound: string, offset: number, dictionary: Dictionary) {
-  const spans: WordSpan[] = []
+function addUnlisted(
+  found: Found,
+  word: string,
+  offset: number,
+  spelling: string,
+  clitic: string,
+) {
+  const { spans, dictionary } = found
+  if (spelling.includes('-')) {
+    // Older books hyphenate what is now one word: to-day, up-stairs.
+    const joined = spelling.replaceAll('-', '')
+    const place = dictionary.placeOf(joined)
+    if (place !== 0)
+      return addListed(found, spanOf(word, offset, joined, clitic), place)
+    const first = spans.length
+    addParts(found, word, offset)
+    if (!areSyllables(spans, first)) return
+    spans.length = first
+  }
+  // List marks and stammers are no words. An initial is part of a name.
+  const isLetter = spelling.length < 2
+  if (isLetter ? /^[a-z]/.test(word) : isLooseEnding(word, spelling)) return
+
+  const span = spanOf(word, offset, spelling, clitic)
+  span.rank = isLetter
+    ? undefined
+    : lookUpUnlisted(spelling + clitic, dictionary)
+  spans[spans.length] = span
+}
+
+const isLooseEnding = (word: string, spelling: string) =>
+  spelling.length === 2 && word !== 'St' && LOOSE_ENDINGS.has(spelling)
+
+function addParts(found: Found, compound: string, offset: number) {
   const parts = compound.split('-')
   for (let i = 0, last = parts.length - 1; i <= last; i++) {
     const part = parts[i]
-    const word = listedWord(part, dictionary, offset)
-    if (i === last || !PREFIXES.has(word?.spelling ?? part.toLowerCase())) {
-      if (word) spans.push(word)
-      else addWord(part.replace(LAST_APOSTROPHE, ''), offset, dictionary, spans)
+    const lower = part.toLowerCase()
+    if (i === last || !PREFIXES.has(lower)) {
+      const place = found.dictionary.placeOf(lower)
+      if (place === 0) addWord(found, part.replace(LAST_APOSTROPHE, ''), offset)
+      else addListed(found, spanOf(part, offset, lower, ''), place)
     }
     offset += part.length + 1
   }
-  return spans
 }
 
 /** A cry or a name is one word, whatever its syllables spell: Hil-lo, Sol-leks. */
-const areSyllables = (parts: WordSpan[]) =>
-  parts.some(({ rank, length }) => rank === undefined && length > 1) &&
-  !parts.some(({ spelling }) => isNumber(spelling)) &&
-  !parts[parts.length - 1].capitalised &&
-  parts.every(
-    ({ rank, length }) => rank === undefined || length <= LONGEST_SYLLABLE,
-  )
+function areSyllables(spans: WordSpan[], first: number) {
+  let hasUnrecognised = false
+  for (let i = first; i < spans.length; i++) {
+    const { rank, length, spelling } = spans[i]
+    if (rank ? length > LONGEST_SYLLABLE : isNumber(spelling)) return false
+    hasUnrecognised ||= rank === undefined && length > 1
+  }
+  const last = spans[spans.length - 1]
+  return hasUnrecognised && !isCapitalised(last.written, last.spelling)
+}

@@ -14,7 +14,7 @@ import {
 } from './entry'
 import { unpackReadings } from './packed-readings'
 import { describeSenses } from './senses'
-import { SHARED } from './spelling-facts'
+import { rankIn, SHARED } from './spelling-facts'
 
 export type Dictionary = {
   hash: string
@@ -48,7 +48,7 @@ export type Dictionary = {
 
 export function openDictionary(asset: DictionaryAsset): Dictionary {
   const { formBounds, details, detailBounds, readings, readingBounds } = asset
-  const { facts } = asset
+  const { facts, mainPos } = asset
   const lemmas = asset.lemmas.split(' ')
   const forms = asset.forms.split(' ')
   const size = lemmas.length
@@ -62,9 +62,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
 
   const placeOf = (spelling: string) => places.get(spelling) ?? 0
   const rankAt = (place: number) =>
-    place > size
-      ? readings.charCodeAt(readingBounds[place - 1])
-      : place || undefined
+    place > size ? rankIn(facts[place]) : place || undefined
   const lookUp = (spelling: string) => rankAt(places.get(spelling) ?? 0)
 
   const expressions = openPhrasebook(asset.expressions, placeOf)
@@ -110,7 +108,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     },
     entryAt,
     lemmaAt: (rank) => lemmas[rank - 1],
-    mainPosAt: (rank) => PARTS_OF_SPEECH[parseInt(asset.mainPos[rank - 1], 36)],
+    mainPosAt: (rank) => PARTS_OF_SPEECH[mainPos.charCodeAt(rank - 1)],
     lemmaOf(spelling) {
       const rank = lookUp(spelling)
       return rank === undefined ? undefined : lemmas[rank - 1]

@@ -110,7 +110,7 @@ export type DictionaryAsset = {
   details: string
   /** In characters. */
   detailBounds: number[]
-  /** One base-36 digit an entry: the index of its first part of speech. */
+  /** One character an entry, whose code is the index of its first part of speech. */
   mainPos: string
   /** See packed-readings.ts. A spelling's likeliest comes first. */
   readings: string

@@ -83,7 +83,11 @@ export const CONTRACTED = new Map([
 ])
 
 /** The word that is joined to this one: n't for didn’t and cannot, but nothing for a possessive. */
-export function contractionIn({ clitic, spelling, closingKind }: Form) {
+export function contractionIn({
+  clitic,
+  spelling,
+  closingKind,
+}: Pick<Form, 'clitic' | 'spelling' | 'closingKind'>) {
   if (clitic === '') return spelling === 'cannot' ? "n't" : ''
   return TRAITS[closingKind] & POSSESSIVE || !CONTRACTED.has(clitic)
     ? ''
