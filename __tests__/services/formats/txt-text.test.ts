@@ -126,6 +126,16 @@ it.each([
     'The harbour was well- known- no more.',
   ],
   [
+    'such a hyphen between two words, if the book has others',
+    'The har- bour had a sauce- pan.',
+    'The harbour had a saucepan.',
+  ],
+  [
+    'nothing at a hyphen typed for a dash',
+    'Just go- on and- well.',
+    'Just go- on and- well.',
+  ],
+  [
     'page marks that touch a word',
     'He took bread and\n{12}butter, and the [13]kettle.',
     'He took bread and butter, and the kettle.',

@@ -5,9 +5,10 @@ import { MARK } from '@/services/formats/text/marks'
 import { countSpellings } from '@/services/formats/text/word-breaks'
 import type { Checkpoint } from '@/services/pacing'
 
+const HYPHEN = '- '
 const HEAD = '([A-Za-zÀ-ÿ]{1,30})'
 /** "sail- or steam-driven" has no cut word. */
-const LINE_END = '- (?!(?:and|or|to) )'
+const LINE_END = `${HYPHEN}(?!(?:and|or|to) )`
 const CUT = `(${MARK}|${LINE_END})(?=([a-zà-ÿ]{1,30}))`
 const HAS_CUT = new RegExp(CUT)
 const CUT_WORD = new RegExp(HEAD + CUT, 'g')
@@ -15,7 +16,7 @@ const LAST_HALF = new RegExp(` ${HEAD}-$`)
 const MAY_BE_NOTE = /^\[(?:\^?\d+[a-z]?)?\]$/
 
 const mayHaveCut = (text: string) =>
-  (text.includes('- ') ||
+  (text.includes(HYPHEN) ||
     text.includes('[') ||
     text.includes('{') ||
     text.includes('<')) &&
@@ -32,22 +33,25 @@ export async function mendCutWords(blocks: Block[], checkpoint: Checkpoint) {
   })
   if (cut.length === 0) return
 
+  const cuts = cut
+    .flatMap((i) => Array.from(blocks[i].text.matchAll(CUT_WORD)))
+    .map(([, head, mark, tail]) => ({ mark, spellsWord: isWord(head + tail) }))
+  const hyphens = cuts.filter(({ mark }) => mark === HYPHEN)
+  // Some authors type a dash this way, as in "go- on".
+  const hyphenates =
+    hyphens.filter(({ spellsWord }) => spellsWord).length >
+    Math.max(1, hyphens.length / 3)
   // Counting takes a whole pass, and only a word that the dictionary lacks needs it.
-  const unknown = cut.some((i) =>
-    Array.from(blocks[i].text.matchAll(CUT_WORD)).some(
-      ([, head, , tail]) => !isWord(head + tail),
-    ),
-  )
-  const spelling = unknown
+  const spelling = cuts.some(({ spellsWord }) => !spellsWord)
     ? await countSpellings(blocks, () => checkpoint(1))
     : undefined
 
   function mend(_: string, head: string, mark: string, tail: string) {
-    const isHyphen = mark === '- '
+    const isHyphen = mark === HYPHEN
     const halves = [head, tail].filter(isWord).length
     const isOneWord = isWord(head + tail)
       ? // A note mark follows a whole word.
-        halves < 2 || !MAY_BE_NOTE.test(mark)
+        halves < 2 || (isHyphen ? hyphenates : !MAY_BE_NOTE.test(mark))
       : Boolean(spelling?.count(head + tail)) || (halves === 0 && !isHyphen)
     return head + (isOneWord ? '' : isHyphen ? mark : ' ')
   }
