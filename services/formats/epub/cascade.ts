@@ -22,7 +22,9 @@ const hidesByItself = remembered(mayHide)
 
 /** Follows a parser through one document, and tells which elements its styles hide. */
 export function createCascade(sheets: StyleSheet[], markup: string) {
-  const hiding = sheets.flatMap((sheet) => sheet.hiding)
+  const hiding = sheets
+    .flatMap((sheet) => sheet.hiding)
+    .filter(({ names }) => names.every((name) => markup.includes(name)))
   if (hiding.length === 0 && !markup.includes('style=')) return undefined
   if (FIXED_LAYOUT.test(markup.slice(0, HEAD_LENGTH))) return undefined
   let element = new Element('', {})

@@ -28,7 +28,11 @@ export type Property = keyof typeof HIDING_VALUES
 /** Of two that set the same property, the one of greater weight or the later wins. */
 export type Declaration = { property: Property; hides: boolean; weight: number }
 
-export type Rule = Declaration & { matches: (element: Element) => boolean }
+export type Rule = Declaration & {
+  matches: (element: Element) => boolean
+  /** It cannot match in a document that lacks one of these classes, ids or values. */
+  names: string[]
+}
 
 const HIDING = new RegExp(
   `(?:^|[\\s;{])(?:${Object.entries(HIDING_VALUES)
@@ -77,6 +81,11 @@ function compileSelector(selector: string) {
     const any: Selector = { type: SelectorType.Universal, namespace: null }
     return {
       weight: parts.reduce((sum, part) => sum + weightOf(part), 0),
+      names: parts.flatMap((part) =>
+        part.type === SelectorType.Attribute && part.ignoreCase !== true
+          ? [part.value]
+          : [],
+      ),
       isCertain: !parts.some(isPseudo),
       matches: compile([parts.map((part) => (isPseudo(part) ? any : part))]),
     }
@@ -110,6 +119,7 @@ function rulesIn(
             ...declaration,
             weight: declaration.weight + selector.weight,
             matches: selector.matches,
+            names: selector.names,
           })),
       )
   })
