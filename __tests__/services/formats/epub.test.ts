@@ -590,6 +590,17 @@ it('lists a side note’s sentence that would break into a paragraph', async () 
   })
 })
 
+it.each([
+  ['Roman, as in each page’s title', ['I', 'II', 'III']],
+  ['in brackets', ['[1]', '[2]', '[3]']],
+])('keeps headings whose numbers are %s', async (_, titles) => {
+  const files = titles.map((title) => ({
+    head: `<title>${title}</title>`,
+    body: `<h2>${title}</h2><p>${prose('miller')}</p>`,
+  }))
+  expect(titlesOf(await read(makeEpub({ files })))).toEqual(titles)
+})
+
 describe('a style sheet', () => {
   const body =
     '<p>He came.</p><div class="d"><p id="x" class="a b" epub:type="z w">She left.</p></div>'

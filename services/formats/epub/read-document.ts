@@ -30,7 +30,7 @@ import {
   isProse,
   startsLowerCase,
 } from '@/services/formats/text/shape'
-import { tidy } from '@/services/formats/text/tidy'
+import { tidy, tidyHeading } from '@/services/formats/text/tidy'
 import { type Checkpoint, inSlices } from '@/services/pacing'
 
 type Mark = keyof typeof WRITTEN_MARKS
@@ -139,8 +139,8 @@ export async function readDocument(
   }
 
   function addBlock(raw: string) {
-    const line = tidy(raw)
     const { headingLevel, isMatter, isListItem, note } = scope
+    const line = headingLevel ? tidyHeading(raw) : tidy(raw)
     const previous = blocks[blocks.length - 1]
     // A drop cap in a box of its own leaves the paragraph starting mid-word.
     if (
@@ -224,6 +224,8 @@ export async function readDocument(
       onopentag(tag, attributes) {
         if (outer.push(scope) > MAX_MARKUP_DEPTH)
           throw new Refusal('file-too-large')
+        // A page's title, such as "V", is no initial.
+        if (tag === 'body') dropCap = ''
         if (BLOCK_TAGS.has(tag)) endBlock()
         else if (tag === 'br') {
           if (scope.label) label += ' '

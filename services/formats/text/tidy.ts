@@ -67,3 +67,7 @@ export function tidy(raw: string): string {
   while (text.includes('  ')) text = text.split('  ').join(' ')
   return text.trim()
 }
+
+/** Keeps the number that opens "[3] The Mill", which is no note mark. */
+export const tidyHeading = (raw: string) =>
+  /^\s*\[\d{1,3}\]/.test(raw) ? `[${tidy(raw.trim().slice(1))}` : tidy(raw)

@@ -3,7 +3,7 @@ import type { DraftReader } from '@/services/formats/draft'
 import { inSteps } from '@/services/formats/in-steps'
 import { MAX_TEXT_BYTES } from '@/services/formats/limits'
 import { Refusal } from '@/services/formats/refusal'
-import { tidy } from '@/services/formats/text/tidy'
+import { tidy, tidyHeading } from '@/services/formats/text/tidy'
 import { isBracketedHeading, takeAsides } from '@/services/formats/txt/asides'
 import { decodeText } from '@/services/formats/txt/decode-text'
 import { chooseJoiner } from '@/services/formats/txt/join-lines'
@@ -38,9 +38,7 @@ export const readTxt: DraftReader = async (bytes, checkpoint) => {
       const { lines, gapAbove, isNote } = paragraph
       const underline = underlineOf(lines)
       const raw = underline ? lines[0] : joinLines(lines)
-      const text = isBracketedHeading(raw)
-        ? `[${tidy(raw.trim().slice(1))}`
-        : tidy(raw)
+      const text = isBracketedHeading(raw) ? tidyHeading(raw) : tidy(raw)
       const heading = MARKDOWN_HEADING.exec(text)
       add({
         text: heading?.[2] ?? text,
