@@ -35,14 +35,14 @@ export async function analyseBook(
   knownNames?: BookNames,
   foreignSpans?: ForeignSpans,
 ): Promise<Analysis> {
-  const { stream, names } = await readWords(
+  const { stream, names, lengthByForm } = await readWords(
     chapterTexts,
     dictionary,
     stage(checkpoint, 0, READ),
     knownNames,
     foreignSpans,
   )
-  const { forms, formIds } = stream
+  const { formIds } = stream
   const { records: lemmas, counts: tokenCounts } = await tallyUses(
     {
       firstId: FIRST_LEMMA_ID,
@@ -51,7 +51,7 @@ export async function analyseBook(
       chapterStarts: stream.chapterStarts,
       ids: stream.lemmaIds,
       offsets: stream.offsets,
-      lengthAt: (position) => forms[formIds[position]].length,
+      lengthAt: (position) => lengthByForm[formIds[position]],
     },
     stage(checkpoint, READ, COUNTED),
   )

@@ -1,9 +1,17 @@
 import { type Entry, MIXED, PADDED } from './entry'
 import { addForm } from './forms'
-import { entryOfRun } from './runs'
+import { entryOfRun, keepRun } from './runs'
 import type { Scanner } from './scanner'
-import { PARAGRAPH, PAUSE, QUOTE, SPACE, STOP } from './word-stream'
-import { findUnlisted, findWords, RUN_CHARACTERS } from './words'
+import { lookUpUnlisted } from './unlisted-forms'
+import { HYPHEN, PARAGRAPH, PAUSE, QUOTE, SPACE, STOP } from './word-stream'
+import {
+  arePlainParts,
+  endOfLetters,
+  endOfRun,
+  findWords,
+  LONGEST_FRAGMENT,
+  RUN_CHARACTERS,
+} from './words'
 
 const IN_RUN = -1
 /** By character code: the gap that a separator makes. */
@@ -21,12 +29,29 @@ for (const [marks, gap] of [
 /** The commonest marks that have no space after them. Each is given one on either side. */
 export const PADDED_MARKS = ['\n', '—', '--', '“', '"']
 
-const REST_OF_RUN = new RegExp(`[${RUN_CHARACTERS}]*`, 'y')
-
-export function endOfRun(text: string, from: number) {
-  REST_OF_RUN.lastIndex = from
-  REST_OF_RUN.test(text)
-  return REST_OF_RUN.lastIndex
+/** Undefined unless the piece is just two listed words, one on either side of `hyphen`. */
+function readCompound(
+  scanner: Scanner,
+  piece: string,
+  lower: string,
+  hyphen: number,
+) {
+  const after = hyphen + 1
+  const head = lower.slice(0, hyphen)
+  const tail = lower.slice(after)
+  if (
+    tail.includes('-') ||
+    !arePlainParts(head, tail, scanner.stream.dictionary)
+  )
+    return undefined
+  const isLower = piece === lower
+  return keepRun(scanner, [
+    SPACE,
+    0,
+    entryOf(scanner, isLower ? head : piece.slice(0, hyphen)) | HYPHEN,
+    after,
+    entryOf(scanner, isLower ? tail : piece.slice(after)),
+  ])
 }
 
 /** For a piece that does not end in a mark. */
@@ -36,19 +61,33 @@ function readEntry(scanner: Scanner, piece: string): Entry {
   const place = dictionary.placeOf(lower)
   if (place !== 0)
     return addForm(scanner, piece, lower, place, '', piece.length)
-  if (piece === '--') return PADDED | PAUSE
 
-  let spans = findUnlisted(piece, lower, dictionary)
-  if (spans === undefined) {
-    if (endOfRun(piece, 0) < piece.length) return MIXED
-    spans = findWords(piece, dictionary)
+  const hyphen = lower.indexOf('-')
+  const compound = hyphen > 0 && readCompound(scanner, piece, lower, hyphen)
+  if (compound) return compound
+
+  const { length } = piece
+  if (endOfLetters(piece, 0) === length && length > LONGEST_FRAGMENT) {
+    const rank = lookUpUnlisted(lower, dictionary)
+    return addForm(scanner, piece, lower, 0, '', length, rank)
   }
-  return entryOfRun(scanner, piece, spans)
+  if (piece === '--') return PADDED | PAUSE
+  return endOfRun(piece, 0) < length
+    ? MIXED
+    : entryOfRun(scanner, piece, findWords(piece, dictionary))
+}
+
+/** The same, worked out only once. */
+export function entryOf(scanner: Scanner, piece: string) {
+  const { entries } = scanner.vocabulary
+  let entry = entries.get(piece)
+  if (entry === undefined)
+    entries.set(piece, (entry = readEntry(scanner, piece)))
+  return entry
 }
 
 /** Works out the entry of a piece that is met for the first time. */
 export function addEntry(scanner: Scanner, piece: string): Entry {
-  const { entries } = scanner
   const { length } = piece
   let end = length
   let gapAfter = SPACE
@@ -63,12 +102,9 @@ export function addEntry(scanner: Scanner, piece: string): Entry {
     entry = PADDED_MARKS.includes(piece) ? PADDED | gapAfter : MIXED
   else if (end === length) entry = readEntry(scanner, piece)
   else {
-    const head = piece.slice(0, end)
-    entry = entries.get(head)
-    if (entry === undefined)
-      entries.set(head, (entry = readEntry(scanner, head)))
+    entry = entryOf(scanner, piece.slice(0, end))
     if (entry !== MIXED) entry |= gapAfter
   }
-  entries.set(piece, entry)
+  scanner.vocabulary.entries.set(piece, entry)
   return entry
 }

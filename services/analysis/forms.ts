@@ -17,7 +17,14 @@ import { NAME, NUMBER, unrecognisedId } from './lemma-table'
 import { mayBeNamePart } from './name-parts'
 import type { Scanner } from './scanner'
 import { unrecognisedLemma } from './unlisted-forms'
-import type { Form, WordStream } from './word-stream'
+import {
+  ALL_CAPITALS,
+  type Form,
+  HAS_RIVALS,
+  MAY_BE_NAME,
+  MAY_BE_UNCOUNTED,
+  type WordStream,
+} from './word-stream'
 import { isCapitalised, isNumber, type WordSpan } from './words'
 
 function unlistedId(stream: WordStream, spelling: string) {
@@ -35,26 +42,42 @@ const blankForm = (): Form => ({
   closingKind: 0,
   place: 0,
   roles: 0,
-  contraction: '',
+  doubts: 0,
   lemmaId: 0,
   rank: 0,
+  contraction: '',
   length: 0,
   written: '',
   spelling: '',
   clitic: '',
   capitalised: false,
-  isContested: false,
   mayBeForeign: false,
   mayBeNamePart: false,
   readings: null,
 })
+
+const isAllCapitals = (written: string) =>
+  written.length > 1 && written[1] < 'a' && written === written.toUpperCase()
+
+function doubtsAbout(form: Form, facts: number) {
+  const { capitalised, spelling } = form
+  let doubts = facts & CONTESTED ? HAS_RIVALS : 0
+  if (capitalised && spelling !== 'i')
+    doubts |= MAY_BE_NAME | (isAllCapitals(form.written) ? ALL_CAPITALS : 0)
+  if (facts & SUSPECT) {
+    form.mayBeForeign = mayBeForeign(form)
+    form.mayBeNamePart = !capitalised && mayBeNamePart(spelling)
+    if (form.mayBeForeign || form.mayBeNamePart) doubts |= MAY_BE_UNCOUNTED
+  }
+  return doubts
+}
 
 /**
  * Works out all that holds for a word wherever it stands, and gives its entry.
  * Only an unlisted word needs its `rank`.
  */
 export function addForm(
-  { stream, lemmaIdByForm }: Scanner,
+  { stream, vocabulary }: Scanner,
   written: string,
   spelling: string,
   place: number,
@@ -82,30 +105,25 @@ export function addForm(
     form.rank = rank
     facts = guessFacts(form)
   }
-  lemmaIdByForm[id] = lemmaId
+  vocabulary.lemmaIdByForm[id] = lemmaId
+  vocabulary.lengthByForm[id] = length
   form.kind = form.closingKind = kindIn(facts)
   form.roles = rolesIn(facts)
 
-  let isDoubtful = false
-  if (written !== spelling && isCapitalised(written, spelling)) {
-    form.capitalised = true
-    isDoubtful = spelling !== 'i'
-  }
+  if (written === spelling && (facts & (CONTESTED | SUSPECT)) === 0)
+    return id << INDEX_SHIFT
   if (clitic !== '') form.closingKind = closingKindOf(form)
-  if (facts & CONTESTED) isDoubtful = form.isContested = true
-  if (clitic !== '' || facts & SUSPECT) {
-    form.contraction = contractionIn(form)
-    form.mayBeForeign = mayBeForeign(form)
-    form.mayBeNamePart = !form.capitalised && mayBeNamePart(spelling)
-    isDoubtful ||= form.mayBeForeign || form.mayBeNamePart
-  }
-  return (id << INDEX_SHIFT) | (isDoubtful ? DOUBTFUL : 0)
+  if (clitic !== '' || facts & SUSPECT) form.contraction = contractionIn(form)
+  form.capitalised = isCapitalised(written, spelling)
+  form.doubts = doubtsAbout(form, facts)
+  return (id << INDEX_SHIFT) | (form.doubts === 0 ? 0 : DOUBTFUL)
 }
 
 /** A word of a run has the form that it has on its own, if it is the whole of that. */
 export function entryOfSpan(scanner: Scanner, span: WordSpan): Entry {
   const { written, spelling, place, rank, clitic, length } = span
-  const own = length === written.length && scanner.entries.get(written)
+  const own =
+    length === written.length && scanner.vocabulary.entries.get(written)
   return typeof own === 'number' && (own & (RUN | MIXED)) === 0
     ? own
     : addForm(scanner, written, spelling, place, clitic, length, rank)

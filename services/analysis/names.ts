@@ -7,9 +7,15 @@ import {
   type Survey,
   TITLED,
 } from './capitals'
-import { NAME } from './lemma-table'
+import { FIRST_LEMMA_ID, NAME, NUMBER } from './lemma-table'
 import { wordSet } from './word-lists'
-import { formAt, HYPHEN, SPACE, type WordStream } from './word-stream'
+import {
+  type Form,
+  formAt,
+  HYPHEN,
+  SPACE,
+  type WordStream,
+} from './word-stream'
 
 /** Zipf's law: a word's share of a text is about this, divided by its rank. */
 const ZIPF_SHARE = 0.1
@@ -26,28 +32,23 @@ const AFTER_VERB = wordSet(
 )
 const LAST_COMMON_RANK = 2000
 
-/** By the id of each capital's lemma: whether the text has some form of it in lower case. */
-function findLowerCase(
-  { forms, formIds }: WordStream,
-  capitals: Capital[],
-  isSentence: boolean,
-) {
-  const seen = new Map<number, boolean>()
-  for (const { form } of capitals)
-    if (form.lemmaId !== NAME && !(isSentence && form.rank))
-      seen.set(form.lemmaId, false)
-  if (seen.size === 0) return seen
-
-  const { length } = isSentence ? formIds : forms
-  for (let i = 0; i < length; i++) {
-    const { capitalised, lemmaId, rank } = forms[isSentence ? formIds[i] : i]
+/** Tells whether the book has some form of a lemma in lower case. */
+function lowerCaseOfBook({ forms, dictionary, unrecognised }: WordStream) {
+  const seen = new Uint8Array(dictionary.size + unrecognised.lemmas.length + 1)
+  for (let id = 0, { length } = forms; id < length; id++) {
+    const { capitalised, lemmaId, rank } = forms[id]
     if (capitalised) continue
-    if (seen.has(lemmaId)) seen.set(lemmaId, true)
+    if (lemmaId >= FIRST_LEMMA_ID) seen[lemmaId] = 1
     // A shared spelling vouches for its own headword too: rose, for Roses.
-    if (rank !== undefined && rank !== lemmaId) seen.set(rank, true)
+    if (rank !== undefined && rank !== lemmaId) seen[rank] = 1
   }
-  return seen
+  return ({ lemmaId }: Form) => lemmaId === NUMBER || seen[lemmaId] === 1
 }
+
+/** The same for one sentence, whose forms are not all its own. */
+const hasLowerCase = ({ forms, formIds }: WordStream, { lemmaId }: Form) =>
+  lemmaId !== NAME &&
+  formIds.some((id) => forms[id].lemmaId === lemmaId && !forms[id].capitalised)
 
 /** For a spelling that is also a word. */
 function weighUses(capital: Capital, wordCount: number): Verdict {
@@ -93,11 +94,14 @@ export function judgeCapitals(
   isSentence: boolean,
 ) {
   const capitals = [...survey.bySpelling.values()]
-  const inLowerCase = findLowerCase(stream, capitals, isSentence)
-  for (const capital of capitals) {
+  const isAlsoWord = isSentence
+    ? (form: Form) => form.rank !== undefined || hasLowerCase(stream, form)
+    : lowerCaseOfBook(stream)
+  for (let i = 0; i < capitals.length; i++) {
+    const capital = capitals[i]
     const { form, counts } = capital
     const isListed = form.rank !== undefined
-    if (inLowerCase.get(form.lemmaId) || (isSentence && isListed))
+    if (isAlsoWord(form))
       capital.verdict = weighUses(capital, stream.gaps.length)
     else
       capital.verdict =
@@ -107,7 +111,8 @@ export function judgeCapitals(
   }
 
   const names = noNames()
-  for (const capital of capitals) {
+  for (let i = 0; i < capitals.length; i++) {
+    const capital = capitals[i]
     const verdict =
       (known && verdictIn(known, capital.spelling)) ??
       verdictAsPlural(capital, survey)

@@ -6,6 +6,8 @@ import type { BookNames } from './book-names'
 import {
   type Capital,
   isGrammarWord,
+  PLACE_BITS,
+  PLACE_MASK,
   type Survey,
   surveyCapital,
 } from './capitals'
@@ -25,7 +27,14 @@ import {
   sharedVocabulary,
   type Vocabulary,
 } from './vocabulary'
-import { chapterAt, type WordStream } from './word-stream'
+import {
+  ALL_CAPITALS,
+  chapterAt,
+  HAS_RIVALS,
+  MAY_BE_NAME,
+  MAY_BE_UNCOUNTED,
+  type WordStream,
+} from './word-stream'
 
 /** By chapter: start, end, start, end… of the text marked as another language. */
 export type ForeignSpans = (number[] | undefined)[]
@@ -83,13 +92,16 @@ function sortDoubts(
   const { forms, formIds, texts, offsets, lemmaIds } = stream
   for (let i = from; i < to; i++) {
     const position = doubts[i]
-    const form = forms[formIds[position]]
-    if (form.isContested) contested.push(position)
+    const formId = formIds[position]
+    const form = forms[formId]
+    const own = form.doubts
+    if (own & HAS_RIVALS) contested[contested.length] = position
     // A lone sentence's opening The or When is a word, whatever else the book does.
     const isPlainOpener =
       isSentence && position === 0 && isGrammarWord(form, stream)
-    if (form.capitalised && form.spelling !== 'i' && !isPlainOpener)
-      surveyCapital(stream, survey, form, position)
+    if (own & MAY_BE_NAME && !isPlainOpener)
+      surveyCapital(stream, survey, formId, position, (own & ALL_CAPITALS) > 0)
+    if ((own & MAY_BE_UNCOUNTED) === 0) continue
     if (form.mayBeForeign && position > sorted.lastForeign)
       sorted.lastForeign = markPhraseAround(stream, position)
     if (
@@ -102,15 +114,17 @@ function sortDoubts(
 
 function markNames(
   stream: WordStream,
-  { positions, places, byFormId }: Survey,
+  { uses, byFormId }: Survey,
   from: number,
   to: number,
 ) {
   const { formIds, lemmaIds } = stream
   for (let i = from; i < to; i++) {
-    const position = positions[i]
+    const use = uses[i]
+    const position = use >> PLACE_BITS
     const capital = byFormId.get(formIds[position]) as Capital
-    if (isName(stream, capital, places[i], position)) lemmaIds[position] = NAME
+    if (isName(stream, capital, use & PLACE_MASK, position))
+      lemmaIds[position] = NAME
   }
 }
 
@@ -156,8 +170,8 @@ function* decideWords(
   const survey: Survey = {
     bySpelling: new Map(),
     byFormId: new Map(),
-    positions: [],
-    places: [],
+    uses: [],
+    lastPosition: -Infinity,
   }
   const contested: number[] = []
   const sorted = { survey, contested, lastForeign: -1, isSentence }
@@ -165,13 +179,13 @@ function* decideWords(
     sortDoubts(scanner, sorted, from, to),
   )
   const names = judgeCapitals(stream, survey, known, isSentence)
-  yield* inSteps(survey.positions.length, [SORTED, NAMED], (from, to) =>
+  yield* inSteps(survey.uses.length, [SORTED, NAMED], (from, to) =>
     markNames(stream, survey, from, to),
   )
   yield* inSteps(contested.length, [NAMED, 1], (from, to) =>
     chooseLemmas(stream, contested, from, to),
   )
-  return { stream, names }
+  return { stream, names, lengthByForm: scanner.vocabulary.lengthByForm }
 }
 
 /** Decides what each word of a book is. Given `names`, the texts are a part of that book. */

@@ -91,6 +91,12 @@ function readRun(
     isApostrophe(chapter, offset) ? clipped() : quoted()
 }
 
+export function keepRun({ vocabulary }: Scanner, run: Run | OpenRun): Entry {
+  const index = vocabulary.runs.length
+  vocabulary.runs[index] = run
+  return (index << INDEX_SHIFT) | RUN
+}
+
 /** The entry of a run that has these words. */
 export function entryOfRun(
   scanner: Scanner,
@@ -99,6 +105,5 @@ export function entryOfRun(
 ): Entry {
   if (spans.length === 1 && spans[0].length === text.length)
     return entryOfSpan(scanner, spans[0])
-  const index = scanner.runs.push(readRun(scanner, text, spans)) - 1
-  return (index << INDEX_SHIFT) | RUN
+  return keepRun(scanner, readRun(scanner, text, spans))
 }

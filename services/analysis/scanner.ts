@@ -1,6 +1,6 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-import { addEntry, endOfRun, GAP_BY_CODE, PADDED_MARKS } from './entries'
+import { addEntry, entryOf, GAP_BY_CODE, PADDED_MARKS } from './entries'
 import {
   DOUBTFUL,
   type Entry,
@@ -10,11 +10,13 @@ import {
   PADDED,
   RUN,
 } from './entry'
-import type { Vocabulary } from './vocabulary'
+import { reserveForms, type Vocabulary } from './vocabulary'
 import { PARAGRAPH, type WordStream } from './word-stream'
+import { endOfRun } from './words'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
-export type Scanner = Omit<Vocabulary, 'forms' | 'unrecognised'> & {
+export type Scanner = {
+  vocabulary: Vocabulary
   stream: WordStream
   /** The positions of the doubtful forms. */
   doubts: Int32Array
@@ -34,14 +36,15 @@ const noGaps = new Uint8Array(0)
 export function createScanner(
   texts: string[],
   dictionary: Dictionary,
-  { forms, unrecognised, lemmaIdByForm, entries, runs }: Vocabulary,
+  vocabulary: Vocabulary,
 ): Scanner {
   return {
+    vocabulary,
     stream: {
       texts,
       dictionary,
-      forms,
-      unrecognised,
+      forms: vocabulary.forms,
+      unrecognised: vocabulary.unrecognised,
       chapterStarts: [],
       formIds: none,
       offsets: none,
@@ -54,31 +57,51 @@ export function createScanner(
     count: 0,
     offset: 0,
     gap: PARAGRAPH,
-    lemmaIdByForm,
-    entries,
-    runs,
   }
 }
 
-/** Moves the columns to longer ones. They share a buffer, which is slow to get. */
+const SLAB_BYTES = 0x20000
+const BYTES_PER_POSITION = 17
+/** A buffer is slow to get, so short texts take theirs from one after another. */
+let slab = new ArrayBuffer(0)
+let slabUsed = 0
+
+/** Moves the columns to longer ones. */
 function resize(scanner: Scanner, room: number) {
   const { stream, count } = scanner
-  const buffer = new ArrayBuffer(room * 17)
+  const bytes = Math.ceil((room * BYTES_PER_POSITION) / 4) * 4
+  let buffer = slab
+  let start = 0
+  if (bytes > SLAB_BYTES) buffer = new ArrayBuffer(bytes)
+  else {
+    if (slabUsed + bytes > slab.byteLength) {
+      buffer = slab = new ArrayBuffer(SLAB_BYTES)
+      slabUsed = 0
+    }
+    start = slabUsed
+    slabUsed += bytes
+  }
   const moved = <Column extends Int32Array | Uint8Array>(
     from: Int32Array | Uint8Array,
     to: Column,
   ) => (count > 0 && to.set(from.subarray(0, count)), to)
-  stream.formIds = moved(stream.formIds, new Int32Array(buffer, 0, room))
-  stream.offsets = moved(stream.offsets, new Int32Array(buffer, room * 4, room))
+  stream.formIds = moved(stream.formIds, new Int32Array(buffer, start, room))
+  stream.offsets = moved(
+    stream.offsets,
+    new Int32Array(buffer, start + room * 4, room),
+  )
   stream.lemmaIds = moved(
     stream.lemmaIds,
-    new Int32Array(buffer, room * 8, room),
+    new Int32Array(buffer, start + room * 8, room),
   )
   scanner.doubts = moved(
     scanner.doubts,
-    new Int32Array(buffer, room * 12, room),
+    new Int32Array(buffer, start + room * 12, room),
   )
-  stream.gaps = moved(stream.gaps, new Uint8Array(buffer, room * 16, room))
+  stream.gaps = moved(
+    stream.gaps,
+    new Uint8Array(buffer, start + room * 16, room),
+  )
 }
 
 /** `charactersAfter` is the length of the later chapters. */
@@ -113,7 +136,7 @@ function addWord(scanner: Scanner, entry: Entry, offset: number) {
   const id = entry >> INDEX_SHIFT
   stream.formIds[position] = id
   stream.offsets[position] = offset
-  stream.lemmaIds[position] = scanner.lemmaIdByForm[id]
+  stream.lemmaIds[position] = scanner.vocabulary.lemmaIdByForm[id]
   stream.gaps[position] = scanner.gap
   if (entry & DOUBTFUL) scanner.doubts[scanner.doubtCount++] = position
   scanner.gap = entry & GAP_MASK
@@ -122,7 +145,7 @@ function addWord(scanner: Scanner, entry: Entry, offset: number) {
 /** Adds the words of the run that starts at `offset` in a chapter's text. */
 function addRun(scanner: Scanner, entry: Entry, text: string, offset: number) {
   if ((entry & RUN) === 0) return addWord(scanner, entry, offset)
-  let run = scanner.runs[entry >> INDEX_SHIFT]
+  let run = scanner.vocabulary.runs[entry >> INDEX_SHIFT]
   if (typeof run === 'function') run = run(text, offset)
   scanner.gap |= run[0]
   for (let i = 1; i < run.length; i += 2)
@@ -139,8 +162,7 @@ function addMixed(
   for (let start = 0; start < length;) {
     const end = endOfRun(piece, start)
     if (end > start) {
-      const run = piece.slice(start, end)
-      const entry = scanner.entries.get(run) ?? addEntry(scanner, run)
+      const entry = entryOf(scanner, piece.slice(start, end))
       addRun(scanner, entry, text, offset + start)
     }
     if (end < length) scanner.gap |= GAP_BY_CODE[piece.charCodeAt(end)]
@@ -149,7 +171,8 @@ function addMixed(
 }
 
 function addPieces(scanner: Scanner, pieces: string[], text: string) {
-  const { entries, lemmaIdByForm, doubts } = scanner
+  const { doubts } = scanner
+  const { entries, lemmaIdByForm } = scanner.vocabulary
   const { formIds, offsets, lemmaIds, gaps } = scanner.stream
   // Hermes keeps only a function's own variables in registers.
   const indexShift = INDEX_SHIFT
@@ -198,6 +221,7 @@ export function scan(scanner: Scanner, text: string, until: number) {
   let stretch = text.slice(scanner.offset, end)
   for (const mark of PADDED_MARKS)
     if (stretch.includes(mark)) stretch = stretch.split(mark).join(` ${mark} `)
+  reserveForms(scanner.vocabulary, stretch.length)
   addPieces(scanner, stretch.split(' '), text)
   if (text[scanner.offset - 1] === '\n') scanner.gap |= PARAGRAPH
 }

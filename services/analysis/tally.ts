@@ -19,7 +19,8 @@ export type Uses = {
 type Tally = Uses & {
   /** By use: the id's next one, or the number of uses. */
   nextUses: Int32Array
-  chapterByUse: Int32Array
+  /** The chapter of each block's first use. */
+  chapterByBlock: Int32Array
   /** These two are by id. */
   lastUses: Int32Array
   chapterCounts: Int32Array
@@ -30,6 +31,7 @@ type Tally = Uses & {
 }
 
 const NO_USE = -1
+const BLOCK_BITS = 6
 const REF_LENGTH = 3
 const USES_PER_STEP = 25_000
 const RECORDS_PER_STEP = 250
@@ -64,42 +66,42 @@ const listOf = (length: number, blanks: number[][]) =>
   (blanks[length] ??= new Array<number>(length).fill(0)).concat()
 
 function toBookLemma(tally: Tally, firstUse: number): BookLemma {
-  const { nextUses, chapterByUse, chapterStarts, offsets, lengthAt } = tally
+  const { nextUses, chapterByBlock, chapterStarts, offsets, lengthAt } = tally
   const id = tally.ids[firstUse]
-  const lemma = tally.lemmaOf(id)
-  // Half of a book's lemmas are used once, and a literal costs least of all.
-  if (tally.lastUses[id] === firstUse) {
-    const chapterIndex = chapterByUse[firstUse]
-    return {
-      lemma,
-      countTotal: 1,
-      countByChapter: [chapterIndex, 1],
-      sentenceRefs: [chapterIndex, offsets[firstUse], lengthAt(firstUse)],
-    }
-  }
+  const useCount = nextUses.length
+  let refsLength = 0
+  const mostRefs = MAX_SENTENCE_REFS * REF_LENGTH
+  for (
+    let use = firstUse;
+    use < useCount && refsLength < mostRefs;
+    use = nextUses[use]
+  )
+    refsLength += REF_LENGTH
 
-  let length = tally.chapterCounts[id] * 2
-  const countByChapter = listOf(length, tally.blanks)
+  const { blanks } = tally
+  const length = tally.chapterCounts[id] * 2
+  const countByChapter = length === 2 ? [0, 0] : listOf(length, blanks)
+  const sentenceRefs = refsLength === 3 ? [0, 0, 0] : listOf(refsLength, blanks)
+  const blockBits = BLOCK_BITS
   let countTotal = 0
-  for (let at = 0, use = firstUse; at < length; at += 2) {
-    const chapterIndex = chapterByUse[use]
-    const end = chapterStarts[chapterIndex + 1]
+  for (let at = 0, ref = 0, use = firstUse; at < length; at += 2) {
+    let chapterIndex = chapterByBlock[use >> blockBits]
+    let end
+    while (use >= (end = chapterStarts[chapterIndex + 1])) chapterIndex += 1
     let count = 0
+    for (; ref < refsLength && use < end; use = nextUses[use]) {
+      sentenceRefs[ref] = chapterIndex
+      sentenceRefs[ref + 1] = offsets[use]
+      sentenceRefs[ref + 2] = lengthAt(use)
+      ref += 3
+      count += 1
+    }
     for (; use < end; use = nextUses[use]) count += 1
     countByChapter[at] = chapterIndex
     countByChapter[at + 1] = count
     countTotal += count
   }
-
-  length = Math.min(countTotal, MAX_SENTENCE_REFS) * REF_LENGTH
-  const sentenceRefs = listOf(length, tally.blanks)
-  for (let at = 0, use = firstUse; at < length; at += REF_LENGTH) {
-    sentenceRefs[at] = chapterByUse[use]
-    sentenceRefs[at + 1] = offsets[use]
-    sentenceRefs[at + 2] = lengthAt(use)
-    use = nextUses[use]
-  }
-  return { lemma, countTotal, countByChapter, sentenceRefs }
+  return { lemma: tally.lemmaOf(id), countTotal, countByChapter, sentenceRefs }
 }
 
 /** One record for each id, in order of first use, and each chapter's count. */
@@ -109,7 +111,7 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
   const tally: Tally = {
     ...uses,
     nextUses: new Int32Array(useCount).fill(useCount),
-    chapterByUse: new Int32Array(useCount),
+    chapterByBlock: new Int32Array((useCount >> BLOCK_BITS) + 1),
     lastUses: new Int32Array(lastId + 1).fill(NO_USE),
     chapterCounts: new Int32Array(lastId + 1),
     firstUses: [],
@@ -120,7 +122,7 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
   for (let chapter = 0; chapter < counts.length; chapter++) {
     const start = chapterStarts[chapter]
     const end = chapterStarts[chapter + 1]
-    tally.chapterByUse.fill(chapter, start, end)
+    tally.chapterByBlock.fill(chapter, Math.ceil(start / 2 ** BLOCK_BITS))
     for (let from = start; from < end; from += USES_PER_STEP) {
       await checkpoint((LINKED * from) / useCount)
       const to = Math.min(from + USES_PER_STEP, end)

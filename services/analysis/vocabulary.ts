@@ -8,8 +8,9 @@ import type { Form } from './word-stream'
 /** What has been worked out about the words met so far, wherever they stand. */
 export type Vocabulary = {
   forms: Form[]
-  /** A copy of one of their fields, since to fetch a rare word's form misses the cache. */
-  lemmaIdByForm: number[]
+  /** Copies of two of their fields, since to fetch a rare word's form misses the cache. */
+  lemmaIdByForm: Int32Array
+  lengthByForm: Int32Array
   unrecognised: LemmaTable
   /** By piece, or by a run within one. */
   entries: Map<string, Entry>
@@ -18,11 +19,23 @@ export type Vocabulary = {
 
 export const createVocabulary = (): Vocabulary => ({
   forms: [],
-  lemmaIdByForm: [],
+  lemmaIdByForm: new Int32Array(0),
+  lengthByForm: new Int32Array(0),
   unrecognised: createLemmaTable(),
   entries: new Map(),
   runs: [],
 })
+
+/** Makes room for this many more forms. */
+export function reserveForms(vocabulary: Vocabulary, count: number) {
+  const needed = vocabulary.forms.length + count
+  if (needed <= vocabulary.lemmaIdByForm.length) return
+  for (const column of ['lemmaIdByForm', 'lengthByForm'] as const) {
+    const longer = new Int32Array(needed * 2)
+    longer.set(vocabulary[column])
+    vocabulary[column] = longer
+  }
+}
 
 /** A few megabytes. */
 const MOST_SHARED_ENTRIES = 30_000

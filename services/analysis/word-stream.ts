@@ -18,6 +18,14 @@ export const STOP = 8
 /** Also at a chapter's start. */
 export const PARAGRAPH = 16
 
+/** It has a capital, and is not I. */
+export const MAY_BE_NAME = 1
+export const ALL_CAPITALS = 2
+/** The neighbours choose its lemma. */
+export const HAS_RIVALS = 4
+/** It may be foreign, or part of a name. */
+export const MAY_BE_UNCOUNTED = 8
+
 /** One distinct way of writing a word, with what holds wherever it stands. */
 export type Form = Omit<WordSpan, 'offset'> & {
   capitalised: boolean
@@ -30,8 +38,8 @@ export type Form = Omit<WordSpan, 'offset'> & {
   contraction: string
   /** Those that it can have, as bits in the order of ROLES. */
   roles: number
-  /** Whether the neighbours choose its lemma. */
-  isContested: boolean
+  /** Why rules look at its uses one by one, as the flags above. */
+  doubts: number
   mayBeForeign: boolean
   mayBeNamePart: boolean
   /** Filled when first needed. */

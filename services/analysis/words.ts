@@ -24,15 +24,30 @@ const JOINERS = "'’-"
 
 export const RUN_CHARACTERS = `0-9${LETTERS}‘${JOINERS}`
 
+/** Gives a function that finds where a stretch of these characters ends. */
+function endOf(characters: string) {
+  const stretch = new RegExp(`[${characters}]*`, 'y')
+  return (text: string, from: number) => {
+    stretch.lastIndex = from
+    stretch.test(text)
+    return stretch.lastIndex
+  }
+}
+
+export const endOfRun = endOf(RUN_CHARACTERS)
+export const endOfLetters = endOf('a-zA-Z')
+
 const WORD = new RegExp(
   `[0-9${LETTERS}]+(?:(?:['’]-|[${JOINERS}])[0-9${LETTERS}]+)*`,
   'g',
 )
 const LAST_APOSTROPHE = /['’]$/
 const PLAIN = /^[a-z'-]+$/
-const CLITICS = /(?:n't|'(?:s|d|ll|re|ve|m|t|st|em)){1,3}$/
+const CLITICS = /(?:n't|'(?:s|d|ll|re|ve|m|t|st|em)){1,3}$/g
 /** An ending that has come loose: it ’ll, the ——th regiment. */
 const LOOSE_ENDINGS = wordSet('ll ve re st nd rd th')
+/** Any more plain letters than this are a word, listed or not. */
+export const LONGEST_FRAGMENT = 2
 const LONGEST_SYLLABLE = 3
 
 /** What is left of a verb that n't has changed. */
@@ -56,9 +71,7 @@ const DIGIT = /\d/
 export const isNumber = (spelling: string) => DIGIT.test(spelling)
 
 function normalise(word: string) {
-  let lower = word.toLowerCase()
-  if (PLAIN.test(lower)) return lower
-  lower = lower.replace('’', "'")
+  const lower = word.toLowerCase().replace('’', "'")
   if (PLAIN.test(lower)) return lower
   return lower
     .normalize('NFD')
@@ -117,19 +130,19 @@ export function findWords(text: string, dictionary: Dictionary): WordSpan[] {
   return found.spans
 }
 
-const PLAIN_WORD = /^[A-Za-z]+(?:-[A-Za-z]+)?$/
-
-/** The same with fewer steps, if the text is one word of plain letters that is known to be unlisted. */
-export function findUnlisted(
-  text: string,
-  lower: string,
-  dictionary: Dictionary,
-) {
-  if (!PLAIN_WORD.test(text)) return undefined
-  const found: Found = { spans: [], dictionary }
-  addUnlisted(found, text, 0, lower, '')
-  return found.spans
-}
+/**
+ * Whether `findWords` would find just the two listed words on either side of
+ * the hyphen in an unlisted compound, as it does in most: moss-heavy.
+ */
+export const arePlainParts = (
+  head: string,
+  tail: string,
+  { placeOf }: Dictionary,
+) =>
+  placeOf(head) !== 0 &&
+  placeOf(tail) !== 0 &&
+  placeOf(head + tail) === 0 &&
+  !PREFIXES.has(head)
 
 function addWord(found: Found, word: string, offset: number) {
   const { placeOf } = found.dictionary
@@ -137,7 +150,9 @@ function addWord(found: Found, word: string, offset: number) {
   let clitic = ''
   let place = placeOf(spelling)
 
-  if (place === 0 && spelling.includes("'")) {
+  const apostrophe = place === 0 ? spelling.indexOf("'") : -1
+  if (apostrophe >= 0) {
+    CLITICS.lastIndex = apostrophe - 1
     clitic = CLITICS.exec(spelling)?.[0] ?? ''
     spelling = spelling.slice(0, spelling.length - clitic.length)
     if (clitic[0] === 'n') spelling = NEGATED.get(spelling) ?? spelling
@@ -178,7 +193,7 @@ function addUnlisted(
 }
 
 const isLooseEnding = (word: string, spelling: string) =>
-  spelling.length === 2 && word !== 'St' && LOOSE_ENDINGS.has(spelling)
+  word !== 'St' && LOOSE_ENDINGS.has(spelling)
 
 function addParts(found: Found, compound: string, offset: number) {
   const parts = compound.split('-')

@@ -1,5 +1,6 @@
 import { NAME } from '@/services/analysis/lemma-table'
 import type { WordStream } from '@/services/analysis/word-stream'
+import type { CueTable } from '@/services/dictionary/cue-table'
 import { type Reading, ROLES } from '@/services/dictionary/entry'
 
 import { CUE_SLOTS, findFarCues, findNearCues, NEAR_CUES } from './cues'
@@ -15,12 +16,11 @@ const scores: number[] = []
 const found: number[] = []
 
 function addCues(
-  { dictionary }: WordStream,
+  { rows, weights }: CueTable,
   readings: Reading[],
   from: number,
   to: number,
 ) {
-  const { rows, weights } = dictionary.cueTable()
   // Hermes keeps only a function's own variables in registers.
   const ownKeys = keys
   const ownRows = found
@@ -29,7 +29,7 @@ function addCues(
     const row = rows.get(ownKeys[slot])
     if (row !== undefined) ownRows[count++] = row
   }
-  for (let i = 0; i < readings.length; i++) {
+  for (let i = 0, { length } = readings; i < length; i++) {
     const { roleIndex } = readings[i]
     let score = scores[i]
     for (let cue = 0; cue < count; cue++)
@@ -40,13 +40,19 @@ function addCues(
 
 /** The best reading's index, or -1 if another role comes within `lead` of it. */
 function leader(readings: Reading[], lead: number) {
+  const { length } = readings
   let best = 0
-  for (let i = 1; i < readings.length; i++)
-    if (scores[i] > scores[best]) best = i
-  const { roleIndex } = readings[best]
-  const least = scores[best] - lead
-  for (let i = 0; i < readings.length; i++)
-    if (scores[i] > least && readings[i].roleIndex !== roleIndex) return -1
+  let most = scores[0]
+  for (let i = 1; i < length; i++)
+    if (scores[i] > most) most = scores[(best = i)]
+  const least = most - lead
+  for (let i = 0; i < length; i++)
+    if (
+      i !== best &&
+      scores[i] > least &&
+      readings[i].roleIndex !== readings[best].roleIndex
+    )
+      return -1
   return best
 }
 
@@ -60,15 +66,21 @@ export function chooseReading(
   isForCounting = false,
 ) {
   const readings = readingsAt(stream, position)
-  if (readings.length === 1) return readings[0]
-  for (let i = 0; i < readings.length; i++)
-    scores[i] = readings[i].weight - (isForCounting ? readings[i].handicap : 0)
+  const { length } = readings
+  if (length === 1) return readings[0]
+  for (let i = 0; i < length; i++) {
+    const reading = readings[i]
+    scores[i] = isForCounting
+      ? reading.weight - reading.handicap
+      : reading.weight
+  }
+  const table = stream.dictionary.cueTable()
   findNearCues(stream, position, keys)
-  addCues(stream, readings, 0, NEAR_CUES)
+  addCues(table, readings, 0, NEAR_CUES)
   const clear = leader(readings, CLEAR_LEAD)
   if (clear >= 0) return readings[clear]
   findFarCues(stream, position, keys)
-  addCues(stream, readings, NEAR_CUES, CUE_SLOTS.length)
+  addCues(table, readings, NEAR_CUES, CUE_SLOTS.length)
   return readings[leader(readings, 0)]
 }
 

@@ -134,3 +134,9 @@ export const kindOfRoles = (first: Role, second = first) =>
 
 /** The kinds that lie between a word and the one that governs it. */
 export const PASSED_OVER = FILLER | ASIDE
+
+/** By kind: whether it is that of one of these words. */
+export function kindsOf(words: string) {
+  const kinds = words.split(' ').map(kindOfListed)
+  return KIND_NAMES.map((_, kind) => kinds.includes(kind))
+}
