@@ -53,6 +53,7 @@ export function buildAsset(
     ...spellings.map((spelling, index) => [spelling, index + 1] as const),
     ...ranks,
   ])
+  const placeOf = (spelling: string) => places.get(spelling) ?? 0
   const nounClasses = readNounClasses()
   const packed = spellings.map((spelling) =>
     (readings.get(spelling) ?? [])
@@ -95,10 +96,10 @@ export function buildAsset(
     nounClasses: ranked.map(
       ({ lemma, pos }) => (pos.includes('n') && nounClasses.get(lemma)) || 0,
     ),
-    cues: packCues(cues, (spelling) => places.get(spelling) ?? 0),
+    cues: packCues(cues, placeOf),
     expressions: packExpressions(
       expressions,
-      makeLexicon(readings, ranks, kindOfSpelling),
+      makeLexicon(readings, ranks, placeOf),
     ),
   }
   const hash = createHash('sha256').update(JSON.stringify(asset)).digest('hex')

@@ -1,12 +1,5 @@
 import type { CountedReading } from '@/scripts/dictionary/readings'
 import { roleBits } from '@/services/dictionary/entry'
-import { REFLEXIVE, TRAITS } from '@/services/grammar/word-kinds'
-
-/** A set of word kinds, as bits. */
-export type Kinds = bigint
-
-export const kindsOf = (kinds: number[]): Kinds =>
-  kinds.reduce((bits, kind) => bits | (1n << BigInt(kind)), 0n)
 
 /** What compiling a pattern needs to know of the dictionary's words. */
 export type Lexicon = {
@@ -18,13 +11,9 @@ export type Lexicon = {
   variantsOf(spelling: string): string[]
   /** Whether it is a headword that has one of these roles, which are bits. */
   isHeadwordIn(spelling: string, roles: number): boolean
-  kindOf(spelling: string): number
-  /** The ranks of myself, itself and the rest. */
-  reflexives: number[]
-  /** Those of every spelling of these lemmas. */
-  kindsOfRanks(ranks: number[]): Kinds
-  /** Those of every spelling that can have one of these roles, which are bits. */
-  kindsInRoles(roles: number): Kinds
+  placeOf(spelling: string): number
+  /** Whether the lemma has just one spelling. */
+  isUninflected(rank: number): boolean
 }
 
 const SAME_WORD = [
@@ -40,7 +29,7 @@ const REGULAR_ENDING = /(ed|t|s)$/
 export function makeLexicon(
   readings: Map<string, CountedReading[]>,
   ranks: Map<string, number>,
-  kindOf: (spelling: string) => number,
+  placeOf: (spelling: string) => number,
 ): Lexicon {
   const signatureOf = (spelling: string) => {
     const { lemma, role } = readings.get(spelling)?.[0] ?? {}
@@ -61,24 +50,16 @@ export function makeLexicon(
     bySignature.get(signature)?.push(spelling)
   }
 
-  const kindsByRank: Kinds[] = []
-  const kindsByRole = new Map<number, Kinds>()
-  for (const [lemma, rank] of ranks)
-    kindsByRank[rank] = kindsOf([kindOf(lemma)])
-  for (const [spelling, own] of readings) {
-    const kinds = kindsOf([kindOf(spelling)])
-    for (const { lemma, role } of own) {
-      const bit = roleBits(role)
-      kindsByRank[ranks.get(lemma) ?? 0] |= kinds
-      kindsByRole.set(bit, (kindsByRole.get(bit) ?? 0n) | kinds)
-    }
-  }
-
   function ranksOf(spelling: string) {
     const own = readings.get(spelling)
     if (!own?.length) throw new Error(`"${spelling}" is not in the dictionary`)
     return [...new Set(own.map(({ lemma }) => ranks.get(lemma) ?? 0))]
   }
+
+  const spellingCounts: number[] = []
+  for (const [spelling, own] of readings)
+    for (const rank of own.length > 0 ? ranksOf(spelling) : [])
+      spellingCounts[rank] = (spellingCounts[rank] ?? 0) + 1
 
   function variantsOf(spelling: string) {
     const same = SAME_WORD.find((words) => words.includes(spelling))
@@ -97,16 +78,7 @@ export function makeLexicon(
       (readings.get(spelling) ?? []).some(
         ({ lemma, role }) => lemma === spelling && roleBits(role) & roles,
       ),
-    kindOf,
-    reflexives: [...readings.keys()]
-      .filter((spelling) => TRAITS[kindOf(spelling)] & REFLEXIVE)
-      .flatMap(ranksOf),
-    kindsOfRanks: (own) =>
-      own.reduce((all, rank) => all | kindsByRank[rank], 0n),
-    kindsInRoles: (roles) =>
-      [...kindsByRole].reduce(
-        (all, [bit, kinds]) => (bit & roles ? all | kinds : all),
-        0n,
-      ),
+    placeOf,
+    isUninflected: (rank) => spellingCounts[rank] === 1,
   }
 }

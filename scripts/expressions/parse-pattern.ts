@@ -1,13 +1,18 @@
 import { roleBits, ROLES } from '@/services/dictionary/entry'
-import type { Pattern, Piece } from '@/services/expressions/pattern'
 import { CONTRACTED } from '@/services/grammar/usage'
 
-import { findLead } from './key-words'
+import { findLead } from './lead'
 import type { Lexicon } from './lexicon'
-import { isVerb, parsePiece } from './parse-piece'
+import { isVerb, parsePiece, type Piece } from './parse-piece'
 
 export type ParsedPattern = {
-  pattern: Omit<Pattern, 'expression'>
+  /** The nearest first. */
+  before: Piece[]
+  lead: Piece
+  after: Piece[]
+  /** Ranks of which one must be near, and of which none may be. */
+  near?: number[]
+  notNear?: number[]
   /** The higher wins where two overlap. */
   fullness: number
   /** Of two as full, the one that lists fewer alternatives is the better fit. */
@@ -118,9 +123,17 @@ export function parsePattern(text: string, lexicon: Lexicon): ParsedPattern[] {
     const after = markAsides(pieces.slice(at + 1), lead, true)
     if ([before, after].some((side) => side.at(-1)?.stretch === 'gap'))
       throw new Error('A gap needs a piece on both sides')
+    after.forEach((piece, at) => {
+      if (piece.phrase && after[at + 1] && !after[at + 1].isContext)
+        piece.isBeforeOwnWord = true
+    })
     relaxRoles(pieces)
     return {
-      pattern: { before, lead, after, near, notNear },
+      before,
+      lead,
+      after,
+      near,
+      notNear,
       choices: texts
         .filter((_, at) => !pieces[at].isContext)
         .join(' ')

@@ -1,9 +1,40 @@
 import { POS_OF_ROLE, roleBits, ROLES } from '@/services/dictionary/entry'
 import { classBit, NOUN_CLASSES } from '@/services/dictionary/sense-cues'
-import type { Heads, Piece } from '@/services/expressions/pattern'
 import * as kinds from '@/services/grammar/word-kinds'
 
 import type { Lexicon } from './lexicon'
+
+/** What may stand in one place of a pattern. Any one of its tests is enough. */
+export type Piece = {
+  spellings?: string[]
+  /** Lemmas in any inflection, if used in one of `lemmaRoles`. */
+  ranks?: number[]
+  /** These two are bits, in the order of ROLES. */
+  lemmaRoles?: number
+  roles?: number
+  traits?: number
+  /** Punctuation, or the edge of the sentence. */
+  edge?: true
+  clause?: true
+  /** A noun phrase: the one that starts here, or the subject of the verb. */
+  phrase?: Heads
+  /** Some modifiers, or any words, in place of the tests above. */
+  stretch?: 'modifiers' | 'gap'
+
+  isOptional?: true
+  /** It must hold, but is no part of the expression. */
+  isContext?: true
+  /** Context that must not hold, and that takes no place. */
+  isExcluded?: true
+  /** Adverbs may part it from the piece nearer the lead, since the first of the two is a verb. */
+  mayFollowAside?: true
+  /** Another word of the expression vouches for it, so a fair chance of its role is enough. */
+  isVouchedFor?: true
+  isBeforeOwnWord?: true
+}
+
+/** With neither, any head will do. */
+export type Heads = { classes?: number; ranks?: number[] }
 
 const rolesOfPos = (pos: string) =>
   roleBits(

@@ -65,7 +65,7 @@ export function openDictionary(asset: DictionaryAsset): Dictionary {
     place > size ? rankIn(facts[place]) : place || undefined
   const lookUp = (spelling: string) => rankAt(places.get(spelling) ?? 0)
 
-  const expressions = openPhrasebook(asset.expressions, placeOf)
+  const expressions = openPhrasebook(asset.expressions)
 
   function rankOf(lemma: string) {
     const place = places.get(lemma)

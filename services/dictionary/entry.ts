@@ -1,4 +1,4 @@
-import type { PackedExpressions } from '@/services/expressions/pattern'
+import type { PackedExpressions } from '@/services/expressions/phrasebook'
 
 import type { PackedCues } from './cue-table'
 

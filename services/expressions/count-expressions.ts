@@ -2,40 +2,25 @@ import { tallyUses } from '@/services/analysis/tally'
 import type { WordStream } from '@/services/analysis/word-stream'
 import { type Checkpoint, inSlices, stage } from '@/services/pacing'
 
-import {
-  type Match,
-  searchStretch,
-  spanOf,
-  startSearch,
-} from './find-expressions'
-import { settleOverlaps } from './overlaps'
+import { spanOf } from './find-expressions'
+import type { Match } from './matches'
+import { LONGEST_STRETCH } from './tokens'
+import { searchStretch } from './walk'
 
-/** Few, since the first steps also open the patterns that they meet. */
-const WORDS_PER_STEP = 2500
-const MATCHES_PER_STEP = 5000
-/** The share done after each pass. */
+/** The share done before counting. */
 const SEARCHED = 0.9
-const SETTLED = 0.93
 
 /** A record for each expression that a book uses. */
 export async function countExpressions(
   stream: WordStream,
   checkpoint: Checkpoint,
 ) {
-  const search = startSearch(stream)
-  await inSlices(
-    stream.lemmaIds.length,
-    WORDS_PER_STEP,
-    stage(checkpoint, 0, SEARCHED),
-    (from, to) => searchStretch(search, from, to),
-  )
-
   const matches: Match[] = []
   await inSlices(
-    search.found.length,
-    MATCHES_PER_STEP,
-    stage(checkpoint, SEARCHED, SETTLED),
-    (from, to) => settleOverlaps(search.found, matches, from, to),
+    stream.lemmaIds.length,
+    LONGEST_STRETCH,
+    stage(checkpoint, 0, SEARCHED),
+    (from, to) => searchStretch(stream, from, to, matches),
   )
 
   const { lemmas } = stream.dictionary.expressions
@@ -57,7 +42,7 @@ export async function countExpressions(
         return end - start
       },
     },
-    stage(checkpoint, SETTLED, 1),
+    stage(checkpoint, SEARCHED, 1),
   )
   return records
 }

@@ -11,10 +11,10 @@ import {
 } from '@/services/dictionary/entry'
 import {
   findExpressions,
-  type Match,
   mayBeInExpression,
   spanOf,
 } from '@/services/expressions/find-expressions'
+import type { Match } from '@/services/expressions/matches'
 import { nounPhraseAfter, NOWHERE } from '@/services/grammar/phrases'
 import { weighReadings } from '@/services/grammar/roles'
 

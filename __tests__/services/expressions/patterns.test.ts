@@ -13,6 +13,7 @@ import {
   findExpressions,
   spanOf,
 } from '@/services/expressions/find-expressions'
+import { LONGEST_STRETCH } from '@/services/expressions/tokens'
 import { uninterrupted } from '@/services/pacing'
 
 const PATTERNS = {
@@ -41,6 +42,11 @@ const PATTERNS = {
   'says I': 'says I [END,to] [END,me]',
   'what of': 'what of [END] [NOUN]',
   'be hanged': 'BE hanged',
+  "at one's elbow": "at one's elbow",
+  'bring back': 'bring/v OBJ back',
+  'go on': '[!NEG] go/v on [!OBJ] [!and]',
+  'take into account': 'take/v OBJ into MOD account',
+  'draw (attract)': 'draw/v [OBJ:attention,crowd]',
   'play a part': 'play/v a,no part/n',
 }
 
@@ -120,6 +126,17 @@ it.each([
   ['It sank into the deep.', 'the deep', 'the deep'],
   ['They crossed the deep.', 'the deep', 'the deep'],
   ['Well, says I, go.', 'says I', 'says I'],
+  ['It lay at my lady’s elbow.', "at one's elbow", 'at my lady’s elbow'],
+  ['It lay at her own elbow.', "at one's elbow", 'at her own elbow'],
+  ['They brought her back.', 'bring back', 'brought her back'],
+  ['The rain went steadily on.', 'go on', 'went steadily on'],
+  [
+    'Take the old map into full account.',
+    'take into account',
+    'Take the old map into full account',
+  ],
+  ['It drew a large crowd.', 'draw (attract)', 'drew'],
+  ['A crowd was drawn.', 'draw (attract)', 'drawn'],
   ['He was hanged.', 'be hanged', 'was hanged'],
   ['The love of money plays no part.', 'play a part', 'plays no part'],
 ])('%s holds %s', (text, lemma, marked) => {
@@ -140,6 +157,11 @@ it.each([
   'He stole away the money.',
   'The dog is let out.',
   'The lamp was hung.',
+  'He went on the stage.',
+  'He went on and on.',
+  'They never go on.',
+  'She drew a map of the crowd.',
+  'A map was drawn.',
   'What of, then?',
   'He came in, spite of all.',
   'No sooner. Better than that.',
@@ -153,6 +175,20 @@ it('spans a word that only fills a role, without owning it', () => {
   const [match] = findExpressions(readSentence(text, dictionary))
   expect(match).toMatchObject({ first: 1, last: 5 })
   expect([...match.members].sort()).toEqual([1, 2, 4, 5])
+})
+
+it('finds a phrase wherever the stretches of a long text part', async () => {
+  for (
+    let padding = LONGEST_STRETCH - 8;
+    padding <= LONGEST_STRETCH;
+    padding++
+  ) {
+    const text = `${'rain '.repeat(padding)}no sooner had he left, than it ended`
+    const { expressions } = await analyseBook([text], dictionary, uninterrupted)
+    expect(expressions).toMatchObject([
+      { lemma: 'no sooner … than', countTotal: 1 },
+    ])
+  }
 })
 
 it('counts a book’s expressions by chapter, apart from its words', async () => {
