@@ -2,7 +2,7 @@
 export const formatsCopy = {
   frontMatter: '扉・前付け',
   backMatter: '巻末の案内',
-  contents: '目次',
+  contents: '章の一覧',
   asides: {
     note: '注',
     japanese: '日本語の部分',

@@ -267,8 +267,7 @@ describe.each([
   it('leaves out matter by its title, and lists it', async () => {
     const front = [
       'Praise for The Mill',
-      'About',
-      'Copyright',
+      'Dedication',
       'The Publisher to the Reader',
       'Introduction',
     ]
@@ -354,7 +353,11 @@ it.each([
   ],
   ['words to the reader', ['Dear Reader', 'Content Warning'], []],
 ])('leaves out %s', async (_, front, back) => {
-  const matter = (title: string) => page(title, prose('murderer', 15))
+  const matter = (title: string) =>
+    page(
+      title,
+      `${prose('murderer', 15)} Readers love the novel and its author.`,
+    )
   const story = times(3, (n) => page(`Chapter ${n}`, prose('miller', 100)))
   const book = await read(
     makeEpub({ files: [...front.map(matter), ...story, ...back.map(matter)] }),

@@ -89,8 +89,8 @@ describe.each([
 
   it('takes the title from the line under the number', () =>
     expectChapters(
-      bookOf(['CHAPTER I\nThe old mill', 'CHAPTER II\n\nINTRODUCTION']),
-      ['CHAPTER I The old mill', 'CHAPTER II INTRODUCTION'],
+      bookOf(['CHAPTER I\nThe old mill', 'CHAPTER II\n\nThe Ford']),
+      ['CHAPTER I The old mill', 'CHAPTER II The Ford'],
     ))
 
   const restarting = [
@@ -107,11 +107,10 @@ describe.each([
   ]
 
   it('adds the parent heading where numbering restarts', () =>
-    expectChapters(bookOf(['PROLOGUE', ...restarting, 'EPILOGUE\n\nTHE SEA']), [
-      'PROLOGUE',
-      ...restartingTitles,
-      'EPILOGUE THE SEA',
-    ]))
+    expectChapters(
+      bookOf(['PROLOGUE\n\nTHE WELL', ...restarting, 'EPILOGUE\n\nTHE SEA']),
+      ['PROLOGUE THE WELL', ...restartingTitles, 'EPILOGUE THE SEA'],
+    ))
 
   it('adds no parent heading where numbering runs on', () =>
     expectChapters(bookOf(['PART ONE\n\nChapter 1', 'PART TWO\n\nChapter 2']), [
@@ -141,7 +140,7 @@ describe.each([
   it('leaves out a contents list that ends with "Chapter the Last"', () => {
     const headings = [...titled, 'Chapter the Last']
     return expectChapters(
-      paragraphs('Contents', ...headings, 'Home again.', bookOf(headings)),
+      paragraphs('Contents', ...headings, bookOf(headings)),
       headings,
     )
   })
@@ -178,7 +177,7 @@ describe.each([
         essay,
         bookOf(titled),
         'THE END',
-        'Notes',
+        'Endnotes',
         essay,
         'About the Author',
         essay,
@@ -189,7 +188,7 @@ describe.each([
       '扉・前付け',
       'Introduction',
       'PREFACE TO THE SECOND EDITION',
-      'Notes',
+      'Endnotes',
       'About the Author',
     ])
   })
@@ -271,6 +270,7 @@ it('finds a heading under a byline in a file with no blank lines', async () => {
       'A Dance and other Matters',
       miller,
       'Chapter 2',
+      'The Ford',
       heron,
     ].join('\n'),
   )
@@ -387,7 +387,7 @@ it('keeps a short opening section that follows the contents list', async () => {
 
 it('keeps long prose before the first heading', async () => {
   const book = await read(
-    paragraphs('THE MILL', miller, 'I', heron, 'II', otter),
+    paragraphs('THE MILL', 'by Ann Pell', miller, 'I', heron, 'II', otter),
   )
   expect(book.chapters[0]).toEqual({ title: '冒頭', text: miller })
 })

@@ -17,7 +17,6 @@ import { setGutenbergAside } from '@/services/formats/structure/gutenberg'
 import { findHeadings } from '@/services/formats/structure/headings'
 import { survey } from '@/services/formats/structure/lines'
 import { sizeOf, sum } from '@/services/formats/structure/measure'
-import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import { paragraphsOf } from '@/services/formats/structure/paragraphs'
 import { cutIntoParts } from '@/services/formats/structure/parts'
 import { filePieces, type LeftOutIn } from '@/services/formats/structure/pieces'
@@ -45,11 +44,9 @@ export async function layOut(
   setGutenbergAside(draft)
   await inSteps(draft.blocks, stage(checkpoint, 0, 0.2), (block) => {
     if (!hasJapanese(block.text)) return
-    const english = parseNumberedHeading(block.text)?.word
-      ? ''
-      : englishOf(block.text)
+    const english = englishOf(block.text)
     if (english) block.text = english
-    else block.aside ??= 'japanese'
+    else block.aside = 'japanese'
   })
   const { title = '' } = draft
   const book = await survey(draft.blocks, stage(checkpoint, 0.2, 0.7))
@@ -57,7 +54,7 @@ export async function layOut(
   await checkpoint(0.8)
   const sections = cutSections(headings, book, title)
   await checkpoint(0.8)
-  const verdicts = judgeSections(sections, draft)
+  const verdicts = judgeSections(sections, draft, book.size)
   await checkpoint(0.9)
   const headed = sections.filter(
     ({ source }, i) =>
@@ -68,7 +65,7 @@ export async function layOut(
     title,
     sections,
     verdicts,
-    leftOutIn: filePieces(sections, verdicts, title),
+    leftOutIn: filePieces(sections, verdicts),
     division: headed.length > 1 || headed[0]?.numbered ? 'chapters' : 'parts',
   }
 }
@@ -108,11 +105,8 @@ export async function bindChapters(
       })
       const isPutBack = !verdicts[i].isStory && kept.length > 0
       // A title with no text of its own still heads its sub-sections.
-      if (
-        verdicts[i].isStory ||
-        isPutBack ||
-        (!section.name && section.children.length > 0)
-      )
+      const isGroup = !section.name && section.children.length > 0
+      if (verdicts[i].isStory || isPutBack || isGroup)
         passages.push({
           section,
           isPutBack,

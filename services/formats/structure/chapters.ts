@@ -1,13 +1,21 @@
 import { formatsCopy } from '@/constants/copy/formats'
+import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
-import { LONG_PROSE, sizeOf, sum } from '@/services/formats/structure/measure'
-import { isMatterName } from '@/services/formats/structure/named-heading'
+import {
+  descendantsOf,
+  LONG_PROSE,
+  median,
+  sizeOf,
+  sizeOfAll,
+  sum,
+} from '@/services/formats/structure/measure'
 import {
   isChapterHeading,
   isGroupHeading,
+  keyOf,
 } from '@/services/formats/structure/numbered-heading'
 import type { Section } from '@/services/formats/structure/shapes'
-import { comparable, looksLikeTitle } from '@/services/formats/text/shape'
+import { comparable } from '@/services/formats/text/shape'
 
 export type Chapter = { title: string; blocks: Block[] }
 
@@ -22,91 +30,58 @@ export function gatherChapters(
   passages: Passage[],
   bookTitle: string,
 ): Chapter[] {
-  const story = new Set(passages.map(({ section }) => section))
-  const kept = (sections: Section[]) =>
-    sections.filter((section) => story.has(section) && !section.name)
-  const roots = kept([...story].filter(({ parent }) => !parent))
-  const hasFewParents = remembering((parent?: Section) => {
-    const peers = parent ? kept(parent.children) : roots
-    return (
-      peers.filter((peer) => kept(peer.children).length === 0).length >
-      peers.length / 2
-    )
-  })
+  const kept = new Set(passages.map(({ section }) => section))
+  const childrenOf = ({ children }: Section) =>
+    children.filter((child) => kept.has(child) && !child.name)
+  const peers = groupBy([...kept], ({ parent }) => parent)
+  /** Where most have no sections under them, the few that do are chapters all the same. */
+  const isLeaf = (section: Section) => childrenOf(section).length === 0
+  const ofChapters = new Set(
+    peers.filter((same) => same.filter(isLeaf).length > same.length / 2).flat(),
+  )
+  const usualSize = median(passages.map(({ section }) => section.size))
 
   /** Whether a section's children are its sub-sections rather than chapters. */
-  function isOneChapter(section: Section, ownText: Block[]) {
-    const { numbered, parent } = section
-    const children = kept(section.children)
-    if (isChapterHeading(numbered)) return true
-    if (
-      isGroupHeading(numbered) ||
-      children.some((child) => isChapterHeading(child.numbered)) ||
-      comparable(section.title) === comparable(bookTitle) ||
-      sum(children.map(({ size }) => size)) > MAX_FOLDED_SIZE ||
-      (parent ? parent.children : roots).length < 2
-    )
-      return false
-    return (
-      (hasFewParents(parent) &&
-        !children.some(({ numbered }) => numbered?.rest)) ||
-      (sizeOf(ownText) > LONG_PROSE / 4 &&
-        !children.some(({ blocks }) => blocks[0]?.opensFile))
-    )
-  }
+  const isOneChapter = (section: Section, children: Section[]) =>
+    isChapterHeading(section.numbered) ||
+    (ofChapters.has(section) &&
+      !isGroupHeading(section.numbered) &&
+      children.length > 1 &&
+      !children.some(
+        ({ numbered }) => isChapterHeading(numbered) || numbered?.rest,
+      ) &&
+      sizeOfAll(descendantsOf(section)) < MAX_FOLDED_SIZE)
 
   const chapters: Passage[] = []
   const folded = new Set<Section | undefined>()
   let carried: Block[] = []
-  for (const [i, passage] of passages.entries()) {
+  for (const passage of passages) {
     const { section, blocks, isPutBack } = passage
     const current = chapters[chapters.length - 1]
-    const isGroup = kept(section.children).length > 0
-    const headsGroup =
-      !section.numbered &&
-      !section.name &&
-      blocks.length === 1 &&
-      passages[i + 1]?.section.children.length > 0
-    // A line such as "Dedication" that was not dropped only looked like a heading.
-    const runsOn =
-      section.source === 'named' && isMatterName(section.name) && !isPutBack
-    if (current && (runsOn || (folded.has(section.parent) && !section.name))) {
+    const isSubSection = folded.has(section.parent) && !section.name
+    if (current && (isSubSection || (section.runsOn && !isPutBack))) {
       folded.add(section)
-      current.blocks = current.blocks.concat(blocks)
+      current.blocks = current.blocks.concat(carried, blocks)
+      carried = []
       continue
     }
-    if (isGroup && isOneChapter(section, blocks)) folded.add(section)
+    const children = childrenOf(section)
+    const { numbered, name, size } = section
+    const opensBook = !current && !numbered && !name && size < usualSize / 3
+    if (isOneChapter(section, children)) folded.add(section)
     else if (
-      !isPutBack &&
       sizeOf(blocks) < LONG_PROSE &&
-      (isGroup ||
-        headsGroup ||
-        blocks.every(({ text }) => looksLikeTitle(text)))
+      (children.length > 0 || opensBook)
     ) {
-      // A part's epigraph is read just before its first chapter.
+      // A part's epigraph, or a few lines before the first chapter, are read with it.
       carried = carried.concat(blocks)
       continue
     }
     chapters.push({ ...passage, blocks: carried.concat(blocks) })
     carried = []
   }
-  if (carried.length > 0)
-    (chapters[Math.max(0, chapters.length - 1)] ??= {
-      ...passages[0],
-      blocks: [],
-    }).blocks.push(...carried)
-  return labelled(
-    chapters.filter(({ blocks }) => blocks.length > 0),
-    bookTitle,
-  )
-}
-
-function remembering<Key, Result>(compute: (key: Key) => Result) {
-  const results = new Map<Key, Result>()
-  return (key: Key) => {
-    if (!results.has(key)) results.set(key, compute(key))
-    return results.get(key)
-  }
+  const withText = chapters.filter(({ blocks }) => blocks.length > 0)
+  return labelled(withText, bookTitle)
 }
 
 const ancestorsOf = ({ parent }: Section): Section[] =>
@@ -114,11 +89,7 @@ const ancestorsOf = ({ parent }: Section): Section[] =>
 
 /** Names each chapter by its heading, and by its groups' where headings repeat. */
 function labelled(chapters: Passage[], bookTitle: string): Chapter[] {
-  const keys = chapters
-    .map(({ section: { numbered, title } }) =>
-      numbered ? `${numbered.word} ${numbered.number}` : title,
-    )
-    .filter((key) => key !== '')
+  const keys = chapters.map(({ section }) => keyOf(section))
   const repeats = new Set(keys).size < keys.length
   const isTelling = (group: Section) =>
     comparable(group.title) !== comparable(bookTitle) &&
@@ -129,17 +100,14 @@ function labelled(chapters: Passage[], bookTitle: string): Chapter[] {
   const total = sum(chapters.map(({ blocks }) => sizeOf(blocks)))
   let offset = 0
   return chapters.map(({ section, blocks }) => {
+    const percent = Math.floor((offset * 100) / total)
     const own =
       section.title ||
-      (offset === 0
-        ? formatsCopy.opening
-        : formatsCopy.untitledAt(Math.floor((offset * 100) / total)))
+      (offset === 0 ? formatsCopy.opening : formatsCopy.untitledAt(percent))
     offset += sizeOf(blocks)
     const groups =
       repeats && !section.name ? ancestorsOf(section).filter(isTelling) : []
-    return {
-      title: [...groups.map(({ title }) => title), own].join(' / '),
-      blocks,
-    }
+    const titles = [...groups.map(({ title }) => title), own]
+    return { title: titles.join(' / '), blocks }
   })
 }

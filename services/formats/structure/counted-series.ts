@@ -6,6 +6,7 @@ import {
   median,
   sizesUnder,
   typicalSize,
+  without,
 } from '@/services/formats/structure/measure'
 import { nameOf } from '@/services/formats/structure/named-heading'
 import {
@@ -31,12 +32,12 @@ export type Counts = {
   chapters: NumberedLine[]
   /** Parts and volumes, and series such as the letters that open a novel. */
   others: NumberedLine[]
-  /** Contents, questions and other numbered lists. */
-  lists: NumberedLine[][]
+  /** The lines of contents, questions and other numbered lists. */
+  listed: NumberedLine[]
 }
 
 const formOf = ({ numbered }: NumberedLine) =>
-  numbered.word || `${numbered.notation}${numbered.rest ? ' titled' : ''}`
+  numbered.word || `${numbered.notation} ${numbered.rest === ''}`
 
 /** Sorts the numbered lines into series by their form, and picks the chapters. */
 export function findCounts(book: Survey): Counts {
@@ -44,14 +45,13 @@ export function findCounts(book: Survey): Counts {
   const forms = groupBy(numbered, formOf).map((form) =>
     form.filter((line, i) => !repeats(line, form[i - 1])),
   )
-  const lists = forms.flatMap((form) => listsIn(form, book))
-  const listed = new Set(lists.flat())
+  const listed = forms.flatMap((form) => listsIn(form, book))
   const series = forms
-    .map((form) => counted(form.filter((line) => !listed.has(line))))
-    .filter((members) => members.length > 0 && !areNoHeadings(members, book))
+    .map((form) => counted(without(form, listed)))
+    .filter((members) => areHeadings(members, book))
+  const unlisted = without(numbered, listed)
 
   const called = calledChapters(series.flat())
-  const unlisted = numbered.filter((line) => !listed.has(line))
   // The outermost series opens first: "I. A Title" comes before its "I".
   const [outermost] = series
     .filter(([first]) => !isGroupHeading(first.numbered))
@@ -63,17 +63,16 @@ export function findCounts(book: Survey): Counts {
         largestShare(members, book.size) < MAX_UNDIVIDED_SHARE,
     )
     .sort((a, b) => a[0].at - b[0].at)
-  const main =
+  const chapters =
     outermost && called.length < 2 ? outermost : withStrays(called, unlisted)
 
   const others = series.filter(
     (members) =>
-      members[0].numbered.word !== '' &&
-      (isGroupHeading(members[0].numbered) ||
-        members[0].at < main[0]?.at ||
-        groupsAnother(members, [main], book)),
+      isGroupHeading(members[0].numbered) ||
+      (members[0].numbered.word !== '' && members[0].at < chapters[0]?.at) ||
+      groupsAnother(members, [chapters], book),
   )
-  return { chapters: main, others: others.flat(), lists }
+  return { chapters, others: without(others.flat(), chapters), listed }
 }
 
 /** "Volume 1, Chapter 3" is a heading where that is the book's way, else a reference. */
@@ -81,12 +80,12 @@ function calledChapters(lines: NumberedLine[]) {
   const called = inReadingOrder(
     lines.filter(({ numbered }) => isChapterHeading(numbered)),
   )
-  const plain = called.filter(({ numbered }) => !numbered.hasLead)
+  const plain = called.filter(({ numbered }) => numbered.lead === '')
   return plain.length > called.length * 0.75 ? plain : called
 }
 
 /** A list counts up with next to no prose between its lines. */
-function listsIn(form: NumberedLine[], { prose }: Survey): NumberedLine[][] {
+function listsIn(form: NumberedLine[], { prose }: Survey): NumberedLine[] {
   const under = sizesUnder(form, prose)
   const thin = Math.min(MAX_SUMMARY, typicalSize(under) / CHAPTER_TO_SUMMARY)
   const lists: NumberedLine[][] = []
@@ -104,28 +103,27 @@ function listsIn(form: NumberedLine[], { prose }: Survey): NumberedLine[][] {
       lists.push(form.slice(from, to))
     else latest = form[to - 1]
   }
-  return lists
+  return lists.flat()
 }
 
-/** Keeps the lines that count on from a neighbour, allowing one missing or misprinted. */
+/** Keeps "Chapter N" and the lines that count on from a neighbour, with one missing or misprinted. */
 function counted(form: NumberedLine[]): NumberedLine[] {
-  if (isChapterHeading(form[0]?.numbered)) return form
   const numbers = form.map(({ numbered }) => numbered.number)
   const steps = (from: number, to: number) =>
     [1, 2].includes(numbers[to] - numbers[from])
   const kept = form.filter(
-    (_, i) =>
-      numbers[i + 1] - numbers[i - 1] === 2 ||
-      [1, 2].some((reach) => steps(i - reach, i) || steps(i, i + reach)),
+    ({ numbered }, i) =>
+      isChapterHeading(numbered) ||
+      [1, 2].some((reach) => steps(i - reach, i) || steps(i, i + reach)) ||
+      numbers[i + 1] - numbers[i - 1] === 2,
   )
-  if (!kept.some(({ numbered }) => numbered.word || numbered.number <= 2))
-    return []
+
   // "Day 2" may be followed by "Day 9".
   const rises = numbers.slice(1).every((number, i) => number > numbers[i])
-  return rises && kept[0].numbered.word ? form : kept
+  return rises && kept[0]?.numbered.word ? form : kept
 }
 
-/** A running head, or "Chapter 3 Exercises" after chapter 3. */
+/** A running head, or "Chapter 3 Exercises" after "Chapter 3". */
 const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
   numbered.number === before?.numbered.number &&
   numbered.rest !== '' &&
@@ -134,54 +132,50 @@ const repeats = ({ text, numbered }: NumberedLine, before?: NumberedLine) =>
     nameOf(numbered.rest) !== undefined)
 
 /** Page numbers and questions count up too. Many of the first interrupt a sentence. */
-const areNoHeadings = (members: NumberedLine[], { blocks }: Survey) =>
-  members[0].numbered.word === '' &&
-  (members.every(({ text }) => text.endsWith('?')) ||
-    members.filter(({ at }) => startsLowerCase(blocks[at + 1]?.text ?? ''))
-      .length >
-      members.length / 4)
-
-/** Whether a series, whatever its word, heads stretches of a longer one as parts do. */
-function groupsAnother(
-  members: NumberedLine[],
-  series: NumberedLine[][],
-  { prose }: Survey,
-) {
-  const { numbered } = members[0]
-  if (numbered.word === '') return false
-  return series.some((inner) => {
-    const reach = median(sizesUnder(inner, prose)) / CHAPTER_TO_SUMMARY
-    const opening = members.filter(({ at }) => {
-      const first = inner.find((line) => line.at > at)
-      return first && prose(at, first.at) <= reach
-    })
-    return opening.length >= members.length / 2
-  })
+function areHeadings(members: NumberedLine[], { blocks }: Survey) {
+  const cutting = members.filter(({ at }) =>
+    startsLowerCase(blocks[at + 1]?.text ?? ''),
+  )
+  return (
+    isChapterHeading(members[0]?.numbered) ||
+    (members.some(({ text }) => !text.endsWith('?')) &&
+      cutting.length <= members.length / 4)
+  )
 }
 
-/** Adds the headings in another form that carry the count on. */
+/** Whether a series, whatever its word, heads stretches of a longer one as parts do. */
+const groupsAnother = (
+  members: NumberedLine[],
+  series: NumberedLine[][],
+  book: Survey,
+) =>
+  members[0].numbered.word !== '' &&
+  series.some((inner) => {
+    const reach = median(sizesUnder(inner, book.prose)) / CHAPTER_TO_SUMMARY
+    const opened = members.filter(({ at }) =>
+      inner.some((line) => line.at > at && book.prose(at, line.at) <= reach),
+    )
+    return opened.length >= members.length / 2
+  })
+
+/** Adds the headings in another form that fill a gap in the count or carry it on. */
 function withStrays(members: NumberedLine[], all: NumberedLine[]) {
   const chosen: NumberedLine[] = []
   let next = 0
-  /** The last number of a count inside the current chapter, such as its sections. */
-  let inner: NumberedLine | undefined
-  for (const line of all) {
-    const latest = chosen[chosen.length - 1]?.numbered
+  all.forEach((line, i) => {
+    const latest = chosen[chosen.length - 1]
     const { word, number, notation } = line.numbered
-    const isStray =
+    if (line === members[next]) chosen.push(members[next++])
+    else if (
       word === '' &&
       !isProse(line.text) &&
-      countsOn(latest, line.numbered) &&
-      notation === latest.notation &&
+      countsOn(latest?.numbered, line.numbered) &&
+      notation === latest.numbered.notation &&
       number !== members[next]?.numbered.number &&
-      !countsOn(inner?.numbered, line.numbered)
-    if (line === members[next]) next++
-    else if (!isStray) {
-      inner = line
-      continue
-    }
-    chosen.push(line)
-    inner = undefined
-  }
+      // A chapter's sections may reach that number too.
+      (all[i - 1] === latest || !countsOn(all[i - 1].numbered, line.numbered))
+    )
+      chosen.push(line)
+  })
   return chosen
 }

@@ -15,6 +15,8 @@ const FOOTER_BLOCKS = 400
 const CREDIT_BLOCKS = 15
 const MAX_CREDIT_LENGTH = 600
 
+const readBanner = (text = '') => BANNER.exec(text) ?? []
+
 const field = (header: Block[], name: string) => {
   const pattern = new RegExp(
     `${name} ?: (.+?)(?: (?:Author|Illustrator|Translators?|Editor|(?:Release|Posting) [Dd]ate|Language) ?:|$)`,
@@ -43,11 +45,8 @@ export function setGutenbergAside(draft: Draft) {
     block.aside = 'gutenberg'
 
   // The "Title" field runs on into the subtitle; the first line does not.
-  const [, title, author] = BANNER.exec(header[0]?.text ?? '') ?? []
+  const [, title, author] = readBanner(header[0]?.text)
   draft.title =
-    BANNER.exec(draft.title ?? '')?.[1] ??
-    draft.title ??
-    title ??
-    field(header, 'Title')
+    readBanner(draft.title)[1] ?? draft.title ?? title ?? field(header, 'Title')
   draft.author ??= field(header, 'Author') ?? author
 }

@@ -19,27 +19,16 @@ const OWN_HEADING_REACH = 100
 
 /** Step 1: the file's own contents, completed with the headings in the text. */
 export function findHeadings(outline: OutlineEntry[], book: Survey): Heading[] {
-  const { chapters, named, entries } = findTextHeadings(book)
-  // Converters also list the lines of a book's printed contents.
-  const lastUse = new Map(outline.map((entry) => [entry.title, entry]))
-  const listed = joinSplitHeadings(
-    outline.filter(
-      (entry) => lastUse.get(entry.title) === entry || !entries.has(entry.at),
-    ),
-    book,
-  )
+  const { chapters, named } = findTextHeadings(book)
+  const listed = joinSplitHeadings(outline, book)
 
-  const headings = listed.map((entry): Heading => ({
-    ...entry,
-    source: 'listed',
-  }))
-  const opening = { title: '', at: 0, depth: (listed[0]?.depth ?? 0) - 1 }
+  const headings = listed.map((own): Heading => ({ ...own, source: 'listed' }))
+  const opening = { title: '', at: -1, depth: (listed[0]?.depth ?? 0) - 1 }
   const [chaptersUpTo, namedUpTo] = [chapters, named].map(takeInTurn)
   for (const [i, host] of [opening, ...listed].entries()) {
     const end = listed[i]?.at ?? book.blocks.length
-    const inside = chaptersUpTo(end).filter(
-      (entry) => !isSameHeading(entry, host),
-    )
+    const inside = chaptersUpTo(end).filter((entry) => !isSame(entry, host))
+
     for (const entry of unlistedChapters(host, end, inside, book))
       headings.push({ ...entry, source: 'series' })
     for (const entry of namedUpTo(end))
@@ -62,28 +51,23 @@ function takeInTurn(entries: OutlineEntry[]) {
 
 /** "Chapter I" and "The Cyclone", listed with nothing between, are one heading. */
 function joinSplitHeadings(outline: OutlineEntry[], { size }: Survey) {
-  const isEmpty = (i: number) =>
-    size(outline[i].at, outline[i + 1]?.at) <= outline[i].title.length * 2
   const joined: OutlineEntry[] = []
-  for (let i = 0; i < outline.length; i++) {
-    const [entry, next] = [outline[i], outline[i + 1]]
-    const numbered = parseNumberedHeading(entry.title)
-    const isSplit =
-      next &&
+  for (const entry of outline) {
+    const before = joined[joined.length - 1]
+    const numbered = parseNumberedHeading(before?.title ?? '')
+    if (
       numbered?.rest === '' &&
-      isEmpty(i) &&
-      !isPlainlyNumbered(parseNumberedHeading(next.title)) &&
-      // A part's first chapter also follows it directly.
-      (!isGroupHeading(numbered) || isEmpty(i + 1))
-    joined.push(
-      isSplit ? { ...entry, title: `${entry.title} ${next.title}` } : entry,
+      !isGroupHeading(numbered) &&
+      size(before.at, entry.at) <= before.title.length * 2 &&
+      !isPlainlyNumbered(parseNumberedHeading(entry.title))
     )
-    if (isSplit) i++
+      before.title += ` ${entry.title}`
+    else joined.push({ ...entry })
   }
   return joined
 }
 
-function isSameHeading(found: OutlineEntry, listed: OutlineEntry) {
+function isSame(found: OutlineEntry, listed: OutlineEntry) {
   const [a, b] = [found, listed].map(({ title }) => parseNumberedHeading(title))
   return a && b
     ? a.number === b.number && isGroupHeading(a) === isGroupHeading(b)

@@ -18,17 +18,16 @@ import type {
 import {
   comparable,
   couldBeTitle,
+  isProse,
   isRunningProse,
   looksLikeTitle,
   opensWithQuote,
-  startsLowerCase,
 } from '@/services/formats/text/shape'
 import type { Checkpoint } from '@/services/pacing'
 
-const MAX_NUMBERED_SENTENCE = 80
+const MAX_NUMBERED_SENTENCE = 100
 const MAX_CONTENTS_BLOCKS = 400
-
-export const CONTENTS = /^\W*(?:(?:table of )?contents|目次)\W*$/i
+const CONTENTS = /^\W*(?:(?:table of )?contents|目次)\W*$/i
 
 export const isNumbered = (line: Line): line is NumberedLine =>
   line.numbered !== undefined
@@ -39,14 +38,13 @@ export async function survey(
 ): Promise<Survey> {
   const lines: Line[] = []
   const isSentence: boolean[] = []
-  let numberedCount = 0
   await inSteps(blocks, checkpoint, (block, at) => {
     const line = lineOf(block, at)
     isSentence.push(!line)
     if (line) lines.push(line)
-    if (line?.numbered && ++numberedCount > MAX_HEADINGS)
-      throw new Refusal('file-too-large')
   })
+  if (lines.filter(isNumbered).length > MAX_HEADINGS)
+    throw new Refusal('file-too-large')
   numberLeadingI(lines)
   matchContents(lines, blocks)
   const usualGap = median(blocks.map(({ gapAbove = 0 }) => gapAbove))
@@ -61,56 +59,44 @@ export async function survey(
 }
 
 function lineOf(block: Block, at: number): Line | undefined {
-  const { text, aside, headingLevel, opensFile, gapAbove = 0 } = block
+  const { text, aside, headingLevel } = block
   if (text.length > MAX_HEADING_LENGTH || (aside && aside !== 'japanese'))
     return undefined
   // Dialogue makes up most short paragraphs.
-  if (
-    opensWithQuote(text) &&
-    !headingLevel &&
-    !looksLikeTitle(text.replace(/^.|['"’”]$/g, ''))
-  )
-    return undefined
+  if (opensWithQuote(text) && !headingLevel)
+    return looksLikeTitle(text.replace(/^.|['"’”]$/g, ''))
+      ? { ...block, at }
+      : undefined
   const numbered = parseNumberedHeading(text)
-  if (
-    numbered &&
-    (isChapterHeading(numbered) ||
-      numbered.rest.length <= MAX_NUMBERED_SENTENCE ||
-      looksLikeTitle(numbered.rest))
-  )
+  // A long numbered sentence is a paragraph, unless it is called a chapter.
+  const isSentence = text.length > MAX_NUMBERED_SENTENCE && isProse(text)
+  if (isSentence ? isChapterHeading(numbered) : numbered)
     return { ...block, at, numbered }
-  const isTitle =
-    headingLevel ||
-    opensWithQuote(text) ||
+  return headingLevel ||
     looksLikeTitle(text) ||
-    (couldBeTitle(text) && (!startsLowerCase(text) || gapAbove > 1 || at === 0))
-  const name = isTitle || opensFile ? nameOf(text) : undefined
-  return name || isTitle ? { ...block, at, name } : undefined
+    couldBeTitle(text) ||
+    (block.opensFile && nameOf(text))
+    ? { ...block, at, name: nameOf(text) }
+    : undefined
 }
 
 /** Pairs the unnumbered entries under "Contents" with the headings that they name. */
 function matchContents(lines: Line[], blocks: Block[]) {
   const heading = lines.find(({ text }) => CONTENTS.test(text))
   if (!heading) return
-  const list = blocks.slice(heading.at + 1, heading.at + MAX_CONTENTS_BLOCKS)
-  const end = list.findIndex(({ text }) => isRunningProse(text))
-  const keys = list
-    .slice(0, Math.max(0, end))
-    .map(({ text }) => comparable(text))
-  const whole = keys.join('')
-  const later = lines.filter(({ at }) => at > heading.at)
-  // One line of the list may hold several entries.
-  for (const [first, second] of groupBy(later, ({ text }) =>
-    comparable(text),
-  )) {
-    const key = comparable(first.text)
-    const above =
-      first.at > heading.at + keys.length
-        ? whole
-        : keys.slice(0, first.at - heading.at - 1).join('')
-    if (!opensWithQuote(first.text) && above.includes(key))
-      first.inContents = 'announced'
-    else if (second && first.at <= heading.at + keys.length) {
+  const from = heading.at + 1
+  const list = blocks.slice(from, from + MAX_CONTENTS_BLOCKS)
+  const length = list.findIndex(({ text }) => isRunningProse(text))
+  const keyOf = ({ text }: Block) => comparable(text)
+  const keys = list.slice(0, length).map(keyOf)
+  const later = lines.filter(
+    ({ at, text }) => at >= from && !opensWithQuote(text),
+  )
+  for (const [first, second] of groupBy(later, keyOf)) {
+    // One block of the list may hold several entries.
+    const above = keys.slice(0, first.at - from).join('')
+    if (above.includes(keyOf(first))) first.inContents = 'announced'
+    else if (second && first.at < from + length) {
       first.inContents = 'entry'
       second.inContents = 'announced'
     }
@@ -119,11 +105,10 @@ function matchContents(lines: Line[], blocks: Block[]) {
 
 /** "I THE MILL" is numbered only if "II THE FORD" comes next. */
 function numberLeadingI(lines: Line[]) {
-  let first: Line | undefined
-  for (const line of lines) {
-    if (first && line.text.startsWith('II '))
-      first.numbered = parseNumberedHeading(`I. ${first.text.slice(2)}`)
-    if (line.numbered) first = undefined
-    else if (line.text.startsWith('I ')) first ??= line
-  }
+  lines
+    .filter(({ text, numbered }) => numbered || text.startsWith('I '))
+    .forEach((line, i, all) => {
+      if (all[i + 1]?.text.startsWith('II '))
+        line.numbered ??= parseNumberedHeading(`I.${line.text.slice(1)}`)
+    })
 }

@@ -3,11 +3,10 @@ import type { Block } from '@/services/formats/draft'
 /** Sizes are in characters, which cost nothing to count. About 250 words. */
 export const LONG_PROSE = 1_400
 
-/** No dedication or copyright page is longer than this. */
-export const MAX_PAGE = 4 * LONG_PROSE
-
 /** Without `to` it measures to the end of the book, and without `from` all of it. */
 export type Measure = (from?: number, to?: number) => number
+
+type Placed = { at: number }
 
 const lengthOf = ({ text, aside }: Block) => (aside ? 0 : text.length)
 
@@ -25,19 +24,32 @@ export function measureBlocks(
 }
 
 /** The size of the stretch that each heading opens. */
-export const sizesUnder = (headings: { at: number }[], measure: Measure) =>
+export const sizesUnder = (headings: Placed[], measure: Measure) =>
   headings.map(({ at }, i) => measure(at, headings[i + 1]?.at))
 
 /** The share of the book in the longest stretch that these headings leave whole. */
-export const largestShare = (headings: { at: number }[], measure: Measure) =>
+export const largestShare = (headings: Placed[], measure: Measure) =>
   sizesUnder([{ at: 0 }, ...headings], measure).reduce((a, b) =>
     Math.max(a, b),
   ) / measure()
+
+export function without<Item extends Placed>(items: Item[], taken: Placed[]) {
+  const places = new Set(taken.map(({ at }) => at))
+  return items.filter(({ at }) => !places.has(at))
+}
 
 export const sum = (sizes: number[]) => sizes.reduce((a, b) => a + b, 0)
 
 export const sizeOf = (blocks: Block[]) =>
   blocks.reduce((size, block) => size + lengthOf(block), 0)
+
+export const sizeOfAll = (sections: { size: number }[]) =>
+  sum(sections.map(({ size }) => size))
+
+export const descendantsOf = <Node extends { children: Node[] }>({
+  children,
+}: Node): Node[] =>
+  children.flatMap((child) => [child, ...descendantsOf(child)])
 
 export const median = (values: number[]) =>
   [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0

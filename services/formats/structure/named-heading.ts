@@ -1,3 +1,4 @@
+import { formatsCopy } from '@/constants/copy/formats'
 import { remembered } from '@/services/formats/remembered'
 import {
   isPlainlyNumbered,
@@ -5,28 +6,24 @@ import {
 } from '@/services/formats/structure/numbered-heading'
 
 /**
- * What a heading's words announce.
+ * What a heading's words announce, from the surest matter to the surest story.
+ * - preview: an invitation to read on into another book
+ * - apparatus: other matter that may read as story does, such as endnotes or a synopsis
+ * - preface: matter, unless it narrates
+ * - page: the contents or a copyright page, which story may follow with no heading
+ * - essay: "Introduction" or "Notes", which a chapter may be called too
+ * - phrase: as likely a chapter's title, such as "A Note on…" or "The End"
  * - story: a prologue, an epilogue or an extra chapter
- * - end: the words that close the story
- * - page: a page or so that no novel has as a chapter, such as the contents
- * - apparatus: the same at any length, such as a preface or an answer key
- * - essay: usually about the book, such as "Introduction" or "Notes"
- * - phrase: as likely a chapter's title, such as "A Note on…"
  */
 export type HeadingName =
-  'story' | 'end' | 'page' | 'apparatus' | 'essay' | 'phrase'
+  'preview' | 'apparatus' | 'preface' | 'page' | 'essay' | 'phrase' | 'story'
 
 const OWNER =
-  "(?:(?:an?|the) )?(?:(?:author|translator|editor|publisher|(?:original )?transcriber|illustrator|reader|teacher)(?:'?s|s')? |(?:general|original|critical|historical|biographical|editorial|explanatory|textual|introductory|prefatory|selected) )"
+  "(?:(?:an?|the) )?(?:(?:author|translator|editor|publisher|(?:original )?transcriber|reader|teacher)'?s?'? |(?:general|original|historical|biographical|explanatory|introductory|prefatory|selected) )"
 const THE_BOOK =
   '(?:the|this) (?:authors?|translat\\w+|editors?|illustrator|publisher|e?-?book|(?:\\w+ )*edition|series|text|type)'
 /** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
-const TAIL = `(?:(?: (?:by|and)\\b| (?:to|on) ${THE_BOOK}| ?[:.,(–—-]| [a-z]\\b| \\d| [ivx]+\\b).*)?`
-
-const EXCERPT =
-  '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?: (?:from|of)\\b.*|:.*)?'
-const TEASER =
-  '.*(?:read on|keep reading|turn the page|continue reading) for .*(?:excerpt|extract|preview|peek|first chapter).*|.*\\b(?:teaser|sneak peek)\\b.*'
+const TAIL = `(?:(?: (?:by|and)\\b| (?:to|on) ${THE_BOOK}| ?[:.,(–—-]| [a-z\\d]\\b| [ivx\\d]+\\b).*)?`
 const LINK = '(?:prev(?:ious)?|next|back to|top|(?:table of )?contents|index)'
 
 const whole = (...patterns: string[]) =>
@@ -41,47 +38,56 @@ const NAMES: [HeadingName, RegExp][] = [
       'conclusion|プロローグ|エピローグ|[序終]章.*|番外編.*',
     ),
   ],
-  ['end', whole('the end|finis')],
   [
-    'page',
+    'preview',
     whole(
-      '(?:table of )?contents?|toc|(?:(?:a )?list of (?:the )?)?illustrations',
-      '(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|frontispiece|front ?matter|back ?matter',
-      '(?:un)?copyright(?: page| notice| information| ©.*| \\d.*)?|imprint|colophon|dedication|epigraph',
-      'also (?:by|available)\\b.*|by the same author.*|(?:content|trigger) warnings?',
-      `(?:previous|prev|next) (?:chapter|page)\\b.*|${LINK}(?:\\W+${LINK})+`,
-      '表紙|奥付|扉|目次|もくじ',
+      '.*(?:read on|reading|turn the page) for .*(?:excerpt|extract|preview|peek|first chapter).*|.*sneak peek (?:at|of) .*|.+ .+ teaser',
     ),
   ],
   [
     'apparatus',
     whole(
-      `${OWNER}?(?:preface|foreword|bibliography|glossary|acknowledge?ments?|foot ?notes?|end ?notes?)${TAIL}`,
+      `(?:acknowledge?ments?|(?:foot|end) ?notes?|answer keys?)${TAIL}`,
+      `(?:about|meet) ${THE_BOOK}|synopsis|plot summary|epigraph`,
+      formatsCopy.contents,
+      `(?:previous|prev|next) (?:chapter|page)\\b.*|${LINK}(?:\\W+${LINK})+`,
+      '.{0,8}(?:まえがき|あとがき|はじめに|解説|あらすじ|使い方|ワードリスト|単語|語句|[語訳]注|注釈|[和対全語]訳|問題|解答).{0,8}|注',
+    ),
+  ],
+  [
+    'preface',
+    whole(
+      `${OWNER}?(?:preface|foreword|bibliography|glossary|colophon)${TAIL}`,
       `${OWNER}(?:notes?|introduction|afterword)${TAIL}`,
-      `(?:about|meet|(?:an? )?notes? (?:on|about|from)) ${THE_BOOK}`,
+      `(?:an? )?notes? (?:on|about|from) ${THE_BOOK}`,
+      '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?:(?: from| of|:) .*)?',
       "(?:an? )?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|comprehension|teacher's) (?:guide|questions|notes|check).*",
-      TEASER,
-      `(?:activities|exercises?|answer keys?|(?:before|while|after) (?:reading|you read)|key ?words|new words|vocabulary|word ?list|(?:suggested )?further reading)${TAIL}`,
-      '.{0,8}(?:まえがき|あとがき|はじめに|解説|あらすじ|使い方|ワードリスト|単語|語注|語句|注釈|訳注|[和対全語]訳|問題|解答).{0,8}|注',
+      `(?:activities|exercises?|(?:before|while|after) (?:reading|you read)|(?:key|new) ?words|vocabulary|word ?list|(?:suggested )?further reading)${TAIL}`,
+    ),
+  ],
+  [
+    'page',
+    whole(
+      '(?:table of )?contents?|toc|(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|(?:front|back) ?matter',
+      '(?:un)?copyright(?: page| notice| information| [©\\d].*)?|imprint|表紙|扉|目次|もくじ',
     ),
   ],
   [
     'essay',
     whole(
       `(?:an? |the )?(?:introduction|introductory|afterword|appendix|appendices|chronology)${TAIL}`,
-      'notes|index|references|commentary|synopsis|(?:plot )?summary|errata|advertisements?|answers|solutions|questions|quiz|activity(?: \\d.*)?',
-      EXCERPT,
-      'credits|permissions|disclaimer|licen[cs]e|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters|people in (?:the|this) story',
-      '(?:the \\w+ )?to the readers?|(?:letter|epistle) dedicatory|dedicatory (?:letter|epistle)',
+      'notes|index|references|commentary|summary|errata|advertisements?|answers|solutions|questions|quiz|activity(?: \\d.*)?',
+      'dedication|frontispiece|(?:(?:a )?list of (?:the )?)?illustrations|奥付|(?:content|trigger) warnings?',
+      'also (?:by|available)\\b.*|by the same author.*',
+      'credits|permissions|disclaimer|licen[cs]e|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters|people in th\\w+ story',
+      '(?:the \\w+ )?to the readers?|dear readers?|(?:letter |epistle )?dedicatory(?: \\w+)?',
     ),
   ],
   [
     'phrase',
     whole(
-      `(?:${OWNER}|an? )?(?:preface|foreword|introduction|afterword|appendix|notes?|praise|conversation|interview|q ?& ?a|letter|word|message) (?:to|on|for|from|about|by|with) .*`,
-      'contents of .*|(?:advance|more) praise.*',
-      '(?:other \\w+|more \\w+|more|books|novels|titles|works) (?:by|from) .*|more info(?:rmation)?',
-      'about(?: .*)?|dear readers?|maps?|title|praise|extracts?|questions for .*|coming soon.*|newsletter.*|sign up .*|thank you for .*',
+      `(?:${OWNER}|an? )?(?:preface|foreword|introduction|afterword|notes?|praise|conversation|interview|letter|word) (?:to|on|for|from|about|by|with) .*`,
+      '(?:other \\w+|more(?: \\w+)?|books|novels) (?:by|from) .*|about(?: .*)?|extracts?|the end|finis',
     ),
   ],
 ]
@@ -89,8 +95,7 @@ const NAMES: [HeadingName, RegExp][] = [
 const MAX_LENGTH = 160
 
 /** What a heading such as "Epilogue" or "About the Author" announces. */
-export const nameOf = (title: string) =>
-  title.length > MAX_LENGTH ? undefined : lookUp(title)
+export const nameOf = (title: string) => lookUp(title.slice(0, MAX_LENGTH))
 
 const lookUp = remembered((title) => {
   const words = title
@@ -104,11 +109,6 @@ const lookUp = remembered((title) => {
 export const namesHeading = (text: string) =>
   isPlainlyNumbered(parseNumberedHeading(text)) || nameOf(text) !== undefined
 
-const PREVIEW = whole(EXCERPT, TEASER)
-
-/** Pages of another book, which read as story does. */
-export const announcesPreview = (title: string) =>
-  PREVIEW.test(title.toLowerCase())
-
+/** A heading that is more often matter than story. */
 export const isMatterName = (name?: HeadingName) =>
-  name !== undefined && name !== 'story'
+  ![undefined, 'phrase', 'story'].includes(name)

@@ -22,14 +22,15 @@ export type NumberedHeading = {
   notation: Notation
   /** The title after the number, or ''. */
   rest: string
-  /** Other words stand before "Chapter N". */
-  hasLead?: boolean
+  /** What stands before "Chapter N", or ''. */
+  lead: string
 }
 
 /** Words that group chapters, outermost first. */
-export const GROUP_WORDS = ['volume', 'vol', 'book', 'part', 'act', '部']
+const GROUP_WORDS = ['volume', 'vol', 'book', 'part', 'act', '部']
 /** Words that head a chapter even once. Any other word has to be counted on. */
 const CHAPTER_WORDS = ['chapter', 'chap', 'ch', '章', '話']
+export const FIXED_WORDS = [...GROUP_WORDS, ...CHAPTER_WORDS]
 /** Counted through a book, but never its chapters. */
 const OTHER_COUNTS =
   /^(?:the|page|fig|figure|plate|table|map|(?:foot|end)?note|question|exercise|activit(?:y|ie)|quiz|answer|appendix|track)s?$/i
@@ -38,17 +39,16 @@ export const MAX_HEADING_LENGTH = 320
 const MAX_LEAD_LENGTH = 80
 const THE_LAST = 999
 
-const FIXED_WORD = [...GROUP_WORDS, ...CHAPTER_WORDS].join('|')
 const REST = '(\\s*[.:)\\]】–—-]*\\s*)(.*)$'
 const pattern = (source: string) => new RegExp(source + REST, 'i')
 const CHAPTER_ANYWHERE = pattern(
   `^(.{0,${MAX_LEAD_LENGTH}}?)\\bchapter[.:]? ?(?:#|no\\. ?|the )?(${NUMERAL}|last\\b)`,
 )
 const WORD_FIRST = pattern(
-  `^(?:(${FIXED_WORD})(?![a-z])[.:]? ?|([a-z]{3,12}):? )#?(?:the )?(${NUMERAL})`,
+  `^(${FIXED_WORDS.join('|')}|[a-z]{3,12}(?=:? ))(?![a-z])[.:]? ?#?(?:the )?(${NUMERAL})`,
 )
 const ORDINAL_FIRST = pattern(`^(?:the )?(${ORDINAL}) ([a-z]{3,12})\\b`)
-const NUMBER_FIRST = pattern(`^(${NUMERAL})`)
+const NUMBER_FIRST = pattern(`^()(${NUMERAL})`)
 const JAPANESE = pattern(`^第 ?(\\d{1,4}|${KANJI_NUMERAL}) ?([章話部])`)
 const ORNAMENT = /^[^A-Za-z\d第'"‘“]+|[#=~•·■-◿★☆\s]+$/g
 /** "End of Chapter 3" and "See Chapter 3" only mention one. */
@@ -60,26 +60,16 @@ export const parseNumberedHeading = (line: string) =>
 
 const parse = remembered((line): NumberedHeading | undefined => {
   const text = line.replace(ORNAMENT, '')
-  let match = CHAPTER_ANYWHERE.exec(text)
-  if (match && isLead(match[1])) {
-    const read = withWord('Chapter', match[2], match[3], match[4])
-    return read && { ...read, hasLead: match[1] !== '' }
-  }
-  if ((match = JAPANESE.exec(text)))
-    return {
-      word: match[2],
-      number: Number(match[1]) || valueOfKanji(match[1]),
-      notation: 'digits',
-      rest: match[4],
-    }
   if (isDate(text)) return undefined
+  let match = CHAPTER_ANYWHERE.exec(text)
+  if (match && isLead(match[1]))
+    return read(['Chapter', ...match.slice(2)], match[1])
+  if ((match = JAPANESE.exec(text)))
+    return read([match[2], asDigits(match[1]), ':', match[4]])
   if ((match = ORDINAL_FIRST.exec(text)))
-    return withWord(match[2], match[1], match[3], match[4])
-  if ((match = NUMBER_FIRST.exec(text)))
-    return withoutWord(match[1], match[2], match[3])
-  if ((match = WORD_FIRST.exec(text)))
-    return withWord(match[1] ?? match[2], match[3], match[4], match[5])
-  return undefined
+    return read([match[2], match[1], match[3], match[4]])
+  match = NUMBER_FIRST.exec(text) ?? WORD_FIRST.exec(text)
+  return match ? read(match.slice(1)) : undefined
 })
 
 /** A volume's number or the book's title may stand before "Chapter N". */
@@ -87,55 +77,52 @@ const isLead = (lead: string) =>
   (/ [|–—-] $/.test(lead) || looksLikeTitle(lead.replace(/[,\s]+$/, ''))) &&
   !MENTION.test(lead)
 
-function withWord(word: string, numeral: string, gap: string, rest: string) {
+const asDigits = (numeral: string) =>
+  `${Number(numeral) || valueOfKanji(numeral)}`
+
+function read([word, numeral, gap, rest]: string[], lead = '') {
+  const heading = {
+    word: word.toLowerCase(),
+    number: numeral.toLowerCase() === 'last' ? THE_LAST : valueOf(numeral),
+    notation: notationOf(numeral),
+    rest,
+    lead,
+  }
+  if (startsLowerCase(word) || OTHER_COUNTS.test(word)) return undefined
+  if (rest === '') return heading
+  const isPunctuated = !['', ' ', '-'].includes(gap)
   // "Chapter 3 of the manual…" and "Part two, she said" are prose.
-  const isSentence = gap.trim() === '' && /^(?!of \d+$)[a-z,;!?]/.test(rest)
-  if (isSentence || startsLowerCase(word) || OTHER_COUNTS.test(word))
-    return undefined
-  const read = heading(word.toLowerCase(), numeral, rest)
-  // So are "What I Heard" and "Containing Two Days".
-  const isPhrase =
-    gap === ' ' &&
-    !isPlainlyNumbered(read) &&
-    (numeral === 'I' || read.notation === 'words')
-  // "ACT I ACT II" is a contents list on one line.
-  return isPhrase || rest.startsWith(`${word} `) ? undefined : read
+  if (!isPunctuated && /^(?!of \d+$)[a-z,;!?]/.test(rest)) return undefined
+  // So are "3.5 miles", "I AM BORN" and "Containing Two Days".
+  const isFigure = numeral !== 'I' && heading.notation !== 'words'
+  const opensTitle =
+    /^['"‘“]?[A-Z]/.test(word + rest) &&
+    (isPunctuated || (isFigure && (couldBeTitle(rest) || looksLikeTitle(rest))))
+  return needsNoSeries(heading) || opensTitle ? heading : undefined
 }
-
-function withoutWord(numeral: string, gap: string, rest: string) {
-  // "two." ends a sentence.
-  if (startsLowerCase(numeral) && gap && notationOf(numeral) === 'words')
-    return undefined
-  if (rest === '') return heading('', numeral, '')
-  if (!/^['"‘“]?[A-Z]/.test(rest) || gap === '') return undefined
-  // "I AM BORN" and "One Day" need punctuation to be a number and a title.
-  const isPunctuated = gap.trim() !== '' && gap !== '-'
-  const notation = notationOf(numeral)
-  const isPlainNumber =
-    (notation === 'digits' && couldBeTitle(rest)) ||
-    (notation !== 'words' && numeral !== 'I' && looksLikeTitle(rest))
-  return isPunctuated || isPlainNumber ? heading('', numeral, rest) : undefined
-}
-
-const heading = (word: string, numeral: string, rest: string) => ({
-  word,
-  number: /^last$/i.test(numeral) ? THE_LAST : valueOf(numeral),
-  notation: notationOf(numeral),
-  rest,
-})
 
 export const isGroupHeading = (heading?: NumberedHeading) =>
-  heading !== undefined && GROUP_WORDS.includes(heading.word)
+  GROUP_WORDS.some((word) => word === heading?.word)
 
 export const isChapterHeading = (heading?: NumberedHeading) =>
-  heading !== undefined && CHAPTER_WORDS.includes(heading.word)
+  CHAPTER_WORDS.some((word) => word === heading?.word)
 
-/** Whether the line needs no series to be read as a heading, unlike "Room 101". */
+/** "Chapter 3" or "Part Two" is a heading even alone, unlike "Room 101" or "1984". */
+export const needsNoSeries = (heading?: NumberedHeading) =>
+  FIXED_WORDS.some((word) => word === heading?.word)
+
+/** Those, or a number with no word before it. */
 export const isPlainlyNumbered = (heading?: NumberedHeading) =>
-  heading?.word === '' || isChapterHeading(heading) || isGroupHeading(heading)
+  heading?.word === '' || needsNoSeries(heading)
 
 export const opensCount = (heading?: NumberedHeading) => heading?.number === 1
 
 export const countsOn = (before?: NumberedHeading, after?: NumberedHeading) =>
   before !== undefined &&
   (after?.number === before.number + 1 || after?.number === THE_LAST)
+
+type Titled = { numbered?: NumberedHeading; title: string }
+
+/** The same for "Chapter 1" and "CHAPTER I. Rain". */
+export const keyOf = ({ numbered, title }: Titled) =>
+  numbered ? `${numbered.word} ${numbered.number}` : title

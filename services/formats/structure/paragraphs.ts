@@ -1,6 +1,7 @@
 import type { Block } from '@/services/formats/draft'
 import {
   isPlainlyNumbered,
+  needsNoSeries,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
 import { englishOf, hasJapanese } from '@/services/formats/text/japanese'
@@ -18,17 +19,14 @@ import {
 const MAX_SUB_HEADING = 60
 const MIN_WRAPPED_LINE = 45
 const MAX_VERSE_LINE = 70
-/** A sentence ends inside the line, or goes on after it. */
-const MID_SPEECH = / [a-z]+[.!?] |,['"’”]?$/
 
 /** The English paragraphs under a title, without its heading lines and sub-headings. */
 export function paragraphsOf(title: string, blocks: Block[]): Block[] {
   const kept: Block[] = []
   let lastLine = ''
-  const body = blocks.slice(headingLength(title, blocks))
-  for (const [i, block] of body.entries()) {
+  for (const block of blocks.slice(headingLength(title, blocks))) {
     const text = hasJapanese(block.text) ? englishOf(block.text) : block.text
-    if (text === '' || isSubHeading(block, lastLine, body[i + 1])) continue
+    if (text === '' || isSubHeading(block)) continue
     const previous = kept[kept.length - 1]
     if (
       previous &&
@@ -40,64 +38,46 @@ export function paragraphsOf(title: string, blocks: Block[]): Block[] {
         text: `${previous.text} ${text}`,
         foreign: [...(previous.foreign ?? []), ...(block.foreign ?? [])],
       }
-    else kept.push(text === block.text ? block : { ...block, text })
+    else kept.push({ ...block, text })
     lastLine = text
   }
   return kept
 }
 
-/** How many blocks at the start repeat the title, or are a title page. */
-function headingLength(title: string, blocks: Block[]): number {
+/** How many blocks at the start repeat the title or its number. */
+export function headingLength(title: string, blocks: Block[]): number {
   let unmatched = comparable(title)
-  const length = blocks.findIndex(({ text }) => {
-    if (title === '')
-      return /^by\b/i.test(text)
-        ? isProse(text)
-        : !looksLikeTitle(text) || /[!?]/.test(text)
+  let length = 0
+  for (const { text, headingLevel } of blocks) {
+    const numbered = parseNumberedHeading(text)
     const key = comparable(text)
     // A contents entry may quote the first words of a chapter that has no title.
-    const repeatsTitle =
-      unmatched.startsWith(key) || (unmatched.includes(key) && !isProse(text))
-    if (repeatsTitle) unmatched = unmatched.replace(key, '')
-    return (
-      !repeatsTitle &&
-      !(isPlainlyNumbered(parseNumberedHeading(text)) && !isProse(text))
-    )
-  })
-  return length < 0 ? blocks.length : length
+    const words = isPlainlyNumbered(numbered) ? numbered!.rest : text
+    const repeatsTitle = isProse(text)
+      ? unmatched.startsWith(key)
+      : (length === 0 && headingLevel) || unmatched.includes(comparable(words))
+    if (!repeatsTitle) break
+    unmatched = unmatched.replace(key, '')
+    length++
+  }
+  return length
 }
 
-function isSubHeading(
-  { text, headingLevel }: Block,
-  above: string,
-  next?: Block,
-): boolean {
-  // A sign or a telegram that the story quotes.
-  if (above.endsWith(':')) return false
-  // Converters give a heading's tag to any line in large type.
-  if (headingLevel)
-    return (
-      looksLikeTitle(text) ||
-      !(
-        isProse(text) ||
-        MID_SPEECH.test(text) ||
-        startsLowerCase(next?.text ?? '')
-      )
-    )
+/** A number, or Title Case in a heading tag. Capitals may be a sign or a shout. */
+function isSubHeading({ text, headingLevel }: Block): boolean {
   if (
-    text.length > MAX_SUB_HEADING ||
-    opensWithQuote(text) ||
-    startsLowerCase(text)
+    headingLevel &&
+    looksLikeTitle(text) &&
+    !isUpperCase(text) &&
+    !endsSentence(text)
   )
-    return false
-  // Capitals right under a heading are the rest of it. Later they may be a shout or a sign.
-  if (above === '' && isUpperCase(text) && !/[.!?,:;—"”’'-]$/.test(text))
     return true
+  if (text.length > MAX_SUB_HEADING) return false
   const numbered = parseNumberedHeading(text)
-  if (!numbered || !isPlainlyNumbered(numbered)) return false
-  return numbered.notation === 'words'
-    ? !endsSentence(text)
-    : numbered.rest === '' || isUpperCase(text)
+  if (!numbered) return false
+  return needsNoSeries(numbered)
+    ? !/[a-z]/.test(numbered.rest)
+    : numbered.word + numbered.rest === '' && numbered.notation !== 'words'
 }
 
 /** A picture, a page break, double spacing or a line of verse can end mid-sentence. */

@@ -21,28 +21,20 @@ export async function cutIntoParts(
 
   const parts: Chapter[] = []
   let start = 0
-  let wordsBefore = 0
+  let before = 0
   let words = 0
   counts.forEach((count, i) => {
     words += count
     const isFull = words + counts[i + 1] / 2 >= partWords * (parts.length + 1)
     if (!isFull && i < counts.length - 1) return
     const number = parts.length + 1
-    const firstPage = blocks[start].page
-    const lastPage = blocks[i].page
-    parts.push({
-      title:
-        firstPage && lastPage
-          ? formatsCopy.partByPages(number, firstPage, lastPage)
-          : formatsCopy.partByPercent(
-              number,
-              percent(wordsBefore),
-              percent(words),
-            ),
-      blocks: blocks.slice(start, i + 1),
-    })
+    const [from = 0, to = from] = [blocks[start].page, blocks[i].page]
+    const title = from
+      ? formatsCopy.partByPages(number, from, to)
+      : formatsCopy.partByPercent(number, percent(before), percent(words))
+    parts.push({ title, blocks: blocks.slice(start, i + 1) })
     start = i + 1
-    wordsBefore = words
+    before = words
   })
   return parts
 }

@@ -1,19 +1,16 @@
 import { formatsCopy } from '@/constants/copy/formats'
+import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
-import { LONG_PROSE } from '@/services/formats/structure/measure'
 import {
   isMatterName,
   nameOf,
 } from '@/services/formats/structure/named-heading'
 import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import type { Section, Verdict } from '@/services/formats/structure/shapes'
-import { asksQuestions } from '@/services/formats/structure/wording'
+import { asksQuestions, isItem } from '@/services/formats/structure/wording'
 import {
-  comparable,
-  isListItem,
   isProse,
   isRunningProse,
-  looksLikeTitle,
   opensWithQuote,
 } from '@/services/formats/text/shape'
 
@@ -28,86 +25,65 @@ const MAX_LINES_BETWEEN_ITEMS = 2
 export function filePieces(
   sections: Section[],
   verdicts: Verdict[],
-  bookTitle: string,
 ): LeftOutIn {
   const leftOutIn: LeftOutIn = new Map()
-  const firstStory = verdicts.findIndex(({ isStory }) => isStory)
+  const story = sections.filter((_, i) => verdicts[i].isStory)
+  for (const box of boxesIn(story))
+    for (const block of box) leftOutIn.set(block, pieceTitle(box[0].text))
   const titles = new Map<Section | undefined, string>()
   sections.forEach((section, i) => {
-    const { blocks, parent } = section
-    const title = verdicts[i].isStory
-      ? undefined
-      : (titles.get(parent) ?? titleOf(section, i < firstStory, bookTitle))
-    if (title && isMatterName(section.name) && section.name !== 'page')
-      titles.set(section, title)
-    for (const block of blocks) {
-      const piece =
-        block.aside && (block.aside === 'gutenberg' || !title)
-          ? formatsCopy.asides[block.aside]
-          : title
-      if (piece) leftOutIn.set(block, piece)
+    const { blocks, parent, title, at } = section
+    if (!verdicts[i].isStory) {
+      const place =
+        at < story[0].at ? formatsCopy.frontMatter : formatsCopy.backMatter
+      const inherited = isMatterName(parent?.name) && titles.get(parent)
+      titles.set(section, inherited || pieceTitle(title) || place)
     }
-    if (!title) fileBoxes(section, leftOutIn)
+    for (const block of blocks) {
+      const piece = titles.get(section)
+      if (block.aside && (block.aside === 'gutenberg' || !piece))
+        leftOutIn.set(block, formatsCopy.asides[block.aside])
+      else if (piece) leftOutIn.set(block, piece)
+    }
   })
   return leftOutIn
 }
 
-/** A byline or a subtitle says little about what was left out. */
-function titleOf(
-  { title, name, size }: Section,
-  isFront: boolean,
-  bookTitle: string,
-) {
-  const isTelling = name
-    ? name !== 'end'
-    : title !== '' &&
-      (size === 0 || size > LONG_PROSE / 4) &&
-      comparable(title) !== comparable(bookTitle)
-  // "Endnote 1" and "Endnote 2" are one piece.
-  if (isTelling) return name ? title.replace(/ \d+$/, '') : title
-  return isFront ? formatsCopy.frontMatter : formatsCopy.backMatter
-}
+/** "Endnote 1" and "Endnote 2" are one piece. */
+const pieceTitle = (label: string) => label.replace(/ \d+$|:$/, '')
 
 /**
- * Inside a chapter, a label takes the list under it and no prose. It is known by its
- * name, as "Vocabulary" is, or by heading questions or the list that ends the chapter.
+ * Inside a chapter, a label takes the list under it and no prose. A story may hold a
+ * list too, so the label must be one such as "Vocabulary", or recur through the book.
  */
-function fileBoxes({ blocks }: Section, leftOutIn: LeftOutIn) {
-  blocks.forEach((label, at) => {
-    const { text } = label
-    if (at === 0 || !couldBeLabel(text)) return
-    const box = blocks.slice(at, endOfList(blocks, at))
-    const items = box.filter((block) => isListItem(block.text))
-    const name = nameOf(parseNumberedHeading(text)?.rest ?? text)
-    const isBox =
-      (isMatterName(name) && name !== 'phrase' && name !== 'end') ||
-      asksQuestions(box) ||
-      (looksLikeTitle(text) &&
-        items.length > 1 &&
-        at + box.length === blocks.length)
-    if (!isBox) return
-    for (const block of box)
-      if (!block.aside) leftOutIn.set(block, text.replace(/:$/, ''))
-  })
+function boxesIn(story: Section[]): Block[][] {
+  const boxes = story.flatMap(({ blocks }) =>
+    blocks.flatMap(({ text }, at) =>
+      at > 0 && text.length < MAX_LABEL_LENGTH && !isProse(text)
+        ? [blocks.slice(at, endOfList(blocks, at))]
+        : [],
+    ),
+  )
+  const labelOf = ([{ text }]: Block[]) =>
+    parseNumberedHeading(text)?.rest || pieceTitle(text)
+  return groupBy(boxes, labelOf).flatMap((same) =>
+    same.filter((box) => {
+      const name = nameOf(labelOf(box))
+      return same.length > 1
+        ? isMatterName(name) || asksQuestions(box)
+        : (name === 'apparatus' || name === 'preface') && box.length > 1
+    }),
+  )
 }
-
-const couldBeLabel = (text: string) =>
-  text.length < MAX_LABEL_LENGTH &&
-  !opensWithQuote(text) &&
-  !isProse(text) &&
-  !isListItem(text)
 
 function endOfList(blocks: Block[], label: number) {
   let end = label + 1
-  for (
-    let i = end;
-    i < blocks.length && i <= end + MAX_LINES_BETWEEN_ITEMS;
-    i++
-  ) {
-    const { text, aside, headingLevel } = blocks[i]
+  const reach = () => Math.min(blocks.length - 1, end + MAX_LINES_BETWEEN_ITEMS)
+  for (let i = end; i <= reach(); i++) {
+    const { text, aside } = blocks[i]
     // Under a Japanese line, more Japanese may be the story's translation.
-    if (aside ? !blocks[label].aside : isListItem(text)) end = i + 1
-    else if (headingLevel || opensWithQuote(text) || isRunningProse(text)) break
+    if (aside ? !blocks[label].aside : isItem(blocks[i])) end = i + 1
+    else if (opensWithQuote(text) || isRunningProse(text)) break
   }
   return end
 }

@@ -1,39 +1,40 @@
 import { groupBy } from '@/services/formats/add-to-group'
 import type { Block } from '@/services/formats/draft'
-import {
-  LONG_PROSE,
-  MAX_PAGE,
-  sizeOf,
-  sizesUnder,
-  typicalSize,
-} from '@/services/formats/structure/measure'
+import { typicalSize } from '@/services/formats/structure/measure'
 import {
   isMatterName,
   nameOf,
 } from '@/services/formats/structure/named-heading'
 import {
-  GROUP_WORDS,
-  isChapterHeading,
+  FIXED_WORDS,
   isGroupHeading,
   isPlainlyNumbered,
-  type NumberedHeading,
+  needsNoSeries,
   opensCount,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
+import { headingLength } from '@/services/formats/structure/paragraphs'
 import type {
   Heading,
+  Line,
   Section,
   Survey,
 } from '@/services/formats/structure/shapes'
+import { caseOf, spaceAbove } from '@/services/formats/structure/title-series'
+import { isSentence } from '@/services/formats/structure/wording'
 import {
   comparable,
   isDate,
   isNotice,
   isProse,
-  isRunningProse,
 } from '@/services/formats/text/shape'
 
-type Start = Omit<Section, 'blocks' | 'size' | 'children'>
+/** The lines that could be titles, by their places. */
+type Titles = Map<number, Line>
+
+const OPENING: Heading = { title: '', at: 0, depth: Infinity, source: 'named' }
+
+const mayBeMatter = ({ name }: Section) => name && name !== 'story'
 
 /** Cuts the book at its headings, and nests the sections. */
 export function cutSections(
@@ -41,66 +42,70 @@ export function cutSections(
   book: Survey,
   bookTitle: string,
 ): Section[] {
-  const opening: Start = { title: '', at: 0, depth: Infinity, source: 'break' }
-  const starts = read(headings[0]?.at === 0 ? headings : [opening, ...headings])
-  const sectionOf = (start: Start, end = book.blocks.length): Section => ({
+  const lines = book.lines.filter(({ text }) => !isProse(text))
+  const titles: Titles = new Map(lines.map((line) => [line.at, line]))
+  const sectionOf = (start: Heading, end = book.blocks.length): Section => ({
     ...start,
     blocks: book.blocks.slice(start.at, end),
     size: book.size(start.at, end),
     children: [],
   })
+  const starts = headings[0]?.at === 0 ? headings : [OPENING, ...headings]
   const sections = starts.map((start, i) => sectionOf(start, starts[i + 1]?.at))
-  nest(sections, typicalSize(sizesUnder(starts, book.size)))
+  readHeadings(sections)
+  addSubtitles(sections, titles)
+  nest(sections)
 
-  const titles = new Map(
-    book.lines
-      .filter(({ text }) => !isProse(text))
-      .map(({ at, text }) => [at, text]),
-  )
   // A text file states no title, but usually opens with it.
-  const titleKey = comparable(bookTitle || (titles.get(0) ?? ''))
-  return sections.flatMap((section, i) => {
+  const titleKey = comparable(bookTitle || book.blocks[0].text)
+  return sections.flatMap((section) => {
     const end = section.at + section.blocks.length
-    const breaks = [
-      ...freshStarts(section, book, titles, titleKey),
-      ...(i === sections.length - 1 ? closingImprint(section) : []),
-    ]
-    const cuts = [
-      ...new Set([
-        ...proseAfterPage(section, breaks[0] ?? end, book),
-        ...breaks,
-      ]),
-    ].sort((a, b) => a - b)
-    const { blocks, size } = sectionOf(section, cuts[0] ?? end)
-    const rest = cuts.map((at, n) => {
-      const title = titles.get(at) ?? ''
-      const { depth, parent } = section
-      return sectionOf(
-        { title, at, depth, parent, name: nameOf(title), source: 'break' },
-        cuts[n + 1] ?? end,
-      )
+    const cuts = freshStarts(section, titles, titleKey, book)
+    const { parent } = section
+    const rest = cuts.map((at, n): Section => {
+      const title = (mayBeMatter(section) && titles.get(at)?.text) || ''
+      const piece = sectionOf({ ...OPENING, title, at }, cuts[n + 1] ?? end)
+      return { ...piece, parent, name: nameOf(title), runsOn: title === '' }
     })
+    const { blocks, size } = sectionOf(section, cuts[0] ?? end)
     return [Object.assign(section, { blocks, size }), ...rest]
   })
 }
 
 /** A title is numbered only beside its fellows: "1984" and "Room 101" are not. */
-function read(starts: Start[]): Start[] {
-  const all = starts.map((start) => ({
-    ...start,
-    numbered: parseNumberedHeading(start.title),
-  }))
-  for (const same of groupBy(all, ({ numbered }) => numbered?.word))
-    if (
-      same.length === 1 &&
-      !(same[0].numbered?.word && isPlainlyNumbered(same[0].numbered))
-    )
-      same[0].numbered = undefined
-  for (const start of all) if (!start.numbered) start.name = nameOf(start.title)
-  return all
+function readHeadings(sections: Section[]) {
+  const wordOf = ({ title }: Section) => parseNumberedHeading(title)?.word
+  for (const same of groupBy(sections, wordOf))
+    for (const section of same) {
+      const numbered = parseNumberedHeading(section.title)
+      if (numbered && (same.length > 1 || needsNoSeries(numbered)))
+        section.numbered = numbered
+      else section.name = nameOf(section.title)
+      section.runsOn = section.source === 'named' && section.name !== 'story'
+    }
 }
 
-function nest(sections: Section[], chapterSize: number) {
+/** The line under "CHAPTER I" is its title if most such headings have one set alike. */
+function addSubtitles(sections: Section[], titles: Titles) {
+  const bare = sections.filter(
+    ({ numbered, name }) => numbered?.rest === '' || name === 'story',
+  )
+  for (const fellows of groupBy(bare, ({ numbered }) => numbered?.word)) {
+    const pairs = fellows.flatMap((section) => {
+      const length = headingLength(section.title, section.blocks)
+      const line = titles.get(section.at + length)
+      return line && length < section.blocks.length && !isMatterName(line.name)
+        ? [{ section, text: line.text }]
+        : []
+    })
+    for (const alike of groupBy(pairs, ({ text }) => caseOf(text)))
+      if (alike.length > 1 && pairs.length > fellows.length * 0.4)
+        for (const { section, text } of alike) section.title += ` ${text}`
+  }
+}
+
+function nest(sections: Section[]) {
+  const chapterSize = typicalSize(sections.map(({ size }) => size))
   /** Titles with next to no text, just above a first chapter. */
   const overCounts = new Set(
     sections.filter(
@@ -111,19 +116,19 @@ function nest(sections: Section[], chapterSize: number) {
         opensCount(sections[i + 1]?.numbered),
     ),
   )
+  const rankOf = ({ numbered }: Section) =>
+    FIXED_WORDS.findIndex((word) => word === numbered?.word)
 
   // Listed depths are often wrong or flat, so what the headings say counts too.
   function holds(outer: Section, inner: Section): boolean {
-    const [outside, inside] = [outer.numbered, inner.numbered]
-    if (outside?.word && outside.word === inside?.word) return false
-    if (isChapterHeading(outside) && isGroupHeading(inside)) return false
-    if (outer.depth < inner.depth) return true
-    if (outer.depth > inner.depth) return false
-    if (isGroupHeading(inside))
-      return isGroupHeading(outside) && rankOf(outside) < rankOf(inside)
-    if (overCounts.has(inner))
-      return isGroupHeading(outside) && outer.children.length === 0
-    return isGroupHeading(outside) || (overCounts.has(outer) && Boolean(inside))
+    if (needsNoSeries(outer.numbered) && needsNoSeries(inner.numbered))
+      return isGroupHeading(outer.numbered) && rankOf(outer) < rankOf(inner)
+    if (outer.depth !== inner.depth) return outer.depth < inner.depth
+    if (overCounts.has(inner)) return false
+    return (
+      isGroupHeading(outer.numbered) ||
+      (overCounts.has(outer) && inner.numbered !== undefined)
+    )
   }
 
   const open: Section[] = []
@@ -135,76 +140,48 @@ function nest(sections: Section[], chapterSize: number) {
   }
 }
 
-const rankOf = (heading?: NumberedHeading) =>
-  GROUP_WORDS.indexOf(heading?.word ?? '')
-
-/** Matter must not take along story that follows it: it ends where the layout starts afresh. */
+/**
+ * Where a section may stop being what its heading says. Each stretch gets its own
+ * verdict, so matter takes no story along, nor a last chapter the publisher's page.
+ */
 function freshStarts(
-  { at, blocks, name, title }: Section,
-  { isSetApart, prose, size }: Survey,
-  titles: Map<number, string>,
+  section: Section,
+  titles: Titles,
   titleKey: string,
+  { isSetApart }: Survey,
 ): number[] {
+  const { at, blocks } = section
   const [head] = blocks
-  const standsLikeHead = ({ headingLevel, gapAbove = 0 }: Block) =>
-    headingLevel
-      ? headingLevel <= (head.headingLevel ?? Infinity)
-      : gapAbove >= (head.gapAbove ?? Infinity)
+  const standsLikeHead = (block: Block) =>
+    block.headingLevel
+      ? block.headingLevel <= (head.headingLevel ?? Infinity)
+      : isSetApart(block) && spaceAbove(block) >= spaceAbove(head)
   const isTitleLikeHead = (block: Block, i: number) =>
     i > 1 &&
     titles.has(at + i) &&
-    ((isSetApart(block) && standsLikeHead(block)) ||
-      comparable(block.text) === titleKey)
+    (standsLikeHead(block) || comparable(block.text) === titleKey)
   /** An essay closes with its author's name and a date. */
   const followsSignature = (i: number) =>
     titles.has(at + i - 2) && isDate(blocks[i - 1].text)
+  const pageEnd = endOfPage(section)
 
-  /** Notes at the back may fill many files, but the story follows a preface. */
-  const endsWithFile = (i: number) =>
-    name === 'page' ||
-    title === '' ||
-    (isMatterName(name) && prose(at, at + i) > 0 && size(at) > size() / 2)
-
-  return blocks.flatMap((block, i) => {
-    if (i === 0) return []
-    const isFresh =
-      Boolean(block.isMatter) !== Boolean(blocks[i - 1].isMatter)
-        ? block.isMatter || isSetApart(block)
-        : (block.opensFile && endsWithFile(i)) ||
-          (isMatterName(name) &&
-            (isTitleLikeHead(block, i) || followsSignature(i)))
-    return isFresh ? [at + i] : []
-  })
-}
-
-/** A contents list or a copyright notice ends where long prose begins. */
-function proseAfterPage(
-  { at, blocks, name, source, title }: Section,
-  end: number,
-  { prose }: Survey,
-) {
-  // A numbered list has been fenced in already, with its summaries.
-  if (
-    name !== 'page' ||
-    parseNumberedHeading(blocks[blocks.length - 1]?.text ?? '')
-  )
-    return []
-  const start = blocks.findIndex(
-    ({ text }) => isRunningProse(text) && !isNotice(text),
-  )
-  // A dedication may be a letter, and the file's own contents are seldom wrong.
-  const least =
-    source === 'listed' || /dedication/i.test(title) ? MAX_PAGE : LONG_PROSE
-  return start > 0 && prose(at + start, end) > least ? [at + start] : []
-}
-
-/** A publisher's page that an EPUB's contents omit is not the end of its last chapter. */
-const closingImprint = ({ at, blocks }: Section) =>
-  blocks.flatMap(({ opensFile }, i) =>
+  return blocks.flatMap((block, i) =>
     i > 0 &&
-    opensFile &&
-    sizeOf(blocks.slice(i)) < LONG_PROSE &&
-    blocks.slice(i).some(({ text }) => isNotice(text))
+    (i === pageEnd ||
+      block.opensFile ||
+      Boolean(block.isMatter) !== Boolean(blocks[i - 1].isMatter) ||
+      (mayBeMatter(section) &&
+        (isTitleLikeHead(block, i) || followsSignature(i))))
       ? [at + i]
       : [],
   )
+}
+
+/** A contents or copyright page ends at the first sentence, and a title page at its last credit. */
+function endOfPage({ blocks, name, at }: Section) {
+  const prose = blocks.findIndex(isSentence)
+  if (name === 'page') return prose
+  if (at > 0) return 0
+  const isCredit = ({ text }: Block) => isNotice(text) || /^by\b/i.test(text)
+  return blocks.slice(0, prose).map(isCredit).lastIndexOf(true) + 1
+}

@@ -30,9 +30,10 @@ export type Survey = {
 export type Heading = OutlineEntry & { source: 'listed' | 'series' | 'named' }
 
 /** The blocks from one heading to the next. */
-export type Section = Omit<Heading, 'source'> & {
-  /** `break` where no heading but the layout shows a new start. */
-  source: Heading['source'] | 'break'
+export type Section = Heading & {
+  /** If it is story, it is the rest of the chapter before it. */
+  runsOn?: boolean
+
   blocks: Block[]
   size: number
   numbered?: NumberedHeading

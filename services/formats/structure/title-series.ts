@@ -8,6 +8,7 @@ import {
 } from '@/services/formats/structure/measure'
 import type { Line, Survey } from '@/services/formats/structure/shapes'
 import {
+  endsSentence,
   isDate,
   isUpperCase,
   opensWithQuote,
@@ -19,27 +20,26 @@ const MAX_SHARE_UNDER_MARKUP = 0.8
 /** Plain lines need more proof: signs, speakers and signatures look like titles. */
 const MIN_PLAIN_TITLES = 3
 const MAX_SHARE_UNDER_PLAIN = 0.5
-const MAX_SHARE_BEFORE_PLAIN = 0.25
 const MIN_PLAIN_CHAPTER = 600
 /** The mean chapter against the median one. */
 const MAX_UNEVENNESS = 10
-/** Where nothing but their evenness speaks for the lines. */
-const MAX_LONGEST_TO_MEDIAN = 8
 const MAX_SHARE_OF_ONE_TEXT = 0.9
 /** Converters split a long file by size; such pieces are not chapters. */
 const SPLIT_BY_SIZE = 100_000
 
-/** Any bracket, but for a pair round a whole title. */
-const STAGE_DIRECTION = /.\[|^\[(?![^.]+\]$)/
+/** A closing colon, or any bracket but for a pair round a whole title. */
+const DIRECTION_OR_LABEL = /:$|.\[|^\[(?![^.]+\]$)/
 
-const caseOf = (text: string) =>
+export const caseOf = (text: string) =>
   isDate(text) ? 'date' : isUpperCase(text) ? 'capitals' : 'mixed'
 
+/** In blank lines. A new file is more than any. */
+export const spaceAbove = ({ opensFile, gapAbove = 0 }: Block) =>
+  opensFile ? Infinity : gapAbove
+
 /** Lines with the same look are set alike. */
-export const lookOf = ({ text, headingLevel, gapAbove, opensFile }: Block) =>
-  headingLevel
-    ? `h${headingLevel}`
-    : `${caseOf(text)} ${opensFile ? 'file' : gapAbove}`
+export const lookOf = (line: Block) =>
+  line.headingLevel ?? `${caseOf(line.text)} ${spaceAbove(line)}`
 
 /** Unnumbered chapters: marked headings, else lines set alike, else an EPUB's files. */
 export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
@@ -60,29 +60,25 @@ export function findTitles(lines: Line[], book: Survey): OutlineEntry[] {
 /** Unlike a signature after a comma, a sign after a colon, or a line of dialogue. */
 export function standsAsTitle(line: Line, { blocks, isSetApart }: Survey) {
   const { text, at } = line
-  if (line.numbered?.rest === '' || text.endsWith(':')) return false
-  if (
-    /[,:]$/.test(blocks[at - 1]?.text.slice(-1) ?? '') ||
-    STAGE_DIRECTION.test(text)
-  )
-    return false
-  if (startsLowerCase(blocks[at + 1]?.text ?? '')) return false
   return (
-    isSetApart(line) ||
-    at === 0 ||
-    isDate(text) ||
-    (!opensWithQuote(text) &&
-      (isUpperCase(text) || !/[.!?…]['"’”]?$/.test(text)))
+    line.numbered?.rest !== '' &&
+    !DIRECTION_OR_LABEL.test(text) &&
+    ![',', ':'].includes(blocks[at - 1]?.text.slice(-1)) &&
+    !startsLowerCase(blocks[at + 1]?.text ?? '') &&
+    (isSetApart(line) ||
+      at === 0 ||
+      (!opensWithQuote(text) &&
+        !startsLowerCase(text) &&
+        (caseOf(text) !== 'mixed' || !endsSentence(text))))
   )
 }
 
 function markedSeries(lines: Line[], { size }: Survey) {
   const upTo = (level: number) =>
     lines.filter(({ headingLevel = Infinity }) => headingLevel <= level)
-  const level = HEADING_LEVELS.find((level) => {
-    const titles = upTo(level)
-    return largestShare(titles, size) < MAX_SHARE_UNDER_MARKUP
-  })
+  const level = HEADING_LEVELS.find(
+    (level) => largestShare(upTo(level), size) < MAX_SHARE_UNDER_MARKUP,
+  )
   // The next level too, since these may be parts.
   return level ? upTo(level + 1) : undefined
 }
@@ -95,38 +91,28 @@ function plainSeries(lines: Line[], book: Survey) {
   /** A wider gap will do, and the first title has nothing to stand apart from. */
   const isLike = (model: Line) => (line: Line) =>
     caseOf(line.text) === caseOf(model.text) &&
-    (prose(0, line.at) === 0 ||
-      (model.opensFile
-        ? line.opensFile
-        : (line.gapAbove ?? 0) >= (model.gapAbove ?? 0)))
+    (prose(0, line.at) === 0 || spaceAbove(line) >= spaceAbove(model))
+  const apart = ([line]: Line[]) => Number(isSetApart(line))
   const looks = groupBy(free, lookOf)
     .map((alike) => alike.filter(heads))
     .filter((alike) => alike.length > 1)
-    .sort(
-      (a, b) =>
-        Number(isSetApart(b[0])) - Number(isSetApart(a[0])) ||
-        b.length - a.length,
-    )
+    .sort((a, b) => apart(b) - apart(a) || b.length - a.length)
     .map(([model]) => free.filter(isLike(model)).filter(heads))
+    .filter((series) => series.length >= MIN_PLAIN_TITLES)
   const announced = (series: Line[]) =>
     series.filter(({ inContents }) => inContents === 'announced')
-  const isConvincing = (series: Line[]) =>
-    (series.length > 1 && isSetApart(series[1])) ||
-    announced(series).length > series.length / 2
-  const isEven = (series: Line[]) =>
-    size(0, series[0]?.at) < Math.max(LONG_PROSE, size() / 20) &&
-    largestShare(series, size) * size() <
-      median(sizesUnder(series, size)) * MAX_LONGEST_TO_MEDIAN
+  const opensBook = (series: Line[]) =>
+    size(0, series[0].at) < Math.max(LONG_PROSE, size() / 20)
+  const standsOut = (series: Line[]) =>
+    isSetApart(series[1]) || announced(series).length > series.length / 2
   return [
-    ...looks.filter(isConvincing),
+    ...looks.filter(standsOut),
     announced(free),
-    ...looks.filter(isEven),
+    ...looks.filter(opensBook),
   ].find((series) => dividesTheBook(series, book))
 }
 
 const dividesTheBook = (titles: Line[], { size }: Survey) =>
-  titles.length >= MIN_PLAIN_TITLES &&
-  size(0, titles[0].at) < size() * MAX_SHARE_BEFORE_PLAIN &&
   largestShare(titles, size) < MAX_SHARE_UNDER_PLAIN &&
   median(sizesUnder(titles, size)) >
     Math.max(MIN_PLAIN_CHAPTER, size() / titles.length / MAX_UNEVENNESS) &&

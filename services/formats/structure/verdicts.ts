@@ -1,125 +1,128 @@
+import { groupBy } from '@/services/formats/add-to-group'
 import type { Draft } from '@/services/formats/draft'
-import { type Facts, gatherFacts } from '@/services/formats/structure/facts'
-import { MAX_PAGE } from '@/services/formats/structure/measure'
 import {
-  announcesPreview,
-  type HeadingName,
-} from '@/services/formats/structure/named-heading'
+  descendantsOf,
+  LONG_PROSE,
+  type Measure,
+  sizeOfAll,
+  typicalSize,
+} from '@/services/formats/structure/measure'
+import { isMatterName } from '@/services/formats/structure/named-heading'
+import {
+  isChapterHeading,
+  isGroupHeading,
+  keyOf,
+} from '@/services/formats/structure/numbered-heading'
 import type { Section, Verdict } from '@/services/formats/structure/shapes'
 import {
-  hasDialogue,
   isExercise,
+  isJapanese,
+  isList,
+  isSentence,
+  narrates,
   readsAsMatter,
 } from '@/services/formats/structure/wording'
-import { isListItem, isProse } from '@/services/formats/text/shape'
+import { comparable } from '@/services/formats/text/shape'
 
-type Rule = [
-  verdict: 'story' | 'matter',
-  reason: string,
-  applies: (section: Facts) => unknown,
-]
+/** No introduction, notes or preview is more of a book than this. */
+const MATTER_SHARE = 0.3
 
-/** Of a usual chapter. */
-const SHORT_CHAPTER = 0.6
-
-/** The first rule that applies decides. */
-const RULES: Rule[] = [
-  ['matter', 'written in Japanese', (section) => section.isJapanese],
-  [
-    'story',
-    'holds most of the book',
-    ({ share, size }) => share > 0.5 && size > MAX_PAGE,
-  ],
-  [
-    'matter',
-    'belongs to the matter above it',
-    (section) => section.isUnderMatter,
-  ],
-  [
-    'story',
-    'a prologue, an epilogue or an extra chapter',
-    ({ name }) => name === 'story',
-  ],
-  [
-    'matter',
-    'marked as front or back matter',
-    (section) => section.isMarkedAsMatter,
-  ],
-  [
-    'matter',
-    'a list of questions',
-    ({ chapters, blocks }) => chapters < SHORT_CHAPTER && isExercise(blocks),
-  ],
-  ['story', 'numbered in a series', ({ numbered }) => numbered],
-  [
-    'story',
-    'has dialogue, whatever its heading',
-    ({ title, isBeyondMatter, blocks }) =>
-      !isBeyondMatter && !announcesPreview(title) && hasDialogue(blocks),
-  ],
-  [
-    'matter',
-    'its heading and place outweigh its size',
-    (section) => evidenceAgainst(section) >= evidenceNeeded(section),
-  ],
-  ['story', 'stands between chapters', (section) => section.isAmidStory],
-  [
-    'matter',
-    'a title page or a notice, with little prose',
-    (section) => !section.hasEnoughProse,
-  ],
-]
-
-const IN_DOUBT = { isStory: true, reason: 'prose with too little against it' }
-const ALL_THERE_IS = { isStory: true, reason: 'the file has nothing else' }
-
-const WEIGHTS: Record<HeadingName, number> = {
-  story: 0,
-  phrase: 1,
-  end: 1,
-  essay: 3,
-  apparatus: 4,
-  page: 3,
-}
-
-function evidenceAgainst(section: Facts) {
-  const { name, isBeyondMatter } = section
-  // An unnumbered title alone is no sign of matter.
-  if (!name && !isBeyondMatter) return 0
-  return (
-    (name ? WEIGHTS[name] : 0) +
-    (section.namesTheBook ? 2 : 0) +
-    (isBeyondMatter ? 2 : 0) +
-    (section.isOutsideNumbering ? 1 : 0) -
-    (section.isAmidStory ? 2 : 0)
-  )
-}
-
-/** The larger the piece, the more it takes to drop it. */
-function evidenceNeeded({
-  chapters,
-  share,
-  size,
-  blocks,
-  isBeyondMatter,
-}: Facts) {
-  if (chapters < 1 / 3 && size < MAX_PAGE) return 1
-  if (chapters < SHORT_CHAPTER && size < 2 * MAX_PAGE) return 2
-  return share < 0.1 && (isBeyondMatter || readsAsMatter(blocks)) ? 3 : 4
-}
+const story = (reason: string): Verdict => ({ isStory: true, reason })
+const matter = (reason: string): Verdict => ({ isStory: false, reason })
 
 /** Step 2: gives each section its one verdict. Nothing else tells story from matter. */
-export function judgeSections(sections: Section[], draft: Draft): Verdict[] {
-  const verdicts = gatherFacts(sections, draft).map((facts) => {
-    const rule = RULES.find(([, , applies]) => applies(facts))
-    return rule ? { isStory: rule[0] === 'story', reason: rule[1] } : IN_DOUBT
+export function judgeSections(
+  sections: Section[],
+  { title = '', author = '' }: Draft,
+  measure: Measure,
+): Verdict[] {
+  const underMatter = new Set(sectionsUnderMatter(sections, measure))
+  const others = sections.filter(({ name }) => !isMatterName(name))
+  const usualSize = typicalSize(others.map(({ size }) => size))
+  const isShort = ({ size }: Section) => size < usualSize / 3
+  const isNumberedBook =
+    sizeOfAll(others.filter(({ numbered }) => numbered)) > sizeOfAll(others) / 2
+  const bookNames = [title, author].map(comparable).filter(Boolean)
+
+  /** First, what a section shows wherever it stands. */
+  const own = sections.map((section) => {
+    const { blocks, size, name, numbered } = section
+    if (isJapanese(blocks)) return matter('written in Japanese')
+    if (size > Math.max(measure() / 2, 4 * LONG_PROSE))
+      return story('holds most of the book')
+    if (underMatter.has(section)) return matter('belongs to the matter above')
+    const standsApart = isNumberedBook || isShort(section)
+    if (name === 'apparatus' && standsApart)
+      return matter('headed as notes, answers or the like')
+    if (isShort(section) && isExercise(blocks))
+      return matter('a list of questions')
+    // Printed contents name parts and prologues too.
+    const mayBeEntry = isGroupHeading(numbered) || name === 'story'
+    if (mayBeEntry ? !isShort(section) || !isList(blocks.slice(1)) : numbered)
+      return story('headed as a chapter')
+    const isMarked = blocks[0]?.isMatter
+    if (!name && !isMarked && !standsApart) return story('like the chapters')
+    if (narrates(blocks)) return story('narrates')
+    const namesTheBook = bookNames.some((key) =>
+      comparable(section.title).includes(key),
+    )
+    const isSure = name === 'apparatus' || name === 'preface'
+    if (isSure || (name && namesTheBook) || isMarked)
+      return matter('headed or marked as matter')
+    if (isMatterName(name) && (standsApart || readsAsMatter(blocks)))
+      return matter('headed as matter, and unlike the chapters')
+    return undefined
+  })
+
+  /** Then its place: only outside the chapters can anything more be dropped. */
+  const isChapter = sections.map((section, i) =>
+    isShort(section) && !section.numbered && !section.name
+      ? false
+      : (own[i]?.isStory ??
+        !(
+          isShort(section) ||
+          (isNumberedBook && readsAsMatter(section.blocks))
+        )),
+  )
+  const [first, last] = [isChapter.indexOf(true), isChapter.lastIndexOf(true)]
+  const titlePage = sections.map(({ name }) => name).lastIndexOf('page', first)
+  const verdicts = sections.map(({ blocks }, i) => {
+    if (i < titlePage) return matter('comes before the contents or title page')
+    if (own[i]) return own[i]
+    return (i < first || i > last) && readsAsMatter(blocks)
+      ? matter('lies outside the chapters, and reads as matter')
+      : story('nothing speaks against it')
   })
   const hasStory = sections.some(
-    ({ blocks }, i) =>
-      verdicts[i].isStory &&
-      blocks.some(
-        ({ text, aside }) => !aside && isProse(text) && !isListItem(text),
-      ),
+    ({ blocks }, i) => verdicts[i].isStory && blocks.some(isSentence),
   )
-  return hasStory ? verdicts : sections.map(() => ALL_THERE_IS)
+  return hasStory ? verdicts : sections.map(() => story('all that there is'))
+}
+
+/** An introduction's sections, notes or answers by chapter, and a preview's chapters. */
+function sectionsUnderMatter(sections: Section[], measure: Measure) {
+  const most = measure() * MATTER_SHARE
+  const opening = sections.find(({ numbered }) => isChapterHeading(numbered))
+  const twins = groupBy(sections, keyOf).filter((same) => same.length > 1)
+  const recurring = new Set(twins.flat())
+  const isNoStory = (run: Section[]) =>
+    sizeOfAll(run) < most &&
+    !run.some((section) => section === opening) &&
+    !narrates(run.flatMap(({ blocks }) => blocks))
+
+  return sections.flatMap((heading, i) => {
+    const { name, at, blocks } = heading
+    if (!isMatterName(name) || name === 'page') return []
+    const closesBook = measure(at + blocks.length) < most
+    if (closesBook && name === 'preview') return sections.slice(i)
+    const nested = descendantsOf(heading).filter(({ name }) => name !== 'story')
+    // Headings that the book has elsewhere too, until they come round again.
+    const repeats = new Map<string, Section>()
+    let next = sections[i + 1]
+    while (recurring.has(next) && !repeats.has(keyOf(next)))
+      next = sections[i + 1 + repeats.set(keyOf(next), next).size]
+    const isBare = blocks.length < 2
+    const runs = [nested, closesBook || isBare ? [...repeats.values()] : []]
+    return runs.filter(isNoStory).flat()
+  })
 }

@@ -1,42 +1,85 @@
 // What a section's own words say of it, whatever its heading.
 import type { Block } from '@/services/formats/draft'
-import { sizeOf } from '@/services/formats/structure/measure'
+import { sizeOf, sum } from '@/services/formats/structure/measure'
+import { parseNumberedHeading } from '@/services/formats/structure/numbered-heading'
 import {
+  countWords,
   isListItem,
+  isNotice,
   isProse,
   isRunningProse,
 } from '@/services/formats/text/shape'
 
-const SPEECH =
-  /[,?!]['"’”] (?:\w+ ){0,3}(?:said|asked|cried|answered|replied|shouted|whispered|says|asks)\b/
-const MIN_SPEECHES = 3
-const MIN_SHARE_OF_SPEECHES = 0.1
+/** A word for a person, or the close of a speech. */
+const PEOPLE =
+  /\b(?:I|[Hh]e|[Ss]he|[Ww]e|[Tt]hey|him|his|her|my|them|their)\b|[,?!]['"’”]/
 const BOOK_TALK =
-  /\b(?:authors?|writers?|readers?|novels?|books?|stor(?:y|ies)|tales?|poems?|chapters?|characters|editions?|publi(?:sh|cat)\w+|litera\w+|critic\w*|translat\w+|1[5-9]\d\d|20\d\d)\b/gi
+  /\b(?:authors?|writ(?:ers?|ten|ing)|wrote|readers?|editors?|novel\w*|e?-?books?|e-?text|volumes?|stor(?:y|ies)|tales?|poems?|chapters?|characters?|editions?|publi(?:sh|cat)\w+|litera\w+|critic\w*|trans(?:lat|crib)\w+)\b/i
+/** "To my mother", but not "To Mira it was home". */
+const DEDICATION =
+  /^(?:To|For) (?:my |the memory |[A-Z])(?!.*\b(?:I|s?he|was)\b)/
+/** Prefaces have up to nine words for people to each one for books. Stories have dozens. */
+const PEOPLE_PER_BOOK_WORD = 10
 /** Essays use such a word every few lines, and stories every few pages. */
-const CHARACTERS_PER_BOOK_WORD = 600
+const CHARACTERS_PER_BOOK_WORD = 1_000
+/** A mention or two proves nothing. */
+const CHANCE_WORDS = 2
+const JAPANESE_TO_ENGLISH = 3
 
-const only = (blocks: Block[], test: (text: string) => boolean) =>
-  blocks.filter(({ text }) => test(text))
+export const isItem = (block: Block) =>
+  block.isListItem || isListItem(block.text)
 
-export const hasDialogue = (blocks: Block[]) =>
-  only(blocks, (text) => SPEECH.test(text)).length >=
-  Math.max(MIN_SPEECHES, blocks.length * MIN_SHARE_OF_SPEECHES)
+/** An item, a notice, a dedication, or headings, which have few words in lower case. */
+const isEntry = (block: Block) =>
+  isItem(block) ||
+  parseNumberedHeading(block.text) ||
+  isNotice(block.text) ||
+  DEDICATION.test(block.text) ||
+  block.text.split(/ [a-z]/).length - 1 < countWords(block.text) / 2
 
-/** It talks about books and dates, or is more list than prose. */
-export function readsAsMatter(blocks: Block[]) {
-  const prose = only(blocks, (text) => isProse(text) && !isListItem(text))
-  const bookWords = prose.flatMap(({ text }) => text.match(BOOK_TALK) ?? [])
-  return (
-    sizeOf(prose) < sizeOf(blocks) / 2 ||
-    bookWords.length * CHARACTERS_PER_BOOK_WORD > sizeOf(prose)
+export const isSentence = (block: Block) =>
+  !block.aside && isProse(block.text) && !isEntry(block)
+
+const count = (blocks: Block[], words: RegExp) =>
+  sum(
+    blocks
+      .filter(({ aside }) => !aside)
+      .map(({ text }) => text.split(words).length - 1),
   )
-}
+
+export const isJapanese = (blocks: Block[]) =>
+  sum(
+    blocks
+      .filter(({ aside }) => aside === 'japanese')
+      .map(({ text }) => text.length),
+  ) >
+  sizeOf(blocks) * JAPANESE_TO_ENGLISH
+
+export const isList = (blocks: Block[]) =>
+  sizeOf(blocks.filter(isEntry)) >= sizeOf(blocks) / 2
+
+/** The most words about books that a story of this size and cast has. */
+const allowance = (blocks: Block[]) =>
+  Math.max(
+    sizeOf(blocks) / CHARACTERS_PER_BOOK_WORD,
+    count(blocks, PEOPLE) / PEOPLE_PER_BOOK_WORD,
+  )
+
+/** It is sentences about people, with next to no talk of books. */
+export const narrates = (blocks: Block[]) =>
+  sizeOf(blocks.filter(isSentence)) > sizeOf(blocks) / 2 &&
+  count(blocks, PEOPLE) > 1 &&
+  count(blocks, BOOK_TALK) <= allowance(blocks)
+
+/** It is a list, or it talks about books. */
+export const readsAsMatter = (blocks: Block[]) =>
+  isList(blocks) ||
+  count(blocks, BOOK_TALK) > Math.max(CHANCE_WORDS, allowance(blocks))
 
 export const asksQuestions = (blocks: Block[]) =>
-  only(blocks, (text) => isListItem(text) && text.endsWith('?')).length > 1
+  blocks.some((block) => block.text.endsWith('?') && isItem(block))
 
 export const isExercise = (blocks: Block[]) =>
   asksQuestions(blocks) &&
-  !blocks.some(({ text }) => isRunningProse(text)) &&
-  sizeOf(only(blocks, isListItem)) > sizeOf(blocks) / 2
+  isList(blocks) &&
+  !blocks.some(({ text }) => isRunningProse(text))

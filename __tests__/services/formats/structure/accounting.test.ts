@@ -169,7 +169,7 @@ it.each([
 
 describe('a piece that is put back', () => {
   const file = listed(
-    'Preface:x/2|>Early Years:y/2|Chapter 1:a|Chapter 2:b|Afterword:z/12',
+    'Preface:x/2|>Early Years:y/4|>Later Years:y/4|Chapter 1:a|Chapter 2:b|Afterword:z/12',
   )
 
   it.each([

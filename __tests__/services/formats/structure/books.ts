@@ -5,19 +5,26 @@ import { prose, read, times } from '../helpers'
 
 /**
  * A book in shorthand, one block between bars. `a` is a chapter's worth of paragraphs
- * about "a", `a*3` is three times that and `a/4` a quarter. Each leading `^` is one
- * more blank line, `#` marks a heading, and `@` opens a file.
+ * about "a", `a*3` is three times that and `a/4` a quarter. They could be story or
+ * matter; `a!` narrates and `a?` talks about books. Each leading `^` is one more blank
+ * line, `#` marks a heading, and `@` opens a file.
  */
 type Sketch = string
 
 const PARAGRAPHS = 12
-const TEXT = /^([a-z])(?:([*/])(\d+))?$/
+const TEXT = /^([a-z])([!?]?)(?:([*/])(\d+))?$/
+
+const ENDINGS = {
+  '': '',
+  '!': ' He ran, and she and I ran after him.',
+  '?': ' Readers love the novel and its author.',
+}
 
 function paragraphsOf(part: string): string[] {
-  const [, subject, sign, by = 1] = TEXT.exec(part) ?? []
+  const [, subject, kind, sign, by = 1] = TEXT.exec(part) ?? []
   if (!subject) return [part]
   const count = Math.ceil(PARAGRAPHS * (sign === '/' ? 1 / +by : +by))
-  return times(count, () => prose(`${subject}-man`, 3))
+  return times(count, () => prose(`${subject}-man`, 3) + ENDINGS[kind])
 }
 
 export const txt = (sketch: Sketch) =>
