@@ -1,5 +1,4 @@
-import { isForeignSpelling } from '@/services/analysis/foreign'
-import { mayBeNamePart } from '@/services/analysis/name-parts'
+import { isSuspect } from '@/services/analysis/forms'
 import { type Reading, roleBits } from '@/services/dictionary/entry'
 import {
   CONTESTED,
@@ -21,9 +20,7 @@ const isContested = ([first, ...rivals]: Reading[]) =>
       weight - handicap > first.weight - first.handicap - HOPELESS_GAP,
   )
 
-const isSuspect = (spelling: string) =>
-  isForeignSpelling(spelling) ||
-  mayBeNamePart(spelling) ||
+const holdsTwoWords = (spelling: string) =>
   contractionIn({ spelling, clitic: '', closingKind: 0 }) !== ''
 
 export const factsOf = (spelling: string, kind: number, readings: Reading[]) =>
@@ -32,6 +29,6 @@ export const factsOf = (spelling: string, kind: number, readings: Reading[]) =>
     roleBits(...readings.map(({ role }) => role)),
     (readings.some(({ rank }) => rank !== readings[0].rank) ? SHARED : 0) |
       (isContested(readings) ? CONTESTED : 0) |
-      (isSuspect(spelling) ? SUSPECT : 0),
+      (isSuspect(spelling) || holdsTwoWords(spelling) ? SUSPECT : 0),
     readings[0].rank,
   )

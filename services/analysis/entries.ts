@@ -1,33 +1,17 @@
+import {
+  endOfPlainLetters,
+  endOfRun,
+  GAP_BY_CODE,
+  IN_RUN,
+  PADDED_MARKS,
+} from './characters'
 import { type Entry, MIXED, PADDED } from './entry'
 import { addForm } from './forms'
 import { entryOfRun, keepRun } from './runs'
 import type { Scanner } from './scanner'
 import { lookUpUnlisted } from './unlisted-forms'
-import { HYPHEN, PARAGRAPH, PAUSE, QUOTE, SPACE, STOP } from './word-stream'
-import {
-  arePlainParts,
-  endOfLetters,
-  endOfRun,
-  findWords,
-  LONGEST_FRAGMENT,
-  RUN_CHARACTERS,
-} from './words'
-
-const IN_RUN = -1
-/** By character code: the gap that a separator makes. */
-export const GAP_BY_CODE = new Int8Array(0x10000).fill(PAUSE)
-for (const [, first, last = first] of RUN_CHARACTERS.matchAll(/(.)(?:-(.))?/g))
-  GAP_BY_CODE.fill(IN_RUN, first.charCodeAt(0), last.charCodeAt(0) + 1)
-for (const [marks, gap] of [
-  [' ', SPACE],
-  ['"“”„«»`', QUOTE],
-  ['.!?…', STOP],
-  ['\n', PARAGRAPH],
-] as const)
-  for (const mark of marks) GAP_BY_CODE[mark.charCodeAt(0)] = gap
-
-/** The commonest marks that have no space after them. Each is given one on either side. */
-export const PADDED_MARKS = ['\n', '—', '--', '“', '"']
+import { HYPHEN, PAUSE, SPACE } from './word-stream'
+import { arePlainParts, findWords, LONGEST_FRAGMENT } from './words'
 
 /** Undefined unless the piece is just two listed words, one on either side of `hyphen`. */
 function readCompound(
@@ -62,17 +46,17 @@ function readEntry(scanner: Scanner, piece: string): Entry {
   if (place !== 0)
     return addForm(scanner, piece, lower, place, '', piece.length)
 
-  const hyphen = lower.indexOf('-')
-  const compound = hyphen > 0 && readCompound(scanner, piece, lower, hyphen)
-  if (compound) return compound
-
   const { length } = piece
-  if (endOfLetters(piece, 0) === length && length > LONGEST_FRAGMENT) {
+  const end = endOfPlainLetters(piece)
+  if (end === length && length > LONGEST_FRAGMENT) {
     const rank = lookUpUnlisted(lower, dictionary)
     return addForm(scanner, piece, lower, 0, '', length, rank)
   }
+  const compound =
+    piece[end] === '-' && readCompound(scanner, piece, lower, end)
+  if (compound) return compound
   if (piece === '--') return PADDED | PAUSE
-  return endOfRun(piece, 0) < length
+  return endOfRun(piece, end) < length
     ? MIXED
     : entryOfRun(scanner, piece, findWords(piece, dictionary))
 }

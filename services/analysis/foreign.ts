@@ -36,14 +36,14 @@ const LAST_PLAIN_RANK = 1000
 /** Words looked at on each side, which bounds the work in text with no stops. */
 const REACH = 8
 
+export const isElided = (spelling: string) =>
+  (spelling[1] === "'" || spelling[2] === "'") && ELIDED.test(spelling)
+
 const isSure = ({ spelling, clitic, rank }: Form) =>
   (clitic === '' && SURE.has(spelling)) ||
-  (rank === undefined &&
-    (spelling[1] === "'" || spelling[2] === "'") &&
-    ELIDED.test(spelling))
+  (rank === undefined && isElided(spelling))
 
-export const isForeignSpelling = (spelling: string) =>
-  SURE.has(spelling) || DOUBTFUL.has(spelling)
+export const FOREIGN_SPELLINGS = [...SURE, ...DOUBTFUL]
 
 /** Whether the company of this word is worth a look. */
 export const mayBeForeign = (form: Form) =>

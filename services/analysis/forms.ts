@@ -12,9 +12,9 @@ import {
 } from '@/services/grammar/usage'
 
 import { DOUBTFUL, type Entry, INDEX_SHIFT, MIXED, RUN } from './entry'
-import { mayBeForeign } from './foreign'
+import { FOREIGN_SPELLINGS, isElided, mayBeForeign } from './foreign'
 import { NAME, NUMBER, unrecognisedId } from './lemma-table'
-import { mayBeNamePart } from './name-parts'
+import { mayBeNamePart, NAME_PARTS } from './name-parts'
 import type { Scanner } from './scanner'
 import { unrecognisedLemma } from './unlisted-forms'
 import {
@@ -26,6 +26,12 @@ import {
   type WordStream,
 } from './word-stream'
 import { isCapitalised, isNumber, type WordSpan } from './words'
+
+const SUSPECTS = new Set([...FOREIGN_SPELLINGS, ...NAME_PARTS])
+
+/** False only if the spelling is never foreign and never part of a name. */
+export const isSuspect = (spelling: string) =>
+  SUSPECTS.has(spelling) || isElided(spelling)
 
 function unlistedId(stream: WordStream, spelling: string) {
   if (isNumber(spelling)) return NUMBER
@@ -103,7 +109,7 @@ export function addForm(
   } else {
     lemmaId = form.lemmaId = rank ?? unlistedId(stream, spelling)
     form.rank = rank
-    facts = guessFacts(form)
+    facts = guessFacts(form) | (isSuspect(spelling) ? SUSPECT : 0)
   }
   vocabulary.lemmaIdByForm[id] = lemmaId
   vocabulary.lengthByForm[id] = length

@@ -2,7 +2,7 @@
 const PARTICLES = 'da de del della der des di du la le van von'.split(' ')
 /** What is left of a name that the author has blanked out: the ——shire militia. */
 const ENDINGS = 'borough ford shire ton'.split(' ')
-const NAME_PARTS = new Set([...PARTICLES, ...ENDINGS])
+export const NAME_PARTS = new Set([...PARTICLES, ...ENDINGS])
 
 const BLANK = /(?:--|[–—―⸺⸻])$/
 /** The English la is a cry. Before any word it is French, in a name or not. */

@@ -145,7 +145,8 @@ function chooseLemmas(
 
 function* inSteps(
   length: number,
-  [start, end]: [number, number],
+  start: number,
+  end: number,
   work: (from: number, to: number) => void,
 ) {
   for (let from = 0; from < length; from += DOUBTS_PER_STEP) {
@@ -175,14 +176,14 @@ function* decideWords(
   }
   const contested: number[] = []
   const sorted = { survey, contested, lastForeign: -1, isSentence }
-  yield* inSteps(doubtCount, [SCANNED, SORTED], (from, to) =>
+  yield* inSteps(doubtCount, SCANNED, SORTED, (from, to) =>
     sortDoubts(scanner, sorted, from, to),
   )
   const names = judgeCapitals(stream, survey, known, isSentence)
-  yield* inSteps(survey.uses.length, [SORTED, NAMED], (from, to) =>
+  yield* inSteps(survey.uses.length, SORTED, NAMED, (from, to) =>
     markNames(stream, survey, from, to),
   )
-  yield* inSteps(contested.length, [NAMED, 1], (from, to) =>
+  yield* inSteps(contested.length, NAMED, 1, (from, to) =>
     chooseLemmas(stream, contested, from, to),
   )
   return { stream, names, lengthByForm: scanner.vocabulary.lengthByForm }

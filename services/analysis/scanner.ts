@@ -1,6 +1,7 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-import { addEntry, entryOf, GAP_BY_CODE, PADDED_MARKS } from './entries'
+import { endOfRun, GAP_BY_CODE, PADDED_MARKS } from './characters'
+import { addEntry, entryOf } from './entries'
 import {
   DOUBTFUL,
   type Entry,
@@ -10,9 +11,9 @@ import {
   PADDED,
   RUN,
 } from './entry'
+import { allocate } from './slab'
 import { reserveForms, type Vocabulary } from './vocabulary'
 import { PARAGRAPH, type WordStream } from './word-stream'
-import { endOfRun } from './words'
 
 /** Fills a stream with each word's form, and the lemma that the form suggests. */
 export type Scanner = {
@@ -60,27 +61,12 @@ export function createScanner(
   }
 }
 
-const SLAB_BYTES = 0x20000
 const BYTES_PER_POSITION = 17
-/** A buffer is slow to get, so short texts take theirs from one after another. */
-let slab = new ArrayBuffer(0)
-let slabUsed = 0
 
 /** Moves the columns to longer ones. */
 function resize(scanner: Scanner, room: number) {
   const { stream, count } = scanner
-  const bytes = Math.ceil((room * BYTES_PER_POSITION) / 4) * 4
-  let buffer = slab
-  let start = 0
-  if (bytes > SLAB_BYTES) buffer = new ArrayBuffer(bytes)
-  else {
-    if (slabUsed + bytes > slab.byteLength) {
-      buffer = slab = new ArrayBuffer(SLAB_BYTES)
-      slabUsed = 0
-    }
-    start = slabUsed
-    slabUsed += bytes
-  }
+  const { buffer, start } = allocate(room * BYTES_PER_POSITION)
   const moved = <Column extends Int32Array | Uint8Array>(
     from: Int32Array | Uint8Array,
     to: Column,

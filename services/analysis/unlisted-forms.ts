@@ -36,9 +36,6 @@ export function lookUpUnlisted(spelling: string, dictionary: Dictionary) {
   )
 }
 
-const isNounOrVerb = (rank: number | undefined, { mainPosAt }: Dictionary) =>
-  rank !== undefined && ['n', 'v'].includes(mainPosAt(rank))
-
 /** Any noun or verb takes -s, though no list has met it so. */
 function lookUpPlural(spelling: string, dictionary: Dictionary) {
   const { length } = spelling
@@ -54,11 +51,22 @@ function lookUpPlural(spelling: string, dictionary: Dictionary) {
 }
 
 /** Any noun or verb takes -ed: bonneted, kind-hearted, quick-witted. */
-const lookUpBase = (stem: string, dictionary: Dictionary) =>
-  [`${stem}e`, stem, stem.replace(/(.)\1$/, '$1').replace(/i$/, 'y')]
-    .filter((base) => base.length > 2)
-    .map(dictionary.rankOf)
-    .find((rank) => isNounOrVerb(rank, dictionary))
+function lookUpBase(stem: string, dictionary: Dictionary) {
+  const last = stem[stem.length - 1]
+  const single = last === stem[stem.length - 2] ? stem.slice(0, -1) : stem
+  const plain = last === 'i' ? `${single.slice(0, -1)}y` : single
+  return (
+    rankOfBase(`${stem}e`, dictionary) ??
+    rankOfBase(stem, dictionary) ??
+    rankOfBase(plain, dictionary)
+  )
+}
+
+function rankOfBase(base: string, { rankOf, mainPosAt }: Dictionary) {
+  const rank = base.length > 2 ? rankOf(base) : undefined
+  const pos = rank && mainPosAt(rank)
+  return pos === 'n' || pos === 'v' ? rank : undefined
+}
 
 const SHORTEST = { head: 2, tail: 4 }
 

@@ -24,19 +24,6 @@ const JOINERS = "'’-"
 
 export const RUN_CHARACTERS = `0-9${LETTERS}‘${JOINERS}`
 
-/** Gives a function that finds where a stretch of these characters ends. */
-function endOf(characters: string) {
-  const stretch = new RegExp(`[${characters}]*`, 'y')
-  return (text: string, from: number) => {
-    stretch.lastIndex = from
-    stretch.test(text)
-    return stretch.lastIndex
-  }
-}
-
-export const endOfRun = endOf(RUN_CHARACTERS)
-export const endOfLetters = endOf('a-zA-Z')
-
 const WORD = new RegExp(
   `[0-9${LETTERS}]+(?:(?:['’]-|[${JOINERS}])[0-9${LETTERS}]+)*`,
   'g',

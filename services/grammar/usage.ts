@@ -5,7 +5,7 @@ import {
   type WordStream,
 } from '@/services/analysis/word-stream'
 import { type Role, roleBits, ROLES } from '@/services/dictionary/entry'
-import { packFacts, SUSPECT } from '@/services/dictionary/spelling-facts'
+import { packFacts } from '@/services/dictionary/spelling-facts'
 
 import {
   FIRST_OPEN_KIND,
@@ -57,7 +57,7 @@ function guessFor({ spelling, clitic }: Form) {
 /** In place of the dictionary's facts, for an unlisted word. */
 export function guessFacts(form: Form) {
   const { kind, bits } = guessFor(form)
-  return packFacts(form.lemmaId === NUMBER ? NUMBER_KIND : kind, bits, SUSPECT)
+  return packFacts(form.lemmaId === NUMBER ? NUMBER_KIND : kind, bits, 0)
 }
 
 /** A word's kind for the word after it, if it has a contraction or a possessive. */
