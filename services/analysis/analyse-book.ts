@@ -35,14 +35,14 @@ export async function analyseBook(
   knownNames?: BookNames,
   foreignSpans?: ForeignSpans,
 ): Promise<Analysis> {
-  const { stream, names, lengthByForm } = await readWords(
+  const { stream, names } = await readWords(
     chapterTexts,
     dictionary,
     stage(checkpoint, 0, READ),
     knownNames,
     foreignSpans,
   )
-  const { formIds } = stream
+  const { forms, formIds } = stream
   const { records: lemmas, counts: tokenCounts } = await tallyUses(
     {
       firstId: FIRST_LEMMA_ID,
@@ -51,7 +51,7 @@ export async function analyseBook(
       chapterStarts: stream.chapterStarts,
       ids: stream.lemmaIds,
       offsets: stream.offsets,
-      lengthAt: (position) => lengthByForm[formIds[position]],
+      lengthAt: (position) => forms[formIds[position]].length,
     },
     stage(checkpoint, READ, COUNTED),
   )

@@ -1,32 +1,36 @@
 import { PARAGRAPH, PAUSE, QUOTE, SPACE, STOP } from './word-stream'
 import { RUN_CHARACTERS } from './words'
 
-export const IN_RUN = -1
-/** By character code: the gap that a separator makes. */
-export const GAP_BY_CODE = new Int8Array(0x10000).fill(PAUSE)
+export const SMALL_A = 0x61
+export const SMALL_Z = 0x7a
+
+/**
+ * A run of up to nine common characters is read as the digits of one exact
+ * number, which finds it in a table without making and hashing a string. A small
+ * letter's digit is its code, and these have the digits just below.
+ */
+const OTHER_DIGITS = `ABCDEFGHIJKLMNOPQRSTUVWY'’-`
+/** Odd, so that every digit moves the low bits, which choose the slot. */
+export const BASE = SMALL_Z - SMALL_A + 1 + OTHER_DIGITS.length
+
+/**
+ * By character code. One that can be in a run has its digit from those above, or
+ * else Infinity. Any other has 0 less the gap that it makes.
+ */
+export const DIGITS = new Float32Array(0x10000).fill(-PAUSE)
 for (const [, first, last = first] of RUN_CHARACTERS.matchAll(/(.)(?:-(.))?/g))
-  GAP_BY_CODE.fill(IN_RUN, first.charCodeAt(0), last.charCodeAt(0) + 1)
+  DIGITS.fill(Infinity, first.charCodeAt(0), last.charCodeAt(0) + 1)
+for (let i = 0; i < OTHER_DIGITS.length; i++)
+  DIGITS[OTHER_DIGITS.charCodeAt(i)] = SMALL_A - 1 - i
 for (const [marks, gap] of [
   [' ', SPACE],
   ['"“”„«»`', QUOTE],
   ['.!?…', STOP],
   ['\n', PARAGRAPH],
 ] as const)
-  for (const mark of marks) GAP_BY_CODE[mark.charCodeAt(0)] = gap
-
-/** The commonest marks that have no space after them. The scanner gives each one on either side. */
-export const PADDED_MARKS = ['\n', '—', '--', '“', '"']
-
-export function endOfRun(text: string, from: number) {
-  const { length } = text
-  let end = from
-  while (end < length && GAP_BY_CODE[text.charCodeAt(end)] === IN_RUN) end++
-  return end
-}
+  for (const mark of marks) DIGITS[mark.charCodeAt(0)] = 0 - gap
 
 const CASE_BIT = 0x20
-const SMALL_A = 0x61
-const SMALL_Z = 0x7a
 
 /** Where the letters that open a text end. An accented one ends them. */
 export function endOfPlainLetters(text: string) {

@@ -1,94 +1,60 @@
-import {
-  endOfPlainLetters,
-  endOfRun,
-  GAP_BY_CODE,
-  IN_RUN,
-  PADDED_MARKS,
-} from './characters'
-import { type Entry, MIXED, PADDED } from './entry'
-import { addForm } from './forms'
+import { endOfPlainLetters } from './characters'
+import type { Entry } from './entry'
+import { addForm, entryOfListed } from './forms'
 import { entryOfRun, keepRun } from './runs'
 import type { Scanner } from './scanner'
 import { lookUpUnlisted } from './unlisted-forms'
-import { HYPHEN, PAUSE, SPACE } from './word-stream'
-import { arePlainParts, findWords, LONGEST_FRAGMENT } from './words'
+import { HYPHEN, SPACE } from './word-stream'
+import { findWords, isPrefix, LONGEST_FRAGMENT } from './words'
 
-/** Undefined unless the piece is just two listed words, one on either side of `hyphen`. */
-function readCompound(
-  scanner: Scanner,
-  piece: string,
-  lower: string,
-  hyphen: number,
-) {
+/** Most compounds are just two listed words. Undefined for any other, which takes all the rules. */
+function readCompound(scanner: Scanner, text: string, hyphen: number) {
+  const { placeOf } = scanner.stream.dictionary
   const after = hyphen + 1
-  const head = lower.slice(0, hyphen)
-  const tail = lower.slice(after)
-  if (
-    tail.includes('-') ||
-    !arePlainParts(head, tail, scanner.stream.dictionary)
-  )
+  const head = text.slice(0, hyphen)
+  const tail = text.slice(after)
+  const first = placeOf(head)
+  const second = first && !tail.includes('-') ? placeOf(tail) : 0
+  if (second === 0 || isPrefix(head) || placeOf(head + tail) !== 0)
     return undefined
-  const isLower = piece === lower
   return keepRun(scanner, [
     SPACE,
     0,
-    entryOf(scanner, isLower ? head : piece.slice(0, hyphen)) | HYPHEN,
+    entryOfListed(scanner, head, first),
+    HYPHEN,
     after,
-    entryOf(scanner, isLower ? tail : piece.slice(after)),
+    entryOfListed(scanner, tail, second),
+    SPACE,
   ])
 }
 
-/** For a piece that does not end in a mark. */
-function readEntry(scanner: Scanner, piece: string): Entry {
+/** For a run that the dictionary does not list as it is written. */
+function readEntry(scanner: Scanner, text: string): Entry {
   const { dictionary } = scanner.stream
-  const lower = piece.toLowerCase()
-  const place = dictionary.placeOf(lower)
-  if (place !== 0)
-    return addForm(scanner, piece, lower, place, '', piece.length)
+  const { length } = text
+  const lower = text.toLowerCase()
+  const place = lower === text ? 0 : dictionary.placeOf(lower)
+  if (place !== 0) return addForm(scanner, text, lower, place, '', length)
 
-  const { length } = piece
-  const end = endOfPlainLetters(piece)
+  const end = endOfPlainLetters(text)
   if (end === length && length > LONGEST_FRAGMENT) {
     const rank = lookUpUnlisted(lower, dictionary)
-    return addForm(scanner, piece, lower, 0, '', length, rank)
+    return addForm(scanner, text, lower, 0, '', length, rank)
   }
-  const compound =
-    piece[end] === '-' && readCompound(scanner, piece, lower, end)
-  if (compound) return compound
-  if (piece === '--') return PADDED | PAUSE
-  return endOfRun(piece, end) < length
-    ? MIXED
-    : entryOfRun(scanner, piece, findWords(piece, dictionary))
+  return (
+    (text[end] === '-' && lower === text
+      ? readCompound(scanner, text, end)
+      : undefined) ?? entryOfRun(scanner, text, findWords(text, dictionary))
+  )
 }
 
-/** The same, worked out only once. */
-export function entryOf(scanner: Scanner, piece: string) {
+/** The entry of a run, which is worked out when it is first met. */
+export function entryOf(scanner: Scanner, text: string): Entry {
+  const place = scanner.stream.dictionary.placeOf(text)
+  // I is the one headword with a capital.
+  if (place !== 0 && text !== 'I') return entryOfListed(scanner, text, place)
   const { entries } = scanner.vocabulary
-  let entry = entries.get(piece)
-  if (entry === undefined)
-    entries.set(piece, (entry = readEntry(scanner, piece)))
-  return entry
-}
-
-/** Works out the entry of a piece that is met for the first time. */
-export function addEntry(scanner: Scanner, piece: string): Entry {
-  const { length } = piece
-  let end = length
-  let gapAfter = SPACE
-  for (; end > 0; end--) {
-    const gap = GAP_BY_CODE[piece.charCodeAt(end - 1)]
-    if (gap === IN_RUN) break
-    gapAfter |= gap
-  }
-
-  let entry
-  if (end === 0)
-    entry = PADDED_MARKS.includes(piece) ? PADDED | gapAfter : MIXED
-  else if (end === length) entry = readEntry(scanner, piece)
-  else {
-    entry = entryOf(scanner, piece.slice(0, end))
-    if (entry !== MIXED) entry |= gapAfter
-  }
-  scanner.vocabulary.entries.set(piece, entry)
+  let entry = entries.get(text)
+  if (entry === undefined) entries.set(text, (entry = readEntry(scanner, text)))
   return entry
 }

@@ -11,7 +11,7 @@ import {
   guessFacts,
 } from '@/services/grammar/usage'
 
-import { DOUBTFUL, type Entry, INDEX_SHIFT, MIXED, RUN } from './entry'
+import { DOUBTFUL, type Entry, INDEX_SHIFT, UNMET } from './entry'
 import { FOREIGN_SPELLINGS, isElided, mayBeForeign } from './foreign'
 import { NAME, NUMBER, unrecognisedId } from './lemma-table'
 import { mayBeNamePart, NAME_PARTS } from './name-parts'
@@ -48,11 +48,11 @@ const blankForm = (): Form => ({
   closingKind: 0,
   place: 0,
   roles: 0,
+  length: 0,
   doubts: 0,
   lemmaId: 0,
   rank: 0,
   contraction: '',
-  length: 0,
   written: '',
   spelling: '',
   clitic: '',
@@ -83,7 +83,7 @@ function doubtsAbout(form: Form, facts: number) {
  * Only an unlisted word needs its `rank`.
  */
 export function addForm(
-  { stream, vocabulary }: Scanner,
+  { stream }: Scanner,
   written: string,
   spelling: string,
   place: number,
@@ -102,17 +102,14 @@ export function addForm(
   if (clitic !== '') form.clitic = clitic
 
   let facts = dictionary.facts[place]
-  let lemmaId
   if (place !== 0) {
-    lemmaId = form.lemmaId = rankIn(facts)
-    form.rank = place > dictionary.size ? lemmaId : place
+    form.lemmaId = rankIn(facts)
+    form.rank = place > dictionary.size ? form.lemmaId : place
   } else {
-    lemmaId = form.lemmaId = rank ?? unlistedId(stream, spelling)
+    form.lemmaId = rank ?? unlistedId(stream, spelling)
     form.rank = rank
     facts = guessFacts(form) | (isSuspect(spelling) ? SUSPECT : 0)
   }
-  vocabulary.lemmaIdByForm[id] = lemmaId
-  vocabulary.lengthByForm[id] = length
   form.kind = form.closingKind = kindIn(facts)
   form.roles = rolesIn(facts)
 
@@ -125,12 +122,24 @@ export function addForm(
   return (id << INDEX_SHIFT) | (form.doubts === 0 ? 0 : DOUBTFUL)
 }
 
-/** A word of a run has the form that it has on its own, if it is the whole of that. */
+/** For a word that is written just as the dictionary lists it. */
+export function entryOfListed(scanner: Scanner, word: string, place: number) {
+  const { entryByPlace } = scanner.vocabulary
+  const entry = entryByPlace[place]
+  if (entry !== UNMET) return entry
+  return (entryByPlace[place] = addForm(
+    scanner,
+    word,
+    word,
+    place,
+    '',
+    word.length,
+  ))
+}
+
 export function entryOfSpan(scanner: Scanner, span: WordSpan): Entry {
   const { written, spelling, place, rank, clitic, length } = span
-  const own =
-    length === written.length && scanner.vocabulary.entries.get(written)
-  return typeof own === 'number' && (own & (RUN | MIXED)) === 0
-    ? own
+  return place !== 0 && written === spelling && length === written.length
+    ? entryOfListed(scanner, written, place)
     : addForm(scanner, written, spelling, place, clitic, length, rank)
 }

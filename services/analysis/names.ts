@@ -1,3 +1,5 @@
+import { kindsOf } from '@/services/grammar/word-kinds'
+
 import { type BookNames, noNames, type Verdict, verdictIn } from './book-names'
 import {
   BARE,
@@ -8,7 +10,6 @@ import {
   TITLED,
 } from './capitals'
 import { FIRST_LEMMA_ID, NAME, NUMBER } from './lemma-table'
-import { wordSet } from './word-lists'
 import {
   type Form,
   formAt,
@@ -27,9 +28,7 @@ const MOST_OPENINGS = 3
 const PLACE = { uses: 3, share: 0.33 }
 
 /** Will you, Mark my words: a common verb is followed by these, and a name is not. */
-const AFTER_VERB = wordSet(
-  'i you thou ye he she it we they me him us them my your his our their the a this there',
-)
+const AFTER_VERB = kindsOf('i you thou he it me my his the a this there')
 const LAST_COMMON_RANK = 2000
 
 /** Tells whether the book has some form of a lemma in lower case. */
@@ -127,7 +126,7 @@ const opensAsVerb = (stream: WordStream, { form }: Capital, position: number) =>
   form.rank !== undefined &&
   form.rank <= LAST_COMMON_RANK &&
   stream.gaps[position + 1] === SPACE &&
-  AFTER_VERB.has(formAt(stream, position + 1).spelling)
+  AFTER_VERB[formAt(stream, position + 1).kind]
 
 /** Thrushcross Grange, Ellen Dean; but not the title in "on Monday Captain Roe". */
 const endsName = (stream: WordStream, position: number) =>

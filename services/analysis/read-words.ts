@@ -163,7 +163,7 @@ function* decideWords(
   const scanner = yield* scanTexts(
     texts,
     dictionary,
-    isSentence ? sharedVocabulary(dictionary) : createVocabulary(),
+    isSentence ? sharedVocabulary(dictionary) : createVocabulary(dictionary),
   )
   const { stream, doubtCount } = scanner
   foreignSpans?.forEach((spans = [], index) => markSpans(stream, index, spans))
@@ -186,7 +186,7 @@ function* decideWords(
   yield* inSteps(contested.length, NAMED, 1, (from, to) =>
     chooseLemmas(stream, contested, from, to),
   )
-  return { stream, names, lengthByForm: scanner.vocabulary.lengthByForm }
+  return { stream, names }
 }
 
 /** Decides what each word of a book is. Given `names`, the texts are a part of that book. */

@@ -1,5 +1,5 @@
 import { isApostrophe, restoreWord } from './dropped-letters'
-import { type Entry, INDEX_SHIFT, RUN } from './entry'
+import { COMPLEX, type Entry, INDEX_SHIFT } from './entry'
 import { entryOfSpan } from './forms'
 import type { Scanner } from './scanner'
 import { HYPHEN, PAUSE, QUOTE, SPACE, type WordStream } from './word-stream'
@@ -7,7 +7,8 @@ import { findWords, isCapitalised, type WordSpan } from './words'
 
 /**
  * The words of a run of letters, digits, apostrophes and hyphens: the gap that
- * its first marks make, then each word's offset in the run and its entry.
+ * its first marks make, then for each word its offset in the run, its entry and
+ * the gap after it.
  */
 export type Run = number[]
 
@@ -21,10 +22,10 @@ function once(read: () => Run) {
 
 const QUOTE_MARK = /['‘’]/
 
-/** One hyphen joins a compound; two, or one that hangs loose, are a dash. */
+/** A hyphen joins a compound, unless it hangs loose. */
 function gapOf(marks: string, isBetweenWords: boolean) {
   if (marks === '') return SPACE
-  if (isBetweenWords && (marks === '-' || !marks.includes('--'))) return HYPHEN
+  if (isBetweenWords) return HYPHEN
   return (
     (marks.includes('-') ? PAUSE : SPACE) |
     (QUOTE_MARK.test(marks) ? QUOTE : SPACE)
@@ -48,7 +49,7 @@ function toRun(scanner: Scanner, text: string, spans: WordSpan[]): Run {
     )
       marks = marks.replace(OWN_APOSTROPHE, '')
     const gapAfter = gapOf(marks, next !== undefined)
-    run.push(span.offset, entryOfSpan(scanner, span) | gapAfter)
+    run.push(span.offset, entryOfSpan(scanner, span), gapAfter)
   }
   return run
 }
@@ -94,7 +95,7 @@ function readRun(
 export function keepRun({ vocabulary }: Scanner, run: Run | OpenRun): Entry {
   const index = vocabulary.runs.length
   vocabulary.runs[index] = run
-  return (index << INDEX_SHIFT) | RUN
+  return (index << INDEX_SHIFT) | COMPLEX
 }
 
 /** The entry of a run that has these words. */

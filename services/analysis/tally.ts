@@ -19,7 +19,7 @@ export type Uses = {
 type Tally = Uses & {
   /** By use: the id's next one, or the number of uses. */
   nextUses: Int32Array
-  /** The chapter of each block's first use. */
+  /** The chapter at the start of each block of uses, from which to look for a use's own. */
   chapterByBlock: Int32Array
   /** These two are by id. */
   lastUses: Int32Array
@@ -36,6 +36,9 @@ const REF_LENGTH = 3
 const USES_PER_STEP = 25_000
 const RECORDS_PER_STEP = 250
 const LINKED = 0.4
+
+/** The first block that starts at this use or later. */
+const blockFrom = (use: number) => Math.ceil(use / 2 ** BLOCK_BITS)
 
 /** Links a stretch of one chapter's uses, and returns how many of them count. */
 function link(tally: Tally, chapterStart: number, from: number, to: number) {
@@ -65,23 +68,26 @@ function link(tally: Tally, chapterStart: number, from: number, to: number) {
 const listOf = (length: number, blanks: number[][]) =>
   (blanks[length] ??= new Array<number>(length).fill(0)).concat()
 
+function countRefs({ nextUses }: Tally, firstUse: number) {
+  const useCount = nextUses.length
+  const most = MAX_SENTENCE_REFS
+  let count = 0
+  for (let use = firstUse; use < useCount && count < most; use = nextUses[use])
+    count += 1
+  return count
+}
+
 function toBookLemma(tally: Tally, firstUse: number): BookLemma {
   const { nextUses, chapterByBlock, chapterStarts, offsets, lengthAt } = tally
   const id = tally.ids[firstUse]
-  const useCount = nextUses.length
-  let refsLength = 0
-  const mostRefs = MAX_SENTENCE_REFS * REF_LENGTH
-  for (
-    let use = firstUse;
-    use < useCount && refsLength < mostRefs;
-    use = nextUses[use]
-  )
-    refsLength += REF_LENGTH
-
-  const { blanks } = tally
+  const refCount = countRefs(tally, firstUse)
+  const refsLength = refCount * REF_LENGTH
   const length = tally.chapterCounts[id] * 2
-  const countByChapter = length === 2 ? [0, 0] : listOf(length, blanks)
-  const sentenceRefs = refsLength === 3 ? [0, 0, 0] : listOf(refsLength, blanks)
+  // Half of a book's lemmas are used once, and a literal costs least of all.
+  const isLone = refCount === 1
+  const countByChapter = isLone ? [0, 0] : listOf(length, tally.blanks)
+  const sentenceRefs = isLone ? [0, 0, 0] : listOf(refsLength, tally.blanks)
+
   const blockBits = BLOCK_BITS
   let countTotal = 0
   for (let at = 0, ref = 0, use = firstUse; at < length; at += 2) {
@@ -93,7 +99,7 @@ function toBookLemma(tally: Tally, firstUse: number): BookLemma {
       sentenceRefs[ref] = chapterIndex
       sentenceRefs[ref + 1] = offsets[use]
       sentenceRefs[ref + 2] = lengthAt(use)
-      ref += 3
+      ref += REF_LENGTH
       count += 1
     }
     for (; use < end; use = nextUses[use]) count += 1
@@ -111,7 +117,7 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
   const tally: Tally = {
     ...uses,
     nextUses: new Int32Array(useCount).fill(useCount),
-    chapterByBlock: new Int32Array((useCount >> BLOCK_BITS) + 1),
+    chapterByBlock: new Int32Array(blockFrom(useCount)),
     lastUses: new Int32Array(lastId + 1).fill(NO_USE),
     chapterCounts: new Int32Array(lastId + 1),
     firstUses: [],
@@ -122,7 +128,7 @@ export async function tallyUses(uses: Uses, checkpoint: Checkpoint) {
   for (let chapter = 0; chapter < counts.length; chapter++) {
     const start = chapterStarts[chapter]
     const end = chapterStarts[chapter + 1]
-    tally.chapterByBlock.fill(chapter, Math.ceil(start / 2 ** BLOCK_BITS))
+    tally.chapterByBlock.fill(chapter, blockFrom(start), blockFrom(end))
     for (let from = start; from < end; from += USES_PER_STEP) {
       await checkpoint((LINKED * from) / useCount)
       const to = Math.min(from + USES_PER_STEP, end)

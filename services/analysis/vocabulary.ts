@@ -1,6 +1,6 @@
 import type { Dictionary } from '@/services/dictionary/dictionary'
 
-import type { Entry } from './entry'
+import { type Entry, UNMET } from './entry'
 import { createLemmaTable, type LemmaTable } from './lemma-table'
 import type { OpenRun, Run } from './runs'
 import type { Form } from './word-stream'
@@ -8,34 +8,27 @@ import type { Form } from './word-stream'
 /** What has been worked out about the words met so far, wherever they stand. */
 export type Vocabulary = {
   forms: Form[]
-  /** Copies of two of their fields, since to fetch a rare word's form misses the cache. */
-  lemmaIdByForm: Int32Array
-  lengthByForm: Int32Array
   unrecognised: LemmaTable
-  /** By piece, or by a run within one. */
+  /** For the runs that are written just as the dictionary lists them. */
+  entryByPlace: Int32Array
+  /** For the others. */
   entries: Map<string, Entry>
+  /** A quicker way to most short runs: the number that one spells, its entry and its lemma's id. */
+  slots: Float64Array
   runs: (Run | OpenRun)[]
 }
 
-export const createVocabulary = (): Vocabulary => ({
+export const SLOTS = 0x10000
+export const SLOT_LENGTH = 3
+
+export const createVocabulary = ({ facts }: Dictionary): Vocabulary => ({
   forms: [],
-  lemmaIdByForm: new Int32Array(0),
-  lengthByForm: new Int32Array(0),
   unrecognised: createLemmaTable(),
+  entryByPlace: new Int32Array(facts.length).fill(UNMET),
   entries: new Map(),
+  slots: new Float64Array(SLOTS * SLOT_LENGTH),
   runs: [],
 })
-
-/** Makes room for this many more forms. */
-export function reserveForms(vocabulary: Vocabulary, count: number) {
-  const needed = vocabulary.forms.length + count
-  if (needed <= vocabulary.lemmaIdByForm.length) return
-  for (const column of ['lemmaIdByForm', 'lengthByForm'] as const) {
-    const longer = new Int32Array(needed * 2)
-    longer.set(vocabulary[column])
-    vocabulary[column] = longer
-  }
-}
 
 /** A few megabytes. */
 const MOST_SHARED_ENTRIES = 30_000
@@ -44,7 +37,10 @@ const shared = new WeakMap<Dictionary, Vocabulary>()
 /** Single sentences share one, since most of a sentence's words were in the last few. */
 export function sharedVocabulary(dictionary: Dictionary) {
   let vocabulary = shared.get(dictionary)
-  if (!vocabulary || vocabulary.entries.size > MOST_SHARED_ENTRIES)
-    shared.set(dictionary, (vocabulary = createVocabulary()))
+  if (
+    !vocabulary ||
+    vocabulary.forms.length + vocabulary.entries.size > MOST_SHARED_ENTRIES
+  )
+    shared.set(dictionary, (vocabulary = createVocabulary(dictionary)))
   return vocabulary
 }

@@ -53,6 +53,8 @@ const NEGATED = new Map([
 /** Not words on their own: re-enter counts as enter unless it is listed. */
 const PREFIXES = wordSet('anti co de dis ex mid mis non pre re semi un')
 
+export const isPrefix = (lower: string) => PREFIXES.has(lower)
+
 const DIGIT = /\d/
 
 export const isNumber = (spelling: string) => DIGIT.test(spelling)
@@ -117,20 +119,6 @@ export function findWords(text: string, dictionary: Dictionary): WordSpan[] {
   return found.spans
 }
 
-/**
- * Whether `findWords` would find just the two listed words on either side of
- * the hyphen in an unlisted compound, as it does in most: moss-heavy.
- */
-export const arePlainParts = (
-  head: string,
-  tail: string,
-  { placeOf }: Dictionary,
-) =>
-  placeOf(head) !== 0 &&
-  placeOf(tail) !== 0 &&
-  placeOf(head + tail) === 0 &&
-  !PREFIXES.has(head)
-
 function addWord(found: Found, word: string, offset: number) {
   const { placeOf } = found.dictionary
   let spelling = normalise(word)
@@ -187,7 +175,7 @@ function addParts(found: Found, compound: string, offset: number) {
   for (let i = 0, last = parts.length - 1; i <= last; i++) {
     const part = parts[i]
     const lower = part.toLowerCase()
-    if (i === last || !PREFIXES.has(lower)) {
+    if (i === last || !isPrefix(lower)) {
       const place = found.dictionary.placeOf(lower)
       if (place === 0) addWord(found, part.replace(LAST_APOSTROPHE, ''), offset)
       else addListed(found, spanOf(part, offset, lower, ''), place)
