@@ -40,9 +40,11 @@ function withoutOptions([piece, ...farther]: Piece[]): Piece[][] {
   return piece.isOptional && !piece.isExcluded ? [...along, ...without] : along
 }
 
-/** Contractions aside, since they are rare in a long piece. */
-function mostWordsIn({ stretch, phrase, traits }: Piece) {
+const LONGEST_INNER_OBJECT = 6
+
+function mostWordsIn({ stretch, phrase, traits, isBeforeOwnWord }: Piece) {
   if (stretch) return MOST_MODIFIERS
+  if (isBeforeOwnWord) return LONGEST_INNER_OBJECT
   if (phrase) return LONGEST_NOUN_PHRASE
   return traits === POSSESSIVE ? MOST_MODIFIERS : 1
 }

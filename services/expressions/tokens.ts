@@ -43,9 +43,16 @@ export const CONTRACTION_IDS = new Map(
   [...CONTRACTED.keys()].map((contraction, index) => [contraction, -5 - index]),
 )
 
-/** Not, never, quite and -ly adverbs, but no particle such as forth or aside. */
+/** Adverbs that leave a verb's meaning alone, unlike forth or aside: went right on. */
+const PLAIN_ADVERBS = new Set(
+  'right straight clean well almost however soon once again indeed therefore thus somewhat altogether seldom sometimes perhaps'.split(
+    ' ',
+  ),
+)
+
 const isAside = ({ kind, spelling }: Form) =>
-  TRAITS[kind] & ASIDE && (kind < FIRST_OPEN_KIND || spelling.endsWith('ly'))
+  PLAIN_ADVERBS.has(spelling) ||
+  (TRAITS[kind] & ASIDE && (kind < FIRST_OPEN_KIND || spelling.endsWith('ly')))
 
 /** CONTRACTION here says that one follows. */
 const classesOfForm = (form: Form) =>

@@ -6,7 +6,13 @@ import {
   opensClause,
 } from '@/services/grammar/phrases'
 import { hasRoleAt } from '@/services/grammar/roles'
-import { ASIDE, OBJECT, POSSESSIVE } from '@/services/grammar/word-kinds'
+import {
+  ASIDE,
+  DETERMINER,
+  NUMERAL,
+  OBJECT,
+  POSSESSIVE,
+} from '@/services/grammar/word-kinds'
 
 import {
   fitsHead,
@@ -19,6 +25,7 @@ import { addMatch, type Match } from './matches'
 import {
   CONTRACTION,
   EDGE,
+  OPENS_PHRASE,
   readTokens,
   STRONG_EDGE,
   tokens,
@@ -71,7 +78,7 @@ let tree: Tree = []
 let lead = 0
 /** The last noun phrase read, since many steps ask for the same. */
 let phraseStart = 0
-let phraseHead = NOWHERE
+let phraseHead = 0
 
 /** All that an exclusion needs to say. */
 const EXCLUDED: Match = {
@@ -105,42 +112,75 @@ function withWord(match: Match, step: number, at: number, isOwn: boolean) {
 const isModifier = (at: number) =>
   !(classes[at] & (edge | CONTRACTION)) && isModifierAt(stream, positions[at])
 
-const isOwn = (at: number) =>
-  !(classes[at] & edge) && formAt(stream, positions[at]).spelling === 'own'
+const spellingAt = (at: number) =>
+  classes[at] & (edge | CONTRACTION)
+    ? ''
+    : formAt(stream, positions[at]).spelling
 
 /** A possessive may be several words: the miller’s, her own. */
 function tryOwner(step: number, way: number, first: number, other: number) {
   let at = first
   if (way > 0) while (!(classes[at] & POSSESSIVE) && isModifier(at)) at++
-  else if (isOwn(at)) at--
+  else if (spellingAt(at) === 'own') at--
   if (!(classes[at] & POSSESSIVE)) return undefined
   let match = follow(step, way, at, other)
-  if (way > 0 && isOwn(at + 1)) match ??= follow(step, way, at + 1, other)
+  if (way > 0 && spellingAt(at + 1) === 'own')
+    match ??= follow(step, way, at + 1, other)
   if (way < 0 && !(tree[step + kindAndFlags] & IS_CONTEXT))
     for (let start = at - 1; !match && isModifier(start); start--)
       match = follow(step, way, start, other)
   return match && withWord(match, step, at, true)
 }
 
+/** The token of the head of the noun phrase that starts at `first`, or 0. */
+function headFrom(first: number) {
+  if (first === phraseStart) return phraseHead
+  const head =
+    classes[first] & OPENS_PHRASE
+      ? nounPhraseHead(stream, positions[first])
+      : NOWHERE
+  phraseStart = phraseHead = first
+  if (head === NOWHERE) phraseHead = 0
+  else while (positions[phraseHead] < head) phraseHead++
+  return phraseHead
+}
+
+/** An object that a word of the expression closes may run on: them all, one of the boys, his hat and coat. */
+function tryLongerObject(
+  step: number,
+  head: number,
+  fits: boolean,
+  other: number,
+) {
+  const link = spellingAt(head + 1)
+  if (link === 'all' || link === 'both')
+    return fits && classes[head] & OBJECT
+      ? follow(step, 1, head + 1, other)
+      : undefined
+  const last = link === 'of' || link === 'and' ? headFrom(head + 2) : 0
+  const isPart = link === 'of' && classes[head] & (DETERMINER | NUMERAL)
+  return last !== 0 &&
+    (fits ||
+      (isPart && fitsHead(stream, positions[last], tree, tree[step + operand])))
+    ? follow(step, 1, last, other)
+    : undefined
+}
+
 function tryObject(step: number, first: number, other: number) {
-  const position = positions[first]
-  if (first !== phraseStart) phraseHead = nounPhraseHead(stream, position)
-  phraseStart = first
-  const head = phraseHead
-  if (head === NOWHERE) return undefined
+  const head = headFrom(first)
+  if (head === 0) return undefined
   const heads = tree[step + operand]
-  let match: Found
-  if (fitsHead(stream, head, tree, heads)) {
-    let at = first
-    while (positions[at] < head) at++
-    match = follow(step, 1, at, other)
-  }
-  return head > position &&
-    (tree[step + kindAndFlags] & stepKinds) === STEP.innerObject &&
+  const fits = fitsHead(stream, positions[head], tree, heads)
+  const match = fits ? follow(step, 1, head, other) : undefined
+  if ((tree[step + kindAndFlags] & stepKinds) !== STEP.innerObject) return match
+  const mayBePronoun =
+    head > first &&
     classes[first] & OBJECT &&
-    fitsHead(stream, position, tree, heads)
-    ? fuller(match, follow(step, 1, first, other))
-    : match
+    fitsHead(stream, positions[first], tree, heads)
+  return (
+    fuller(match, mayBePronoun ? follow(step, 1, first, other) : undefined) ??
+    tryLongerObject(step, head, fits, other)
+  )
 }
 
 function tryModifiers(step: number, way: number, first: number, other: number) {
@@ -189,7 +229,7 @@ function tryLongStep(
         : undefined
     }
     default:
-      return classes[at] & CONTRACTION ? undefined : tryObject(step, at, other)
+      return tryObject(step, at, other)
   }
 }
 

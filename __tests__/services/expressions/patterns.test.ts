@@ -137,6 +137,14 @@ it.each([
   ],
   ['It drew a large crowd.', 'draw (attract)', 'drew'],
   ['A crowd was drawn.', 'draw (attract)', 'drawn'],
+  ['She went right on.', 'go on', 'went right on'],
+  ['They put them all up.', 'put up', 'put them all up'],
+  ['They put one of the tents up.', 'put up', 'put one of the tents up'],
+  [
+    'She brought her hat and coat back.',
+    'bring back',
+    'brought her hat and coat back',
+  ],
   ['He was hanged.', 'be hanged', 'was hanged'],
   ['The love of money plays no part.', 'play a part', 'plays no part'],
 ])('%s holds %s', (text, lemma, marked) => {
@@ -157,6 +165,8 @@ it.each([
   'He stole away the money.',
   'The dog is let out.',
   'The lamp was hung.',
+  'He brought the cart and went back.',
+  'She put the book aside up there.',
   'He went on the stage.',
   'He went on and on.',
   'They never go on.',
