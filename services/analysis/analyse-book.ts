@@ -9,7 +9,7 @@ import { type ForeignSpans, readWords } from './read-words'
 import { tallyUses } from './tally'
 
 /** Raise it when a rule changes, so that stored counts are rebuilt. */
-export const ANALYSIS_VERSION = 2
+export const ANALYSIS_VERSION = 3
 
 export type Analysis = {
   lemmas: BookLemma[]

@@ -5,17 +5,23 @@ import { entryOfRun, keepRun } from './runs'
 import type { Scanner } from './scanner'
 import { lookUpUnlisted } from './unlisted-forms'
 import { HYPHEN, SPACE } from './word-stream'
-import { findWords, isPrefix, LONGEST_FRAGMENT } from './words'
+import { findWords, isInterjection, isPrefix, LONGEST_FRAGMENT } from './words'
 
-/** Most compounds are just two listed words. Undefined for any other, which takes all the rules. */
+/** Most compounds are just two listed words. Undefined if a rule of `findWords` may apply. */
 function readCompound(scanner: Scanner, text: string, hyphen: number) {
-  const { placeOf } = scanner.stream.dictionary
+  const { dictionary } = scanner.stream
+  const { placeOf, rankAt } = dictionary
   const after = hyphen + 1
   const head = text.slice(0, hyphen)
   const tail = text.slice(after)
   const first = placeOf(head)
   const second = first && !tail.includes('-') ? placeOf(tail) : 0
-  if (second === 0 || isPrefix(head) || placeOf(head + tail) !== 0)
+  if (
+    second === 0 ||
+    isPrefix(head) ||
+    isInterjection(rankAt(first), dictionary) ||
+    placeOf(head + tail) !== 0
+  )
     return undefined
   return keepRun(scanner, [
     SPACE,

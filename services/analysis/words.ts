@@ -153,7 +153,8 @@ function addUnlisted(
       return addListed(found, spanOf(word, offset, joined, clitic), place)
     const first = spans.length
     addParts(found, word, offset)
-    if (!areSyllables(spans, first)) return
+    const parts = spans.slice(first)
+    if (!areSyllables(parts) && !areOneCry(parts, dictionary)) return
     spans.length = first
   }
   // List marks and stammers are no words. An initial is part of a name.
@@ -185,13 +186,23 @@ function addParts(found: Found, compound: string, offset: number) {
 }
 
 /** A cry or a name is one word, whatever its syllables spell: Hil-lo, Sol-leks. */
-function areSyllables(spans: WordSpan[], first: number) {
+function areSyllables(parts: WordSpan[]) {
   let hasUnrecognised = false
-  for (let i = first; i < spans.length; i++) {
-    const { rank, length, spelling } = spans[i]
+  for (let i = 0; i < parts.length; i++) {
+    const { rank, length, spelling } = parts[i]
     if (rank ? length > LONGEST_SYLLABLE : isNumber(spelling)) return false
     hasUnrecognised ||= rank === undefined && length > 1
   }
-  const last = spans[spans.length - 1]
+  const last = parts[parts.length - 1]
   return hasUnrecognised && !isCapitalised(last.written, last.spelling)
 }
+
+export const isInterjection = (
+  rank: number | undefined,
+  { mainPosAt }: Dictionary,
+) => rank !== undefined && mainPosAt(rank) === 'int'
+
+/** So are interjections, unless they repeat one: yo-ho-ho, but not oh-oh-oh. */
+const areOneCry = (parts: WordSpan[], dictionary: Dictionary) =>
+  parts.every(({ rank }) => isInterjection(rank, dictionary)) &&
+  parts.some(({ rank }) => rank !== parts[0].rank)

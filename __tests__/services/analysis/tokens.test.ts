@@ -112,6 +112,9 @@ describe('dashes and compounds', () =>
     ['a goin’-home song', 'a go home song'],
     ['to-day up-stairs', 'today upstairs'],
     ['Hil-lo, hol-lo', 'hol-lo'],
+    ['Yo-ho-ho, yo-ho-ho, oh-ho', 'yo-ho-ho yo-ho-ho oh-ho'],
+    ['oh-oh-oh, a yes-man', 'oh oh oh a yes man'],
+    ['no--’cause, no—’cause', 'no because no because'],
     ['a man-cub, a slithy-looking one', 'a man cub a slithy look one'],
     ['un-kissed, b-but', 'kiss but'],
   ]))
