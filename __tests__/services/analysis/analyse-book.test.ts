@@ -9,6 +9,7 @@ import {
 } from '@/services/analysis/book-lemma'
 import { readWords } from '@/services/analysis/read-words'
 import { formAt } from '@/services/analysis/word-stream'
+import { findWords } from '@/services/analysis/words'
 import { dictionary } from '@/services/dictionary/bundled'
 import { Cancelled, createCheckpoint, uninterrupted } from '@/services/pacing'
 
@@ -69,6 +70,25 @@ it('agrees with a plain count, wherever its steps fall', async () => {
     },
   )
   await fc.assert(agrees, { seed: 1, numRuns: 30 })
+})
+
+it('finds by its short cuts the words that the full rules find', async () => {
+  const part = fc.constantFrom(
+    ...'moss Moss to day re oh ho a I b th zzyzx goin countenance 3 café'.split(
+      ' ',
+    ),
+  )
+  const run = fc.array(part, { minLength: 1, maxLength: 3 })
+  const text = fc
+    .sample(run, { seed: 1, numRuns: 3000 })
+    .map((parts) => parts.join('-'))
+    .join(' ')
+  const { stream } = await readWords([text], dictionary, uninterrupted)
+  const spans = findWords(text, dictionary)
+  expect([...stream.offsets]).toEqual(spans.map(({ offset }) => offset))
+  expect(spans.map((_, at) => formAt(stream, at))).toMatchObject(
+    spans.map(({ offset: _, ...span }) => span),
+  )
 })
 
 it('never takes one run for another', async () => {
