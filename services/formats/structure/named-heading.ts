@@ -47,19 +47,19 @@ const NAMES: [HeadingName, RegExp][] = [
   [
     'apparatus',
     whole(
-      `(?:acknowledge?ments?|(?:foot|end) ?notes?|answer keys?)${TAIL}`,
-      `(?:about|meet) ${THE_BOOK}|synopsis|plot summary|epigraph`,
+      `(?:(?:foot|end) ?notes?|answer keys?)${TAIL}|synopsis|plot summary|epigraph`,
       formatsCopy.contents,
       `(?:previous|prev|next) (?:chapter|page)\\b.*|${LINK}(?:\\W+${LINK})+`,
-      '.{0,8}(?:まえがき|あとがき|はじめに|解説|あらすじ|使い方|ワードリスト|単語|語句|[語訳]注|注釈|[和対全語]訳|問題|解答).{0,8}|注',
+      '.{0,8}(?:あとがき|解説|あらすじ|ワードリスト|単語|語句|[語訳]注|注釈|[和対全語]訳|問題|解答).{0,8}|注',
     ),
   ],
   [
     'preface',
     whole(
-      `${OWNER}?(?:preface|foreword|bibliography|glossary|colophon)${TAIL}`,
+      `${OWNER}?(?:preface|foreword|bibliography|glossary|colophon|acknowledge?ments?)${TAIL}`,
       `${OWNER}(?:notes?|introduction|afterword)${TAIL}`,
-      `(?:an? )?notes? (?:on|about|from) ${THE_BOOK}`,
+      `(?:about|meet|(?:an? )?notes? (?:on|about|from)) ${THE_BOOK}`,
+      '.{0,8}(?:まえがき|はじめに|使い方).{0,8}',
       '(?:an? |read an |exclusive |bonus )*(?:excerpt|preview|sample chapters?)(?:(?: from| of|:) .*)?',
       "(?:an? )?(?:reading[ -]group|readers?'?s?|book[ -]club|study|discussion|comprehension|teacher's) (?:guide|questions|notes|check).*",
       `(?:activities|exercises?|(?:before|while|after) (?:reading|you read)|(?:key|new) ?words|vocabulary|word ?list|(?:suggested )?further reading)${TAIL}`,

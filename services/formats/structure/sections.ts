@@ -179,9 +179,9 @@ function freshStarts(
 
 /** A contents or copyright page ends at the first sentence, and a title page at its last credit. */
 function endOfPage({ blocks, name, at }: Section) {
-  const prose = blocks.findIndex(isSentence)
-  if (name === 'page') return prose
+  const prose = () => blocks.findIndex(isSentence)
+  if (name === 'page') return prose()
   if (at > 0) return 0
   const isCredit = ({ text }: Block) => isNotice(text) || /^by\b/i.test(text)
-  return blocks.slice(0, prose).map(isCredit).lastIndexOf(true) + 1
+  return blocks.slice(0, prose()).map(isCredit).lastIndexOf(true) + 1
 }

@@ -36,8 +36,8 @@ export function judgeSections(
   { title = '', author = '' }: Draft,
   measure: Measure,
 ): Verdict[] {
-  const underMatter = new Set(sectionsUnderMatter(sections, measure))
   const others = sections.filter(({ name }) => !isMatterName(name))
+  const underMatter = new Set(sectionsUnderMatter(sections, others, measure))
   const usualSize = typicalSize(others.map(({ size }) => size))
   const isShort = ({ size }: Section) => size < usualSize / 3
   const isNumberedBook =
@@ -47,7 +47,7 @@ export function judgeSections(
   /** First, what a section shows wherever it stands. */
   const own = sections.map((section) => {
     const { blocks, size, name, numbered } = section
-    if (isJapanese(blocks)) return matter('written in Japanese')
+
     if (size > Math.max(measure() / 2, 4 * LONG_PROSE))
       return story('holds most of the book')
     if (underMatter.has(section)) return matter('belongs to the matter above')
@@ -63,6 +63,7 @@ export function judgeSections(
     const isMarked = blocks[0]?.isMatter
     if (!name && !isMarked && !standsApart) return story('like the chapters')
     if (narrates(blocks)) return story('narrates')
+    if (isJapanese(blocks)) return matter('written in Japanese')
     const namesTheBook = bookNames.some((key) =>
       comparable(section.title).includes(key),
     )
@@ -100,10 +101,14 @@ export function judgeSections(
 }
 
 /** An introduction's sections, notes or answers by chapter, and a preview's chapters. */
-function sectionsUnderMatter(sections: Section[], measure: Measure) {
+function sectionsUnderMatter(
+  sections: Section[],
+  others: Section[],
+  measure: Measure,
+) {
   const most = measure() * MATTER_SHARE
   const opening = sections.find(({ numbered }) => isChapterHeading(numbered))
-  const twins = groupBy(sections, keyOf).filter((same) => same.length > 1)
+  const twins = groupBy(others, keyOf).filter((same) => same.length > 1)
   const recurring = new Set(twins.flat())
   const isNoStory = (run: Section[]) =>
     sizeOfAll(run) < most &&

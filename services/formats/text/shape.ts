@@ -78,7 +78,7 @@ const NOTICE =
 export const isNotice = (text: string) => NOTICE.test(text)
 
 const ITEM =
-  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[\d|[□■•・●○-] ?[A-Za-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]) )/
+  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[\d|[□■•・●○] ?[A-Za-z]|- ?[a-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]) )/
 
-/** A numbered question, a note, or a word with its meaning. */
+/** A numbered question, a note, or a word with its meaning. "- Who?" is dialogue. */
 export const isListItem = (text: string) => ITEM.test(text)

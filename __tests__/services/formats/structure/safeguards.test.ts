@@ -173,6 +173,19 @@ it.each([
     listed('1:a|2:b|3:Home At Last'),
     'Home At Last',
   ],
+  ['a sign over the only count', txt('z|The Sign|1|a|2|b'), 'The Sign'],
+  [
+    'a sign that stands apart over nothing',
+    txt('^Rain|a|^Sun|b|^Exit|^Fog|c'),
+    'Exit',
+  ],
+  [
+    'a sign that the story names, far from the contents',
+    txt(
+      `Contents|^Rain|${times(400, () => 'It rained all day.').join('|')}|He saw the exit.|^Sun|a|Exit|b|^Fog|c*2`,
+    ),
+    'Exit',
+  ],
   [
     'a list under a lower-case line at a chapter’s end',
     txt('Chapter 1|a|she packed these|1. Milk|2. Eggs|Chapter 2|b'),

@@ -166,13 +166,42 @@ describe('story is kept:', () => {
       'part=a',
     ],
     ['a few lines between chapters', listed('Rain:a|Sun:b/12|Fog:c'), TITLES],
+    [
+      'a short piece with its translation',
+      listed(`${NUMBERED}|Later:z/12:${JAPANESE}`),
+      `${CHAPTERS}|Later=z`,
+    ],
+    [
+      'a short piece with a long footnote',
+      epub(
+        `# 1|a|@# 2|b|@# Later|z/12|<aside epub:type="footnote">${'It is so. '.repeat(200)}</aside>`,
+        '1=1|2=2|Later=3',
+      ),
+      '1=a|2=b|Later=z',
+    ],
 
     [
-      'an epilogue in dialogue set with dashes',
+      'a short chapter of dialogue set with dashes',
+      listed('1:a|2:- Who is the b-man?:- Nobody knows.|3:c'),
+      '1=a|2=b|3=c',
+    ],
+    [
+      'a chapter with far more Japanese about it',
+      txt(`Chapter 1|a/12|${JAPANESE.repeat(40)}|Chapter 2|b`),
+      'Chapter 1=a|Chapter 2=b',
+    ],
+    ...['Acknowledgments', 'About the Author', 'はじめに'].map((title) => [
+      `story that runs on from "${title}"`,
+      txt(`${title}|z!|${TEXT}`),
+      `${title}=z|${CHAPTERS}`,
+    ]),
+
+    [
+      'an epilogue that is one long list',
       listed(
-        `${TITLED}|Epilogue:${times(90, () => '- Come in, z-man, and sit by the fire.').join(':')}`,
+        `${NUMBERED}|Epilogue:${times(90, () => '1. Ask the z-man to sit by the fire.').join(':')}`,
       ),
-      `${TITLES}|Epilogue=z`,
+      `${CHAPTERS}|Epilogue=z`,
     ],
     [
       'a short piece about books between short numbered chapters',
@@ -260,9 +289,9 @@ describe('story is kept:', () => {
       '冒頭=z|Chapter 1=a|Chapter 2=b',
     ],
     [
-      'a chapter called "Acknowledgments" that narrates',
-      listed('Rain:a|Acknowledgments:b!|Fog:c'),
-      'Rain=a|Acknowledgments=b|Fog=c',
+      'a chapter called "Footnotes" that narrates',
+      listed('Rain:a|Footnotes:b!|Fog:c'),
+      'Rain=a|Footnotes=b|Fog=c',
     ],
     [
       'chapters after an excerpt from a diary',
@@ -485,6 +514,22 @@ describe('matter is left out:', () => {
       'a preface with a scene break',
       txt(`^Preface|x/2|^y/2|${TEXT}`),
       CHAPTERS,
+    ],
+    ['footnotes of a chapter’s size', listed(`${TITLED}|Footnotes:x`), TITLES],
+
+    [
+      'a title page after a footnote',
+      epub(
+        `<aside epub:type="footnote">It is so, they say.</aside>|The x-man Press|by Ann Pell|a`,
+      ),
+      'part=a',
+    ],
+    [
+      'a list of chapters with other titles and long summaries',
+      txt(
+        `${times(4, (n) => `Chapter ${n} Rain|x!/4`).join('|')}|${times(3, (n) => `Chapter ${n}|a*4`).join('|')}`,
+      ),
+      'Chapter 1=a|Chapter 2=a|Chapter 3=a',
     ],
 
     [
