@@ -1,4 +1,7 @@
-import type { PackedExpressions } from '@/services/expressions/phrasebook'
+import {
+  MEMBERSHIP,
+  type PackedExpressions,
+} from '@/services/expressions/phrasebook'
 
 import type { WrittenExpression } from './entries'
 import { growTrees } from './grow-trees'
@@ -30,12 +33,20 @@ function parseAll(expressions: WrittenExpression[], lexicon: Lexicon) {
 }
 
 function packMembership(patterns: ParsedPattern[], lexicon: Lexicon) {
-  const digits: string[] = []
-  for (const { before, lead, after } of patterns)
-    for (const piece of [...before, lead, ...after])
-      if (!piece.isContext)
-        for (const rank of wordsOf(piece, lexicon)) digits[rank] = '1'
-  return Array.from(digits, (digit = '0') => digit).join('')
+  const digits: number[] = []
+  for (const { before, lead, after } of patterns) {
+    const pieces = [...before, lead, ...after]
+    const besideLead = pieces.some(({ stretch }) => stretch === 'gap')
+      ? MEMBERSHIP.acrossClauses
+      : MEMBERSHIP.inClause
+    for (const piece of pieces.filter(({ isContext }) => !isContext))
+      for (const rank of wordsOf(piece, lexicon))
+        digits[rank] = Math.max(
+          digits[rank] ?? 0,
+          piece === lead ? MEMBERSHIP.asLead : besideLead,
+        )
+  }
+  return Array.from(digits, (digit = MEMBERSHIP.none) => digit).join('')
 }
 
 export function packExpressions(

@@ -3,6 +3,9 @@ import { describeSenses } from '@/services/dictionary/senses'
 
 import type { Tree } from './tree'
 
+/** How far away the lead may be of a pattern that has a lemma as a word of its own. */
+export const MEMBERSHIP = { none: 0, asLead: 1, inClause: 2, acrossClauses: 3 }
+
 export type PackedExpressions = {
   /** These three are by expression. */
   lemmas: string[]
@@ -11,7 +14,7 @@ export type PackedExpressions = {
   details: string[]
   /** By rank: the tree that the lemma leads, as JSON that is parsed only if a book has it. */
   trees: (string | null)[]
-  /** By rank: 1 if some expression has the lemma as a word of its own. */
+  /** By rank: a digit of MEMBERSHIP. */
   membership: string
 }
 
@@ -40,8 +43,7 @@ export function openPhrasebook(packed: PackedExpressions) {
     entryAt,
     indexOf: (lemma: string) =>
       (indexes ??= new Map(lemmas.map((own, at) => [own, at]))).get(lemma),
-    /** Whether some expression has this lemma as a word of its own. */
-    hasWord: (rank: number) => membership[rank] === '1',
+    membershipOf: (rank: number) => Number(membership[rank] ?? MEMBERSHIP.none),
     trees,
     openTree: (rank: number): Tree =>
       (trees[rank] = JSON.parse(packed.trees[rank] ?? '')),
