@@ -1,4 +1,4 @@
-import { MOST_MODIFIERS } from '@/services/expressions/tree'
+import { LONGEST_GAP, MOST_MODIFIERS } from '@/services/expressions/tree'
 import { LONGEST_NOUN_PHRASE } from '@/services/grammar/phrases'
 import { POSSESSIVE, REFLEXIVE } from '@/services/grammar/word-kinds'
 
@@ -49,9 +49,19 @@ function mostWordsIn({ stretch, phrase, traits, isBeforeOwnWord }: Piece) {
   return traits === POSSESSIVE ? MOST_MODIFIERS : 1
 }
 
+/** Whether only the lemmas that it lists can stand there, each as a word of its own. */
+const isListed = (piece: Piece | undefined, lexicon: Lexicon) =>
+  piece !== undefined &&
+  isOnlyWords(piece) &&
+  contractionsOf(piece, lexicon).length === 0
+
 /** A piece of many words is slow to read, so the rarest word that its side needs is looked for first. */
 function farWordsOf(side: Piece[], isForward: boolean, lexicon: Lexicon) {
   const [{ stretch, phrase, traits }] = side
+  if (stretch === 'gap')
+    return isListed(side[1], lexicon)
+      ? { words: wordsOf(side[1], lexicon), reach: LONGEST_GAP }
+      : undefined
   const isLong =
     stretch === 'modifiers' || (isForward && (phrase ?? traits === POSSESSIVE))
   if (!isLong) return undefined
@@ -62,12 +72,8 @@ function farWordsOf(side: Piece[], isForward: boolean, lexicon: Lexicon) {
       break
     reach += mostWordsIn(piece)
     const { phrase: heads, ...rest } = piece
-    const isListed = !heads || (heads.ranks && !heads.classes)
-    if (
-      isListed &&
-      isOnlyWords(rest) &&
-      contractionsOf(piece, lexicon).length === 0
-    )
+    const areHeadsListed = !heads || (heads.ranks && !heads.classes)
+    if (areHeadsListed && isListed(rest, lexicon))
       choices.push({
         words: [...wordsOf(piece, lexicon), ...(heads?.ranks ?? [])],
         reach,
@@ -100,7 +106,7 @@ const SHARE_OF_REFLEXIVES = 0.005
 function costOf([step]: PathStep[], lexicon: Lexicon): number {
   if (!step) return Infinity
   const { piece, far } = step
-  if (far) return shareOfFar(far)
+  if (far && piece.stretch !== 'gap') return shareOfFar(far)
   if (piece.phrase || piece.stretch) return 1
   const ofClass =
     piece.traits === REFLEXIVE ? SHARE_OF_REFLEXIVES : SHARE_OF_CLASS

@@ -5,7 +5,6 @@ import {
   IS_CONTEXT,
   MAY_FOLLOW_ASIDE,
   STEP,
-  type Tree,
 } from '@/services/expressions/tree'
 import { ASIDE } from '@/services/grammar/word-kinds'
 
@@ -33,7 +32,7 @@ const FAR_KINDS: number[] = [
 type Row = [...Word, value: number]
 
 /** Lays out the tree that a lemma leads; services/expressions/tree.ts gives the records. */
-export function writeTree(root: Branch, rank: number, lexicon: Lexicon): Tree {
+export function writeTree(root: Branch, rank: number, lexicon: Lexicon) {
   const tree = [0, 0, 0]
   const indexes = new Map<string, number>()
 
@@ -76,7 +75,12 @@ export function writeTree(root: Branch, rank: number, lexicon: Lexicon): Tree {
         (piece.mayFollowAside && !piece.stretch ? MAY_FOLLOW_ASIDE : 0)
       if (flags & MAY_FOLLOW_ASIDE) classes |= ASIDE
       for (const test of testsOf(piece, isForward, lexicon)) {
-        const known = test.heads ? addHeads(test.heads) : (test.roles ?? 0)
+        const known =
+          test.kind === STEP.gap
+            ? addWords(inAnySpelling(far?.words ?? []))
+            : test.heads
+              ? addHeads(test.heads)
+              : (test.roles ?? 0)
         const isFar = far && FAR_KINDS.includes(test.kind)
         const own = isFar ? 0 : (test.classes ?? 0)
         const step = add([

@@ -46,7 +46,7 @@ export function openPhrasebook(packed: PackedExpressions) {
     membershipOf: (rank: number) => Number(membership[rank] ?? MEMBERSHIP.none),
     trees,
     openTree: (rank: number): Tree =>
-      (trees[rank] = JSON.parse(packed.trees[rank] ?? '')),
+      (trees[rank] = new Int32Array(JSON.parse(packed.trees[rank] ?? ''))),
   }
 }
 

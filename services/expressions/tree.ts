@@ -6,7 +6,7 @@
  * parsed. It holds the records below, which point to each other by index, with
  * 0 for none. It opens with its root, which is a branch.
  */
-export type Tree = number[]
+export type Tree = Int32Array
 
 /** These four give each record's fields in order. */
 export const BRANCH = { forkAfter: 0, forkBefore: 1, firstEnding: 2 } as const
@@ -62,6 +62,7 @@ export const STEP = {
   innerObject: 7,
   subject: 8,
   modifiers: 9,
+  /** A table of the words that can end it, if they are listed. */
   gap: 10,
 } as const
 export const STEP_KINDS = 15

@@ -74,7 +74,7 @@ const { nextEnding, order, expressionIndex, conditions } = ENDING
 
 /** The walk under way. Passing these along would cost more than most steps do. */
 let stream: WordStream
-let tree: Tree = []
+let tree: Tree
 let lead = 0
 /** The last noun phrase read, since many steps ask for the same. */
 let phraseStart = 0
@@ -195,14 +195,17 @@ function tryModifiers(step: number, way: number, first: number, other: number) {
 }
 
 function tryGap(step: number, way: number, from: number, other: number) {
+  const enders = tree[step + operand]
   let match: Found
   for (
     let at = from, left = LONGEST_GAP;
     left >= 0 && ids[at] !== STRONG_EDGE;
     at += way
   ) {
-    match = fuller(match, follow(step, way, at, other))
-    if (ids[at + way] !== WEAK_EDGE) left--
+    const next = ids[at + way]
+    if (enders === 0 || tableHas(tree, enders, next))
+      match = fuller(match, follow(step, way, at, other))
+    if (next !== WEAK_EDGE) left--
   }
   return match
 }
