@@ -226,6 +226,13 @@ describe('page furniture', () => {
     expect(await textOfPages([...wrapped(story[0]), list])).toContain('heron')
   })
 
+  it('is not small type that only an abbreviation’s number matches', async () => {
+    const list = { text: '2 eggs, and a heron.', y: 80, size: 8 }
+    expect(
+      await textOfPages([...wrapped(story[0]), 'He lived at no.2 then.', list]),
+    ).toContain('heron')
+  })
+
   it('does not hide the line that opens a licence in small type', async () => {
     const licence = [
       '*** END OF THE PROJECT GUTENBERG EBOOK THE MILL ***',

@@ -121,6 +121,16 @@ it.each([
     'He took the old road to town.',
   ],
   [
+    'a star between words',
+    'He sat by the*wall. It was un*believ*able.',
+    'He sat by the wall. It was unbelievable.',
+  ],
+  [
+    'ruby in Aozora Bunko’s form',
+    'He walked down to the ｜harbour《みなと》 at dawn.',
+    'He walked down to the harbour at dawn.',
+  ],
+  [
     'the hyphens of lines that were joined',
     'The har- bour was well- known- no more.',
     'The harbour was well- known- no more.',

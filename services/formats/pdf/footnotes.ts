@@ -2,8 +2,9 @@ import type { Line } from '@/services/formats/pdf/lines'
 import { isSmallType, type Typography } from '@/services/formats/pdf/typography'
 
 const NOTE_OPENING = /^(\d{1,3}(?!st|nd|rd|th)|[*†‡]{1,2})\.? ?['"‘“(]?[A-Za-z]/
-/** A mark that is not raised, as in "home.1" or "home[1]". */
-const MARK_IN_TEXT = /[a-z][.,;:!?'"’”]*[[(]?(\d{1,3}|[*†‡]{1,2})/g
+/** A mark that is not raised, as in "home.1" or "home[1]", but not "no.2". */
+const MARK_IN_TEXT =
+  /[a-z](?<!\b(?:[Nn]o|pp?|[Vv]ol|[Ff]ig|[Cc]h))[.,;:!?'"’”]*[[(]?(\d{1,3}|[*†‡]{1,2})/g
 
 const marksOf = ({ text, marks = [] }: Line) => [
   ...marks,

@@ -54,7 +54,7 @@ export async function layOut(
   await checkpoint(0.8)
   const sections = cutSections(headings, book, title)
   await checkpoint(0.8)
-  const verdicts = judgeSections(sections, draft, book.size)
+  const verdicts = judgeSections(sections, draft, book)
   await checkpoint(0.9)
   const headed = sections.filter(
     ({ source }, i) =>

@@ -37,6 +37,7 @@ export function setGutenbergAside(draft: Draft) {
   })
   if (start === 0 && end === blocks.length) return
 
+  if (BANNER.test(blocks[end - 1]?.text)) end--
   const header = blocks.slice(0, start)
   const credits = blocks
     .slice(start, start + CREDIT_BLOCKS)

@@ -10,6 +10,7 @@ import {
 } from '@/services/formats/structure/numbered-heading'
 import type { Heading, Survey } from '@/services/formats/structure/shapes'
 import { findTextHeadings } from '@/services/formats/structure/text-headings'
+import { isSentence } from '@/services/formats/structure/wording'
 import { comparable } from '@/services/formats/text/shape'
 
 /** One entry with this much of the book is a link to its start, not a chapter. */
@@ -51,14 +52,22 @@ function takeInTurn(entries: OutlineEntry[]) {
 
 /** "Chapter I" and "The Cyclone", listed with nothing between, are one heading. */
 function joinSplitHeadings(outline: OutlineEntry[], { size }: Survey) {
-  const joined: OutlineEntry[] = []
-  for (const entry of outline) {
+  const joined = outline.slice(0, 1).map((entry) => ({ ...entry }))
+  for (const entry of outline.slice(1)) {
     const before = joined[joined.length - 1]
-    const numbered = parseNumberedHeading(before?.title ?? '')
-    if (
-      numbered?.rest === '' &&
+    const numbered = parseNumberedHeading(before.title)
+    const isNext =
       !isGroupHeading(numbered) &&
-      size(before.at, entry.at) <= before.title.length * 2 &&
+      size(before.at, entry.at) <= before.title.length * 2
+    // A first sentence or a caption in a heading tag gets listed too.
+    if (
+      isSentence({ text: entry.title }) &&
+      (isNext || isChapterHeading(numbered))
+    )
+      continue
+    if (
+      isNext &&
+      numbered?.rest === '' &&
       !isPlainlyNumbered(parseNumberedHeading(entry.title))
     )
       before.title += ` ${entry.title}`
@@ -69,11 +78,12 @@ function joinSplitHeadings(outline: OutlineEntry[], { size }: Survey) {
 
 function isSame(found: OutlineEntry, listed: OutlineEntry) {
   const [a, b] = [found, listed].map(({ title }) => parseNumberedHeading(title))
+  // So short a title as "I" is in "Carmilla" too, so its place must agree.
+  const key = comparable(found.title)
   return a && b
     ? a.number === b.number && isGroupHeading(a) === isGroupHeading(b)
-    : found.title === ''
-      ? found.at === listed.at
-      : comparable(listed.title).includes(comparable(found.title))
+    : comparable(listed.title).includes(key) &&
+        (key.length > 2 || found.at === listed.at)
 }
 
 /** Of the chapters found inside a listed entry, those that the contents left out. */

@@ -15,10 +15,12 @@ import type {
   NumberedLine,
   Survey,
 } from '@/services/formats/structure/shapes'
+import { narrates } from '@/services/formats/structure/wording'
 import {
   comparable,
   couldBeTitle,
   isProse,
+  isQuotedTitle,
   isRunningProse,
   looksLikeTitle,
   opensWithQuote,
@@ -26,6 +28,7 @@ import {
 import type { Checkpoint } from '@/services/pacing'
 
 const MAX_NUMBERED_SENTENCE = 100
+const SAMPLE_BLOCKS = 40
 const MAX_CONTENTS_BLOCKS = 400
 const CONTENTS = /^\W*(?:(?:table of )?contents|目次)\W*$/i
 
@@ -48,9 +51,11 @@ export async function survey(
   numberLeadingI(lines)
   matchContents(lines, blocks)
   const usualGap = median(blocks.map(({ gapAbove = 0 }) => gapAbove))
+  const stride = Math.ceil(blocks.length / SAMPLE_BLOCKS)
   return {
     blocks,
     lines,
+    isNarrated: narrates(blocks.filter((_, at) => at % stride === 0)),
     size: measureBlocks(blocks),
     prose: measureBlocks(blocks, (_, at) => isSentence[at]),
     isSetApart: ({ headingLevel, opensFile, gapAbove = 0 }) =>
@@ -64,9 +69,7 @@ function lineOf(block: Block, at: number): Line | undefined {
     return undefined
   // Dialogue makes up most short paragraphs.
   if (opensWithQuote(text) && !headingLevel)
-    return looksLikeTitle(text.replace(/^.|['"’”]$/g, ''))
-      ? { ...block, at }
-      : undefined
+    return isQuotedTitle(text) ? { ...block, at } : undefined
   const numbered = parseNumberedHeading(text)
   // A long numbered sentence is a paragraph, unless it is called a chapter.
   const isSentence = text.length > MAX_NUMBERED_SENTENCE && isProse(text)

@@ -11,15 +11,23 @@ import {
  * - apparatus: other matter that may read as story does, such as endnotes or a synopsis
  * - preface: matter, unless it narrates
  * - page: the contents or a copyright page, which story may follow with no heading
+ * - leaf: a dedication, an epigraph or a list of pictures, which fills a page at most
  * - essay: "Introduction" or "Notes", which a chapter may be called too
  * - phrase: as likely a chapter's title, such as "A Note on…" or "The End"
  * - story: a prologue, an epilogue or an extra chapter
  */
 export type HeadingName =
-  'preview' | 'apparatus' | 'preface' | 'page' | 'essay' | 'phrase' | 'story'
+  | 'preview'
+  | 'apparatus'
+  | 'preface'
+  | 'page'
+  | 'leaf'
+  | 'essay'
+  | 'phrase'
+  | 'story'
 
 const OWNER =
-  "(?:(?:an?|the) )?(?:(?:author|translator|editor|publisher|(?:original )?transcriber|reader|teacher)'?s?'? |(?:general|original|historical|biographical|explanatory|introductory|prefatory|selected) )"
+  "(?:(?:an?|the) )?(?:(?:author|translator|editor|publisher|reader|teacher)'?s?'? |(?:general|original|historical|biographical|explanatory|introductory|prefatory|selected) )"
 const THE_BOOK =
   '(?:the|this) (?:authors?|translat\\w+|editors?|illustrator|publisher|e?-?book|(?:\\w+ )*edition|series|text|type)'
 /** "Preface to the Second Edition", "Introduction: A Life", "Appendix B". */
@@ -47,10 +55,17 @@ const NAMES: [HeadingName, RegExp][] = [
   [
     'apparatus',
     whole(
-      `(?:(?:foot|end) ?notes?|answer keys?)${TAIL}|synopsis|plot summary|epigraph`,
+      `(?:(?:foot|end) ?notes?|answer keys?)${TAIL}|notes? (?:to|on|for) chapter .*|synopsis|plot summary`,
       formatsCopy.contents,
       `(?:previous|prev|next) (?:chapter|page)\\b.*|${LINK}(?:\\W+${LINK})+`,
       '.{0,8}(?:あとがき|解説|あらすじ|ワードリスト|単語|語句|[語訳]注|注釈|[和対全語]訳|問題|解答).{0,8}|注',
+    ),
+  ],
+  [
+    'leaf',
+    whole(
+      'dedication|epigraph|frontispiece|(?:(?:a )?list of (?:the )?)?illustrations',
+      "(?:original )?transcriber'?s'? notes?\\b.*",
     ),
   ],
   [
@@ -69,7 +84,7 @@ const NAMES: [HeadingName, RegExp][] = [
     'page',
     whole(
       '(?:table of )?contents?|toc|(?:front |back )?cover(?: page| image)?|(?:half[ -]?)?title[ -]?page|half[ -]?title|(?:front|back) ?matter',
-      '(?:un)?copyright(?: page| notice| information| [©\\d].*)?|imprint|表紙|扉|目次|もくじ',
+      '(?:un)?copyright(?: page| notice| information| [©\\d].*)?|imprint|printed (?:by|at) .*|表紙|扉|目次|もくじ',
     ),
   ],
   [
@@ -77,10 +92,9 @@ const NAMES: [HeadingName, RegExp][] = [
     whole(
       `(?:an? |the )?(?:introduction|introductory|afterword|appendix|appendices|chronology)${TAIL}`,
       'notes|index|references|commentary|summary|errata|advertisements?|answers|solutions|questions|quiz|activity(?: \\d.*)?',
-      'dedication|frontispiece|(?:(?:a )?list of (?:the )?)?illustrations|奥付|(?:content|trigger) warnings?',
-      'also (?:by|available)\\b.*|by the same author.*',
+      'also (?:by|available)\\b.*|(?:other|more) (?:books|novels|titles) by .*|by the same author.*',
       'credits|permissions|disclaimer|licen[cs]e|dramatis person(?:ae|æ)|(?:list of |cast of |principal |the )?characters|people in th\\w+ story',
-      '(?:the \\w+ )?to the readers?|dear readers?|(?:letter |epistle )?dedicatory(?: \\w+)?',
+      '(?:content|trigger) warnings?|奥付|(?:the \\w+ )?to the readers?|dear readers?|(?:letter |epistle )?dedicatory(?: \\w+)?',
     ),
   ],
   [
@@ -108,6 +122,9 @@ const lookUp = remembered((title) => {
 /** "Chapter 3" or "Preface", but not a title that could be any phrase. */
 export const namesHeading = (text: string) =>
   isPlainlyNumbered(parseNumberedHeading(text)) || nameOf(text) !== undefined
+
+export const mayBeMatter = ({ name }: { name?: HeadingName }) =>
+  ![undefined, 'story'].includes(name)
 
 /** A heading that is more often matter than story. */
 export const isMatterName = (name?: HeadingName) =>

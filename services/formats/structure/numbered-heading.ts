@@ -47,7 +47,9 @@ const CHAPTER_ANYWHERE = pattern(
 const WORD_FIRST = pattern(
   `^(${FIXED_WORDS.join('|')}|[a-z]{3,12}(?=:? ))(?![a-z])[.:]? ?#?(?:the )?(${NUMERAL})`,
 )
-const ORDINAL_FIRST = pattern(`^(?:the )?(${ORDINAL}) ([a-z]{3,12})\\b`)
+const ORDINAL_FIRST = pattern(
+  `^(?:the )?(${ORDINAL}|last(?= chapter)) ([a-z]{3,12})\\b`,
+)
 const NUMBER_FIRST = pattern(`^()(${NUMERAL})`)
 const JAPANESE = pattern(`^第 ?(\\d{1,4}|${KANJI_NUMERAL}) ?([章話部])`)
 const ORNAMENT = /^[^A-Za-z\d第'"‘“]+|[#=~•·■-◿★☆\s]+$/g

@@ -3,6 +3,7 @@ import type { Block } from '@/services/formats/draft'
 import { typicalSize } from '@/services/formats/structure/measure'
 import {
   isMatterName,
+  mayBeMatter,
   nameOf,
 } from '@/services/formats/structure/named-heading'
 import {
@@ -21,12 +22,13 @@ import type {
   Survey,
 } from '@/services/formats/structure/shapes'
 import { caseOf, spaceAbove } from '@/services/formats/structure/title-series'
-import { isSentence } from '@/services/formats/structure/wording'
+import { isSentence, mayOpenStory } from '@/services/formats/structure/wording'
 import {
   comparable,
   isDate,
   isNotice,
   isProse,
+  isQuotedTitle,
 } from '@/services/formats/text/shape'
 
 /** The lines that could be titles, by their places. */
@@ -34,7 +36,11 @@ type Titles = Map<number, Line>
 
 const OPENING: Heading = { title: '', at: 0, depth: Infinity, source: 'named' }
 
-const mayBeMatter = ({ name }: Section) => name && name !== 'story'
+/** A page of matter that is longer has run on into the story. */
+const MAX_PAGE = 6_000
+
+const byPlace = (lines: Line[], fits: (text: string) => boolean): Titles =>
+  new Map(lines.filter(({ text }) => fits(text)).map((line) => [line.at, line]))
 
 /** Cuts the book at its headings, and nests the sections. */
 export function cutSections(
@@ -42,8 +48,7 @@ export function cutSections(
   book: Survey,
   bookTitle: string,
 ): Section[] {
-  const lines = book.lines.filter(({ text }) => !isProse(text))
-  const titles: Titles = new Map(lines.map((line) => [line.at, line]))
+  const titles = byPlace(book.lines, (text) => !isProse(text))
   const sectionOf = (start: Heading, end = book.blocks.length): Section => ({
     ...start,
     blocks: book.blocks.slice(start.at, end),
@@ -53,7 +58,7 @@ export function cutSections(
   const starts = headings[0]?.at === 0 ? headings : [OPENING, ...headings]
   const sections = starts.map((start, i) => sectionOf(start, starts[i + 1]?.at))
   readHeadings(sections)
-  addSubtitles(sections, titles)
+  addSubtitles(sections, book.lines)
   nest(sections)
 
   // A text file states no title, but usually opens with it.
@@ -86,7 +91,8 @@ function readHeadings(sections: Section[]) {
 }
 
 /** The line under "CHAPTER I" is its title if most such headings have one set alike. */
-function addSubtitles(sections: Section[], titles: Titles) {
+function addSubtitles(sections: Section[], lines: Line[]) {
+  const titles = byPlace(lines, (text) => !isProse(text) || isQuotedTitle(text))
   const bare = sections.filter(
     ({ numbered, name }) => numbered?.rest === '' || name === 'story',
   )
@@ -98,8 +104,11 @@ function addSubtitles(sections: Section[], titles: Titles) {
         ? [{ section, text: line.text }]
         : []
     })
+    // “Go!” may be dialogue, so it only follows the lead of plain titles.
+    const plain = (some: typeof pairs) =>
+      some.filter(({ text }) => !isProse(text)).length
     for (const alike of groupBy(pairs, ({ text }) => caseOf(text)))
-      if (alike.length > 1 && pairs.length > fellows.length * 0.4)
+      if (plain(alike) > 1 && plain(pairs) > fellows.length * 0.4)
         for (const { section, text } of alike) section.title += ` ${text}`
   }
 }
@@ -164,11 +173,12 @@ function freshStarts(
   const followsSignature = (i: number) =>
     titles.has(at + i - 2) && isDate(blocks[i - 1].text)
   const pageEnd = endOfPage(section)
+  const headed = headingLength(section.title, blocks)
 
   return blocks.flatMap((block, i) =>
     i > 0 &&
     (i === pageEnd ||
-      block.opensFile ||
+      (block.opensFile && i > headed) ||
       Boolean(block.isMatter) !== Boolean(blocks[i - 1].isMatter) ||
       (mayBeMatter(section) &&
         (isTitleLikeHead(block, i) || followsSignature(i))))
@@ -177,9 +187,10 @@ function freshStarts(
   )
 }
 
-/** A contents or copyright page ends at the first sentence, and a title page at its last credit. */
-function endOfPage({ blocks, name, at }: Section) {
-  const prose = () => blocks.findIndex(isSentence)
+/** A contents or copyright page ends where story may open, and a title page at its last credit. */
+function endOfPage({ blocks, name, at, size }: Section) {
+  const prose = () =>
+    blocks.findIndex(size > MAX_PAGE ? mayOpenStory : isSentence)
   if (name === 'page') return prose()
   if (at > 0) return 0
   const isCredit = ({ text }: Block) => isNotice(text) || /^by\b/i.test(text)

@@ -19,6 +19,8 @@ export type NumberedLine = Line & { numbered: NumberedHeading }
 export type Survey = {
   blocks: Block[]
   lines: Line[]
+  /** Whether the book as a whole narrates, so that a section which does not stands out. */
+  isNarrated: boolean
   size: Measure
   /** Counts sentences only, so a contents list measures nothing. */
   prose: Measure

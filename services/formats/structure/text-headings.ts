@@ -26,12 +26,15 @@ import {
   lookOf,
   standsAsTitle,
 } from '@/services/formats/structure/title-series'
-import { comparable } from '@/services/formats/text/shape'
+import { comparable, isUpperCase } from '@/services/formats/text/shape'
 
 /** Blank lines that only a new chapter has above it. */
 const CHAPTER_GAP = 5
 /** Numbers that begin this early and leave no half of a book whole are its chapters. */
 const OPENING_SHARE = 0.1
+
+/** In a book with no chapters, closing matter is looked for only this near the end. */
+const CLOSING_SHARE = 0.1
 
 const entryOf = ({ text, at }: Line) => ({ title: text, at, depth: 0 })
 
@@ -56,7 +59,11 @@ export function findTextHeadings(book: Survey) {
   const prose = sizesUnder(chapters, book.prose)
   const first =
     counts.chapters[0] ?? chapters.find((_, i) => prose[i] > LONG_PROSE)
-  const last = inReadingOrder([...all, ...titles]).pop()
+  // Closing notes may repeat the headings, each over a few lines.
+  const headings = inReadingOrder([...all, ...titles])
+  const sizes = sizesUnder(headings, book.prose)
+  const least = median(sizes) / 8
+  const last = headings.filter((_, i) => sizes[i] >= least).pop()
   const rest = without(free, [...chapters, ...under(counts.chapters)])
   const named = namedHeadings(rest, first?.at, last?.at, book)
   named.push(...without(contentsBounds(counts), [...named, ...chapters]))
@@ -125,7 +132,7 @@ function namedHeadings(
   free: Line[],
   first = 0,
   last = 0,
-  { blocks, prose, isSetApart }: Survey,
+  { blocks, prose, isSetApart, isNarrated }: Survey,
 ): Line[] {
   const level = blocks[last].headingLevel ?? Infinity
   const named = free.filter(({ name }) => name)
@@ -138,9 +145,11 @@ function namedHeadings(
     if (labels.has(text) || prose(last, at) === 0) return false
     if (blocks[at - 1].text.endsWith(':') || headingLevel > level) return false
     if (isSetApart(line)) return true
+    if (last === 0 && prose(at) > prose() * CLOSING_SHARE) return false
+    // Where the story narrates, the verdict can tell whether it goes on below the line.
     return name === 'phrase'
-      ? prose(at, at + 2) === 0
-      : name !== 'essay' && last > 0
+      ? prose(at, at + 2) === 0 || (isNarrated && isUpperCase(text))
+      : isNarrated || !['essay', 'leaf'].includes(name!)
   })
 }
 

@@ -7,13 +7,20 @@ import {
   sizeOfAll,
   typicalSize,
 } from '@/services/formats/structure/measure'
-import { isMatterName } from '@/services/formats/structure/named-heading'
+import {
+  isMatterName,
+  mayBeMatter,
+} from '@/services/formats/structure/named-heading'
 import {
   isChapterHeading,
   isGroupHeading,
   keyOf,
 } from '@/services/formats/structure/numbered-heading'
-import type { Section, Verdict } from '@/services/formats/structure/shapes'
+import type {
+  Section,
+  Survey,
+  Verdict,
+} from '@/services/formats/structure/shapes'
 import {
   isExercise,
   isJapanese,
@@ -22,7 +29,7 @@ import {
   narrates,
   readsAsMatter,
 } from '@/services/formats/structure/wording'
-import { comparable } from '@/services/formats/text/shape'
+import { comparable, isProse } from '@/services/formats/text/shape'
 
 /** No introduction, notes or preview is more of a book than this. */
 const MATTER_SHARE = 0.3
@@ -34,7 +41,7 @@ const matter = (reason: string): Verdict => ({ isStory: false, reason })
 export function judgeSections(
   sections: Section[],
   { title = '', author = '' }: Draft,
-  measure: Measure,
+  { size: measure, isNarrated }: Survey,
 ): Verdict[] {
   const others = sections.filter(({ name }) => !isMatterName(name))
   const underMatter = new Set(sectionsUnderMatter(sections, others, measure))
@@ -45,20 +52,27 @@ export function judgeSections(
   const bookNames = [title, author].map(comparable).filter(Boolean)
 
   /** First, what a section shows wherever it stands. */
-  const own = sections.map((section) => {
+  const own = sections.map((section, i) => {
     const { blocks, size, name, numbered } = section
 
     if (size > Math.max(measure() / 2, 4 * LONG_PROSE))
       return story('holds most of the book')
     if (underMatter.has(section)) return matter('belongs to the matter above')
     const standsApart = isNumberedBook || isShort(section)
-    if (name === 'apparatus' && standsApart)
+    const isApparatus =
+      name === 'leaf' ? size < LONG_PROSE : name === 'apparatus'
+    if (isApparatus && standsApart)
       return matter('headed as notes, answers or the like')
     if (isShort(section) && isExercise(blocks))
       return matter('a list of questions')
-    // Printed contents name parts and prologues too.
-    const mayBeEntry = isGroupHeading(numbered) || name === 'story'
-    if (mayBeEntry ? !isShort(section) || !isList(blocks.slice(1)) : numbered)
+    // Printed contents have such headings too, over other entries.
+    const isEntry =
+      isShort(section) &&
+      (isGroupHeading(numbered) || name === 'story'
+        ? isList(blocks.slice(1))
+        : sections[i + 1]?.numbered &&
+          !blocks.some(({ text }) => isProse(text)))
+    if ((numbered || name === 'story') && !isEntry)
       return story('headed as a chapter')
     const isMarked = blocks[0]?.isMatter
     if (!name && !isMarked && !standsApart) return story('like the chapters')
@@ -82,18 +96,37 @@ export function judgeSections(
       : (own[i]?.isStory ??
         !(
           isShort(section) ||
-          (isNumberedBook && readsAsMatter(section.blocks))
+          (isNumberedBook && (isNarrated || readsAsMatter(section.blocks)))
         )),
   )
   const [first, last] = [isChapter.indexOf(true), isChapter.lastIndexOf(true)]
   const titlePage = sections.map(({ name }) => name).lastIndexOf('page', first)
-  const verdicts = sections.map(({ blocks }, i) => {
+  const near = sections.map(({ blocks, name }, i) => {
     if (i < titlePage) return matter('comes before the contents or title page')
     if (own[i]) return own[i]
-    return (i < first || i > last) && readsAsMatter(blocks)
+    return (i < first || i > last) &&
+      (readsAsMatter(blocks) || (isNarrated && name === 'phrase'))
       ? matter('lies outside the chapters, and reads as matter')
-      : story('nothing speaks against it')
+      : undefined
   })
+
+  /** Last, what is still in doubt: is there matter between it and the chapters? */
+  const fences = sections.map(
+    (section, i) =>
+      near[i]?.isStory === false &&
+      (i < first ? !section.numbered : mayBeMatter(section)),
+  )
+  const front = fences.lastIndexOf(true, first)
+  const back = [...fences, true].indexOf(true, last)
+  const verdicts = sections.map(
+    (section, i) =>
+      near[i] ??
+      ((i < front || i > back) &&
+      (isNarrated || section.size < Math.min(usualSize / 3, LONG_PROSE))
+        ? matter('lies beyond other matter, and does not narrate')
+        : story('nothing speaks against it')),
+  )
+
   const hasStory = sections.some(
     ({ blocks }, i) => verdicts[i].isStory && blocks.some(isSentence),
   )

@@ -13,8 +13,12 @@ import {
 /** A word for a person, or the close of a speech. */
 const PEOPLE =
   /\b(?:I|[Hh]e|[Ss]he|[Ww]e|[Tt]hey|him|his|her|my|them|their)\b|[,?!]['"’”]/
+const SPEECH =
+  /[,?!]['"’”] (?:\w+ ){0,3}(?:said|asked|cried|answered|replied)\b/
+/** Essays have people in them too, but seldom dialogue. */
+const PEOPLE_PER_SPEECH = 4
 const BOOK_TALK =
-  /\b(?:authors?|writ(?:ers?|ten|ing)|wrote|readers?|editors?|novel\w*|e?-?books?|e-?text|volumes?|stor(?:y|ies)|tales?|poems?|chapters?|characters?|editions?|publi(?:sh|cat)\w+|litera\w+|critic\w*|trans(?:lat|crib)\w+)\b/i
+  /\b(?:authors?|writ(?:ers?|ten|ing)|wrote|readers?|editors?|novel\w*|e?-?books?|e-?text|volumes?|stor(?:y|ies)|tales?|poems?|chapters?|characters?|editions?|publi(?:sh|cat)\w+|litera\w+|critic\w*|thanks? (?!you)|indebted|trans(?:lat|crib)\w+)\b/i
 /** "To my mother", but not "To Mira it was home". */
 const DEDICATION =
   /^(?:To|For) (?:my |the memory |[A-Z])(?!.*\b(?:I|s?he|was)\b)/
@@ -24,21 +28,34 @@ const PEOPLE_PER_BOOK_WORD = 10
 const CHARACTERS_PER_BOOK_WORD = 1_000
 /** A mention or two proves nothing. */
 const CHANCE_WORDS = 2
+/** Stories name a person every line or two. One chapter in 500 has fewer than this. */
+const CHARACTERS_PER_PERSON = 300
+/** A list that was wrapped into one paragraph still has its page numbers. */
+const PAGE_NUMBER = / \d+ ['"‘“]?[A-Z]/
+const WORDS_PER_PAGE_NUMBER = 20
+const ATTRIBUTED = /[.!?]['"’”] ?(?:--|—) ?[A-Z][^"”]{0,80}$/
 const JAPANESE_TO_ENGLISH = 3
 
 export const isItem = (block: Block) =>
   block.isListItem || isListItem(block.text)
 
-/** An item, a notice, a dedication, or headings, which have few words in lower case. */
+/** An item, a notice, a dedication, an epigraph, or headings, which have few words in lower case. */
 const isEntry = (block: Block) =>
   isItem(block) ||
   parseNumberedHeading(block.text) ||
   isNotice(block.text) ||
   DEDICATION.test(block.text) ||
+  ATTRIBUTED.test(block.text) ||
+  count([block], PAGE_NUMBER) >
+    1 + countWords(block.text) / WORDS_PER_PAGE_NUMBER ||
   block.text.split(/ [a-z]/).length - 1 < countWords(block.text) / 2
 
 export const isSentence = (block: Block) =>
   !block.aside && isProse(block.text) && !isEntry(block)
+
+/** A sentence, unless it speaks more of books than of people, as an imprint's do. */
+export const mayOpenStory = (block: Block) =>
+  isSentence(block) && count([block], BOOK_TALK) <= count([block], PEOPLE)
 
 const count = (blocks: Block[], words: RegExp) =>
   sum(
@@ -68,7 +85,8 @@ const allowance = (blocks: Block[]) =>
 /** It is sentences about people, with next to no talk of books. */
 export const narrates = (blocks: Block[]) =>
   sizeOf(blocks.filter(isSentence)) > sizeOf(blocks) / 2 &&
-  count(blocks, PEOPLE) > 1 &&
+  count(blocks, PEOPLE) + count(blocks, SPEECH) * PEOPLE_PER_SPEECH >
+    Math.max(1, sizeOf(blocks) / CHARACTERS_PER_PERSON) &&
   count(blocks, BOOK_TALK) <= allowance(blocks)
 
 /** It is a list, or it talks about books. */

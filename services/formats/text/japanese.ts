@@ -12,6 +12,8 @@ const GLOSS = new RegExp(
   ` ?[(\\[【《〔][^()[\\]【《〔A-Za-z]*[${SIGNS}][^()[\\]【《〔]{0,60}?[)\\]】》〕]`,
   'g',
 )
+/** Aozora Bunko's ruby marks where its word begins: ｜harbour《みなと》. */
+const RUBY_START = /\|(?=[A-Za-z][^|《]{0,40}《)/g
 /** What stands between a sentence and its translation. */
 const DIVIDER = /^ ?[/|→] | [/|→(] ?$/g
 const NAME_AFTER_SENTENCE = /([.!?]['"’”]?)(?: [A-Z][a-z]*){1,2}$/
@@ -25,7 +27,7 @@ export const hasJapanese = (text: string) => JAPANESE.test(text)
 export function englishOf(text: string): string {
   // An English sentence may quote a Japanese word; a translation has English names in it.
   const isTranslated = text.includes('。')
-  const unglossed = text.replace(GLOSS, '')
+  const unglossed = text.replace(RUBY_START, '').replace(GLOSS, '')
   if (!hasJapanese(unglossed) && countWords(unglossed) >= MIN_CLAUSE_WORDS)
     return unglossed
   const stretches = unglossed

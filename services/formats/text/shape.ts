@@ -38,6 +38,10 @@ export function looksLikeTitle(text: string): boolean {
     .every((word) => !startsLowerCase(word) || SMALL_WORD.test(word))
 }
 
+/** Title Case between quotation marks. */
+export const isQuotedTitle = (text: string) =>
+  opensWithQuote(text) && looksLikeTitle(text.replace(/^.|['"’”]$/g, ''))
+
 /** Short and with no full stop, as a title in sentence case is. */
 export const couldBeTitle = (text: string) =>
   text.length < MAX_PLAIN_TITLE_LENGTH && !/[.,;:—-]$|[.,!?]['"’”]$/.test(text)
@@ -78,7 +82,7 @@ const NOTICE =
 export const isNotice = (text: string) => NOTICE.test(text)
 
 const ITEM =
-  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[\d|[□■•・●○] ?[A-Za-z]|- ?[a-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]) )/
+  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[\d|[□■•・●○] ?[A-Za-z]|- ?[a-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]| \((?:n|v|adj|adv)\.?\)) )/
 
 /** A numbered question, a note, or a word with its meaning. "- Who?" is dialogue. */
 export const isListItem = (text: string) => ITEM.test(text)

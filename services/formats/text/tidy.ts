@@ -1,5 +1,5 @@
 import { remembered } from '@/services/formats/remembered'
-import { withoutMarks } from '@/services/formats/text/marks'
+import { withoutMarks, WRITTEN_MARKS } from '@/services/formats/text/marks'
 
 /** Anything but ordinary ASCII, curly quotes and dashes, with the spaces after it. */
 const UNUSUAL_RUN = /[^ -)+-Z\]a-z—’“”][^!-)+-Z\]a-z—’“”]{0,30}/g
@@ -16,6 +16,8 @@ const ODD_DASH = /\u2015/g
 const EMPHASIS_OR_NOTE_SIGN = /[_*¹²³⁰⁴-⁹†‡]/g
 
 const SIGN_BETWEEN_WORDS = /^[a-z.,;:!?][A-Za-z]/
+/** One star between letters is a note's. Emphasis has a second in the same word. */
+const LONE_STAR = /(^| )([A-Za-z]+)\*(?=[a-z]+(?![^ ]*\*))/g
 const MISTYPED_CONTRACTION = /^[A-Za-z][`´′‘‛](?:s|t|d|m|re|ve|ll)\b/
 
 const plainForm = remembered((run) => ({
@@ -38,12 +40,15 @@ const plainForm = remembered((run) => ({
  * Hermes pays dearly for each pass of a regex, so most paragraphs get only one.
  */
 export function tidy(raw: string): string {
-  const line = raw.includes('\n')
+  const joined = raw.includes('\n')
     ? raw
         .split('\n')
         .map((part) => part.trim())
         .join(' ')
     : raw
+  const line = joined.includes('*')
+    ? joined.replace(LONE_STAR, `$1$2${WRITTEN_MARKS.note}`)
+    : joined
   let mayHaveMark = line.includes('<')
   let hasLooseAccent = false
   let text = line.replace(UNUSUAL_RUN, (run, at: number) => {
