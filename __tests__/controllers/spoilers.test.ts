@@ -28,7 +28,7 @@ const USES = {
   wick: 'She saw the [wicks]',
   'put up with': 'She [put up with] it',
   'call off': 'She [called the search off]',
-  'design (scheme)': 'She had [designs] on him',
+  'design (scheme)': 'She guessed his wicked [designs]',
 }
 const LEMMAS = Object.keys(USES)
 const FILLER = 'It was late, and they all went home to bed. '.repeat(6)
