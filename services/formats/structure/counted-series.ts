@@ -152,9 +152,11 @@ const groupsAnother = (
   members[0].numbered.word !== '' &&
   series.some((inner) => {
     const reach = median(sizesUnder(inner, book.prose)) / CHAPTER_TO_SUMMARY
-    const opened = members.filter(({ at }) =>
-      inner.some((line) => line.at > at && book.prose(at, line.at) <= reach),
-    )
+    let next = 0
+    const opened = members.filter(({ at }) => {
+      while (inner[next]?.at <= at) next++
+      return next < inner.length && book.prose(at, inner[next].at) <= reach
+    })
     return opened.length >= members.length / 2
   })
 

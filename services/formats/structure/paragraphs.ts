@@ -1,6 +1,7 @@
 import type { Block } from '@/services/formats/draft'
 import {
   isPlainlyNumbered,
+  MAX_HEADING_LENGTH,
   needsNoSeries,
   parseNumberedHeading,
 } from '@/services/formats/structure/numbered-heading'
@@ -50,7 +51,7 @@ export function headingLength(title: string, blocks: Block[]): number {
   let length = 0
   for (const { text, headingLevel } of blocks) {
     const numbered = parseNumberedHeading(text)
-    const key = comparable(text)
+    const key = text.length > MAX_HEADING_LENGTH ? text : comparable(text)
     // A contents entry may quote the first words of a chapter that has no title.
     const words = isPlainlyNumbered(numbered) ? numbered!.rest : text
     const repeatsTitle = isProse(text)

@@ -35,7 +35,6 @@ export type Heading = OutlineEntry & { source: 'listed' | 'series' | 'named' }
 export type Section = Heading & {
   /** If it is story, it is the rest of the chapter before it. */
   runsOn?: boolean
-
   blocks: Block[]
   size: number
   numbered?: NumberedHeading

@@ -54,7 +54,6 @@ export function judgeSections(
   /** First, what a section shows wherever it stands. */
   const own = sections.map((section, i) => {
     const { blocks, size, name, numbered } = section
-
     if (size > Math.max(measure() / 2, 4 * LONG_PROSE))
       return story('holds most of the book')
     if (underMatter.has(section)) return matter('belongs to the matter above')
@@ -126,7 +125,6 @@ export function judgeSections(
         ? matter('lies beyond other matter, and does not narrate')
         : story('nothing speaks against it')),
   )
-
   const hasStory = sections.some(
     ({ blocks }, i) => verdicts[i].isStory && blocks.some(isSentence),
   )
