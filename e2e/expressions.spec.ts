@@ -14,7 +14,7 @@ const BOOK = {
     ]) +
     chapterOf('III', [
       'In the end we put up with the loss.',
-      'He has designs on her fortune.',
+      'It was an evil design.',
     ]),
 }
 const LIST = /^熟語・意外な意味、/
