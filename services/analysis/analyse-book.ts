@@ -21,8 +21,8 @@ export type Analysis = {
 }
 
 /** The share done after each pass. */
-const READ = 0.45
-const COUNTED = 0.55
+const READ = 0.27
+const COUNTED = 0.33
 
 /**
  * Decides what each word is, and then counts. Given a book's `names`, a part

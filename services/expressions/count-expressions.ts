@@ -1,12 +1,14 @@
 import { tallyUses } from '@/services/analysis/tally'
 import type { WordStream } from '@/services/analysis/word-stream'
-import { type Checkpoint, inSlices, stage } from '@/services/pacing'
+import { type Checkpoint, stage } from '@/services/pacing'
 
 import { spanOf } from './find-expressions'
 import type { Match } from './matches'
 import { LONGEST_STRETCH } from './tokens'
 import { searchStretch } from './walk'
 
+/** Stretches start short, since a book's first words also open its largest trees. */
+const FIRST_STRETCH = 100
 /** The share done before counting. */
 const SEARCHED = 0.9
 
@@ -16,12 +18,13 @@ export async function countExpressions(
   checkpoint: Checkpoint,
 ) {
   const matches: Match[] = []
-  await inSlices(
-    stream.lemmaIds.length,
-    LONGEST_STRETCH,
-    stage(checkpoint, 0, SEARCHED),
-    (from, to) => searchStretch(stream, from, to, matches),
-  )
+  const { length } = stream.lemmaIds
+  for (let from = 0, to = 0; from < length; from = to) {
+    await checkpoint((SEARCHED * from) / length)
+    const stretch = Math.min(FIRST_STRETCH + (from >> 2), LONGEST_STRETCH)
+    to = Math.min(from + stretch, length)
+    searchStretch(stream, from, to, matches)
+  }
 
   const { lemmas } = stream.dictionary.expressions
   let use = 0

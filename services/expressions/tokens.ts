@@ -79,8 +79,8 @@ const classesOfContraction = (form: Form) =>
 /** Sentences share their forms, and so these. */
 const classesByForms = new WeakMap<Form[], number[]>()
 
-/** The most words that are read at once. Few, since a book's first also open most of its trees. */
-export const LONGEST_STRETCH = 1000
+/** The most words that are read at once. */
+export const LONGEST_STRETCH = 3000
 /** How far beyond them a pattern can reach. */
 const MARGIN = 32
 /** A word may bring an edge and a contraction. */
