@@ -25,6 +25,12 @@ export type Passage = { section: Section; blocks: Block[]; isPutBack: boolean }
 /** A story this long is read by its sections. About 18,000 words. */
 const MAX_FOLDED_SIZE = 100_000
 
+/** Unlike a part, it has a text of its own, and its sections follow in the same file. */
+const runsIntoChildren = ({ blocks, size, children }: Section) =>
+  size > LONG_PROSE &&
+  blocks[0].opensFile &&
+  !children.some((child) => child.blocks[0]?.opensFile)
+
 /** Step 4: folds sub-sections into their chapter, and groups into its label. */
 export function gatherChapters(
   passages: Passage[],
@@ -39,16 +45,24 @@ export function gatherChapters(
   const ofChapters = new Set(
     peers.filter((same) => same.filter(isLeaf).length > same.length / 2).flat(),
   )
+  const withOwnText = new Set(
+    peers
+      .map((same) => same.filter(runsIntoChildren))
+      .filter((same) => same.length > 1)
+      .flat(),
+  )
   const usualSize = median(passages.map(({ section }) => section.size))
 
   /** Whether a section's children are its sub-sections rather than chapters. */
   const isOneChapter = (section: Section, children: Section[]) =>
     isChapterHeading(section.numbered) ||
-    (ofChapters.has(section) &&
-      !isGroupHeading(section.numbered) &&
-      children.length > 1 &&
-      !children.some(
-        ({ numbered }) => isChapterHeading(numbered) || numbered?.rest,
+    (!isGroupHeading(section.numbered) &&
+      ((ofChapters.has(section) && children.length > 1) ||
+        withOwnText.has(section)) &&
+      !children.some(({ numbered }) =>
+        numbered
+          ? isChapterHeading(numbered) || numbered.rest
+          : comparable(section.title) === comparable(bookTitle),
       ) &&
       sizeOfAll(descendantsOf(section)) < MAX_FOLDED_SIZE)
 

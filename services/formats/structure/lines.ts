@@ -6,6 +6,7 @@ import { Refusal } from '@/services/formats/refusal'
 import { measureBlocks, median } from '@/services/formats/structure/measure'
 import { nameOf } from '@/services/formats/structure/named-heading'
 import {
+  countsOn,
   isChapterHeading,
   MAX_HEADING_LENGTH,
   parseNumberedHeading,
@@ -63,6 +64,9 @@ export async function survey(
   }
 }
 
+const chapterIn = (text = '') =>
+  [parseNumberedHeading(text)].find(isChapterHeading)
+
 function lineOf(block: Block, at: number): Line | undefined {
   const { text, aside, headingLevel } = block
   if (text.length > MAX_HEADING_LENGTH || (aside && aside !== 'japanese'))
@@ -71,6 +75,8 @@ function lineOf(block: Block, at: number): Line | undefined {
   if (opensWithQuote(text) && !headingLevel)
     return isQuotedTitle(text) ? { ...block, at } : undefined
   const numbered = parseNumberedHeading(text)
+  // Wrapped contents run several entries into one line.
+  if (countsOn(numbered, chapterIn(numbered?.rest))) return { ...block, at }
   // A long numbered sentence is a paragraph, unless it is called a chapter.
   const isSentence = text.length > MAX_NUMBERED_SENTENCE && isProse(text)
   if (isSentence ? isChapterHeading(numbered) : numbered)

@@ -34,6 +34,8 @@ const THE_BOOK =
 const TAIL = `(?:(?: (?:by|and)\\b| (?:to|on) ${THE_BOOK}| ?[:.,(–—-]| [a-z\\d]\\b| [ivx\\d]+\\b).*)?`
 const LINK = '(?:prev(?:ious)?|next|back to|top|(?:table of )?contents|index)'
 
+const END_MARK = 'the end|finis'
+
 const whole = (...patterns: string[]) =>
   new RegExp(`^(?:${patterns.join('|')})$`)
 
@@ -101,7 +103,8 @@ const NAMES: [HeadingName, RegExp][] = [
     'phrase',
     whole(
       `(?:${OWNER}|an? )?(?:preface|foreword|introduction|afterword|notes?|praise|conversation|interview|letter|word) (?:to|on|for|from|about|by|with) .*`,
-      '(?:other \\w+|more(?: \\w+)?|books|novels) (?:by|from) .*|about(?: .*)?|extracts?|the end|finis',
+      `(?:other \\w+|more(?: \\w+)?|books|novels) (?:by|from) .*|about(?: .*)?|extracts?(?:\\.? \\(.*)?`,
+      END_MARK,
     ),
   ],
 ]
@@ -111,17 +114,22 @@ const MAX_LENGTH = 160
 /** What a heading such as "Epilogue" or "About the Author" announces. */
 export const nameOf = (title: string) => lookUp(title.slice(0, MAX_LENGTH))
 
-const lookUp = remembered((title) => {
-  const words = title
+const wordsOf = (title: string) =>
+  title
     .toLowerCase()
     .replace(/’/g, "'")
     .replace(/^[^a-z\d\u3040-\u9fff]+|[^a-z\dæ\u3040-\u9fff]+$/g, '')
+
+const lookUp = remembered((title) => {
+  const words = wordsOf(title)
   return NAMES.find(([, pattern]) => pattern.test(words))?.[0]
 })
 
 /** "Chapter 3" or "Preface", but not a title that could be any phrase. */
 export const namesHeading = (text: string) =>
   isPlainlyNumbered(parseNumberedHeading(text)) || nameOf(text) !== undefined
+
+export const isEndMark = (title: string) => whole(END_MARK).test(wordsOf(title))
 
 export const mayBeMatter = ({ name }: { name?: HeadingName }) =>
   ![undefined, 'story'].includes(name)

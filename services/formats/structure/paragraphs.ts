@@ -32,7 +32,7 @@ export function paragraphsOf(title: string, blocks: Block[]): Block[] {
     if (
       previous &&
       previous.text.length < MAX_PARAGRAPH_LENGTH &&
-      isCutMidSentence(lastLine, text)
+      isCutMidSentence(lastLine, text, previous)
     )
       kept[kept.length - 1] = {
         ...previous,
@@ -82,7 +82,11 @@ function isSubHeading({ text, headingLevel }: Block): boolean {
 }
 
 /** A picture, a page break, double spacing or a line of verse can end mid-sentence. */
-function isCutMidSentence(before: string, after: string): boolean {
+function isCutMidSentence(
+  before: string,
+  after: string,
+  { headingLevel }: Block,
+): boolean {
   if (before.length >= MIN_WRAPPED_LINE && startsLowerCase(after))
     return !endsSentence(before)
   return (
@@ -90,7 +94,7 @@ function isCutMidSentence(before: string, after: string): boolean {
     after.length < MAX_VERSE_LINE &&
     /[a-z,;]$/.test(before) &&
     !looksLikeTitle(before) &&
-    !opensWithQuote(after) &&
+    (headingLevel ? startsLowerCase(after) : !opensWithQuote(after)) &&
     !looksLikeTitle(after)
   )
 }

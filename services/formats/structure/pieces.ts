@@ -80,7 +80,8 @@ function endOfList(blocks: Block[], label: number) {
   let end = label + 1
   const reach = () => Math.min(blocks.length - 1, end + MAX_LINES_BETWEEN_ITEMS)
   for (let i = end; i <= reach(); i++) {
-    const { text, aside } = blocks[i]
+    const { text, aside, headingLevel = Infinity } = blocks[i]
+    if (headingLevel <= (blocks[label].headingLevel ?? 0)) break
     // Under a Japanese line, more Japanese may be the story's translation.
     if (aside ? !blocks[label].aside : isItem(blocks[i])) end = i + 1
     else if (opensWithQuote(text) || isRunningProse(text)) break

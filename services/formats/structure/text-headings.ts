@@ -12,6 +12,7 @@ import {
   without,
 } from '@/services/formats/structure/measure'
 import {
+  countsOn,
   isChapterHeading,
   isGroupHeading,
   opensCount,
@@ -157,11 +158,16 @@ function namedHeadings(
 function contentsBounds({ chapters, listed }: Counts): Line[] {
   const titled = chapters.filter(({ numbered }) => numbered.rest)
   const titles = new Set(titled.map(({ text }) => comparable(text)))
-  const entries = inReadingOrder(listed).filter(
-    ({ at, text, numbered }) =>
-      at < chapters[0]?.at &&
-      (isChapterHeading(numbered) || titles.has(comparable(text))),
-  )
+  const entries: NumberedLine[] = []
+  const front = listed.filter(({ at }) => at < chapters[0]?.at)
+  for (const line of inReadingOrder(front))
+    if (
+      isChapterHeading(line.numbered) ||
+      titles.has(comparable(line.text)) ||
+      // The contents may word a title differently.
+      countsOn(entries[entries.length - 1]?.numbered, line.numbered)
+    )
+      entries.push(line)
   if (entries.length < 2) return []
   const [before, last] = entries.slice(-2).map(({ at }) => at)
   return [

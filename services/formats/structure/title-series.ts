@@ -27,8 +27,8 @@ const MAX_SHARE_OF_ONE_TEXT = 0.9
 /** Converters split a long file by size; such pieces are not chapters. */
 const SPLIT_BY_SIZE = 100_000
 
-/** A closing colon, or any bracket but for a pair round a whole title. */
-const DIRECTION_OR_LABEL = /:$|.\[|^\[(?![^.]+\]$)/
+/** A closing colon, an aside in parentheses, or any bracket but for a pair round a whole title. */
+const DIRECTION_OR_LABEL = /:$|^\(.*\)\W?$|.\[|^\[(?![^.]+\]$)/
 
 export const caseOf = (text: string) =>
   isDate(text) ? 'date' : isUpperCase(text) ? 'capitals' : 'mixed'

@@ -8,6 +8,7 @@ import {
   typicalSize,
 } from '@/services/formats/structure/measure'
 import {
+  isEndMark,
   isMatterName,
   mayBeMatter,
 } from '@/services/formats/structure/named-heading'
@@ -22,6 +23,7 @@ import type {
   Verdict,
 } from '@/services/formats/structure/shapes'
 import {
+  goesOn,
   isExercise,
   isJapanese,
   isList,
@@ -36,6 +38,9 @@ const MATTER_SHARE = 0.3
 
 const story = (reason: string): Verdict => ({ isStory: true, reason })
 const matter = (reason: string): Verdict => ({ isStory: false, reason })
+
+const headsChapter = (section?: Section) =>
+  section?.numbered !== undefined || section?.name === 'story'
 
 /** Step 2: gives each section its one verdict. Nothing else tells story from matter. */
 export function judgeSections(
@@ -69,13 +74,14 @@ export function judgeSections(
       isShort(section) &&
       (isGroupHeading(numbered) || name === 'story'
         ? isList(blocks.slice(1))
-        : sections[i + 1]?.numbered &&
+        : headsChapter(sections[i + 1]) &&
           !blocks.some(({ text }) => isProse(text)))
-    if ((numbered || name === 'story') && !isEntry)
-      return story('headed as a chapter')
+    if (headsChapter(section) && !isEntry) return story('headed as a chapter')
     const isMarked = blocks[0]?.isMatter
     if (!name && !isMarked && !standsApart) return story('like the chapters')
     if (narrates(blocks)) return story('narrates')
+    if (isEndMark(section.title) && goesOn(blocks.slice(1)))
+      return story('goes on after "The End"')
     if (isJapanese(blocks)) return matter('written in Japanese')
     const namesTheBook = bookNames.some((key) =>
       comparable(section.title).includes(key),
@@ -95,16 +101,17 @@ export function judgeSections(
       : (own[i]?.isStory ??
         !(
           isShort(section) ||
+          isMatterName(section.name) ||
           (isNumberedBook && (isNarrated || readsAsMatter(section.blocks)))
         )),
   )
   const [first, last] = [isChapter.indexOf(true), isChapter.lastIndexOf(true)]
   const titlePage = sections.map(({ name }) => name).lastIndexOf('page', first)
-  const near = sections.map(({ blocks, name }, i) => {
+  const near = sections.map(({ blocks, name, title }, i) => {
     if (i < titlePage) return matter('comes before the contents or title page')
     if (own[i]) return own[i]
     return (i < first || i > last) &&
-      (readsAsMatter(blocks) || (isNarrated && name === 'phrase'))
+      (readsAsMatter(blocks, title) || (isNarrated && name === 'phrase'))
       ? matter('lies outside the chapters, and reads as matter')
       : undefined
   })
@@ -129,6 +136,17 @@ export function judgeSections(
     ({ blocks }, i) => verdicts[i].isStory && blocks.some(isSentence),
   )
   return hasStory ? verdicts : sections.map(() => story('all that there is'))
+}
+
+/** Flat contents hide an essay's sections: all read as matter, up to more matter or the end. */
+function essayFrom(sections: Section[], heading: number) {
+  if (!readsAsMatter(sections[heading].blocks)) return []
+  for (let i = heading + 1; i < sections.length; i++) {
+    const { name, numbered, blocks } = sections[i]
+    if (isMatterName(name)) return sections.slice(heading + 1, i)
+    if ((name ?? numbered) || !readsAsMatter(blocks)) return []
+  }
+  return sections.slice(heading + 1)
 }
 
 /** An introduction's sections, notes or answers by chapter, and a preview's chapters. */
@@ -159,6 +177,6 @@ function sectionsUnderMatter(
       next = sections[i + 1 + repeats.set(keyOf(next), next).size]
     const isBare = blocks.length < 2
     const runs = [nested, closesBook || isBare ? [...repeats.values()] : []]
-    return runs.filter(isNoStory).flat()
+    return [...runs, essayFrom(sections, i)].filter(isNoStory).flat()
   })
 }

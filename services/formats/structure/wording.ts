@@ -19,6 +19,7 @@ const SPEECH =
 const PEOPLE_PER_SPEECH = 4
 const BOOK_TALK =
   /\b(?:authors?|writ(?:ers?|ten|ing)|wrote|readers?|editors?|novel\w*|e?-?books?|e-?text|volumes?|stor(?:y|ies)|tales?|poems?|chapters?|characters?|editions?|publi(?:sh|cat)\w+|litera\w+|critic\w*|thanks? (?!you)|indebted|trans(?:lat|crib)\w+)\b/i
+const TALE = /\b(?:story|tale)\b/i
 /** "To my mother", but not "To Mira it was home". */
 const DEDICATION =
   /^(?:To|For) (?:my |the memory |[A-Z])(?!.*\b(?:I|s?he|was)\b)/
@@ -89,10 +90,16 @@ export const narrates = (blocks: Block[]) =>
     Math.max(1, sizeOf(blocks) / CHARACTERS_PER_PERSON) &&
   count(blocks, BOOK_TALK) <= allowance(blocks)
 
-/** It is a list, or it talks about books. */
-export const readsAsMatter = (blocks: Block[]) =>
+/** It is a list, or it talks about books. Under no heading, "our tale" may be the narrator's. */
+export const readsAsMatter = (blocks: Block[], title?: string) =>
   isList(blocks) ||
-  count(blocks, BOOK_TALK) > Math.max(CHANCE_WORDS, allowance(blocks))
+  count(blocks, BOOK_TALK) -
+    (title === '' ? Math.min(CHANCE_WORDS, count(blocks, TALE)) : 0) >
+    Math.max(CHANCE_WORDS, allowance(blocks))
+
+/** It opens with a sentence, not a new title, and does not read as matter. */
+export const goesOn = (blocks: Block[]) =>
+  blocks.slice(0, 1).some(isSentence) && !readsAsMatter(blocks, '')
 
 export const asksQuestions = (blocks: Block[]) =>
   blocks.some((block) => block.text.endsWith('?') && isItem(block))

@@ -82,7 +82,7 @@ const NOTICE =
 export const isNotice = (text: string) => NOTICE.test(text)
 
 const ITEM =
-  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[\d|[□■•・●○] ?[A-Za-z]|- ?[a-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]| \((?:n|v|adj|adv)\.?\)) )/
+  /^(?:\(?(?:\d{1,3}|[a-h])[.)] |\d{1,2} [A-Z]|\[(?:\d|[A-Z]: )|[□■•・●○] ?[A-Za-z]|- ?[a-z]|[a-z][a-z' -]{1,30}(?: ?\([\w. ]+\))?(?::| [=–—-]| \((?:n|v|adj|adv)\.?\)) )/
 
 /** A numbered question, a note, or a word with its meaning. "- Who?" is dialogue. */
 export const isListItem = (text: string) => ITEM.test(text)

@@ -8,6 +8,7 @@ import { isBracketedHeading, takeAsides } from '@/services/formats/txt/asides'
 import { decodeText } from '@/services/formats/txt/decode-text'
 import { chooseJoiner } from '@/services/formats/txt/join-lines'
 import { withoutPageMargins } from '@/services/formats/txt/page-margins'
+import { markPagedTitles } from '@/services/formats/txt/paged-titles'
 import { splitParagraphs, underlineOf } from '@/services/formats/txt/paragraphs'
 import { withoutRunningHeads } from '@/services/formats/txt/running-heads'
 import { lineCount, splitStanzas } from '@/services/formats/txt/stanzas'
@@ -21,7 +22,10 @@ export const readTxt: DraftReader = async (bytes, checkpoint) => {
   const pieces = await decodeText(bytes, stage(checkpoint, 0, 0.2))
   const stanzas = await withoutRunningHeads(
     await withoutPageMargins(
-      await splitStanzas(pieces, stage(checkpoint, 0.2, 0.32)),
+      await markPagedTitles(
+        await splitStanzas(pieces, stage(checkpoint, 0.2, 0.3)),
+        stage(checkpoint, 0.3, 0.32),
+      ),
       stage(checkpoint, 0.32, 0.35),
     ),
     stage(checkpoint, 0.35, 0.4),

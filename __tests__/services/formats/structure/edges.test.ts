@@ -10,9 +10,12 @@ const IMPRINT = 'This ebook is based on the text of the first edition.'
 
 describe('where the story narrates', () => {
   it.each([
-    ['an essay after THE END', txt(`${TOLD}|THE END|x`)],
-    ['the same under a title', txt(`${TOLD}|^THE END|^The Opera House|x/4`)],
-    ['an essay that names few people', txt(`${TOLD}|THE END|x|x!/12`)],
+    ['an essay after THE END', txt(`${TOLD}|THE END|The Opera House|x`)],
+    ['the same set apart', txt(`${TOLD}|^THE END|^The Opera House|x/4`)],
+    [
+      'an essay that names few people',
+      txt(`${TOLD}|THE END|The Opera House|x|x!/12`),
+    ],
     ['notes under a plain line', txt(`${TOLD}|Notes|x/2`)],
     ['other books', txt(`${TOLD}|Other books by Ann Pell|x/4`)],
     ['a note on something', listed(`${TOLD_FILES}|A Note on the Door:x`)],
