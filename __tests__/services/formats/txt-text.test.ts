@@ -116,6 +116,11 @@ it.each([
     'She left Netherfield. Netherfield was let.',
   ],
   [
+    'a page mark in round brackets, if it touches a word',
+    'He saw the(p. 12)wall (p. 3) fall.',
+    'He saw the wall (p. 3) fall.',
+  ],
+  [
     'rarer marks',
     'He¹took†the[^1]old{xii}road[pg 3]to[4a]town※1.',
     'He took the old road to town.',

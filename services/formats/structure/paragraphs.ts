@@ -17,6 +17,8 @@ import {
   startsLowerCase,
 } from '@/services/formats/text/shape'
 
+/** What follows is quoted, whatever it looks like: The door said: 42. */
+const LEADS_IN = /:$/
 const MAX_SUB_HEADING = 60
 const MIN_WRAPPED_LINE = 45
 const MAX_VERSE_LINE = 70
@@ -27,7 +29,8 @@ export function paragraphsOf(title: string, blocks: Block[]): Block[] {
   let lastLine = ''
   for (const block of blocks.slice(headingLength(title, blocks))) {
     const text = hasJapanese(block.text) ? englishOf(block.text) : block.text
-    if (text === '' || isSubHeading(block)) continue
+    if (text === '' || (isSubHeading(block) && !LEADS_IN.test(lastLine)))
+      continue
     const previous = kept[kept.length - 1]
     if (
       previous &&

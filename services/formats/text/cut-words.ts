@@ -19,6 +19,7 @@ const mayHaveCut = (text: string) =>
   (text.includes(HYPHEN) ||
     text.includes('[') ||
     text.includes('{') ||
+    text.includes('(p') ||
     text.includes('<')) &&
   HAS_CUT.test(text)
 

@@ -1,7 +1,7 @@
 const PAGE = '(?:[Pp]g\\.?|PG|[Pp]age|[Pp]\\.) ?[\\divxlc]+'
 
-/** A page or note mark, such as [3], [^3], {12}, {xii}, <12> or [Pg 12]. */
-export const MARK = `[[{](?:\\^?\\d{1,4}[a-z]?|${PAGE}|)[\\]}]|\\{[ivxlc]+\\}|<\\d{1,4}>`
+/** A page or note mark, such as [3], [^3], {12}, {xii}, <12>, [Pg 12], or (p. 12) if it touches a word. */
+export const MARK = `[[{](?:\\^?\\d{1,4}[a-z]?|${PAGE}|)[\\]}]|\\{[ivxlc]+\\}|<\\d{1,4}>|\\(${PAGE}\\)(?=[A-Za-z])`
 
 /** How markup's own marks are written in a paragraph's raw text. */
 export const WRITTEN_MARKS = { note: '[0]', page: '{0}' }

@@ -49,7 +49,7 @@ export function tidy(raw: string): string {
   const line = joined.includes('*')
     ? joined.replace(LONE_STAR, `$1$2${WRITTEN_MARKS.note}`)
     : joined
-  let mayHaveMark = line.includes('<')
+  let mayHaveMark = line.includes('<') || line.includes('(p')
   let hasLooseAccent = false
   let text = line.replace(UNUSUAL_RUN, (run, at: number) => {
     const plain = plainForm(run)

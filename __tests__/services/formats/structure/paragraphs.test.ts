@@ -72,6 +72,11 @@ it.each([
     'He came.\nShe left.',
   ],
   [
+    'no number that a sentence leads in to',
+    'Chapter 1|The door said:|42|She left.',
+    'The door said:\n42\nShe left.',
+  ],
+  [
     'no numbered line of the story',
     'Chapter 1|He came.|5. Buy Milk',
     'He came.\n5. Buy Milk',
