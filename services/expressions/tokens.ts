@@ -45,7 +45,7 @@ export const CONTRACTION_IDS = new Map(
 
 /** Adverbs that leave a verb's meaning alone, unlike forth or aside: went right on. */
 const PLAIN_ADVERBS = new Set(
-  'right straight clean well almost however soon once again indeed therefore thus somewhat altogether seldom sometimes perhaps'.split(
+  'right straight clean almost however soon once again indeed therefore thus somewhat altogether seldom sometimes perhaps'.split(
     ' ',
   ),
 )

@@ -65,9 +65,12 @@ const openerHas = (use: Use, traits: number) => {
   )
 }
 
-export function objectOf({ stream, objectAfter }: Use) {
+export function objectOf({ stream, last, objectAfter }: Use) {
   const next = objectAfter + 1
-  return runsOn(stream, next) && opensClause(stream, next)
+  // Inside a phrase, that opens no clause: work that out.
+  return objectAfter === last &&
+    runsOn(stream, next) &&
+    opensClause(stream, next)
     ? NOWHERE
     : nounPhraseAfter(stream, objectAfter)
 }
