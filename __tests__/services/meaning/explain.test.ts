@@ -40,6 +40,10 @@ it('gives the phrase for a word of it, but not for its object', () => {
   expect(explain('He gave the *plan up.').entry.lemma).toBe('plan')
 })
 
+it('takes that inside a phrase for its object', () => {
+  expect(explain('Please *pass that on.').sense.gloss).toContain('伝える')
+})
+
 it.each([
   ['We met Mrs. *Heron there.', 'name'],
   ['He spoke of a *glorp.', 'unrecognised'],
