@@ -3,7 +3,7 @@ import type { ParsedPattern } from './parse-pattern'
 import { type Path, pathsOf, type PathStep } from './paths'
 import { wordsOf } from './piece-words'
 
-export type ListedPattern = ParsedPattern & { expression: number }
+type ListedPattern = ParsedPattern & { expression: number }
 
 /** `order` is the path's place in the order of fullness. */
 export type Ending = { pattern: ListedPattern; path: Path; order: number }

@@ -16,6 +16,7 @@ import {
   inAnySpelling,
   needsRole,
   spelledWords,
+  type Test,
   testsOf,
   type Word,
 } from './tests-of-piece'
@@ -59,8 +60,18 @@ export function writeTree(root: Branch, rank: number, lexicon: Lexicon) {
   const addWords = (words: Word[]) =>
     addTable(words.map((word) => [...word, 0]))
 
+  const addLemmas = (ranks: number[]) => addWords(inAnySpelling(ranks))
+
   const addHeads = ({ classes = 0, ranks = [] }: Heads) =>
-    add([classes, addWords(inAnySpelling(ranks))])
+    add([classes, addLemmas(ranks)])
+
+  function operandOf(
+    { kind, heads, roles = 0 }: Test,
+    farWords: number[] = [],
+  ) {
+    if (kind === STEP.gap) return addLemmas(farWords)
+    return heads ? addHeads(heads) : roles
+  }
 
   function addFork(steps: (PathStep & { next?: Branch })[]) {
     if (steps.length === 0) return 0
@@ -75,19 +86,14 @@ export function writeTree(root: Branch, rank: number, lexicon: Lexicon) {
         (piece.mayFollowAside && !piece.stretch ? MAY_FOLLOW_ASIDE : 0)
       if (flags & MAY_FOLLOW_ASIDE) classes |= ASIDE
       for (const test of testsOf(piece, isForward, lexicon)) {
-        const known =
-          test.kind === STEP.gap
-            ? addWords(inAnySpelling(far?.words ?? []))
-            : test.heads
-              ? addHeads(test.heads)
-              : (test.roles ?? 0)
+        const operand = operandOf(test, far?.words)
         const isFar = far && FAR_KINDS.includes(test.kind)
         const own = isFar ? 0 : (test.classes ?? 0)
         const step = add([
           own && listed,
           own,
           test.kind | flags,
-          known,
+          operand,
           branch,
           excluded,
         ])
@@ -111,8 +117,8 @@ export function writeTree(root: Branch, rank: number, lexicon: Lexicon) {
     const shared = [
       [CONDITION.unlessAfter, addExclusions(path.unlessAfter, true)],
       [CONDITION.unlessBefore, addExclusions(path.unlessBefore, false)],
-      [CONDITION.near, addWords(inAnySpelling(near))],
-      [CONDITION.notNear, addWords(inAnySpelling(notNear))],
+      [CONDITION.near, addLemmas(near)],
+      [CONDITION.notNear, addLemmas(notNear)],
       [CONDITION.passive, path.passiveOf ? addHeads(path.passiveOf) : 0],
     ]
     const participle = [CONDITION.classes, path.passiveOf ? PARTICIPLE : 0]
@@ -131,7 +137,7 @@ export function writeTree(root: Branch, rank: number, lexicon: Lexicon) {
     return [
       ...(spelled.length > 0 ? [[participle, spelling, ...shared]] : []),
       ...(lead.ranks?.includes(rank) ? [[participle, ...shared, role]] : []),
-    ].map((all) => all.filter(([, known]) => known !== 0).flat())
+    ].map((all) => all.filter(([, operand]) => operand !== 0).flat())
   }
 
   function branchRecord({ steps, endings }: Branch): number[] {
